@@ -1,0 +1,47 @@
+import { fieldsForDriver } from '../rules/ride/seen.js';
+
+const line = (...parts) => parts.filter(Boolean).join(' · ');
+
+const tripLabel = ({ trip }, t) =>
+  line(t('ride.trip', { number: trip.number }), trip.passengerName);
+
+function changed(entry, t, formats) {
+  const news = fieldsForDriver(entry.changes).map((field) => {
+    const { from, to } = entry.changes[field];
+    return t('notices.fieldNow', {
+      field: t(`ride.field.${field}`),
+      value: formats.value(field, to, from),
+    });
+  });
+  const title = entry.answer
+    ? t(`ride.answered.${entry.answer}`)
+    : t('notices.changed', { change: news.shift() });
+  return { title, body: line(tripLabel(entry, t), ...news) };
+}
+
+const withPickupTime = (key) => (entry, t, formats) => ({
+  title: t(key, { when: formats.dateTime(entry.trip.pickupAt) }),
+  body: line(tripLabel(entry, t), entry.answer && t(`ride.answered.${entry.answer}`)),
+});
+
+const WRITERS = {
+  changed,
+  assigned: withPickupTime('notices.assigned'),
+  cancelled: withPickupTime('notices.cancelled'),
+  booked: withPickupTime('notices.booked'),
+  unassigned: ({ trip }, t) => ({
+    title: t('ride.noLongerYours', { number: trip.number }),
+    body: t('notices.unassigned'),
+  }),
+  status: (entry, t) => ({
+    title: `${entry.byName}: ${t(`ride.status.${entry.status}`)}`,
+    body: tripLabel(entry, t),
+  }),
+  report: (entry, t) => ({
+    title: `${entry.byName}: ${t(`ride.report.${entry.report.kind}`)}`,
+    body: line(tripLabel(entry, t), entry.report.note),
+  }),
+};
+
+/** The `{title, body}` of one kind of notice about a log entry. */
+export const noticeText = (kind, entry, t, formats) => WRITERS[kind](entry, t, formats);

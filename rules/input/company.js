@@ -1,0 +1,45 @@
+import { isSupportedCountry } from 'libphonenumber-js/min';
+import * as v from 'valibot';
+import { LIMITS } from '../limits.js';
+import { findTimezone } from '../time.js';
+import * as field from './fields.js';
+
+export const COMPANY_DEFAULTS = {
+  country: 'US',
+  dispatchPhone: '',
+  vehicleTypes: ['Sedan', 'SUV', 'Van', 'Stretch', 'Minicoach'],
+  leadMinutes: 30,
+};
+
+const entries = {
+  name: field.requiredText(LIMITS.name),
+  timezone: v.pipe(
+    field.requiredText(LIMITS.name),
+    v.transform(findTimezone),
+    v.string('input.timezone'),
+  ),
+  country: v.pipe(
+    field.text(LIMITS.name),
+    v.toUpperCase(),
+    v.check(isSupportedCountry, 'input.country'),
+  ),
+  dispatchPhone: v.nullable(field.phone, ''),
+  vehicleTypes: v.pipe(
+    field.list(field.requiredText(LIMITS.vehicleType), LIMITS.vehicleTypes),
+    v.transform((types) => [...new Set(types)]),
+  ),
+  leadMinutes: field.wholeNumber(0, LIMITS.leadMinutes),
+};
+
+export const companyChangeInput = v.partial(v.object(entries));
+
+export const newCompanyInput = v.object({
+  name: entries.name,
+  timezone: entries.timezone,
+  country: v.optional(entries.country, COMPANY_DEFAULTS.country),
+  operator: field.requiredText(LIMITS.name),
+  email: field.email,
+  password: field.newPassword,
+});
+
+export const setupInput = v.object({ ...newCompanyInput.entries, token: field.token });

@@ -1,0 +1,106 @@
+import * as v from 'valibot';
+import { LIMITS } from '../limits.js';
+import { isDay, parseInstant } from '../time.js';
+
+// NUL and half a surrogate pair: neither database, nor UTF-8, can hold them.
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+const storable = (limit) => [
+  v.maxLength(limit, 'input.tooLong'),
+  v.check((value) => !UNSTORABLE.test(value), 'input.badCharacter'),
+];
+
+export const text = (limit) => v.pipe(v.string(), v.trim(), ...storable(limit));
+
+export const requiredText = (limit) => v.pipe(text(limit), v.nonEmpty('input.required'));
+
+export const optionalText = (limit) => v.nullish(text(limit), '');
+
+export const id = requiredText(LIMITS.id);
+
+export const token = requiredText(LIMITS.token);
+
+export const uuid = v.pipe(v.string(), v.uuid('input.uuid'), v.toLowerCase());
+
+/** Also takes digits as text, which is how forms and query strings carry them. */
+export const wholeNumber = (min, max, message) =>
+  v.pipe(
+    v.unknown(),
+    v.transform((value) =>
+      typeof value === 'string' && /^\s*-?\d+\s*$/.test(value) ? Number(value) : value,
+    ),
+    v.number(message ?? 'input.wholeNumber'),
+    v.integer(message ?? 'input.wholeNumber'),
+    v.minValue(min, message ?? 'input.tooSmall'),
+    v.maxValue(max, message ?? 'input.tooLarge'),
+  );
+
+export const version = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+
+/** One of the API's words, however it is spaced or capitalised ("Point to point"). */
+export const choice = (options) =>
+  v.pipe(
+    text(LIMITS.id),
+    v.transform((value) => value.toLowerCase().replace(/[\s-]+/g, '_')),
+    v.picklist(options, 'input.choice'),
+  );
+
+/** The length is checked first, so that a huge list is refused without reading its items. */
+export const list = (item, limit) =>
+  v.pipe(v.custom(Array.isArray), v.maxLength(limit, 'input.tooMany'), v.array(item));
+
+export const instant = v.pipe(
+  text(LIMITS.id),
+  v.transform(parseInstant),
+  v.string('input.instant'),
+);
+
+export const day = v.pipe(v.string(), v.trim(), v.check(isDay, 'input.day'));
+
+export const phone = v.pipe(
+  text(LIMITS.phone),
+  v.check((value) => value === '' || /(\p{Nd}.*){3}/u.test(value), 'input.phone'),
+);
+
+export const emailOrBlank = v.pipe(
+  text(LIMITS.email),
+  v.toLowerCase(),
+  v.regex(/^$|^[^\s@<>,;:"]+@[^\s@<>,;:".]+(\.[^\s@<>,;:".]+)+$/, 'input.email'),
+);
+
+export const email = v.pipe(emailOrBlank, v.nonEmpty('input.required'));
+
+/** Never trimmed, but the same however a keyboard composes its accents. */
+export const password = v.pipe(
+  v.string(),
+  v.nonEmpty('input.required'),
+  ...storable(LIMITS.passwordMax),
+  v.normalize('NFC'),
+);
+
+export const newPassword = v.pipe(password, v.minLength(LIMITS.passwordMin, 'input.tooShort'));
+
+const degrees = (limit) =>
+  v.pipe(
+    v.number('input.position'),
+    v.check((value) => Math.abs(value) <= limit, 'input.position'),
+  );
+
+export const position = v.object({ lat: degrees(90), lng: degrees(180) });
+
+/** An address that may be blank. Bare text is an address without coordinates. */
+export const addressOrBlank = v.pipe(
+  v.unknown(),
+  v.transform((value) => (typeof value === 'string' ? { text: value } : value)),
+  v.object({
+    text: text(LIMITS.address),
+    lat: v.nullish(position.entries.lat, null),
+    lng: v.nullish(position.entries.lng, null),
+  }),
+  v.check(({ lat, lng }) => (lat === null) === (lng === null), 'input.position'),
+);
+
+export const address = v.pipe(
+  addressOrBlank,
+  v.check((value) => value.text !== '', 'input.required'),
+);

@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { ROLES } from '../access.js';
+import { LIMITS } from '../limits.js';
+import * as field from './fields.js';
+
+const entries = {
+  email: field.email,
+  password: field.newPassword,
+  displayName: field.requiredText(LIMITS.name),
+  phone: v.nullable(field.phone, ''),
+  role: field.choice(ROLES),
+  drives: v.boolean(),
+};
+
+export const newMemberInput = v.object({
+  ...entries,
+  password: v.nullish(entries.password),
+  phone: v.optional(entries.phone, ''),
+  drives: v.nullish(entries.drives, false),
+});
+
+export const memberChangeInput = v.partial(v.object({ ...entries, active: v.boolean() }));

@@ -1,0 +1,85 @@
+// What the office does to a ride. Each function takes `{by, now}` and returns the ride as it
+// becomes with the log entry that says so, or a refusal.
+import { dequal } from 'dequal/lite';
+import { FORM_FIELDS, signTextFor } from '../input/reservation.js';
+import { refuseField } from '../refusal.js';
+import { isFinished } from '../status.js';
+import { withUnseenChanges } from './seen.js';
+import { movedByOffice, restarted, revised } from './steps.js';
+
+const LOGGED_FIELDS = [
+  ...FORM_FIELDS.filter((name) => name !== 'driverId'),
+  'driverName',
+  'status',
+];
+
+function changesBetween(before, after) {
+  const changed = LOGGED_FIELDS.filter((name) => !dequal(before[name], after[name]));
+  return Object.fromEntries(changed.map((name) => [name, { from: before[name], to: after[name] }]));
+}
+
+/** Completes any office change: version, what the driver has yet to see, and the log entry. */
+export function officeChange(before, after, entry, context) {
+  const changes = changesBetween(before, after);
+  const handedOver = after.driverId !== before.driverId;
+  const statusEvent = changes.status || (handedOver && !isFinished(after));
+  const settled = handedOver ? { ...after, report: null, answer: null } : after;
+  return {
+    ride: withUnseenChanges(before, revised(settled, context), changes, context),
+    entry: { changes, ...(statusEvent && { status: after.status }), ...entry },
+  };
+}
+
+/** `identity` holds what the server gives a new ride: `id`, `companyId`, `number` and the like. */
+export function bookRide(form, identity, { by, now }) {
+  const ride = restarted(
+    {
+      ...identity,
+      ...form,
+      statusTimes: {},
+      version: 1,
+      changedVersion: 1,
+      seenAt: form.driverId && form.driverId === by.id ? now : null,
+      unseenChanges: {},
+      report: null,
+      answer: null,
+      updatedAt: now,
+      updatedBy: by.id,
+      createdBy: by.id,
+    },
+    now,
+  );
+  return { ride, entry: { kind: 'booked', status: ride.status, online: ride.bookedOnline } };
+}
+
+export function editRide(ride, form, context) {
+  const signFollows =
+    form.signText === ride.signText && ride.signText === signTextFor(ride.passengerName);
+  const edited = {
+    ...ride,
+    ...form,
+    ...(signFollows && { signText: signTextFor(form.passengerName) }),
+  };
+  const startsOver = form.driverId !== ride.driverId && !isFinished(ride);
+  return officeChange(
+    ride,
+    startsOver ? restarted(edited, context.now) : edited,
+    { kind: 'edited' },
+    context,
+  );
+}
+
+/** With the status that the ride already has, `at` corrects that step's time. */
+export function setStatus(ride, { status, at }, context) {
+  const { now } = context;
+  if (status === 'assigned' && !ride.driverId) return refuseField('driverId', 'input.pickDriver');
+  if (status === ride.status && !at) return { ride };
+
+  const when = at ?? now;
+  const moved =
+    status === 'scheduled' && ride.driverId
+      ? restarted({ ...ride, driverId: null, driverName: null }, when)
+      : movedByOffice(ride, status, { at: when, now });
+  const after = { ...moved, answer: null, report: status === 'cancelled' ? null : ride.report };
+  return officeChange(ride, after, { kind: 'status_set', status, at: when }, context);
+}

@@ -1,0 +1,38 @@
+import { dequal } from 'dequal/lite';
+import { isDriverOf } from '../access.js';
+import { refuse } from '../refusal.js';
+import { isFinished } from '../status.js';
+
+const OFFICE_ONLY_FIELDS = ['customerEmail', 'driverName'];
+
+/** Those of a log entry's changed fields that a driver acts on. */
+export const fieldsForDriver = (changes) =>
+  Object.keys(changes).filter((name) => !OFFICE_ONLY_FIELDS.includes(name));
+
+/** The ride after an office change, holding each changed field's value as its driver last saw it. */
+export function withUnseenChanges(before, after, changes, { by, now }) {
+  const byItsDriver = isDriverOf(by, after);
+  const changed = { ...after, changedVersion: after.version };
+  if (after.driverId !== before.driverId) {
+    return { ...changed, seenAt: byItsDriver ? now : null, unseenChanges: {} };
+  }
+
+  const fields = fieldsForDriver(changes);
+  const hasNews = fields.length > 0 || (after.answer && after.answer !== before.answer);
+  const isHistory = isFinished(before) && before.status === after.status;
+  if (!after.driverId || !hasNews || isHistory || (byItsDriver && before.seenAt)) return after;
+
+  const unseenChanges = { ...before.unseenChanges };
+  for (const name of fields) {
+    if (!(name in unseenChanges)) unseenChanges[name] = before[name];
+    else if (dequal(unseenChanges[name], after[name])) delete unseenChanges[name];
+  }
+  return { ...changed, seenAt: null, unseenChanges };
+}
+
+/** Counts only if the copy that the driver opened held the office's latest change. */
+export function markSeen(ride, { version, at }, { by }) {
+  if (!isDriverOf(by, ride)) return refuse('forbidden');
+  if (ride.seenAt || version < ride.changedVersion || version > ride.version) return { ride };
+  return { ride: { ...ride, seenAt: at, unseenChanges: {} }, entry: { kind: 'seen', at } };
+}

@@ -1,0 +1,51 @@
+import { isDriverOf } from '../access.js';
+import { refuse } from '../refusal.js';
+import { isFinished, nextStep } from '../status.js';
+import { MINUTE } from '../time.js';
+import { revised } from './steps.js';
+
+const CLOCK_TOLERANCE = 2 * MINUTE;
+
+/** A device's own time stands, unless its clock is plainly ahead. */
+export const trustedTime = (at, now) =>
+  at && Date.parse(at) - Date.parse(now) <= CLOCK_TOLERANCE ? at : now;
+
+/** Why this member can't act on the ride as its driver at all; null if they can. */
+export function obstacleFor(member, ride) {
+  if (!isDriverOf(member, ride)) return 'not_yours';
+  return isFinished(ride) ? ride.status : null;
+}
+
+/** Refuses what a driver sent, and notes it in the ride's history. */
+export function refuseDriver(ride, reason, { id, at, location, ...attempt }) {
+  return {
+    ...refuse(reason === 'not_yours' ? 'forbidden' : 'not_allowed', `errors.driver.${reason}`),
+    ride,
+    entry: { kind: 'refused', id, at, location, reason, attempt },
+  };
+}
+
+/** A driver's tap. The server applies it for good, and the app to show one that is still queued. */
+export function applyTap(ride, { id, status, at, location }, context) {
+  const tap = { id, status, at, location };
+  const obstacle = obstacleFor(context.by, ride);
+  if (obstacle) return refuseDriver(ride, obstacle, tap);
+
+  const timed = {
+    ...ride,
+    statusTimes: { ...ride.statusTimes, [status]: at },
+    lastDriverLocation: location ?? ride.lastDriverLocation,
+  };
+  if (status === nextStep(ride)) {
+    return {
+      ride: revised({ ...timed, status, answer: null }, context),
+      entry: { kind: 'tapped', ...tap },
+    };
+  }
+
+  const { [status]: setByOfficeAt, ...officeSteps } = ride.officeSteps;
+  if (setByOfficeAt && at < setByOfficeAt) {
+    return { ride: { ...timed, officeSteps }, entry: { kind: 'tapped_earlier', ...tap } };
+  }
+  return refuseDriver(ride, 'wrong_step', tap);
+}

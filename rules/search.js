@@ -1,0 +1,68 @@
+import { digitsOf, readPhone } from './phone.js';
+import { fold } from './text.js';
+
+const WORD = /[\p{L}\p{N}]{1,40}/gu;
+const APOSTROPHE = /['’ʼ`]/g;
+const PHONE_LIKE = /\+?\b\d(?:[\s()./\u2010-\u2015-]*\d){6,}\b/g;
+
+const piecesOf = (text) => text.match(WORD) ?? [];
+const unique = (words) => [...new Set(words)];
+
+/** The words under which a text is found: "O'Brien" by "obrien" and "brien", "J.F.K." by "jfk". */
+export function wordsOf(text) {
+  const folded = fold(text);
+  return unique([
+    ...piecesOf(folded),
+    ...piecesOf(folded.replace(APOSTROPHE, '')),
+    ...piecesOf(folded.replace(APOSTROPHE, '').replace(/[.-]/g, '')),
+    ...(folded.match(PHONE_LIKE) ?? []).flatMap((run) => piecesOf(digitsOf(run))),
+  ]);
+}
+
+/** A phone number's digits from the start of each group, in each of its usual spellings. */
+export function phoneWordsOf(text, country) {
+  const phone = readPhone(text, country);
+  const spellings = phone ? [text, phone.formatNational(), phone.formatInternational()] : [text];
+  return unique(
+    spellings.flatMap((spelling) => {
+      const groups = spelling.match(/\d+/g) ?? [];
+      return groups.map((_, index) => groups.slice(index).join(''));
+    }),
+  );
+}
+
+function flightWordsOf(text) {
+  const joined = piecesOf(fold(text)).join('');
+  // An airline's code is two characters, which may include a digit ("B6 123"), or three letters.
+  const parts = [joined.slice(2), ...(joined.match(/\d+$/) ?? [])];
+  return [...wordsOf(text), joined, ...parts].filter(Boolean);
+}
+
+export const addressesOf = ({ pickup, stops, dropoff }) =>
+  [pickup, ...stops, dropoff].filter(Boolean);
+
+export function rideWordsOf(ride, country) {
+  const texts = [
+    ride.customerName,
+    ride.passengerName,
+    ...addressesOf(ride).map(({ text }) => text),
+  ];
+  return unique([
+    String(ride.number),
+    ...texts.flatMap(wordsOf),
+    ...[ride.customerPhone, ride.passengerPhone].flatMap((phone) => phoneWordsOf(phone, country)),
+    ...flightWordsOf(ride.flightNumber),
+  ]);
+}
+
+/** What a query asks for. Each term must be the start of some word. */
+export function termsOf(query, country) {
+  const withPlainPhones = fold(query).replace(
+    PHONE_LIKE,
+    (run) => ` ${readPhone(run, country)?.nationalNumber ?? digitsOf(run)} `,
+  );
+  return unique(piecesOf(withPlainPhones.replace(APOSTROPHE, '')));
+}
+
+export const matchesTerms = (words, terms) =>
+  terms.every((term) => words.some((word) => word.startsWith(term)));
