@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import { InvalidArgumentError, program } from 'commander';
+import { addCompany } from './commands/addCompany.js';
+import { explain } from './commands/failures.js';
+import { resetPassword } from './commands/resetPassword.js';
+import { DEFAULT_ADDRESS, serve } from './commands/serve.js';
+import { readSettings } from './settings.js';
+
+function portNumber(text) {
+  if (!/^\d+$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('Use a number up to 65535.');
+  return Number(text);
+}
+
+/** Each command is called with its options, the settings, and its arguments. */
+const command = (usage, description, run) =>
+  program
+    .command(usage)
+    .description(description)
+    .option('--data <folder>', 'where the SQLite database is kept', './data')
+    .action(function () {
+      return run(this.opts(), readSettings(), ...this.args);
+    });
+
+program.name('limo-dispatch').description('The Limo Dispatch server');
+
+command('serve', 'run the API, live updates and the web app', serve)
+  .option('--port <number>', 'the port to listen on', portNumber, DEFAULT_ADDRESS.port)
+  .option('--host <address>', 'the address to listen on', DEFAULT_ADDRESS.host);
+
+command('add-company', 'create a company and its operator; asks for the password', addCompany)
+  .requiredOption('--name <name>', 'the company’s name')
+  .requiredOption('--timezone <zone>', 'such as America/New_York')
+  .requiredOption('--operator <name>', 'the operator’s name')
+  .requiredOption('--email <email>', 'the operator’s login')
+  .option('--country <code>', 'the country of phone numbers typed without a code (default: US)');
+
+command(
+  'reset-password',
+  'print a link where a member chooses a new password',
+  resetPassword,
+).requiredOption('--email <email>', 'the member’s login');
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(explain(error));
+}

@@ -1,0 +1,19 @@
+import { translateFields } from '../../locales/index.js';
+import { localeFor } from '../http/locale.js';
+import { Refused } from '../http/refusals.js';
+
+function explainRefusal({ key, params, fields }) {
+  const { t } = localeFor('en');
+  if (!fields) return t(key, params);
+  return Object.entries(translateFields(fields, t))
+    .map(([name, message]) => `${name}: ${message}`)
+    .join('\n');
+}
+
+/** Why a command failed, for the person who ran it. */
+export function explain(error) {
+  if (error instanceof Refused) return explainRefusal(error.refusal);
+  if (error.code === 'EADDRINUSE')
+    return `Port ${error.port} is already in use. Choose another with --port.`;
+  return error.message;
+}

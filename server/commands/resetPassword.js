@@ -1,0 +1,19 @@
+import { forgotInput } from '../../rules/input/account.js';
+import { createLink, HANDED_LINK_MS } from '../auth/links.js';
+import { parse } from '../http/refusals.js';
+import { findLogin } from '../team/members.js';
+import { withDatabase } from './database.js';
+import { DEFAULT_ADDRESS } from './serve.js';
+
+export async function resetPassword(options, settings) {
+  const { email } = parse(forgotInput, options);
+  const { path } = await withDatabase(options, settings, async (db) => {
+    const login = await findLogin(db, email);
+    if (!login?.active) throw new Error(`No active member signs in as ${email}.`);
+    return createLink(db, login.id, Date.now() + HANDED_LINK_MS);
+  });
+  console.log(
+    new URL(path, settings.PUBLIC_URL || `http://${DEFAULT_ADDRESS.host}:${DEFAULT_ADDRESS.port}`)
+      .href,
+  );
+}

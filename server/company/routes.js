@@ -1,0 +1,34 @@
+import { PUBLIC } from '../../rules/access.js';
+import { companyChangeInput, setupInput } from '../../rules/input/company.js';
+import { toInstant } from '../../rules/time.js';
+import { findSetupLink, spendLink } from '../auth/links.js';
+import { hashPassword } from '../auth/passwords.js';
+import { startSignIn } from '../auth/signIns.js';
+import { needs } from '../http/guard.js';
+import { accepted, parse } from '../http/refusals.js';
+import { changeCompany, insertCompany } from './companies.js';
+
+export default async function companyRoutes(app, { db, log, callers, now }) {
+  app.post('/setup', needs(PUBLIC), async (request, reply) => {
+    const { token, password, ...details } = parse(setupInput, request.body);
+    const time = toInstant(now());
+    accepted(await findSetupLink(db, token, time));
+    const passwordHash = await hashPassword(password);
+
+    const signIn = await db.transaction().execute(async (transaction) => {
+      accepted(await spendLink(transaction, token));
+      const { member } = accepted(
+        await insertCompany(transaction, { ...details, passwordHash }, time),
+      );
+      return startSignIn(transaction, member.id, time);
+    });
+    return reply.code(201).send(accepted(await callers.grant(signIn)));
+  });
+
+  app.patch('/company', needs('manageCompany'), ({ caller, body }) => {
+    const changes = parse(companyChangeInput, body);
+    return log.write(caller.company.id, (transaction) =>
+      changeCompany(transaction, caller.member, changes),
+    );
+  });
+}

@@ -1,0 +1,51 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+const CHANNEL = 'limo_dispatch';
+const RELISTEN_MS = 1000;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+// A lost connection also fails the query that was using it, which is where it gets reported.
+// A lost announcement costs at most a second, since every server polls the log as well.
+const ignore = () => {};
+
+const types = {
+  getTypeParser: (oid, format) =>
+    oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
+};
+
+export function openPostgres(connectionString) {
+  const options = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const pool = new pg.Pool(options)
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  let listener;
+  let closed = false;
+
+  function onAnnouncement(handler) {
+    if (closed) return;
+    const client = new pg.Client(options)
+      .on('error', ignore)
+      .on('notification', ({ payload }) => handler(payload))
+      .once('end', () => setTimeout(onAnnouncement, RELISTEN_MS, handler).unref());
+    listener = client;
+    client
+      .connect()
+      .then(() => client.query(`listen ${CHANNEL}`))
+      .catch(() => client.end());
+  }
+
+  return {
+    db,
+    // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
+    schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
+    announce: (companyId) =>
+      pool.query('select pg_notify($1, $2)', [CHANNEL, companyId]).catch(ignore),
+    onAnnouncement,
+    async close() {
+      closed = true;
+      await Promise.all([listener?.end(), db.destroy()]);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { appendFileSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
+
+/** Takes the write lock up front: a deferred transaction fails if another process writes first. */
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN_IMMEDIATE);
+  }
+}
+
+/** SQLite can roll back schema changes, so a migration that is cut off leaves nothing behind. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export const sqliteFileIn = (dataDirectory) => join(dataDirectory, 'dispatch.sqlite');
+
+export function openSqlite(dataDirectory) {
+  const file = sqliteFileIn(dataDirectory);
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  // SQLite gives its side files the permissions of this one.
+  appendFileSync(file, '', { mode: 0o600 });
+
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('fullfsync = ON');
+
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
+  const database = {
+    prepare: (text) => statements.memo(text),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+  const db = new Kysely({
+    dialect: {
+      createDriver: () => new ImmediateDriver({ database }),
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (kysely) => new SqliteIntrospector(kysely),
+    },
+  });
+
+  return {
+    db,
+    schemaWords: { text: 'text', keyedOnly: sql`without rowid` },
+    announce() {},
+    onAnnouncement() {},
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+import { PUBLIC } from '../../rules/access.js';
+import { needs } from './guard.js';
+
+export default async function statusRoutes(app, { db, settings, mail }) {
+  app.get('/health', needs(PUBLIC), async () => {
+    await sql`select 1`.execute(db);
+    return { status: 'ready' };
+  });
+
+  // What this server has been set up for, so that screens can say so instead of pretending.
+  app.get('/features', needs(PUBLIC), async () => ({
+    publicUrl: settings.PUBLIC_URL || null,
+    mail: mail !== null,
+  }));
+}

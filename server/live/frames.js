@@ -1,0 +1,90 @@
+import { createFormats } from '../../locales/formats.js';
+import { noticeText } from '../../locales/noticeText.js';
+import { isOffice, mayReadRide } from '../../rules/access.js';
+import { isNoticeFor, noticesFor } from '../../rules/notices.js';
+import { readPage } from '../log/pages.js';
+import { cursorFor, seqOf } from './cursor.js';
+
+// A reader is `{member, company, head, locale}`: a caller, and the language they read in.
+
+/** What a log entry tells a reader, in words, given the ride as it is now. */
+export function noticesOf(entry, ride, { member, company, head, locale }) {
+  return noticesFor(entry)
+    .filter((notice) => isNoticeFor(member, notice, ride))
+    .map(({ kind }) => ({
+      id: `${head.epoch}.${entry.seq}.${kind}`,
+      kind,
+      reservationId: entry.reservationId,
+      number: entry.trip.number,
+      byMemberId: entry.byMemberId,
+      ...noticeText(
+        kind,
+        entry,
+        locale.t,
+        createFormats({ ...locale, timezone: company.timezone }),
+      ),
+    }));
+}
+
+/** What a device should fetch again because of an entry about the team or the company. */
+function refetchesOf({ kind, memberId, renamed }, member) {
+  if (kind === 'company') return ['account'];
+  if (kind !== 'team') return [];
+  const isOwn = memberId === member.id;
+  const isConcerned = isOwn || isOffice(member);
+  return [isOwn && 'account', isOffice(member) && 'team', renamed && isConcerned && 'rides'].filter(
+    Boolean,
+  );
+}
+
+const concerns = (member, { driverBefore, driverAfter }) =>
+  isOffice(member) || driverBefore === member.id || driverAfter === member.id;
+
+/** A page of the log, past `after`, cut to what the reader may see. */
+export function frameOf(page, after, reader) {
+  const { member, head } = reader;
+  const named = new Set();
+  const refetch = new Set();
+  const notices = [];
+
+  for (const entry of page.entries) {
+    if (entry.seq <= after) continue;
+    const ride = page.rides.get(entry.reservationId);
+    if (!ride) {
+      for (const subject of refetchesOf(entry, member)) refetch.add(subject);
+    } else if (concerns(member, entry)) {
+      named.add(ride);
+      notices.push(...noticesOf(entry, ride, reader));
+    }
+  }
+
+  const rides = [...named];
+  return {
+    type: 'reservation-changed',
+    cursor: cursorFor(member, { epoch: head.epoch, seq: page.seq }),
+    more: page.more,
+    reservations: rides.filter((ride) => mayReadRide(member, ride)),
+    removed: rides.filter((ride) => !mayReadRide(member, ride)).map(({ id, seq }) => ({ id, seq })),
+    notices,
+    refetch: refetch.size > 0 ? [...refetch] : undefined,
+  };
+}
+
+export const hasNews = ({ reservations, removed, refetch }) =>
+  reservations.length > 0 || removed.length > 0 || refetch !== undefined;
+
+export const resetFrame = ({ member, head }) => ({
+  type: 'reset',
+  cursor: cursorFor(member, head),
+});
+
+/** The reader's next frame after a cursor, and the `seq` that it reaches. */
+export async function frameSince(db, reader, cursor) {
+  const { member, company, head } = reader;
+  const after = cursor ? seqOf(cursor, member, head) : head.seq;
+  if (after === null) return { frame: resetFrame(reader), seq: head.seq };
+
+  const driverId = isOffice(member) ? null : member.id;
+  const page = await readPage(db, { companyId: company.id, after, upTo: head.seq, driverId });
+  return { frame: frameOf(page, after, reader), seq: page.seq };
+}

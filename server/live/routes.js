@@ -1,0 +1,82 @@
+import websocket from '@fastify/websocket';
+import * as v from 'valibot';
+import { PUBLIC } from '../../rules/access.js';
+import { SECOND } from '../../rules/time.js';
+import { needs } from '../http/guard.js';
+import { localeFor, localeOf } from '../http/locale.js';
+import { createRateLimit } from '../http/rateLimit.js';
+import { parse } from '../http/refusals.js';
+import { frameSince } from './frames.js';
+import { createHub } from './hub.js';
+import { CLOSE, sendOrDrop, Subscription } from './subscription.js';
+
+const HELLO_DEADLINE_MS = 10 * SECOND;
+const MOST_MESSAGE_BYTES = 8192;
+const PONG = JSON.stringify({ type: 'pong' });
+
+const optionalString = v.nullish(v.string(), '');
+
+const changesInput = v.object({ since: optionalString, language: optionalString });
+
+const socketMessage = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.variant('type', [
+    v.object({ type: v.literal('hello'), token: v.string(), ...changesInput.entries }),
+    v.object({ type: v.literal('ping') }),
+  ]),
+);
+
+export default async function liveRoutes(app, { db, log, callers, contacts, now }) {
+  await app.register(websocket, {
+    options: { maxPayload: MOST_MESSAGE_BYTES, closeTimeout: 2 * SECOND },
+    errorHandler: (_, socket) => socket.close(CLOSE.badMessage),
+  });
+  const hub = createHub({ db, log, logger: app.log });
+  app.addHook('onClose', async () => hub.close());
+  const messages = createRateLimit({ count: 600, minutes: 1 });
+
+  app.get('/changes', needs('readRides'), async (request) => {
+    const { since, language } = parse(changesInput, request.query);
+    const locale = language ? localeFor(language) : localeOf(request);
+    return (await frameSince(db, { ...request.caller, locale }, since)).frame;
+  });
+
+  /** Resolves with the member, or closes the socket. */
+  async function greet(socket, hello) {
+    const caller = await callers.identify(hello?.token);
+    if (caller.refusal) socket.close(CLOSE.signedOut);
+    if (socket.readyState !== socket.OPEN) return null;
+    const reader = { ...caller, locale: localeFor(hello.language) };
+    await new Subscription({ db, hub, callers, now }, socket, hello.token, reader).start(
+      hello.since,
+    );
+    return caller.member;
+  }
+
+  // Public because a browser can't put a header on a socket: the first message signs it in.
+  app.get('/live', needs(PUBLIC, { websocket: true }), (socket, request) => {
+    const deadline = setTimeout(() => socket.close(CLOSE.signedOut), HELLO_DEADLINE_MS);
+    socket.once('close', () => clearTimeout(deadline));
+    let greeting;
+
+    async function answer(data) {
+      clearTimeout(deadline);
+      const { success, output } = v.safeParse(socketMessage, String(data));
+      const message = success ? output : null;
+      greeting ??= greet(socket, message);
+      const member = await greeting;
+      if (!member) return;
+      contacts.note(member);
+      if (message?.type === 'ping') sendOrDrop(socket, PONG);
+    }
+
+    socket.on('message', (data) => {
+      messages.spend(request.id).catch(() => socket.close(CLOSE.badMessage));
+      answer(data).catch((err) => {
+        request.log.error({ err }, 'Could not serve a socket');
+        socket.close(CLOSE.serverError);
+      });
+    });
+  });
+}

@@ -1,0 +1,49 @@
+// What drivers and the office do to a saved ride. Each function runs inside `log.write`.
+import { randomUUID } from 'node:crypto';
+import { isDriverOf, may } from '../../rules/access.js';
+import { refuse } from '../../rules/refusal.js';
+import { setStatus } from '../../rules/ride/office.js';
+import { answerReport, openReport } from '../../rules/ride/reports.js';
+import { markSeen } from '../../rules/ride/seen.js';
+import { applyTap, trustedTime } from '../../rules/ride/taps.js';
+import { entriesOfRide } from '../log/entries.js';
+import { onlyOnce } from './outcomes.js';
+import { findRide, recordChange } from './rides.js';
+
+async function everDrove(db, member, ride) {
+  if (isDriverOf(member, ride)) return true;
+  return (await entriesOfRide(db, ride)).some(({ driverBefore }) => driverBefore === member.id);
+}
+
+const actionFrom = (rule) =>
+  async function act(transaction, by, reservationId, input) {
+    const { db, company, now } = transaction;
+    const ride = await findRide(db, company.id, reservationId);
+    if (!ride) return refuse('not_found');
+
+    const result = rule(ride, input, { by, now });
+    // A stranger to the ride can't write in its history.
+    if (result.refusal && !(await everDrove(db, by, ride))) return { refusal: result.refusal };
+    return recordChange(transaction, by, ride, result);
+  };
+
+const fromDevice = (rule) => (ride, input, context) =>
+  rule(
+    ride,
+    { ...input, id: input.id ?? randomUUID(), at: trustedTime(input.at, context.now) },
+    context,
+  );
+
+const tap = fromDevice(applyTap);
+
+function changeStatus(ride, input, context) {
+  const { status, at, asDriver, version } = input;
+  if (asDriver || !may(context.by, 'manageRides')) return tap(ride, input, context);
+  if (version !== null && version !== ride.version) return refuse('stale_version');
+  return setStatus(ride, { status, at: at && trustedTime(at, context.now) }, context);
+}
+
+export const statusAction = onlyOnce(actionFrom(changeStatus));
+export const reportAction = onlyOnce(actionFrom(fromDevice(openReport)));
+export const seenAction = actionFrom(fromDevice(markSeen));
+export const answerAction = actionFrom(answerReport);

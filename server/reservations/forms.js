@@ -1,0 +1,68 @@
+// Saving the reservation form, new or edited. Each function runs inside `log.write`.
+import { may } from '../../rules/access.js';
+import { check } from '../../rules/input/check.js';
+import { checkReservation } from '../../rules/input/reservation.js';
+import { editInput } from '../../rules/input/rideActions.js';
+import { refuse, refuseField } from '../../rules/refusal.js';
+import { bookRide, editRide } from '../../rules/ride/office.js';
+import { prepared } from '../db/prepared.js';
+import { findMember } from '../team/members.js';
+import { findRide, recordChange } from './rides.js';
+import { indexWords } from './words.js';
+
+const FIRST_NUMBER = 1001;
+
+const selectLastNumber = prepared((db, $) =>
+  db
+    .selectFrom('reservations')
+    .select((eb) => eb.fn.max('number').as('last'))
+    .where('companyId', '=', $.companyId),
+);
+
+async function readForm({ db, company, now }, input, saved) {
+  const { value: form, refusal } = checkReservation(input, { now: Date.parse(now), saved });
+  if (refusal) return { refusal };
+  if (!form.driverId) return { form: { ...form, driverName: null } };
+  // A ride stays editable after its driver is disabled.
+  if (form.driverId === saved?.driverId) return { form };
+
+  const driver = await findMember(db, company.id, form.driverId);
+  if (!may(driver, 'drive')) return refuseField('driverId', 'input.driver');
+  return { form: { ...form, driverName: driver.displayName } };
+}
+
+async function recordForm(transaction, by, before, change) {
+  await indexWords(transaction, before, change.ride);
+  return recordChange(transaction, by, before, change);
+}
+
+/** A repeat of an `id` changes nothing. For a visitor's booking `by` has a null id and name. */
+export async function createRide(transaction, by, { id, bookedOnline = false }, input) {
+  const { db, company, now } = transaction;
+  const existing = await findRide(db, company.id, id);
+  if (existing) return { ride: existing, repeated: true };
+
+  const { form, refusal } = await readForm(transaction, input);
+  if (refusal) return { refusal };
+  const [{ last }] = await selectLastNumber(db, { companyId: company.id });
+  const identity = {
+    id,
+    companyId: company.id,
+    number: last ? last + 1 : FIRST_NUMBER,
+    bookedOnline,
+  };
+  return recordForm(transaction, by, null, bookRide(form, identity, { by, now }));
+}
+
+export async function updateRide(transaction, by, id, input) {
+  const { db, company, now } = transaction;
+  const ride = await findRide(db, company.id, id);
+  if (!ride) return refuse('not_found');
+  const edit = check(editInput, input);
+  if (edit.refusal) return edit;
+  if (edit.value.version !== ride.version) return refuse('stale_version');
+
+  const { form, refusal } = await readForm(transaction, input, ride);
+  if (refusal) return { refusal };
+  return recordForm(transaction, by, ride, editRide(ride, form, { by, now }));
+}

@@ -1,0 +1,49 @@
+import compress from '@fastify/compress';
+import { mayReadRide } from '../../rules/access.js';
+import { rideListInput } from '../../rules/input/rideActions.js';
+import { refuse } from '../../rules/refusal.js';
+import { needs } from '../http/guard.js';
+import { accepted, parse, Refused } from '../http/refusals.js';
+import { entriesOfRide } from '../log/entries.js';
+import { listRides } from './list.js';
+import { findRide } from './rides.js';
+
+const statusEventOf = ({ id, seq, status, at, receivedAt, byMemberId, location = null }) => ({
+  id: id ?? String(seq),
+  status,
+  at,
+  receivedAt,
+  byMemberId,
+  location,
+});
+
+export default async function rideReadRoutes(app, { db }) {
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+  });
+
+  async function requestedRide({ caller, params }) {
+    const ride = await findRide(db, caller.company.id, params.id);
+    if (!ride) throw new Refused(refuse('not_found'));
+    if (!mayReadRide(caller.member, ride)) throw new Refused(refuse('forbidden'));
+    return ride;
+  }
+
+  app.get('/reservations', needs('readRides'), async ({ caller, query }) =>
+    accepted(await listRides(db, caller, parse(rideListInput, query))),
+  );
+
+  app.get('/reservations/:id', needs('readRides'), requestedRide);
+
+  app.get('/reservations/:id/events', needs('readRides'), async (request) => {
+    const entries = await entriesOfRide(db, await requestedRide(request));
+    return { events: entries.filter(({ status }) => status).map(statusEventOf) };
+  });
+
+  app.get('/reservations/:id/history', needs('manageRides'), async (request) => ({
+    history: await entriesOfRide(db, await requestedRide(request)),
+  }));
+}

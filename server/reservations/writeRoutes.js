@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { mayReadRide } from '../../rules/access.js';
+import {
+  answerInput,
+  newRideInput,
+  reportInput,
+  seenInput,
+  statusInput,
+} from '../../rules/input/rideActions.js';
+import { needs } from '../http/guard.js';
+import { accepted, parse } from '../http/refusals.js';
+import { answerAction, reportAction, seenAction, statusAction } from './actions.js';
+import { createRide, updateRide } from './forms.js';
+
+const ACTION_ROUTES = [
+  { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
+  { path: 'seen', access: 'drive', schema: seenInput, action: seenAction },
+  { path: 'report', access: 'drive', schema: reportInput, action: reportAction },
+  { path: 'answer', access: 'manageRides', schema: answerInput, action: answerAction },
+];
+
+export default async function rideWriteRoutes(app, { log }) {
+  const write = async ({ member, company }, action, ...input) =>
+    accepted(await log.write(company.id, (transaction) => action(transaction, member, ...input)));
+
+  app.post('/reservations', needs('manageRides'), async ({ caller, body }, reply) => {
+    const id = parse(newRideInput, body).id ?? randomUUID();
+    const { ride, repeated } = await write(caller, createRide, { id }, body);
+    return reply.code(repeated ? 200 : 201).send(ride);
+  });
+
+  app.put('/reservations/:id', needs('manageRides'), async ({ caller, params, body }) => {
+    return (await write(caller, updateRide, params.id, body)).ride;
+  });
+
+  for (const { path, access, schema, action } of ACTION_ROUTES) {
+    app.post(`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
+      const { ride } = await write(caller, action, params.id, parse(schema, body));
+      // A repeated tap can arrive after the ride has gone to someone else.
+      return mayReadRide(caller.member, ride)
+        ? ride
+        : { id: ride.id, seq: ride.seq, removed: true };
+    });
+  }
+}

@@ -1,0 +1,21 @@
+import envSchema from 'env-schema';
+
+const optional = (pattern) => ({ type: 'string', default: '', pattern: `^$|${pattern}` });
+const webAddress = optional('^https?://[^\\s/]+');
+
+const schema = {
+  type: 'object',
+  properties: {
+    DATABASE_URL: optional('^postgres(ql)?://'),
+    PUBLIC_URL: webAddress,
+    TRUST_PROXY: optional('.'),
+    CORS_ORIGIN: webAddress,
+    SMTP_URL: optional('^smtps?://'),
+    MAIL_FROM: optional('@'),
+    LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info'], default: 'warn' },
+  },
+};
+
+/** The settings in the environment, each an empty string where it isn't set. */
+export const readSettings = (environment = process.env) =>
+  envSchema({ schema, data: environment, env: false });

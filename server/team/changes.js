@@ -1,0 +1,47 @@
+import { may } from '../../rules/access.js';
+import { refuse } from '../../rules/refusal.js';
+import { dropPasswordLinks } from '../auth/links.js';
+import { setPassword } from '../auth/signIns.js';
+import { madeBy } from '../log/entries.js';
+import {
+  claimEmail,
+  emailTaken,
+  findMember,
+  insertMember,
+  listMembers,
+  updateMember,
+} from './members.js';
+
+export async function addMember({ db, company, append }, by, login) {
+  if (!(await claimEmail(db, login.email))) return emailTaken();
+  const member = await insertMember(db, company.id, login);
+  await append({ kind: 'team', memberId: member.id, ...madeBy(by) });
+  return { member };
+}
+
+async function leavesNoOperator(db, before, after) {
+  if (!may(before, 'manageTeam') || may(after, 'manageTeam')) return false;
+  const team = await listMembers(db, before.companyId);
+  return !team.some((member) => member.id !== before.id && may(member, 'manageTeam'));
+}
+
+export async function changeMember(transaction, caller, id, { passwordHash, ...changes }) {
+  const { db, company, append } = transaction;
+  const before = await findMember(db, company.id, id);
+  if (!before) return refuse('not_found');
+  const member = { ...before, ...changes };
+  if (await leavesNoOperator(db, before, member)) return refuse('invalid', 'errors.lastOperator');
+  const hasNewEmail = member.email !== before.email;
+  if (hasNewEmail && !(await claimEmail(db, member.email))) return emailTaken();
+
+  await updateMember(db, member);
+  if (hasNewEmail || !member.active) await dropPasswordLinks(db, id);
+  if (passwordHash) await setPassword(transaction, id, passwordHash, caller.signInId);
+  const renamed = member.displayName !== before.displayName;
+  await append({ kind: 'team', memberId: id, renamed, ...madeBy(caller.member) });
+  return { member };
+}
+
+/** The row stays, so that the member's rides keep their name. */
+export const removeMember = (transaction, caller, id) =>
+  changeMember(transaction, caller, id, { active: false, phone: '', removedAt: transaction.now });

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+
+/** What may leave the server. The password hash is not among them. */
+export const MEMBER_COLUMNS = [
+  'members.id',
+  'members.companyId',
+  'email',
+  'displayName',
+  'phone',
+  'role',
+  'drives',
+  'active',
+  'lastSignInAt',
+  'lastContactAt',
+];
+
+export const memberFrom = (row) => ({
+  id: row.id,
+  companyId: row.companyId,
+  email: row.email,
+  displayName: row.displayName,
+  phone: row.phone,
+  role: row.role,
+  drives: Boolean(row.drives),
+  active: Boolean(row.active),
+  lastSignInAt: row.lastSignInAt,
+  lastContactAt: row.lastContactAt,
+});
+
+const teamOf = (db, companyId) =>
+  db
+    .selectFrom('members')
+    .select(MEMBER_COLUMNS)
+    .where('companyId', '=', companyId)
+    .where('removedAt', 'is', null);
+
+export async function listMembers(db, companyId) {
+  const members = (await teamOf(db, companyId).execute()).map(memberFrom);
+  return members.sort((a, b) => a.displayName.localeCompare(b.displayName));
+}
+
+export async function findMember(db, companyId, id) {
+  const row = await teamOf(db, companyId).where('id', '=', id).executeTakeFirst();
+  return row && memberFrom(row);
+}
+
+export const findLogin = (db, email) =>
+  db
+    .selectFrom('members')
+    .select(['id', 'companyId', 'email', 'passwordHash', 'active'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+/** Whether an email is free. A removed member keeps theirs only until someone else needs it. */
+export async function claimEmail(db, email) {
+  await db
+    .updateTable('members')
+    .set({ email: null })
+    .where('email', '=', email)
+    .where('removedAt', 'is not', null)
+    .execute();
+  return !(await findLogin(db, email));
+}
+
+export function emailTaken() {
+  const message = { key: 'errors.email_taken' };
+  return { refusal: { code: 'email_taken', ...message, fields: { email: message } } };
+}
+
+export async function insertMember(db, companyId, login) {
+  const row = await db
+    .insertInto('members')
+    .values({ ...login, id: randomUUID(), companyId, drives: Number(login.drives), active: 1 })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return memberFrom(row);
+}
+
+export const updateMember = (
+  db,
+  { id, email, displayName, phone, role, drives, active, removedAt },
+) =>
+  db
+    .updateTable('members')
+    .set({
+      email,
+      displayName,
+      phone,
+      role,
+      drives: Number(drives),
+      active: Number(active),
+      removedAt,
+    })
+    .where('id', '=', id)
+    .execute();

@@ -1,0 +1,53 @@
+import { memberChangeInput, newMemberInput } from '../../rules/input/member.js';
+import { refuse } from '../../rules/refusal.js';
+import { createLink, HANDED_LINK_MS } from '../auth/links.js';
+import { hashPassword } from '../auth/passwords.js';
+import { needs } from '../http/guard.js';
+import { accepted, parse, Refused } from '../http/refusals.js';
+import { addMember, changeMember, removeMember } from './changes.js';
+import { findMember, listMembers } from './members.js';
+
+const withHashedPassword = async ({ password, ...login }) => ({
+  ...login,
+  passwordHash: password ? await hashPassword(password) : null,
+});
+
+export default async function teamRoutes(app, { db, log, contacts, now }) {
+  async function requestedMember({ caller, params }) {
+    const member = await findMember(db, caller.company.id, params.id);
+    if (!member) throw new Refused(refuse('not_found'));
+    return member;
+  }
+
+  const write = async (caller, work) => accepted(await log.write(caller.company.id, work)).member;
+
+  app.get('/members', needs('readTeam'), async ({ caller }) => ({
+    members: (await listMembers(db, caller.company.id)).map(contacts.withLatest),
+  }));
+
+  app.get('/members/:id', needs('readTeam'), async (request) =>
+    contacts.withLatest(await requestedMember(request)),
+  );
+
+  app.post('/members', needs('manageTeam'), async ({ caller, body }, reply) => {
+    const login = await withHashedPassword(parse(newMemberInput, body));
+    return reply
+      .code(201)
+      .send(await write(caller, (transaction) => addMember(transaction, caller.member, login)));
+  });
+
+  app.patch('/members/:id', needs('manageTeam'), async ({ caller, params, body }) => {
+    const changes = await withHashedPassword(parse(memberChangeInput, body));
+    return write(caller, (transaction) => changeMember(transaction, caller, params.id, changes));
+  });
+
+  app.delete('/members/:id', needs('manageTeam'), async ({ caller, params }) => {
+    await write(caller, (transaction) => removeMember(transaction, caller, params.id));
+    return {};
+  });
+
+  app.post('/members/:id/link', needs('manageTeam'), async (request, reply) => {
+    const { id } = await requestedMember(request);
+    return reply.code(201).send(await createLink(db, id, now() + HANDED_LINK_MS));
+  });
+}
