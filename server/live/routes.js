@@ -54,8 +54,7 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
     return caller.member;
   }
 
-  // Public because a browser can't put a header on a socket: the first message signs it in.
-  app.get('/live', needs(PUBLIC, { websocket: true }), (socket, request) => {
+  function wsHandler(socket, request) {
     const deadline = setTimeout(() => socket.close(CLOSE.signedOut), HELLO_DEADLINE_MS);
     socket.once('close', () => clearTimeout(deadline));
     let greeting;
@@ -78,5 +77,8 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
         socket.close(CLOSE.serverError);
       });
     });
-  });
+  }
+
+  // Public because a browser can't put a header on a socket: the first message signs it in.
+  app.get('/live', needs(PUBLIC, { wsHandler }), (_, reply) => reply.callNotFound());
 }
