@@ -54,8 +54,11 @@ const serializers = {
 const querystringParser = (text) =>
   Object.fromEntries(Object.entries(parseQuery(text)).filter(([, value]) => value !== ''));
 
-/** The whole server on an open database. `now` is its clock, and `logStream` takes its log. */
-export async function buildApp({ database, settings, now = Date.now, logStream }) {
+/**
+ * The whole server on an open database. `now` is its clock, `logStream` takes its log, and
+ * `prepare(app)` runs before any route is added.
+ */
+export async function buildApp({ database, settings, now = Date.now, logStream, prepare }) {
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL, serializers, stream: logStream },
     trustProxy: settings.TRUST_PROXY || false,
@@ -96,6 +99,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream }
     sendRefusal(request, reply, refuse('not_found').refusal),
   );
 
+  prepare?.(app);
   for (const subject of SUBJECTS) app.register(subject, services);
   return app;
 }

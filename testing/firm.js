@@ -5,7 +5,7 @@ import { HOUR, MINUTE, toInstant } from '../rules/time.js';
 
 export const PASSWORD = 'correct horse battery';
 
-const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
+export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 
 /** `call` resolves with `{status, body, headers}`. The verbs resolve with the body, or throw. */
 export function caller(url, accessToken) {
@@ -78,16 +78,17 @@ function person(url, grant) {
 export const signIn = async (url, email, password = PASSWORD) =>
   person(url, await caller(url).post('/auth/login', { email, password }));
 
+export const firmDetails = (details) => ({
+  name: 'Harbor Black Car',
+  timezone: 'America/New_York',
+  operator: 'Jo Brandt',
+  email: newEmail(),
+  password: PASSWORD,
+  ...details,
+});
+
 export async function setUpFirm(url, token, details) {
-  const grant = await caller(url).post('/setup', {
-    token,
-    name: 'Harbor Black Car',
-    timezone: 'America/New_York',
-    operator: 'Jo Brandt',
-    email: newEmail(),
-    password: PASSWORD,
-    ...details,
-  });
+  const grant = await caller(url).post('/setup', firmDetails({ token, ...details }));
   const operator = person(url, grant);
 
   async function hire(role, displayName, more) {

@@ -7,7 +7,7 @@ import { caller, setUpFirm } from './firm.js';
 
 /**
  * The real server, in this process, on a free loopback port. `environment` holds its settings,
- * `place` is a database to share or reopen, and `prepare(app)` runs before it listens.
+ * `place` is a database to share or reopen, and `prepare(app)` runs before routes are added.
  */
 export async function startServer({ environment, place, port = 0, logStream, prepare } = {}) {
   const scratch = place ?? (await scratchDatabase());
@@ -15,9 +15,10 @@ export async function startServer({ environment, place, port = 0, logStream, pre
   let clockOffset = 0;
   const now = () => Date.now() + clockOffset;
   const settings = readSettings({ LOG_LEVEL: 'error', ...environment });
-  const app = await buildApp({ database, settings, now, logStream });
-  prepare?.(app);
+  const app = await buildApp({ database, settings, now, logStream, prepare });
   const url = await app.listen({ host: '127.0.0.1', port });
+  const newSetupToken = async () =>
+    (await createLink(database.db, null, now() + HANDED_LINK_MS)).token;
 
   return {
     url,
@@ -29,10 +30,8 @@ export async function startServer({ environment, place, port = 0, logStream, pre
     advanceClock(milliseconds) {
       clockOffset += milliseconds;
     },
-    async addFirm(details) {
-      const { token } = await createLink(database.db, null, now() + HANDED_LINK_MS);
-      return setUpFirm(url, token, details);
-    },
+    newSetupToken,
+    addFirm: async (details) => setUpFirm(url, await newSetupToken(), details),
     async stop() {
       const closing = app.close();
       app.server.closeAllConnections();
