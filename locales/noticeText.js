@@ -2,8 +2,16 @@ import { fieldsForDriver } from '../rules/ride/seen.js';
 
 const line = (...parts) => parts.filter(Boolean).join(' · ');
 
+const phrasesByTranslator = new WeakMap();
+
+/** A catalogue's text, looked up once for each fixed-language `t`: these are read for every tap. */
+function phrase(t, key) {
+  if (!phrasesByTranslator.has(t)) phrasesByTranslator.set(t, {});
+  return (phrasesByTranslator.get(t)[key] ??= t(key, { skipInterpolation: true }));
+}
+
 const tripLabel = ({ trip }, t) =>
-  line(t('ride.trip', { number: trip.number }), trip.passengerName);
+  line(phrase(t, 'ride.trip').replace('{{number}}', trip.number), trip.passengerName);
 
 function changed(entry, t, formats) {
   const news = fieldsForDriver(entry.changes).map((field) => {
@@ -34,7 +42,7 @@ const WRITERS = {
     body: t('notices.unassigned'),
   }),
   status: (entry, t) => ({
-    title: `${entry.byName}: ${t(`ride.status.${entry.status}`)}`,
+    title: `${entry.byName}: ${phrase(t, `ride.status.${entry.status}`)}`,
     body: tripLabel(entry, t),
   }),
   report: (entry, t) => ({

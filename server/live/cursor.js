@@ -4,7 +4,9 @@ import { OFFICE } from '../../rules/notices.js';
 // Past this, loading the lists again is quicker than reading the log.
 const MOST_ENTRIES_BEHIND = 100_000;
 
-const prefixFor = (member, epoch) => `${epoch}.${isOffice(member) ? OFFICE : member.id}.`;
+export const audienceOf = (member) => (isOffice(member) ? OFFICE : member.id);
+
+const prefixFor = (member, epoch) => `${epoch}.${audienceOf(member)}.`;
 
 export const cursorFor = (member, { epoch, seq }) => `${prefixFor(member, epoch)}${seq}`;
 

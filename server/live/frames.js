@@ -21,7 +21,7 @@ export function noticesOf(entry, ride, { member, company, head, locale }) {
         kind,
         entry,
         locale.t,
-        createFormats({ ...locale, timezone: company.timezone }),
+        createFormats({ timezone: company.timezone, ...locale }),
       ),
     }));
 }
@@ -70,8 +70,8 @@ export function frameOf(page, after, reader) {
   };
 }
 
-export const hasNews = ({ reservations, removed, refetch }) =>
-  reservations.length > 0 || removed.length > 0 || refetch !== undefined;
+export const hasNews = ({ type, reservations, removed, refetch }) =>
+  type === 'reset' || reservations.length > 0 || removed.length > 0 || refetch !== undefined;
 
 export const resetFrame = ({ member, head }) => ({
   type: 'reset',

@@ -1,29 +1,37 @@
+import { OFFICE } from '../../rules/notices.js';
 import { SECOND } from '../../rules/time.js';
 import { companyFrom } from '../company/companies.js';
 import { prepared } from '../db/prepared.js';
 import { readPage } from '../log/pages.js';
+import { audienceOf } from './cursor.js';
 
 const selectCompany = prepared((db, $) =>
   db.selectFrom('companies').selectAll().where('id', '=', $.companyId),
 );
 
-/** The members that a page names, so that a tap doesn't cost a look from every driver's socket. */
-function broadcastOf(page, row) {
-  const drivers = new Set();
+/** Hands a page to the office and the members it names, so that a tap costs other drivers nothing. */
+function handRound(channel, page, row) {
+  const named = new Set();
   const accounts = new Set();
-  for (const entry of page.entries) {
-    drivers.add(entry.driverBefore).add(entry.driverAfter);
-    accounts.add(entry.memberId);
+  for (const { driverBefore, driverAfter, memberId } of page.entries) {
+    named.add(driverBefore).add(driverAfter).add(memberId);
+    accounts.add(memberId);
   }
-  return {
+  const broadcast = {
     page,
-    drivers,
+    after: channel.seq,
+    named,
     accounts,
-    isForEveryone: page.entries.some(({ kind }) => kind === 'company'),
     company: companyFrom(row),
     head: { epoch: row.epoch, seq: page.seq },
     encodedFrames: new Map(),
   };
+  channel.seq = page.seq;
+
+  const isForEveryone = page.entries.some(({ kind }) => kind === 'company');
+  for (const audience of isForEveryone ? channel.audiences.keys() : [OFFICE, ...named]) {
+    channel.audiences.get(audience)?.forEach((listener) => listener(broadcast));
+  }
 }
 
 /** Follows the log of each company that has a socket on this server, and hands its pages round. */
@@ -33,10 +41,7 @@ export function createHub({ db, log, logger }) {
   async function relay(companyId, channel) {
     const [row] = await selectCompany(db, { companyId });
     while (channel.seq < row.seq) {
-      const page = await readPage(db, { companyId, after: channel.seq, upTo: row.seq });
-      channel.seq = page.seq;
-      const broadcast = broadcastOf(page, row);
-      for (const listener of channel.listeners) listener(broadcast);
+      handRound(channel, await readPage(db, { companyId, after: channel.seq, upTo: row.seq }), row);
     }
   }
 
@@ -60,15 +65,24 @@ export function createHub({ db, log, logger }) {
   const timer = setInterval(() => [...channels.keys()].forEach(wake), SECOND);
 
   return {
-    /** Calls `listener(broadcast)` with each later page of the caller's company. Returns how to stop. */
-    listen({ company, head }, listener) {
+    /**
+     * Calls `listener(broadcast)` with each page after `reached()` that may concern the caller,
+     * until `stop()`.
+     */
+    listen({ member, company, head }, listener) {
       if (!channels.has(company.id))
-        channels.set(company.id, { seq: head.seq, listeners: new Set() });
-      const { listeners } = channels.get(company.id);
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-        if (listeners.size === 0) channels.delete(company.id);
+        channels.set(company.id, { seq: head.seq, audiences: new Map() });
+      const channel = channels.get(company.id);
+      const audience = audienceOf(member);
+      const listeners = channel.audiences.get(audience) ?? new Set();
+      channel.audiences.set(audience, listeners.add(listener));
+      return {
+        reached: () => channel.seq,
+        stop() {
+          listeners.delete(listener);
+          if (listeners.size === 0) channel.audiences.delete(audience);
+          if (channel.audiences.size === 0) channels.delete(company.id);
+        },
       };
     },
     close: () => clearInterval(timer),

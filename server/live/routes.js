@@ -39,7 +39,7 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
   app.get('/changes', needs('readRides'), async (request) => {
     const { since, language } = parse(changesInput, request.query);
     const locale = language ? localeFor(language) : localeOf(request);
-    return (await frameSince(db, { ...request.caller, locale }, since)).frame;
+    return (await frameSince(db, { locale, ...request.caller }, since)).frame;
   });
 
   /** Resolves with the member, or closes the socket. */
@@ -47,7 +47,7 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
     const caller = await callers.identify(hello?.token);
     if (caller.refusal) socket.close(CLOSE.signedOut);
     if (socket.readyState !== socket.OPEN) return null;
-    const reader = { ...caller, locale: localeFor(hello.language) };
+    const reader = { locale: localeFor(hello.language), ...caller };
     await new Subscription({ db, hub, callers, now }, socket, hello.token, reader).start(
       hello.since,
     );
