@@ -1,3 +1,5 @@
+const MOST_ITEMS_PER_QUERY = 64;
+
 class Slot {
   constructor(name) {
     this.name = name;
@@ -11,12 +13,35 @@ const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
  * `slots.name` where a value goes; the result is `(db, values) => rows`.
  */
 export function prepared(build) {
-  let query;
+  let compiled;
   return async (db, values) => {
-    query ??= build(db, slots).compile();
-    const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    compiled ??= build(db, slots).compile();
+    const { sql, query, queryId } = compiled;
+    const parameters = compiled.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
+    return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
+}
+
+/**
+ * The same for a query about each item of a list. `build(db, slots, items)` also gets a slot for
+ * each item; the result is `(db, values, list) => rows`. A long list takes several queries.
+ */
+export function preparedForList(build) {
+  const byLength = [];
+  return async (db, values, list) => {
+    const rows = [];
+    for (let start = 0; start < list.length; start += MOST_ITEMS_PER_QUERY) {
+      const items = list.slice(start, start + MOST_ITEMS_PER_QUERY);
+      byLength[items.length] ??= preparedFor(items.length);
+      rows.push(...(await byLength[items.length](db, Object.assign(items, values))));
+    }
+    return rows;
+  };
+
+  function preparedFor(length) {
+    const items = Array.from({ length }, (_, index) => slots[index]);
+    return prepared((db) => build(db, slots, items));
+  }
 }
 
 /** A slot for each of these columns, named after it. */

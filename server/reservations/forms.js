@@ -32,8 +32,8 @@ async function readForm({ db, company, now }, input, saved) {
 }
 
 async function recordForm(transaction, by, before, change) {
-  await indexWords(transaction, before, change.ride);
-  return recordChange(transaction, by, before, change);
+  const words = await indexWords(transaction, before, change.ride);
+  return recordChange(transaction, by, before, change, words);
 }
 
 /** A repeat of an `id` changes nothing. For a visitor's booking `by` has a null id and name. */

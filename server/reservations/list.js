@@ -2,49 +2,110 @@ import { sql } from 'kysely';
 import { isOffice } from '../../rules/access.js';
 import { refuseField } from '../../rules/refusal.js';
 import { termsOf } from '../../rules/search.js';
-import { endOfDay, startOfDay } from '../../rules/time.js';
+import { isFinished } from '../../rules/status.js';
+import { DAY, endOfDay, startOfDay, toInstant } from '../../rules/time.js';
+import { candidateBatches } from './candidates.js';
 import { rideFrom, selectRides } from './rides.js';
-import { numbersMatching } from './words.js';
+import { hasTerm, indexDayOf } from './words.js';
 
-const PAGE_MARK = /^([\dTZ:.-]{24})_(\d{1,9})$/;
+const PAGE_MARK = /^(\d{4}-[\dT:.-]{18}Z)_(\d{1,9})$/;
+const ALL_TIME = { from: '0001-01-01T00:00:00.000Z', until: '9999-01-01T00:00:00.000Z' };
 
 const pageMarkOf = ({ pickupAt, number }) => `${pickupAt}_${number}`;
 
-function conditionsFor(db, { member, company }, { date, from, to, status, open, driverId, q }) {
-  const terms = termsOf(q, company.country);
+function readPageMark(text) {
+  const [, pickupAt, number] = PAGE_MARK.exec(text) ?? [];
+  return Number.isNaN(Date.parse(pickupAt)) ? null : { pickupAt, number: Number(number) };
+}
+
+/** The pickup times left to look at, as one range, since SQLite seeks by only one of each bound. */
+function periodOf({ date, from, to, order }, mark, timezone) {
+  const starts = [date, from].filter(Boolean).map((day) => startOfDay(day, timezone));
+  const ends = [date, to].filter(Boolean).map((day) => endOfDay(day, timezone));
+  if (mark && order === 'asc') starts.push(mark.pickupAt);
+  if (mark && order === 'desc') ends.push(toInstant(Date.parse(mark.pickupAt) + 1));
+  return narrowed(ALL_TIME, starts, ends);
+}
+
+const narrowed = ({ from, until }, starts, ends) => ({
+  from: [from, ...starts].sort().at(-1),
+  until: [until, ...ends].sort().at(0),
+});
+
+// A literal, since a partial index serves only a condition that the planner can see.
+const isFlagged = (column) => [column, '=', sql.lit(1)];
+
+/** Conditions with an index of their own, which leaves few enough rides to check one by one. */
+function shortlistOf(member, { driverId, open, status }) {
+  const isOnlyOpen = open || status?.every((status) => !isFinished({ status }));
   return [
-    ['reservations.companyId', '=', company.id],
     !isOffice(member) && ['driverId', '=', member.id],
     driverId && ['driverId', '=', driverId],
-    ...[date, from].map((day) => day && ['pickupAt', '>=', startOfDay(day, company.timezone)]),
-    ...[date, to].map((day) => day && ['pickupAt', '<', endOfDay(day, company.timezone)]),
-    status && ['status', 'in', status],
-    // A literal, since a partial index serves only a condition that the planner can see.
-    open && ['open', '=', sql.lit(1)],
-    terms.length > 0 && ['number', 'in', numbersMatching(db, company.id, terms)],
-    // A query of nothing but punctuation starts no word.
-    q && terms.length === 0 && ['number', '<', 0],
+    isOnlyOpen && isFlagged('open'),
   ].filter(Boolean);
 }
 
-/** One page of the rides that the caller may read, in pickup order. */
-export async function listRides(db, caller, { order, limit, after, ...filters }) {
-  let query = selectRides(db)
-    .orderBy('pickupAt', order)
-    .orderBy('number', order)
-    .limit(limit + 1);
-  for (const condition of conditionsFor(db, caller, filters)) query = query.where(...condition);
+/** The limit keeps a planner from merging this into the outer query and walking that one's index. */
+const numbered = (db, companyId, numbers) =>
+  db
+    .selectFrom('reservations')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('number', 'in', numbers)
+    .limit(numbers.length)
+    .as('reservations');
 
-  if (after) {
-    const [, pickupAt, number] = PAGE_MARK.exec(after) ?? [];
-    if (!pickupAt) return refuseField('after', 'input.page');
-    const beyond = order === 'asc' ? '>' : '<';
-    query = query.where((eb) =>
-      eb(eb.refTuple('pickupAt', 'number'), beyond, eb.tuple(pickupAt, Number(number))),
-    );
+function ridesOfBatch(db, companyId, period, { numbers, day }) {
+  const { from, until } =
+    day === undefined
+      ? period
+      : narrowed(period, [toInstant(day * DAY)], [toInstant((day + 1) * DAY)]);
+  return selectRides(db, numbers && numbered(db, companyId, numbers))
+    .where('reservations.companyId', '=', companyId)
+    .where('pickupAt', '>=', from)
+    .where('pickupAt', '<', until);
+}
+
+const isBeyond = (mark, order) => (eb) =>
+  eb('pickupAt', '!=', mark.pickupAt).or('number', order === 'asc' ? '>' : '<', mark.number);
+
+/** One page of the rides that the caller may read, in pickup order: `{rows, next}`. */
+export async function listRides(db, { member, company }, filters) {
+  const { q, status, order, limit, after } = filters;
+  const mark = after && readPageMark(after);
+  if (after && !mark) return refuseField('after', 'input.page');
+  const terms = termsOf(q, company.country);
+  // A query of nothing but punctuation starts no word.
+  if (q && terms.length === 0) return { rows: [], next: null };
+
+  const period = periodOf(filters, mark, company.timezone);
+  const shortlist = shortlistOf(member, filters);
+  const conditions = [
+    ...shortlist,
+    ...terms.map(hasTerm),
+    status && ['status', 'in', status],
+    shortlist.length === 0 && String(status) === 'cancelled' && isFlagged('cancelled'),
+    mark && [isBeyond(mark, order)],
+  ].filter(Boolean);
+  const days = { firstDay: indexDayOf(period.from), lastDay: indexDayOf(period.until) };
+  const batches =
+    q && shortlist.length === 0
+      ? candidateBatches(db, { companyId: company.id, terms, order, ...days })
+      : [{}];
+
+  const rows = [];
+  for await (const batch of batches) {
+    const query = conditions
+      .reduce(
+        (rides, condition) => rides.where(...condition),
+        ridesOfBatch(db, company.id, period, batch),
+      )
+      .orderBy('pickupAt', order)
+      .orderBy('number', order)
+      .limit(limit + 1 - rows.length);
+    rows.push(...(await query.execute()));
+    if (rows.length > limit)
+      return { rows: rows.slice(0, limit), next: pageMarkOf(rideFrom(rows[limit - 1])) };
   }
-
-  const rows = await query.execute();
-  const reservations = rows.slice(0, limit).map(rideFrom);
-  return { reservations, next: rows.length > limit ? pageMarkOf(reservations.at(-1)) : null };
+  return { rows, next: null };
 }

@@ -31,6 +31,6 @@ export const onlyOnce = (action) =>
 
     const result = await action(transaction, by, reservationId, input);
     const refusal = result.refusal ? JSON.stringify(result.refusal) : null;
-    await insertOutcome(transaction.db, { ...key, reservationId, refusal });
+    await insertOutcome(transaction.db, { reservationId, refusal, ...key });
     return result;
   };

@@ -6,7 +6,7 @@ import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { entriesOfRide } from '../log/entries.js';
 import { listRides } from './list.js';
-import { findRide } from './rides.js';
+import { findRide, rideJsonFrom } from './rides.js';
 
 const statusEventOf = ({ id, seq, status, at, receivedAt, byMemberId, location = null }) => ({
   id: id ?? String(seq),
@@ -32,9 +32,11 @@ export default async function rideReadRoutes(app, { db }) {
     return ride;
   }
 
-  app.get('/reservations', needs('readRides'), async ({ caller, query }) =>
-    accepted(await listRides(db, caller, parse(rideListInput, query))),
-  );
+  app.get('/reservations', needs('readRides'), async ({ caller, query }, reply) => {
+    const { rows, next } = accepted(await listRides(db, caller, parse(rideListInput, query)));
+    reply.type('application/json');
+    return `{"reservations":[${rows.map(rideJsonFrom).join()}],"next":${JSON.stringify(next)}}`;
+  });
 
   app.get('/reservations/:id', needs('readRides'), requestedRide);
 

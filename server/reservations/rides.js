@@ -3,13 +3,17 @@ import { columnSlots, prepared } from '../db/prepared.js';
 import { madeBy } from '../log/entries.js';
 
 /** Rides with their driver's name, which is joined in so that a rename reaches every ride. */
-export const selectRides = (db) =>
+export const selectRides = (db, reservations = 'reservations') =>
   db
-    .selectFrom('reservations')
+    .selectFrom(reservations)
     .leftJoin('members', 'members.id', 'reservations.driverId')
     .select(['reservations.data as ride', 'members.displayName as driverName']);
 
 export const rideFrom = ({ ride, driverName }) => Object.assign(JSON.parse(ride), { driverName });
+
+/** The same as JSON. Parsing a long list only to write it out again would double its cost. */
+export const rideJsonFrom = ({ ride, driverName }) =>
+  `${ride.slice(0, -1)},"driverName":${JSON.stringify(driverName)}}`;
 
 const selectRide = prepared((db, $) =>
   selectRides(db)
@@ -22,12 +26,14 @@ export async function findRide(db, companyId, id) {
   return row && rideFrom(row);
 }
 
-const INDEXED_COLUMNS = ['pickupAt', 'driverId', 'open'];
+const INDEXED_COLUMNS = ['pickupAt', 'driverId', 'open', 'cancelled'];
 
 const insertRow = prepared((db) =>
   db
     .insertInto('reservations')
-    .values(columnSlots('companyId', 'id', 'number', 'status', 'data', ...INDEXED_COLUMNS)),
+    .values(
+      columnSlots('companyId', 'id', 'number', 'status', 'data', 'words', ...INDEXED_COLUMNS),
+    ),
 );
 
 const updateOf = (...columns) =>
@@ -42,14 +48,18 @@ const updateOf = (...columns) =>
 // SQLite rewrites the index entries of every column that is set, changed or not.
 const updateInPlace = updateOf('status', 'data');
 const updateWithIndexes = updateOf('status', 'data', ...INDEXED_COLUMNS);
+const updateWithWords = updateOf('status', 'data', 'words', ...INDEXED_COLUMNS);
 
-function columnsOf(ride) {
+function columnsOf(ride, data, words) {
   const { companyId, id, number, status, pickupAt, driverId } = ride;
-  return { companyId, id, number, status, pickupAt, driverId, open: Number(isOpen(ride)) };
+  const open = Number(isOpen(ride));
+  const cancelled = Number(status === 'cancelled');
+  return { companyId, id, number, status, pickupAt, driverId, open, cancelled, data, words };
 }
 
 function statementFor(before, columns) {
   if (!before) return insertRow;
+  if (columns.words) return updateWithWords;
   const previous = columnsOf(before);
   return INDEXED_COLUMNS.every((name) => previous[name] === columns[name])
     ? updateInPlace
@@ -58,21 +68,22 @@ function statementFor(before, columns) {
 
 /**
  * The one way that a ride is stored: the result of a rule in `rules/ride/`, written with its log
- * entry. A result without an entry changes nothing. `before` is null for a new ride.
+ * entry. A result without an entry changes nothing. `before` is null for a new ride. `words`, from
+ * `indexWords`, comes with any change to the ride's text or pickup time.
  */
-export async function recordChange({ db, append }, by, before, result) {
+export async function recordChange({ db, append }, by, before, result, words) {
   if (!result.entry) return result;
   const { id, number, passengerName, pickupAt, status, driverId } = result.ride;
   const seq = await append({
-    ...result.entry,
-    ...madeBy(by),
     reservationId: id,
     driverBefore: before?.driverId ?? null,
     driverAfter: driverId,
     trip: { number, passengerName, pickupAt, status },
+    ...result.entry,
+    ...madeBy(by),
   });
   const ride = { ...result.ride, seq };
-  const columns = columnsOf(ride);
-  await statementFor(before, columns)(db, { ...columns, data: JSON.stringify(ride) });
+  const columns = columnsOf(ride, JSON.stringify({ ...ride, driverName: undefined }), words);
+  await statementFor(before, columns)(db, columns);
   return { refusal: result.refusal, ride };
 }

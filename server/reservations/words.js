@@ -1,42 +1,65 @@
+// The search index: a row for each word of each ride, filed under the day of its pickup. That keeps
+// a booking's rows close together, and lets a search stop at the day on which its page is full.
 import { rideWordsOf } from '../../rules/search.js';
-import { columnSlots, prepared } from '../db/prepared.js';
+import { DAY } from '../../rules/time.js';
+import { prepared, preparedForList } from '../db/prepared.js';
 
-const LAST_CHARACTER = '\u{10FFFF}';
+/** Days since 1970 in UTC, so that the index outlives a change of the company's zone. */
+export const indexDayOf = (instant) => Math.floor(Date.parse(instant) / DAY);
 
-const insertWord = prepared((db) =>
-  db
-    .insertInto('reservationWords')
-    .values(columnSlots('companyId', 'word', 'number'))
-    .onConflict((conflict) => conflict.doNothing()),
+/** The condition that one of a ride's words starts with a term, which is only letters and digits. */
+export const hasTerm = (term) => ['words', 'like', `% ${term}%`];
+
+const insertWords = preparedForList((db, { companyId, day, number }, words) =>
+  db.insertInto('reservationWords').values(words.map((word) => ({ companyId, day, word, number }))),
 );
 
-const deleteWord = prepared((db, $) =>
+const deleteWords = preparedForList((db, $, words) =>
   db
     .deleteFrom('reservationWords')
     .where('companyId', '=', $.companyId)
-    .where('word', '=', $.word)
+    .where('day', '=', $.day)
+    .where('word', 'in', words)
     .where('number', '=', $.number),
 );
 
-/** Brings the search index into line with a ride's new text. */
-export async function indexWords({ db, company }, before, ride) {
-  const stale = new Set(before ? rideWordsOf(before, company.country) : []);
-  const key = { companyId: company.id, number: ride.number };
-  for (const word of rideWordsOf(ride, company.country)) {
-    if (!stale.delete(word)) await insertWord(db, { ...key, word });
-  }
-  for (const word of stale) await deleteWord(db, { ...key, word });
+const selectWords = prepared((db, $) =>
+  db
+    .selectFrom('reservations')
+    .select('words')
+    .where('companyId', '=', $.companyId)
+    .where('id', '=', $.id),
+);
+
+const placeOf = ({ companyId, pickupAt, number }) => ({
+  companyId,
+  day: indexDayOf(pickupAt),
+  number,
+});
+
+/** Takes out the rows that an edit makes wrong, and returns the words that stay where they are. */
+async function dropStale(db, before, ride, words) {
+  // As stored, not worked out again: a phone's words depend on the company's country at the time.
+  const [row] = await selectWords(db, before);
+  const stored = row.words.trim().split(' ');
+  const staysOnItsDay = indexDayOf(before.pickupAt) === indexDayOf(ride.pickupAt);
+  const wanted = new Set(staysOnItsDay ? words : []);
+  await deleteWords(
+    db,
+    placeOf(before),
+    stored.filter((word) => !wanted.has(word)),
+  );
+  return stored.filter((word) => wanted.has(word));
 }
 
-/** A query for the numbers of the rides in which each term starts some word. */
-export function numbersMatching(db, companyId, terms) {
-  const [first, ...others] = terms.map((term) =>
-    db
-      .selectFrom('reservationWords')
-      .select('number')
-      .where('companyId', '=', companyId)
-      .where('word', '>=', term)
-      .where('word', '<', term + LAST_CHARACTER),
+/** Brings the index into line with a ride's new text. Returns what goes in its `words` column. */
+export async function indexWords({ db, company }, before, ride) {
+  const words = rideWordsOf(ride, company.country);
+  const kept = new Set(before && (await dropStale(db, before, ride, words)));
+  await insertWords(
+    db,
+    placeOf(ride),
+    words.filter((word) => !kept.has(word)),
   );
-  return others.reduce((query, other) => query.intersect(other), first);
+  return ` ${words.join(' ')}`;
 }

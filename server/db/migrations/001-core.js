@@ -60,6 +60,8 @@ export async function up(db, { text, keyedOnly }) {
       .addColumn('driverId', text, (column) => column.references('members.id'))
       .addColumn('status', text, required)
       .addColumn('open', 'integer', required)
+      .addColumn('cancelled', 'integer', required)
+      .addColumn('words', text, required)
       .addColumn('data', text, required)
       .addPrimaryKeyConstraint('reservationsKey', ['companyId', 'id']),
     schema
@@ -85,13 +87,19 @@ export async function up(db, { text, keyedOnly }) {
       .on('reservations')
       .columns(['companyId', 'open', 'driverId', 'pickupAt', 'number'])
       .where(sql.ref('open'), '=', 1),
+    schema
+      .createIndex('reservationsCancelled')
+      .on('reservations')
+      .columns(['companyId', 'cancelled', 'pickupAt', 'number'])
+      .where(sql.ref('cancelled'), '=', 1),
 
     schema
       .createTable('reservationWords')
       .addColumn('companyId', text, required)
+      .addColumn('day', 'integer', required)
       .addColumn('word', text, required)
       .addColumn('number', 'integer', required)
-      .addPrimaryKeyConstraint('reservationWordsKey', ['companyId', 'word', 'number'])
+      .addPrimaryKeyConstraint('reservationWordsKey', ['companyId', 'day', 'word', 'number'])
       .modifyEnd(keyedOnly),
 
     schema
