@@ -8,13 +8,17 @@ moment.locale('en');
 
 const VALUE_LENGTH = 80;
 
+/** The parts that aren't empty, as one line. */
+export const line = (...parts) => parts.filter(Boolean).join(' · ');
+
 /** Times and ride values in words, for one reader, in the company's zone. */
 export function createFormats({ t, language, hour12, timezone }) {
   const zoned = (time, pattern) =>
     moment.tz(new Date(time), timezone).locale(language).format(pattern);
   const calendar = (day, key) => moment.utc(day).locale(language).format(t(key));
 
-  const time = (instant) => zoned(instant, hour12 ? 'h:mm A' : 'HH:mm');
+  const timePattern = hour12 ? 'h:mm A' : 'HH:mm';
+  const time = (instant) => zoned(instant, timePattern);
   const day = (isoDay) => calendar(isoDay, 'ride.format.day');
   const date = (instant) => day(dayOf(instant, timezone));
   const dateTime = (instant) => `${date(instant)}, ${time(instant)}`;
@@ -55,6 +59,7 @@ export function createFormats({ t, language, hour12, timezone }) {
     timeBeside,
     duration,
     value,
+    clock: (hoursMinutes) => moment.utc(hoursMinutes, 'HH:mm').format(timePattern),
     longDay: (isoDay) => calendar(isoDay, 'ride.format.longDay'),
     zone: (instant) => zoned(instant, 'z'),
   };

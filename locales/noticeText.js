@@ -1,6 +1,5 @@
 import { fieldsForDriver } from '../rules/ride/seen.js';
-
-const line = (...parts) => parts.filter(Boolean).join(' · ');
+import { line } from './formats.js';
 
 const phrasesByTranslator = new WeakMap();
 

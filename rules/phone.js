@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { countriesIn } from './time.js';
 
 export const digitsOf = (text) => text.replace(/\D/g, '');
 
@@ -15,4 +16,10 @@ export const phoneKey = (text, country) => readPhone(text, country)?.number ?? d
 export function dialLink(text, country) {
   const extension = readPhone(text, country)?.ext;
   return `tel:${phoneKey(text, country)}${extension ? `,${extension}` : ''}`;
+}
+
+/** A new company's country, from its zone and its owner's region; undefined if they don't tell. */
+export function likelyCountry(timezone, region) {
+  const countries = countriesIn(timezone).filter((code) => isSupportedCountry(code));
+  return countries.length === 1 ? countries[0] : countries.find((code) => code === region);
 }

@@ -1,0 +1,66 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, size, space } from '../constants/theme';
+import AppText from './AppText';
+import Row from './Row';
+
+/**
+ * A centred dialog, open for as long as it is mounted. It is React Native's Modal rather than
+ * Paper's, which on web neither holds the keyboard's focus nor closes on Escape. Children scroll,
+ * unless they do that themselves (`scrolls={false}`).
+ */
+export default function Dialog({ title, actions, onClose, scrolls = true, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={[styles.panel, { marginTop: top + space.page, marginBottom: bottom + space.page }]}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <Row wrap style={styles.actions}>
+            {actions}
+          </Row>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.page,
+    backgroundColor: colors.backdrop,
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    gap: space.page,
+    padding: space.large,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.amber,
+    backgroundColor: colors.sheet,
+  },
+  content: { gap: space.medium },
+  actions: { justifyContent: 'flex-end' },
+});

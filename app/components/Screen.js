@@ -1,0 +1,33 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colors, size } from '../constants/theme';
+import DriverAlerts from './DriverAlerts';
+import OfflineBanner from './OfflineBanner';
+
+/** A signed-in screen: clear of notches and the keyboard, under the banners, and in a column unless `fullWidth`. */
+export default function Screen({ fullWidth, children }) {
+  const isAboveTabBar = Boolean(useContext(BottomTabBarHeightContext));
+  const isFocused = useIsFocused();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <SafeAreaView
+        edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
+        style={styles.page}
+      >
+        {isFocused && <OfflineBanner />}
+        <View role="main" style={[styles.page, !fullWidth && styles.column]}>
+          {isFocused && <DriverAlerts />}
+          {children}
+        </View>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+});

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import AppText from '../AppText';
+
+export default function FormSection({ title, onLayout, children }) {
+  return (
+    <View onLayout={onLayout} style={styles.section}>
+      <AppText role="heading" aria-level={2} variant="label" tone="amber">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.medium, paddingTop: space.tight },
+});

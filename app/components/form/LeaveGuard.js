@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import ConfirmDialog from '../ConfirmDialog';
+
+const askBrowser = (event) => event.preventDefault();
+
+/** Asks before the screen, or the browser's tab, is left with unsaved changes. */
+export default function LeaveGuard({ hasChanges }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasChanges) return undefined;
+    window.addEventListener('beforeunload', askBrowser);
+    return () => window.removeEventListener('beforeunload', askBrowser);
+  }, [hasChanges]);
+
+  if (!leaving) return null;
+  return (
+    <ConfirmDialog
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      declineLabel={t('common.discard.decline')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(null)}
+    />
+  );
+}

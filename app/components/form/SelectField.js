@@ -1,0 +1,81 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { matchesTerms, termsOf, wordsOf } from '../../../rules/search';
+import { colors, radius, size, space } from '../../constants/theme';
+import FieldFrame from './FieldFrame';
+import Option from './Option';
+import PickerValue from './PickerValue';
+import TextField from './TextField';
+
+const SEARCH_FROM = 9;
+
+const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
+
+const renderOption = (option) => <Option accessible role="menuitem" option={option} />;
+
+/** One of `options`, each `{value, label, hint}`. A long list can be searched. */
+export default function SelectField({ options, value, onChange, ...frame }) {
+  const { t } = useTranslation();
+  const dropdown = useRef(null);
+  // The dropdown writes an index onto each item.
+  const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
+
+  return (
+    <FieldFrame {...frame}>
+      {/* The dropdown's own button can't be given a role, so it only anchors the list. */}
+      <View aria-hidden style={styles.anchor}>
+        <Dropdown
+          ref={dropdown}
+          mode="modal"
+          data={items}
+          value={value}
+          labelField="label"
+          valueField="value"
+          accessibilityLabel={frame.label}
+          onChange={(option) => onChange(option.value)}
+          autoScroll={false}
+          search={options.length >= SEARCH_FROM}
+          searchQuery={matches}
+          // Without this handler it forgets the search whenever `data` changes.
+          onChangeText={() => {}}
+          renderInputSearch={(onSearch) => (
+            <View style={styles.search}>
+              <TextField autoFocus icon="magnify" label={t('common.search')} onChange={onSearch} />
+            </View>
+          )}
+          renderItem={renderOption}
+          flatListProps={{ role: 'menu' }}
+          activeColor={colors.teal}
+          backgroundColor={colors.backdrop}
+          containerStyle={styles.list}
+        />
+      </View>
+      <PickerValue
+        label={frame.label}
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={t('common.choose')}
+        onPress={() => dropdown.current.open()}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    ...StyleSheet.absoluteFill,
+    ...Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
+  },
+  list: {
+    width: '90%',
+    maxWidth: size.dialog,
+    maxHeight: '70%',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.amber,
+    backgroundColor: colors.sheet,
+  },
+  search: { padding: space.medium },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, size, space, type } from '../../constants/theme';
+import FieldFrame from './FieldFrame';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KINDS = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...VERBATIM, inputMode: 'email' },
+  url: { ...VERBATIM, inputMode: 'url' },
+  secret: VERBATIM,
+  phone: { inputMode: 'tel' },
+  number: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+};
+
+/** `kind` picks the keypad. `trailing` goes at the end of the box; other props go to the input. */
+export default function TextField({
+  label,
+  icon,
+  error,
+  hint,
+  kind,
+  trailing,
+  onChange,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} icon={icon} error={error} hint={hint} isFocused={isFocused}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        autoComplete="off"
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.amber}
+        onChangeText={onChange}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, input.multiline && styles.multiline]}
+        {...KINDS[kind]}
+        {...input}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingRight: space.medium,
+    color: colors.text,
+    fontSize: type.body.fontSize,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: space.medium, textAlignVertical: 'top' },
+});

@@ -1,0 +1,47 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { signInInput } from '../../../rules/input/account';
+import Button from '../../components/Button';
+import ErrorMessage from '../../components/ErrorMessage';
+import PasswordField from '../../components/form/PasswordField';
+import TextField from '../../components/form/TextField';
+import useForm from '../../components/form/useForm';
+import { useSignIn } from '../../services/account.service';
+import { selectSession } from '../../store/session';
+import Welcome from './Welcome';
+
+export default function SignIn() {
+  const { t } = useTranslation();
+  const { endedBecause } = useSelector(selectSession);
+  const password = useRef(null);
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    schema: signInInput,
+    onSubmit: useSignIn(),
+  });
+  const signedOutBecause = endedBecause && { message: t(`errors.${endedBecause}`) };
+
+  return (
+    <Welcome title={t('auth.signIn')} hint={t('auth.signInHint')}>
+      <TextField
+        label={t('auth.email')}
+        icon="email-outline"
+        kind="email"
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current.focus()}
+        {...form.field('email')}
+      />
+      <PasswordField
+        ref={password}
+        label={t('auth.password')}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+      <ErrorMessage error={form.error ?? signedOutBecause} />
+      <Button label={t('auth.signIn')} busy={form.isSubmitting} onPress={form.submit} />
+    </Welcome>
+  );
+}

@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import DayHeading from '../../components/DayHeading';
+import EmptyState from '../../components/EmptyState';
+import LiveBadge from '../../components/LiveBadge';
+import Loading from '../../components/Loading';
+import Screen from '../../components/Screen';
+import ScreenTitle from '../../components/ScreenTitle';
+import ActiveTrip from './trips/ActiveTrip';
+import ListedTrip from './trips/ListedTrip';
+import PeriodTabs, { PERIODS } from './trips/PeriodTabs';
+import useTrips from './trips/useTrips';
+
+// Anchoring would let a new first trip land out of sight.
+const NO_ANCHOR = { disabled: true };
+
+const renderRow = ({ item }) => (item.id ? <ListedTrip ride={item} /> : <DayHeading day={item} />);
+
+export default function MyTrips({ route, navigation }) {
+  const { t } = useTranslation();
+  const period = PERIODS.find((name) => name === route.params?.period) ?? 'today';
+  const { active, rows, isLoaded, error, loadMore } = useTrips(period);
+
+  const nothing = isLoaded ? (
+    <EmptyState icon="steering" title={t('trips.empty')} hint={t(`trips.emptyHint.${period}`)} />
+  ) : (
+    <Loading error={error} />
+  );
+
+  return (
+    <Screen>
+      <ScreenTitle title={t('trips.title')}>
+        <LiveBadge />
+      </ScreenTitle>
+      <PeriodTabs period={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
+      <FlashList
+        key={period}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.id ?? row}
+        getItemType={(row) => typeof row}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        onEndReached={loadMore}
+        ListHeaderComponent={active && <ActiveTrip ride={active} />}
+        ListEmptyComponent={active ? null : nothing}
+      />
+    </Screen>
+  );
+}

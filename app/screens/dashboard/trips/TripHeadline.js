@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { line } from '../../../../locales/formats';
+import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
+import StatusBadge from '../../../components/StatusBadge';
+import { useFormats } from '../../../services/language';
+
+/** The top of a trip's card: when, how far along, and who. */
+export default function TripHeadline({ ride }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isNew =
+    ride.status === 'assigned' && !ride.seenAt && Object.keys(ride.unseenChanges).length === 0;
+  return (
+    <>
+      <Row spread>
+        <Row>
+          <AppText variant="time">{formats.time(ride.pickupAt)}</AppText>
+          {isNew && (
+            <AppText variant="label" tone="amber">
+              {t('trips.new')}
+            </AppText>
+          )}
+        </Row>
+        <StatusBadge status={ride.status} />
+      </Row>
+      <AppText bold>
+        {ride.passengerName}
+        <AppText variant="small" tone="muted">
+          {' · '}
+          {line(t('ride.passengers', { count: ride.passengerCount }), ride.flightNumber)}
+        </AppText>
+      </AppText>
+    </>
+  );
+}

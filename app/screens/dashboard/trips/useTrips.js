@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { addDays } from '../../../../rules/time';
+import { activeTripOf, withDayHeadings } from '../../../../rules/trips';
+import { useCompany, useMember } from '../../../services/account.service';
+import { useToday } from '../../../services/clock.service';
+import { useRideLists } from '../../../services/rides.service';
+import { tripQueries } from '../../../services/sync/standingLists';
+import useOwnTrips from './useOwnTrips';
+
+const PAST_PAGE = 50;
+
+/** One of My Trips' tabs: the trip to pin, and the other trips under their dates. */
+export default function useTrips(period) {
+  const { id: driverId } = useMember();
+  const { timezone } = useCompany();
+  const today = useToday();
+  const { trips, periods } = useOwnTrips();
+
+  const older = { driverId, to: addDays(today, -1), order: 'desc', limit: PAST_PAGE };
+  const lists = useRideLists([
+    ...tripQueries(driverId, today),
+    ...(period === 'past' ? [older] : []),
+  ]);
+
+  const shown = useMemo(() => {
+    const active = period === 'today' ? activeTripOf(trips, periods) : undefined;
+    const listed = trips.filter((trip) => trip !== active && periods[period](trip));
+    return {
+      active,
+      rows: withDayHeadings(period === 'past' ? listed.reverse() : listed, timezone),
+    };
+  }, [trips, periods, period, timezone]);
+
+  return { ...lists, ...shown };
+}

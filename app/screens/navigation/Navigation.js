@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { navigationTheme } from '../../constants/theme';
+import { selectSession } from '../../store/session';
+import linking from './linking';
+import RootStack from './RootStack';
+
+export default function Navigation() {
+  const { t } = useTranslation();
+  const isRestoring = useSelector((state) => selectSession(state).isRestoring);
+  // A link can only be followed once it is known who, if anyone, is signed in.
+  if (isRestoring) return null;
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { may } from '../../../rules/access';
+import useIsWide from '../../components/useIsWide';
+import { useMember } from '../../services/account.service';
+import { TABS } from './destinations';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+export default function RoleTabs() {
+  const { t } = useTranslation();
+  const member = useMember();
+  const isWide = useIsWide();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar isRail={isWide} {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      {TABS.filter(({ needs }) => may(member, needs)).map(({ name, component, icon, title }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ icon, title: t(title) }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

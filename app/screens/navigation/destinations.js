@@ -1,0 +1,59 @@
+// Every screen: its path under /app/, and the entry in the table of who may do what that it needs.
+import { PUBLIC } from '../../../rules/access';
+import SignIn from '../auth/SignIn';
+import MyTrips from '../dashboard/MyTrips';
+import Rides from '../dashboard/Rides';
+import * as web from '../office/destinations';
+import PickupSign from '../ride/PickupSign';
+import Reservation from '../ride/Reservation';
+import TripDetail from '../ride/TripDetail';
+import Settings from '../settings/Settings';
+
+export const TABS = [
+  {
+    name: 'Rides',
+    component: Rides,
+    path: 'rides',
+    needs: 'manageRides',
+    icon: 'format-list-bulleted',
+    title: 'board.title',
+  },
+  {
+    name: 'MyTrips',
+    component: MyTrips,
+    path: 'trips',
+    needs: 'drive',
+    icon: 'steering',
+    title: 'trips.title',
+  },
+  ...web.TABS,
+  {
+    name: 'Settings',
+    component: Settings,
+    path: 'settings',
+    needs: 'useOwnAccount',
+    icon: 'cog-outline',
+    title: 'settings.title',
+  },
+];
+
+const SIGN_OPTIONS = {
+  orientation: 'landscape',
+  animation: 'fade',
+  navigationBarHidden: true,
+  autoHideHomeIndicator: true,
+};
+
+export const SCREENS = [
+  { name: 'SignIn', component: SignIn, path: 'sign-in', needs: PUBLIC, signedOutOnly: true },
+  { name: 'TripDetail', component: TripDetail, path: 'trip/:id', needs: 'readRides' },
+  {
+    name: 'PickupSign',
+    component: PickupSign,
+    path: 'trip/:id/sign',
+    needs: 'readRides',
+    options: SIGN_OPTIONS,
+  },
+  { name: 'Reservation', component: Reservation, path: 'reservation/:id?', needs: 'manageRides' },
+  ...web.SCREENS,
+];

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../../components/Button';
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import Row from '../../../components/Row';
+import { space } from '../../../constants/theme';
+import { useRideCalls } from '../../../services/rides.service';
+import ReassignDialog from './ReassignDialog';
+import SetStatusDialog from './SetStatusDialog';
+
+function CancelDialog({ ride, onClose }) {
+  const { t } = useTranslation();
+  const { setStatus } = useRideCalls();
+  return (
+    <ConfirmDialog
+      title={t('detail.cancel.title', { number: ride.number })}
+      message={
+        ride.driverId
+          ? t('detail.cancel.driverTold', { name: ride.driverName })
+          : t('detail.cancel.stays')
+      }
+      confirmLabel={t('detail.cancel.confirm')}
+      declineLabel={t('detail.cancel.decline')}
+      onConfirm={() => setStatus(ride, 'cancelled')}
+      onClose={onClose}
+    />
+  );
+}
+
+const DIALOGS = { reassign: ReassignDialog, status: SetStatusDialog, cancel: CancelDialog };
+
+/** `compact` leaves room for the driver's buttons, on an owner's own trip. */
+export default function OfficeActions({ ride, compact }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [open, setOpen] = useState(null);
+  const OpenDialog = DIALOGS[open];
+  const prominent = (kind) => (compact ? { kind: 'text' } : { kind, style: styles.half });
+
+  return (
+    <Row spread style={styles.actions}>
+      <Button
+        {...prominent('primary')}
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('Reservation', { id: ride.id })}
+      />
+      <Button
+        {...prominent('outline')}
+        label={t(ride.driverId ? 'detail.reassign' : 'detail.assign')}
+        onPress={() => setOpen('reassign')}
+      />
+      <Button kind="text" label={t('detail.setStatus.open')} onPress={() => setOpen('status')} />
+      {ride.status !== 'cancelled' && (
+        <Button
+          kind="danger"
+          label={t('detail.cancel.confirm')}
+          onPress={() => setOpen('cancel')}
+        />
+      )}
+      {OpenDialog && <OpenDialog ride={ride} onClose={() => setOpen(null)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { columnGap: space.small, rowGap: space.tight },
+  half: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { line } from '../../../../locales/formats';
+import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
+import WaitClock from '../../../components/WaitClock';
+import { useFormats } from '../../../services/language';
+
+export default function PickupTime({ ride }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { pickupAt, durationMin } = ride;
+  return (
+    <View>
+      <Row spread>
+        <AppText variant="title">{formats.time(pickupAt)}</AppText>
+        <WaitClock ride={ride} />
+      </Row>
+      <AppText variant="small" tone="muted">
+        {line(
+          formats.date(pickupAt),
+          formats.zone(pickupAt),
+          t('detail.about', { duration: formats.duration(durationMin) }),
+        )}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { isDriverOf } from '../../../../rules/access';
+import Footer from '../../../components/Footer';
+import RouteStops from '../../../components/RouteStops';
+import Scroll from '../../../components/Scroll';
+import { colors, radius, space } from '../../../constants/theme';
+import { useMay, useMember } from '../../../services/account.service';
+import DriverActions from './DriverActions';
+import DriverContact from './DriverContact';
+import DriverNews from './DriverNews';
+import History from './History';
+import OfficeActions from './OfficeActions';
+import OpenReport from './OpenReport';
+import Passenger from './Passenger';
+import PickupTime from './PickupTime';
+import Timeline from './Timeline';
+
+/** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
+export default function TripSheet({ ride, flush }) {
+  const member = useMember();
+  const forDriver = useMay('drive') && isDriverOf(member, ride);
+  const forOffice = useMay('manageRides');
+  return (
+    <View style={[styles.sheet, !flush && styles.rounded]}>
+      <Scroll contentStyle={!flush && styles.content}>
+        <PickupTime ride={ride} />
+        {forDriver && <DriverNews ride={ride} />}
+        {ride.report && <OpenReport ride={ride} canAnswer={forOffice} />}
+        <RouteStops ride={ride} />
+        <Passenger ride={ride} withContacts={forOffice} />
+        <Timeline ride={ride} />
+        {forOffice && <DriverContact ride={ride} />}
+        {forOffice && <History ride={ride} />}
+      </Scroll>
+      <Footer>
+        {forOffice && <OfficeActions ride={ride} compact={forDriver} />}
+        {forDriver && <DriverActions ride={ride} />}
+      </Footer>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1, overflow: 'hidden', backgroundColor: colors.sheet },
+  rounded: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.amber,
+  },
+  content: { paddingTop: space.large },
+});

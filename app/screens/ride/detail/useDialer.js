@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import useAttempt from '../../../components/useAttempt';
+import { useCompany } from '../../../services/account.service';
+import { openDialer } from '../../../services/links';
+
+/** `run(phone)` opens the dialer. Where there is none, `error` gives the number to dial by hand. */
+export default function useDialer() {
+  const { t } = useTranslation();
+  const { country } = useCompany();
+  return useAttempt((phone) =>
+    openDialer(phone, country).catch(() => {
+      throw new Error(t('detail.noDialer', { phone }));
+    }),
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { SERVICE_TYPES } from '../../../../rules/input/reservation';
+import FieldRow from '../../../components/form/FieldRow';
+import FormSection from '../../../components/form/FormSection';
+import MomentField from '../../../components/form/MomentField';
+import SelectField from '../../../components/form/SelectField';
+import TextField from '../../../components/form/TextField';
+import { useCompany } from '../../../services/account.service';
+
+export default function WhenFields({ form: { field }, onLayout }) {
+  const { t } = useTranslation();
+  const city = useCompany().timezone.split('/').pop().replaceAll('_', ' ');
+  const services = SERVICE_TYPES.map((value) => ({ value, label: t(`ride.service.${value}`) }));
+  return (
+    <FormSection title={t('form.when', { city })} onLayout={onLayout}>
+      <FieldRow least={150}>
+        <MomentField mode="date" label={t('form.pickupDay')} {...field('pickupDay')} />
+        <MomentField mode="time" label={t('form.pickupClock')} {...field('pickupClock')} />
+      </FieldRow>
+      <FieldRow least={150}>
+        <SelectField label={t('form.serviceType')} options={services} {...field('serviceType')} />
+        <TextField
+          label={t('form.durationMin')}
+          icon="timer-sand"
+          kind="number"
+          selectTextOnFocus
+          {...field('durationMin')}
+        />
+      </FieldRow>
+    </FormSection>
+  );
+}

@@ -1,0 +1,73 @@
+// Between a ride and what the form's fields hold, which is text, and the date apart from the time.
+import { dequal } from 'dequal/lite';
+import {
+  checkReservation,
+  DEFAULT_DURATION_MIN,
+  FORM_FIELDS,
+  signTextFor,
+} from '../../../../rules/input/reservation';
+import { refuseFields } from '../../../../rules/refusal';
+import { clockOf, dayOf, instantAt, isDay } from '../../../../rules/time';
+import { BLANK_ADDRESS } from '../../../components/form/AddressField';
+
+const TEXT_FIELDS = FORM_FIELDS.filter((name) => name !== 'pickupAt');
+
+export const blankValues = (pickupDay, { vehicleTypes }) => ({
+  ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, ''])),
+  pickupDay,
+  pickupClock: '',
+  pickup: BLANK_ADDRESS,
+  stops: [],
+  dropoff: BLANK_ADDRESS,
+  passengerCount: '1',
+  durationMin: String(DEFAULT_DURATION_MIN),
+  serviceType: 'point_to_point',
+  vehicleType: vehicleTypes[0] ?? '',
+  // Null for as long as it follows the passenger's name.
+  signText: null,
+});
+
+export const valuesOf = (ride, { timezone }) => ({
+  ...Object.fromEntries(TEXT_FIELDS.map((name) => [name, String(ride[name] ?? '')])),
+  pickupDay: dayOf(ride.pickupAt, timezone),
+  pickupClock: clockOf(ride.pickupAt, timezone),
+  pickup: ride.pickup,
+  stops: ride.stops,
+  dropoff: ride.dropoff ?? BLANK_ADDRESS,
+  signText: ride.signText === signTextFor(ride.passengerName) ? null : ride.signText,
+});
+
+function pickupTimeOf({ pickupDay, pickupClock }, { timezone }, saved) {
+  // An untouched time keeps its seconds, and its side of a repeated hour.
+  const isUntouched =
+    saved &&
+    pickupDay === dayOf(saved.pickupAt, timezone) &&
+    pickupClock === clockOf(saved.pickupAt, timezone);
+  return isUntouched ? saved.pickupAt : instantAt(pickupDay, pickupClock, timezone);
+}
+
+function pickupFaults({ pickupDay, pickupClock }, pickupAt, fault) {
+  if (!isDay(pickupDay)) return { pickupDay: { key: 'form.needsDate' } };
+  if (!pickupClock) return { pickupClock: { key: 'input.required' } };
+  return pickupAt ? { pickupDay: fault } : { pickupClock: { key: 'form.skippedTime' } };
+}
+
+/** The form as the server takes it, or a refusal that names the form's own fields. */
+export function readValues(values, company, saved) {
+  const pickupAt = pickupTimeOf(values, company, saved);
+  const result = checkReservation({ ...values, pickupAt }, { now: Date.now(), saved });
+  const { pickupAt: fault, ...others } = result.refusal?.fields ?? {};
+  return fault ? refuseFields({ ...others, ...pickupFaults(values, pickupAt, fault) }) : result;
+}
+
+/** Someone else's save under what was typed here. `clashes` names the fields that both changed. */
+export function mergeValues({ base, mine, theirs }) {
+  const values = { ...theirs };
+  const clashes = [];
+  for (const name of Object.keys(base)) {
+    if (dequal(mine[name], base[name])) continue;
+    values[name] = mine[name];
+    if (!dequal(theirs[name], base[name]) && !dequal(theirs[name], mine[name])) clashes.push(name);
+  }
+  return { values, clashes };
+}

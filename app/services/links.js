@@ -1,0 +1,27 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+import { dialLink } from '../../rules/phone';
+
+// On web, expo-linking would put the page in place of the board.
+const openPage = async (url) =>
+  Platform.OS === 'web' ? window.open(url, '_blank', 'noopener') : openURL(url);
+
+const placeOf = ({ text, lat, lng }) => encodeURIComponent(lat === null ? text : `${lat},${lng}`);
+
+// Each rejects on a device with no app for the link, such as a tablet that can't make calls.
+
+export const openDirections = (address) =>
+  openPage(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?daddr=${placeOf(address)}&dirflg=d`
+      : `https://www.google.com/maps/dir/?api=1&destination=${placeOf(address)}`,
+  );
+
+export const openPosition = (position) =>
+  openPage(
+    Platform.OS === 'ios'
+      ? `https://maps.apple.com/?q=${placeOf(position)}`
+      : `https://www.google.com/maps/search/?api=1&query=${placeOf(position)}`,
+  );
+
+export const openDialer = (phone, country) => openURL(dialLink(phone, country));

@@ -1,0 +1,73 @@
+import { useEffect, useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { api } from '../store/api';
+import { selectIsOffline } from '../store/connection';
+import { listKeyOf, selectList } from '../store/lists';
+import { selectRide, selectRides } from '../store/shownRides';
+import { useClient } from './client';
+
+const OFFLINE = { code: 'unreachable' };
+
+/** Every ride that the device knows of, by id. Screens pick out the ones they show. */
+export const useRides = () => useSelector(selectRides);
+
+/**
+ * Keeps these queries' rides in the store for as long as the caller is mounted. `ids`, `hasMore`
+ * and `loadMore` belong to the last query, if it has a `limit`.
+ */
+export function useRideLists(queries) {
+  const { lists } = useClient().sync();
+  const keys = queries.map(listKeyOf);
+  const watched = `[${keys}]`;
+
+  useEffect(() => {
+    const watches = JSON.parse(watched).map(lists.watch);
+    return () => watches.forEach((unwatch) => unwatch());
+  }, [lists, watched]);
+
+  const progress = useSelector((state) => keys.map((key) => selectList(state, key)), shallowEqual);
+  const isLoaded = progress.every((list) => list.isLoaded);
+  const isOffline = useSelector(selectIsOffline);
+  return {
+    ...progress.at(-1),
+    isLoaded,
+    error: progress.find((list) => list.error)?.error ?? (isOffline && !isLoaded ? OFFLINE : null),
+    loadMore: () => lists.loadMore(queries.at(-1)),
+  };
+}
+
+export function useRide(id) {
+  const { error } = useRideLists(id ? [{ id }] : []);
+  return { ride: useSelector((state) => selectRide(state, id)), error };
+}
+
+/** The office's calls about one ride. Each resolves with the ride, which is by then in the store. */
+export function useRideCalls() {
+  const { request } = useClient();
+  return useMemo(() => {
+    const call = (method, path, data) =>
+      request({ method, url: `/reservations${path}`, data, returnsRide: true });
+    return {
+      create: (form) => call('POST', '', form),
+      reload: ({ id }) => call('GET', `/${id}`),
+      edit: (ride, changes) => call('PUT', `/${ride.id}`, { ...ride, ...changes }),
+      setStatus: ({ id, version }, status, at) =>
+        call('POST', `/${id}/status`, { status, at, version }),
+      answer: ({ id, report }, answer) =>
+        call('POST', `/${id}/answer`, { reportId: report.id, answer }),
+    };
+  }, [request]);
+}
+
+/** `{tap, report, markSeen, dismissRefusal}`: what a driver sends, online or not. */
+export const useQueue = () => useClient().sync().queue;
+
+export const { useHistoryQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    // The argument also holds the ride's `seq`, so that each change fetches it again.
+    history: build.query({
+      query: ({ id }) => ({ url: `/reservations/${id}/history` }),
+      transformResponse: ({ history }) => history,
+    }),
+  }),
+});

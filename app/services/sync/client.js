@@ -1,0 +1,178 @@
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { dequal } from 'dequal/lite';
+import { api } from '../../store/api.js';
+import { connectionChanged, selectIsOffline } from '../../store/connection.js';
+import { createStore } from '../../store/index.js';
+import { preferencesChanged, selectPreferences } from '../../store/preferences.js';
+import { accountReceived, selectSession, signedOut } from '../../store/session.js';
+import { createAuthorization } from './authorization.js';
+import { createFarewell } from './farewell.js';
+import { createHttp } from './http.js';
+import { createMemberSync } from './memberSync.js';
+import { carryOn, createRecords } from './records.js';
+import { createSavedSignIns } from './savedSignIns.js';
+
+/**
+ * One device's store and everything that feeds it. It knows the device only through its
+ * arguments, so many clients can run side by side in a test.
+ *
+ * `storage` is AsyncStorage, `tokens` is `{read, write}` for one secret text, `openSocket(url)`
+ * gives a WebSocket, `locate()` a `{lat, lng}` or null, and `languageTagFor(preferences)` a tag.
+ */
+export function createClient({ serverUrl, storage, tokens, adapter, languageTagFor, ...given }) {
+  const records = createRecords(storage);
+  const savedSignIns = createSavedSignIns(tokens);
+  const store = createStore({ request });
+  const preferences = () => selectPreferences(store.getState());
+  const device = { ...given, records, languageTag: () => languageTagFor(preferences()) };
+  const send = createHttp({ adapter, languageTag: device.languageTag, onReachability });
+  const noticeHandlers = new Set();
+  const farewells = new Map();
+  let current = null;
+
+  /** As the member who is signed in, or as a visitor. */
+  function request(config) {
+    return (
+      current?.sync.request(config) ??
+      send({ baseURL: serverUrl || preferences().serverUrl, ...config })
+    );
+  }
+
+  function wake() {
+    if (current?.isStarted) current.sync.wake();
+    for (const farewell of farewells.values()) farewell.wake();
+  }
+
+  function onReachability(isReachable) {
+    if (selectIsOffline(store.getState()) !== isReachable) return;
+    store.dispatch(connectionChanged({ requestsFail: !isReachable }));
+    if (!isReachable) return;
+    setupListeners(store.dispatch, (dispatch, { onOnline }) => dispatch(onOnline()));
+    wake();
+  }
+
+  const authorize = (signIn, options) =>
+    createAuthorization({
+      ...options,
+      send,
+      clock: device.clock,
+      baseURL: serverUrl || signIn.serverUrl,
+      readRefreshToken: async () =>
+        (signIn.refreshToken ??= (await savedSignIns.list()).find(
+          ({ id }) => id === signIn.id,
+        )?.refreshToken),
+    });
+
+  function seeOff(signIn) {
+    function onDone() {
+      farewells.delete(signIn.id);
+      savedSignIns.remove(signIn.id).catch(carryOn);
+    }
+    const farewell = createFarewell({ ...device, signIn, authorize, send, onDone });
+    farewells.set(signIn.id, farewell);
+    farewell.wake();
+  }
+
+  const storeSession = ({ refreshToken, ...signIn }, { member, company }) =>
+    records.write('session', { signIn, member, company }).catch(carryOn);
+
+  async function open(signIn, account) {
+    const isCurrent = () => current?.signIn === signIn;
+
+    function onAccount({ member, company }) {
+      const held = selectSession(store.getState());
+      if (!isCurrent() || dequal([held.member, held.company], [member, company])) return;
+      store.dispatch(accountReceived({ member, company }));
+      storeSession(signIn, { member, company });
+      sync.keepStandingLists();
+    }
+
+    const sync = createMemberSync({
+      ...device,
+      store,
+      memberId: signIn.memberId,
+      onAccount,
+      onNotices: (notices) =>
+        notices.length > 0 && noticeHandlers.forEach((handler) => handler(notices)),
+      authorization: authorize(signIn, {
+        firstToken: account.accessToken,
+        onRenewed: onAccount,
+        onRefused: (code) => isCurrent() && signOut(code),
+      }),
+    });
+    const opened = { signIn, sync, isStarted: false };
+    current = opened;
+    store.dispatch(accountReceived(account));
+    await sync.start();
+    opened.isStarted = true;
+  }
+
+  async function signOut(endedBecause) {
+    if (!current) return;
+    const { signIn, sync } = current;
+    current = null;
+    const stopping = sync.stop();
+    store.dispatch(signedOut(endedBecause));
+    store.dispatch(api.util.resetApiState());
+    // Another browser tab may have signed someone else in since.
+    const stored = await records.read('session').catch(carryOn);
+    if (!stored || stored.signIn.id === signIn.id) await records.remove('session').catch(carryOn);
+    await stopping.then(records.clearCache).catch(carryOn);
+    seeOff(signIn);
+  }
+
+  return {
+    store,
+    request,
+    wake,
+    signOut: () => signOut(),
+    /** The signed-in member's `{queue, lists}`. */
+    sync: () => current?.sync,
+
+    /** Opens the stored sign-in, if there is one, without needing the network. */
+    async start() {
+      store.dispatch(preferencesChanged(await records.read('preferences').catch(carryOn)));
+      const session = await records.read('session').catch(carryOn);
+      if (session) await open(session.signIn, session);
+      else store.dispatch(signedOut());
+      for (const signIn of await savedSignIns.list().catch(() => [])) {
+        if (signIn.id !== current?.signIn.id && !farewells.has(signIn.id)) seeOff(signIn);
+      }
+    },
+
+    /** Takes the server's answer to a sign-in or to setting up a company. */
+    async signIn(grant) {
+      await signOut();
+      const { refreshToken, member } = grant;
+      const signIn = {
+        id: device.newId(),
+        memberId: member.id,
+        serverUrl: preferences().serverUrl,
+        refreshToken,
+      };
+      await savedSignIns.add(signIn).catch(carryOn);
+      await storeSession(signIn, grant);
+      await open(signIn, grant);
+    },
+
+    async setPreferences(changes) {
+      store.dispatch(preferencesChanged(changes));
+      // The socket's notices come in the language of its hello.
+      if ('language' in changes) current?.sync.reconnect();
+      await records.write('preferences', preferences()).catch(carryOn);
+    },
+
+    /** Calls `handler(notices)` with other people's notices, which may repeat. Returns how to stop. */
+    onNotices(handler) {
+      noticeHandlers.add(handler);
+      return () => noticeHandlers.delete(handler);
+    },
+
+    stop() {
+      current?.sync.stop();
+      current = null;
+      for (const farewell of farewells.values()) farewell.stop();
+      farewells.clear();
+    },
+  };
+}

@@ -1,0 +1,148 @@
+import { dequal } from 'dequal/lite';
+import { canDrive, isOffice } from '../../../rules/access.js';
+import { addDays, dayOf, SECOND, startOfDay } from '../../../rules/time.js';
+import { api } from '../../store/api.js';
+import { connectionChanged, selectIsOffline } from '../../store/connection.js';
+import { queueChanged } from '../../store/queue.js';
+import { doubtedRidesDropped, ridesReceived, selectServerRides } from '../../store/rides.js';
+import { selectCompany, selectMember } from '../../store/session.js';
+import { createFeed } from './feed.js';
+import { createLists } from './lists.js';
+import { createQueue } from './queue.js';
+import { createRideCache } from './rideCache.js';
+import { standingQueries } from './standingLists.js';
+import { createRetry, every } from './timing.js';
+
+const MIDNIGHT_CHECK_MS = 30 * SECOND;
+
+/**
+ * Keeps the store in step with the server for one sign-in: its feed, lists, queue and cache.
+ * Once stopped it dispatches nothing, so a slow reply can't reach the next member's screens.
+ */
+export function createMemberSync({
+  store,
+  memberId,
+  authorization,
+  onAccount,
+  onNotices,
+  ...device
+}) {
+  const { clock } = device;
+  const { request } = authorization;
+  const select = (selector) => selector(store.getState());
+  const today = () => dayOf(clock.now(), select(selectCompany).timezone);
+  let isStopped = false;
+  const dispatch = (action) => isStopped || store.dispatch(action);
+
+  const cache = createRideCache({ ...device, memberId, rides: () => select(selectServerRides) });
+
+  const lists = createLists({
+    request,
+    dispatch,
+    clock,
+    onReloaded() {
+      const since = startOfDay(addDays(today(), -1), select(selectCompany).timezone);
+      dispatch(doubtedRidesDropped({ memberId, since }));
+      cache.saveAll();
+    },
+  });
+
+  const feed = createFeed({
+    ...device,
+    authorization,
+    isOffline: () => select(selectIsOffline),
+    onLive: (socketIsLive) => dispatch(connectionChanged({ socketIsLive })),
+    onNewLog() {
+      lists.reload({ newLog: true });
+      refetch.account();
+      refetch.team();
+    },
+    onFrame(frame) {
+      receive(frame);
+      for (const subject of frame.refetch ?? []) refetch[subject]?.();
+      onNotices(frame.notices.filter(({ byMemberId }) => byMemberId !== memberId));
+    },
+  });
+
+  const queue = createQueue({
+    ...device,
+    memberId,
+    onChange: (change) => dispatch(queueChanged(change)),
+    // Sending again is harmless, and gets a copy of the ride from the log that is now current.
+    request: async function sendQueued(config) {
+      if (!(await changeRide(config)).isCurrent) await sendQueued(config);
+    },
+  });
+
+  const accountRetry = createRetry(clock, () => refetch.account());
+  const refetch = {
+    account: () =>
+      request({ url: '/me' }).then(onAccount, () => isStopped || accountRetry.schedule()),
+    team: () => dispatch(api.util.invalidateTags(['team'])),
+    rides: () => lists.reload({ newLog: false }),
+  };
+
+  /** Resolves once the member's own trips are cached, so that a sent tap can leave the queue. */
+  async function receive({ reservations = [], removed = [] }) {
+    if (isStopped || reservations.length + removed.length === 0) return;
+    dispatch(ridesReceived({ reservations, removed }));
+    if (isOffice(select(selectMember))) cache.saveOthersSoon();
+    if (canDrive(select(selectMember))) await cache.saveOwn();
+  }
+
+  async function changeRide(config) {
+    const askedIn = feed.generation();
+    const ride = await request(config);
+    const isCurrent = askedIn === feed.generation();
+    if (isCurrent) await receive(ride.removed ? { removed: [ride] } : { reservations: [ride] });
+    return { ride, isCurrent };
+  }
+
+  let standing = { queries: [], watches: [] };
+
+  /** Follows the company's midnight and the member's role. Reloading also sheds earlier days. */
+  function keepStandingLists() {
+    const queries = standingQueries(select(selectMember), today());
+    if (dequal(queries, standing.queries)) return;
+    const { watches } = standing;
+    standing = { queries, watches: queries.map(lists.watch) };
+    for (const unwatch of watches) unwatch();
+    refetch.rides();
+  }
+  const stopMidnightCheck = every(clock, MIDNIGHT_CHECK_MS, keepStandingLists);
+
+  return {
+    queue,
+    lists,
+    keepStandingLists,
+    reconnect: feed.connect,
+    /** With `returnsRide`, the ride in the answer goes into the store. */
+    request: async (config) =>
+      config.returnsRide ? (await changeRide(config)).ride : request(config),
+
+    /** Resolves once what the device has stored is on the screen. */
+    async start() {
+      const reservations = await cache.read();
+      await queue.wake();
+      if (isStopped) return;
+      dispatch(ridesReceived({ reservations }));
+      keepStandingLists();
+      feed.connect();
+    },
+    wake() {
+      keepStandingLists();
+      queue.wake();
+      feed.wake();
+      lists.wake();
+    },
+    stop() {
+      isStopped = true;
+      stopMidnightCheck();
+      accountRetry.reset();
+      queue.stop();
+      feed.stop();
+      lists.stop();
+      return cache.stop();
+    },
+  };
+}

@@ -1,0 +1,137 @@
+import { SECOND, toInstant } from '../../../rules/time.js';
+import { isFinalRefusal } from './http.js';
+import { createShelf } from './shelf.js';
+import { createRetry } from './timing.js';
+
+const LOCATION_WAIT_MS = 2 * SECOND;
+
+const BODIES = {
+  status: ({ id, newStatus, at, location }) => ({
+    id,
+    status: newStatus,
+    at,
+    location,
+    asDriver: true,
+  }),
+  report: ({ id, kind, note, at }) => ({ id, kind, note, at }),
+  seen: ({ version, at }) => ({ version, at }),
+};
+
+/**
+ * One member's taps, reports and "seen" marks: stored first, then sent one at a time, in order,
+ * until the server has accepted or refused each.
+ */
+export function createQueue({
+  memberId,
+  records,
+  clock,
+  newId,
+  locate,
+  request,
+  onChange,
+  onEmpty,
+}) {
+  const shelf = (name) =>
+    createShelf({
+      records,
+      clock,
+      prefix: `${name}/${memberId}/`,
+      onChange: (items) => onChange?.({ [name]: items }),
+    });
+  const waiting = shelf('waiting');
+  const refused = shelf('refused');
+  const awaitingLocation = new Set();
+  const retry = createRetry(clock, flush);
+  let isSending = false;
+  let hasNews = false;
+  let isStopped = false;
+
+  async function send(item) {
+    const { type, reservationId } = item;
+    try {
+      await request({
+        method: 'POST',
+        url: `/reservations/${reservationId}/${type}`,
+        data: BODIES[type](item),
+      });
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      if (type !== 'seen') await refused.add({ ...item, message: error.message });
+    }
+    await waiting.remove(item.id);
+  }
+
+  async function sendAll() {
+    while (!isStopped) {
+      const [item] = await waiting.list();
+      if (!item) return onEmpty?.();
+      if (awaitingLocation.has(item.id)) return;
+      await send(item);
+      retry.reset();
+    }
+  }
+
+  async function flush() {
+    hasNews = true;
+    if (isSending) return;
+    isSending = true;
+    while (hasNews && !isStopped) {
+      hasNews = false;
+      await sendAll().catch(() => isStopped || retry.schedule());
+    }
+    isSending = false;
+  }
+
+  const positionNow = () =>
+    new Promise((resolve) => {
+      const cancel = clock.after(LOCATION_WAIT_MS, () => resolve(null));
+      locate()
+        .catch(() => null)
+        .then(resolve)
+        .then(cancel);
+    });
+
+  async function addLocation(id) {
+    const location = await positionNow();
+    if (location) await waiting.amend(id, { location });
+    awaitingLocation.delete(id);
+    flush();
+  }
+
+  /** Resolves once the item is stored and shown. */
+  async function add(type, ride, details, id = newId()) {
+    const at = toInstant(clock.now());
+    await waiting.add({
+      id,
+      type,
+      memberId,
+      reservationId: ride.id,
+      number: ride.number,
+      at,
+      ...details,
+    });
+    flush();
+  }
+
+  return {
+    async tap(ride, newStatus) {
+      const id = newId();
+      awaitingLocation.add(id);
+      await add('status', ride, { newStatus, location: null }, id);
+      addLocation(id);
+    },
+    report: (ride, { kind, note }) => add('report', ride, { kind, note }),
+    markSeen: (ride) => add('seen', ride, { version: ride.version }),
+    dismissRefusal: refused.remove,
+
+    /** Reads storage again, which another tab may have changed, and tries to send now. */
+    async wake() {
+      await Promise.all([waiting.list(), refused.list()]);
+      flush();
+    },
+    stop() {
+      isStopped = true;
+      retry.reset();
+    },
+  };
+}

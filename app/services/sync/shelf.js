@@ -1,0 +1,55 @@
+import { dequal } from 'dequal/lite';
+import { carryOn } from './records.js';
+import { createTurns } from './timing.js';
+
+const byPlace = (a, b) => a.place - b.place || (a.id < b.id ? -1 : 1);
+
+/**
+ * An ordered set of items, each under a storage key of its own, so that two browser tabs never
+ * overwrite each other's. What storage won't take is still kept for as long as the app runs.
+ */
+export function createShelf({ records, prefix, clock, onChange }) {
+  const inTurn = createTurns();
+  let items = [];
+  // Changes that storage refused: an item, or null for a removal.
+  const unstored = new Map();
+
+  async function sync() {
+    const changes = [...unstored];
+    for (const [id, item] of changes) {
+      const storing = item ? records.write(prefix + id, item) : records.remove(prefix + id);
+      await storing.then(() => unstored.delete(id), carryOn);
+    }
+    const stored = await records.readAll(prefix).catch(() => items);
+    const byId = new Map([...stored.map((item) => [item.id, item]), ...changes]);
+    const current = [...byId.values()].filter(Boolean).sort(byPlace);
+    if (!dequal(current, items)) {
+      items = current;
+      onChange(items);
+    }
+    return items;
+  }
+
+  function put(id, item) {
+    unstored.set(id, item);
+    return sync();
+  }
+
+  return {
+    list: () => inTurn(sync),
+    remove: (id) => inTurn(() => put(id, null)),
+
+    add: (item) =>
+      inTurn(async () => {
+        // After the last one even if the clock has been set back.
+        const lastPlace = (await sync()).at(-1)?.place ?? 0;
+        return put(item.id, { ...item, place: Math.max(clock.now(), lastPlace + 1) });
+      }),
+
+    amend: (id, changes) =>
+      inTurn(() => {
+        const item = items.find((held) => held.id === id);
+        return item && put(id, { ...item, ...changes });
+      }),
+  };
+}

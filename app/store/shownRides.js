@@ -1,0 +1,39 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { openReport } from '../../rules/ride/reports.js';
+import { markSeen } from '../../rules/ride/seen.js';
+import { applyTap } from '../../rules/ride/taps.js';
+import { selectWaiting } from './queue.js';
+import { selectServerRides } from './rides.js';
+
+const RULES = {
+  status: (ride, tap, context) => applyTap(ride, { ...tap, status: tap.newStatus }, context),
+  report: openReport,
+  seen: markSeen,
+};
+
+function withItem(ride, item) {
+  const result = RULES[item.type](ride, item, { by: { id: item.memberId }, now: item.at });
+  // `version` stays the server's, since "seen" sends it back.
+  return {
+    ...(result.ride ?? ride),
+    version: ride.version,
+    isUnsent: ride.isUnsent || item.type !== 'seen',
+  };
+}
+
+/** Rides by id as screens show them: the server's, with what waits in the queue laid over. */
+export const selectRides = createSelector(
+  [selectServerRides, selectWaiting],
+  (serverRides, waiting) => {
+    if (waiting.length === 0) return serverRides;
+    const rides = new Map(serverRides);
+    for (const item of waiting) {
+      const ride = rides.get(item.reservationId);
+      if (ride) rides.set(ride.id, withItem(ride, item));
+    }
+    return rides;
+  },
+  { memoize: lruMemoize, devModeChecks: { identityFunctionCheck: 'never' } },
+);
+
+export const selectRide = (state, id) => selectRides(state).get(id);

@@ -1,0 +1,6 @@
+export default {
+  title: 'Rides',
+  empty: 'No rides on this date',
+  schedule: 'Schedule a ride',
+  newRide: 'New ride',
+};
