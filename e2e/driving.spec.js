@@ -2,14 +2,20 @@ import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
 
 const boardRow = (page) => page.getByRole('button', { name: /Northgate Capital/ }).first();
 
-test('acceptance check 5: a new trip appears in My Trips without a refresh', async ({ firm, open }) => {
+test('acceptance check 5: a new trip appears in My Trips without a refresh', async ({
+  firm,
+  open,
+}) => {
   const phone = await open(firm.sam, PHONE);
   await expect(shown(phone, 'No trips assigned')).toBeVisible();
   await firm.dispatcher.book({ driverId: firm.sam.id });
   await expect(shown(phone, 'Amara Okafor')).toBeVisible();
 });
 
-test('acceptance check 6: the driver’s tap shows on the dispatcher’s list within 5 seconds', async ({ firm, open }) => {
+test('acceptance check 6: the driver’s tap shows on the dispatcher’s list within 5 seconds', async ({
+  firm,
+  open,
+}) => {
   const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
   const [board, phone] = await Promise.all([open(firm.dispatcher, DESKTOP), open(firm.sam, PHONE)]);
   await expect(boardRow(board)).toContainText('Assigned');
@@ -27,7 +33,10 @@ test('acceptance check 11: another driver’s reservation is denied', async ({ f
 });
 
 test('acceptance check 12: a completed trip has no status button', async ({ firm, open }) => {
-  const ride = await firm.dispatcher.setStatus(await firm.dispatcher.book({ driverId: firm.sam.id }), 'in_progress');
+  const ride = await firm.dispatcher.setStatus(
+    await firm.dispatcher.book({ driverId: firm.sam.id }),
+    'in_progress',
+  );
   const phone = await open(firm.sam, PHONE, `trip/${ride.id}`);
   await button(phone, 'Mark Completed').click();
   await button(phone, 'Complete trip').click();

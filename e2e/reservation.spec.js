@@ -11,7 +11,10 @@ async function fillRide(page) {
   await field(page, 'Drop-off address').fill('768 5th Ave');
 }
 
-test('acceptance check 3: 0 passengers shows an error on the field and saves nothing', async ({ firm, open }) => {
+test('acceptance check 3: 0 passengers shows an error on the field and saves nothing', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.dispatcher, PHONE, 'reservation');
   await fillRide(page);
   await field(page, 'Passenger count').fill('0');
@@ -21,7 +24,10 @@ test('acceptance check 3: 0 passengers shows an error on the field and saves not
   expect(await allRides(firm)).toEqual([]);
 });
 
-test('a double tap on Save books one ride, at the company’s time, and shows its Trip Detail', async ({ firm, open }) => {
+test('a double tap on Save books one ride, at the company’s time, and shows its Trip Detail', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.dispatcher, PHONE, 'reservation');
   await fillRide(page);
   await field(page, 'Passenger name').fill('Amara Okafor');
@@ -32,13 +38,20 @@ test('a double tap on Save books one ride, at the company’s time, and shows it
 
   await expect(page.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
   await expect(shown(page, '2:30 PM', { exact: true })).toBeVisible();
-  expect(await allRides(firm)).toMatchObject([{ pickupAt: '2090-06-20T18:30:00.000Z', status: 'assigned', version: 1 }]);
+  expect(await allRides(firm)).toMatchObject([
+    { pickupAt: '2090-06-20T18:30:00.000Z', status: 'assigned', version: 1 },
+  ]);
 });
 
-test('saving again after a lost reply makes one ride, with what was typed since', async ({ firm, open }) => {
+test('saving again after a lost reply makes one ride, with what was typed since', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.dispatcher, PHONE, 'reservation');
   await fillRide(page);
-  await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await button(page, 'Save').click();
   await expect(shown(page, 'Can’t reach the server')).toBeVisible();
 
@@ -71,9 +84,16 @@ test('leaving the form with changes asks first', async ({ firm, open }) => {
   await expect(shown(page, 'No rides on this date')).toBeVisible();
 });
 
-test('acceptance check 10: the second of two dispatchers to save gets the stale-version message', async ({ firm, open }) => {
+test('acceptance check 10: the second of two dispatchers to save gets the stale-version message', async ({
+  firm,
+  open,
+}) => {
   const ride = await firm.dispatcher.book();
-  const [first, second] = await Promise.all([firm.dispatcher, firm.operator].map((person) => open(person, DESKTOP, `reservation/${ride.id}`)));
+  const [first, second] = await Promise.all(
+    [firm.dispatcher, firm.operator].map((person) =>
+      open(person, DESKTOP, `reservation/${ride.id}`),
+    ),
+  );
   await field(second, 'Passenger count').fill('5');
   await field(second, 'Notes for the driver').fill('Three large bags');
   await field(first, 'Passenger count').fill('3');
@@ -87,5 +107,9 @@ test('acceptance check 10: the second of two dispatchers to save gets the stale-
   await expect(field(second, 'Flight number')).toHaveValue('DL 47');
   await button(second, 'Save').click();
   await expect(shown(second, '5 passengers')).toBeVisible();
-  expect(await firm.dispatcher.ride(ride)).toMatchObject({ passengerCount: 5, flightNumber: 'DL 47', passengerNotes: 'Three large bags' });
+  expect(await firm.dispatcher.ride(ride)).toMatchObject({
+    passengerCount: 5,
+    flightNumber: 'DL 47',
+    passengerNotes: 'Three large bags',
+  });
 });

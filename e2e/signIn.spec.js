@@ -1,6 +1,9 @@
 import { button, expect, PHONE, shown, signIn, test } from './fixtures.js';
 
-test('acceptance check 1: a login with no member record gets the no-access message and stays signed out', async ({ firm, open }) => {
+test('acceptance check 1: a login with no member record gets the no-access message and stays signed out', async ({
+  firm,
+  open,
+}) => {
   await firm.operator.delete(`/members/${firm.sam.id}`);
   const phone = await open(null, PHONE);
   await signIn(phone, firm.sam);
@@ -9,7 +12,10 @@ test('acceptance check 1: a login with no member record gets the no-access messa
   await expect(button(phone, 'Sign In')).toBeVisible();
 });
 
-test('signing in says when the password is wrong or the server is out of reach, then routes by role', async ({ firm, open }) => {
+test('signing in says when the password is wrong or the server is out of reach, then routes by role', async ({
+  firm,
+  open,
+}) => {
   const page = await open(null, PHONE);
   await signIn(page, firm.sam, 'not the password');
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password');
