@@ -8,6 +8,7 @@ export default {
   edit: 'Edit',
   save: 'Save',
   search: 'Search',
+  suggestions: 'Suggestions',
   tryAgain: 'Try again',
   loading: 'Loading…',
   showTyping: 'Show what I type',

@@ -8,6 +8,7 @@ export default {
   edit: 'Editar',
   save: 'Guardar',
   search: 'Buscar',
+  suggestions: 'Sugerencias',
   tryAgain: 'Reintentar',
   loading: 'Cargando…',
   showTyping: 'Mostrar lo que escribo',

@@ -5,6 +5,7 @@ import useIsWide from '../../components/useIsWide';
 import { useMember } from '../../services/account.service';
 import { TABS } from './destinations';
 import TabBar from './TabBar';
+import whileLoading from './whileLoading';
 
 const Tabs = createBottomTabNavigator();
 
@@ -15,6 +16,7 @@ export default function RoleTabs() {
   return (
     <Tabs.Navigator
       backBehavior="history"
+      screenLayout={whileLoading}
       tabBar={(props) => <TabBar isRail={isWide} {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >

@@ -3,6 +3,7 @@ import { may } from '../../../rules/access';
 import { useMember } from '../../services/account.service';
 import { SCREENS } from './destinations';
 import RoleTabs from './RoleTabs';
+import whileLoading from './whileLoading';
 
 const Stack = createNativeStackNavigator();
 
@@ -15,7 +16,7 @@ export default function RootStack() {
     ({ needs, signedOutOnly }) => may(member, needs) && !(member && signedOutOnly),
   );
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={whileLoading}>
       {member && <Stack.Screen name="Tabs" component={RoleTabs} />}
       {screens.map(({ name, component, options }) => (
         <Stack.Screen

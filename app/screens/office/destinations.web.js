@@ -1,8 +1,13 @@
+import { lazy } from 'react';
 import { PUBLIC } from '../../../rules/access';
-import SetUpCompany from './SetUpCompany';
 
 export const TABS = [];
 
 export const SCREENS = [
-  { name: 'SetUpCompany', component: SetUpCompany, path: 'setup', needs: PUBLIC },
+  {
+    name: 'SetUpCompany',
+    component: lazy(() => import('./SetUpCompany')),
+    path: 'setup',
+    needs: PUBLIC,
+  },
 ];

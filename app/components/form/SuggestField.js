@@ -1,0 +1,110 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../constants/theme';
+import Fill from '../Fill';
+import Icon from '../Icon';
+import Touch from '../Touch';
+import Option from './Option';
+import TextField from './TextField';
+
+const TYPING_PAUSE_MS = 150;
+// Closing moves everything below the list, so it waits for the click that took the focus to land.
+const CLOSE_AFTER_BLUR_MS = 300;
+const ARROWS = { ArrowDown: 1, ArrowUp: -1 };
+const NONE = -1;
+
+const keepFocus = (event) => event.preventDefault();
+
+/**
+ * A text field that calls `onSearch(text)` at each pause in typing, and lists `suggestions`, each
+ * `{label, hint, icon}`, under it. One is picked by a tap, or with the arrow keys and Enter.
+ */
+export default function SuggestField({ suggestions, onSearch, onPick, onChange, ...field }) {
+  const { t } = useTranslation();
+  const listId = useId();
+  const timer = useRef(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [active, setActive] = useState(NONE);
+  const listed = isOpen ? suggestions : [];
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function after(milliseconds, task) {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(task, milliseconds);
+  }
+
+  function type(text) {
+    const query = text.trim();
+    onChange(text);
+    setIsOpen(query !== '');
+    setActive(NONE);
+    after(TYPING_PAUSE_MS, () => onSearch(query));
+  }
+
+  function pick(suggestion) {
+    setIsOpen(false);
+    onPick(suggestion);
+  }
+
+  function onKeyPress(event) {
+    const { key } = event.nativeEvent;
+    if (listed.length === 0) return;
+    if (ARROWS[key]) setActive(Math.max(NONE, Math.min(listed.length - 1, active + ARROWS[key])));
+    else if (key === 'Enter' && listed[active]) pick(listed[active]);
+    else if (key === 'Escape') setIsOpen(false);
+    else return;
+    event.preventDefault();
+  }
+
+  return (
+    <View>
+      <TextField
+        {...field}
+        aria-controls={listed.length > 0 ? listId : undefined}
+        aria-activedescendant={listed[active] && listId + active}
+        onChange={type}
+        onKeyPress={onKeyPress}
+        onBlur={() => after(CLOSE_AFTER_BLUR_MS, () => setIsOpen(false))}
+      />
+      {listed.length > 0 && (
+        <View
+          id={listId}
+          role="menu"
+          aria-label={t('common.suggestions')}
+          onMouseDown={keepFocus}
+          style={styles.list}
+        >
+          {listed.map((suggestion, index) => (
+            <Touch
+              key={index}
+              id={listId + index}
+              role="menuitem"
+              tabIndex={-1}
+              onPress={() => pick(suggestion)}
+              style={[styles.suggestion, index === active && styles.active]}
+            >
+              <Icon name={suggestion.icon} size={20} />
+              <Fill>
+                <Option option={suggestion} />
+              </Fill>
+            </Touch>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: space.tight, borderRadius: radius.control, backgroundColor: colors.navy },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.medium,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.navy,
+  },
+  active: { borderColor: colors.amber },
+});
