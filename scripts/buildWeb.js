@@ -2,9 +2,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { basename, join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
 import { ROOT, run } from './run.js';
 
 const OUTPUT = join(ROOT, 'web');
@@ -36,10 +37,39 @@ async function precompress(file) {
     await writeFile(`${file}.${ending}`, await compress(bytes));
 }
 
+/** Crash reporting is large, loads only where it is set up, and is no use offline. */
+function crashReporterChunks() {
+  const page = readFileSync(join(OUTPUT, 'index.html'), 'utf8');
+  return filesIn(OUTPUT)
+    .filter((file) => !page.includes(basename(file)) && readFileSync(file).includes('__SENTRY__'))
+    .map((file) => `**/${basename(file)}`);
+}
+
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    swDest: join(OUTPUT, 'service-worker.js'),
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    globIgnores: crashReporterChunks(),
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: 'index.html',
+    importScripts: ['notification-taps.js'],
+    // A board stays open for weeks, so a new release can't wait for every tab to close.
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  // Each warning is a file left out, which would only show once someone had no signal.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 const sources = fingerprint();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the web app. The first time, this can take a minute or two.');
   run('npx expo export --platform web --output-dir ../web', { cwd: join(ROOT, 'app') });
+  await writeServiceWorker();
   await Promise.all(
     filesIn(OUTPUT)
       .filter((file) => /\.(js|html|ttf)$/.test(file))

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, size } from '../constants/theme';
 import DriverAlerts from './DriverAlerts';
+import NewReleaseBanner from './NewReleaseBanner';
 import OfflineBanner from './OfflineBanner';
 
 /** A signed-in screen: clear of notches and the keyboard, under the banners, and in a column unless `fullWidth`. */
@@ -18,6 +19,7 @@ export default function Screen({ fullWidth, children }) {
         style={styles.page}
       >
         {isFocused && <OfflineBanner />}
+        {isFocused && <NewReleaseBanner />}
         <View role="main" style={[styles.page, !fullWidth && styles.column]}>
           {isFocused && <DriverAlerts />}
           {children}

@@ -17,6 +17,8 @@ export default {
   notOnDevice: 'Not on this device yet',
   loadsLater: 'It will load as soon as you are back online.',
   showingSaved: 'Showing saved rides',
+  newRelease: 'A new version is ready',
+  reload: 'Reload',
   willBeSent_one: '{{count}} update will be sent',
   willBeSent_other: '{{count}} updates will be sent',
   pickup: 'Pickup',

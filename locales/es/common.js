@@ -17,6 +17,8 @@ export default {
   notOnDevice: 'Aún no está en este dispositivo',
   loadsLater: 'Se cargará en cuanto vuelvas a tener conexión.',
   showingSaved: 'Mostrando viajes guardados',
+  newRelease: 'Hay una versión nueva',
+  reload: 'Recargar',
   willBeSent_one: 'Se enviará {{count}} actualización',
   willBeSent_other: 'Se enviarán {{count}} actualizaciones',
   pickup: 'Recogida',

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { colors, space } from '../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+
+/** A strip across the top of a screen, about the app as a whole. */
+export default function Banner({ icon, title, children }) {
+  return (
+    <Animated.View entering={FadeIn}>
+      <Row wrap role="status" style={styles.banner}>
+        <Icon name={icon} />
+        <AppText variant="small" bold>
+          {title}
+        </AppText>
+        {children}
+      </Row>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    columnGap: space.small,
+    paddingVertical: 10,
+    paddingHorizontal: space.page,
+    backgroundColor: colors.teal,
+  },
+});

@@ -1,0 +1,1 @@
+// Runs in the service worker: what a tap on a notification does.

@@ -1,0 +1,2 @@
+/** A phone's app store delivers new releases. */
+export const useNewRelease = () => null;
