@@ -7,6 +7,7 @@ import { createPasswordChecker } from './auth/guesses.js';
 import passwordRoutes from './auth/passwordRoutes.js';
 import authRoutes from './auth/routes.js';
 import companyRoutes from './company/routes.js';
+import customerRoutes from './customers/routes.js';
 import { createGuard } from './http/guard.js';
 import { handleError, sendRefusal } from './http/refusals.js';
 import statusRoutes from './http/statusRoutes.js';
@@ -28,6 +29,7 @@ const SUBJECTS = [
   rideReadRoutes,
   rideWriteRoutes,
   liveRoutes,
+  customerRoutes,
   webApp,
 ];
 

@@ -1,6 +1,7 @@
 export { default as auth } from './auth.js';
 export { default as board } from './board.js';
 export { default as common } from './common.js';
+export { default as customers } from './customers.js';
 export { default as detail } from './detail.js';
 export { default as errors } from './errors.js';
 export { default as form } from './form.js';

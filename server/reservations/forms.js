@@ -5,6 +5,7 @@ import { checkReservation } from '../../rules/input/reservation.js';
 import { editInput } from '../../rules/input/rideActions.js';
 import { refuse, refuseField } from '../../rules/refusal.js';
 import { bookRide, editRide } from '../../rules/ride/office.js';
+import { fileUnderCustomer } from '../customers/filing.js';
 import { prepared } from '../db/prepared.js';
 import { findMember } from '../team/members.js';
 import { findRide, recordChange } from './rides.js';
@@ -31,7 +32,8 @@ async function readForm({ db, company, now }, input, saved) {
   return { form: { ...form, driverName: driver.displayName } };
 }
 
-async function recordForm(transaction, by, before, change) {
+async function recordForm(transaction, by, before, change, input) {
+  await fileUnderCustomer(transaction, before, change.ride, input);
   const words = await indexWords(transaction, before, change.ride);
   return recordChange(transaction, by, before, change, words);
 }
@@ -51,7 +53,7 @@ export async function createRide(transaction, by, { id, bookedOnline = false }, 
     number: last ? last + 1 : FIRST_NUMBER,
     bookedOnline,
   };
-  return recordForm(transaction, by, null, bookRide(form, identity, { by, now }));
+  return recordForm(transaction, by, null, bookRide(form, identity, { by, now }), input);
 }
 
 export async function updateRide(transaction, by, id, input) {
@@ -64,5 +66,5 @@ export async function updateRide(transaction, by, id, input) {
 
   const { form, refusal } = await readForm(transaction, input, ride);
   if (refusal) return { refusal };
-  return recordForm(transaction, by, ride, editRide(ride, form, { by, now }));
+  return recordForm(transaction, by, ride, editRide(ride, form, { by, now }), input);
 }

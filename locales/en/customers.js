@@ -1,0 +1,3 @@
+export default {
+  phoneTaken: '{{name}} already has this number',
+};

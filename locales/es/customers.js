@@ -1,0 +1,3 @@
+export default {
+  phoneTaken: '{{name}} ya tiene este número',
+};
