@@ -16,6 +16,7 @@ export default {
   changed: 'Changed',
   details: 'Details',
   showSign: 'Show Sign',
+  signLabel: '{{text}}. Close the sign',
   mark: 'Mark {{status}}',
   notYet: 'Not yet',
   unsent: 'Saved here, not sent yet',

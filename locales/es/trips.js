@@ -16,6 +16,7 @@ export default {
   changed: 'Cambió',
   details: 'Detalles',
   showSign: 'Mostrar cartel',
+  signLabel: '{{text}}. Cerrar el cartel',
   mark: 'Marcar: {{status}}',
   notYet: 'Todavía no',
   unsent: 'Guardado aquí, aún sin enviar',

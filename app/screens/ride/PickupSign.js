@@ -1,22 +1,40 @@
-import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import AppText from '../../components/AppText';
+import Loading from '../../components/Loading';
 import { colors } from '../../constants/theme';
 import { useRide } from '../../services/rides.service';
+import SignBoard from './sign/SignBoard';
 
-export default function PickupSign({ route, navigation }) {
-  const { ride } = useRide(route.params.id);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+export default function PickupSign({ route: { params }, navigation }) {
+  const { t } = useTranslation();
+  const { ride, error } = useRide(params.id);
+  const isFocused = useIsFocused();
+  const isOn = Boolean(ride) && ride.status !== 'cancelled';
+  const [wasOn, setWasOn] = useState(isOn);
+  if (isOn && !wasOn) setWasOn(true);
+
+  // Nothing may cover the sign, so it gives way when there is no longer anyone to wait for.
+  const isCalledOff = isFocused && wasOn && !isOn;
+  useEffect(() => {
+    if (isCalledOff) navigation.popTo('TripDetail', { id: params.id });
+  }, [isCalledOff, navigation, params.id]);
+
   return (
-    <Pressable role="button" onPress={() => navigation.goBack()} style={styles.sign}>
-      <AppText bold centered allowFontScaling={false} style={styles.text}>
-        {ride?.signText}
-      </AppText>
+    <Pressable
+      role="button"
+      aria-label={t('trips.signLabel', { text: ride?.signText ?? '' })}
+      onPress={() => navigation.goBack()}
+      style={styles.sign}
+    >
+      {isFocused && <StatusBar hidden />}
+      {isFocused && (ride ? <SignBoard text={ride.signText} /> : <Loading error={error} />)}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   sign: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
-  text: { fontSize: 72, lineHeight: 86 },
 });
