@@ -1,4 +1,5 @@
 import { digitsOf, readPhone } from './phone.js';
+import { addressesOf } from './places.js';
 import { fold } from './text.js';
 
 const WORD = /[\p{L}\p{N}]{1,40}/gu;
@@ -37,9 +38,6 @@ function flightWordsOf(text) {
   const parts = [joined.slice(2), ...(joined.match(/\d+$/) ?? [])];
   return [...wordsOf(text), joined, ...parts].filter(Boolean);
 }
-
-export const addressesOf = ({ pickup, stops, dropoff }) =>
-  [pickup, ...stops, dropoff].filter(Boolean);
 
 export function rideWordsOf(ride, country) {
   const texts = [

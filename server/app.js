@@ -15,6 +15,7 @@ import webApp from './http/webApp.js';
 import liveRoutes from './live/routes.js';
 import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
+import placeRoutes from './places/routes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
 import { createContacts } from './team/contacts.js';
@@ -30,6 +31,7 @@ const SUBJECTS = [
   rideWriteRoutes,
   liveRoutes,
   customerRoutes,
+  placeRoutes,
   webApp,
 ];
 

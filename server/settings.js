@@ -12,6 +12,8 @@ const schema = {
     CORS_ORIGIN: webAddress,
     SMTP_URL: optional('^smtps?://'),
     MAIL_FROM: optional('@'),
+    GEOCODER_URL: webAddress,
+    GOOGLE_MAPS_WEB_KEY: optional('.'),
     LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info'], default: 'warn' },
   },
 };

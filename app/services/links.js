@@ -1,20 +1,25 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { dialLink } from '../../rules/phone';
+import { hasPosition, isAirport } from '../../rules/places';
 
 // On web, expo-linking would put the page in place of the board.
 const openPage = async (url) =>
   Platform.OS === 'web' ? window.open(url, '_blank', 'noopener') : openURL(url);
 
-const placeOf = ({ text, lat, lng }) => encodeURIComponent(lat === null ? text : `${lat},${lng}`);
+const placeOf = ({ lat, lng }) => encodeURIComponent(`${lat},${lng}`);
+
+// An airport's position is among its runways; by its name the map app finds the terminals.
+const destinationOf = (address) =>
+  hasPosition(address) && !isAirport(address) ? placeOf(address) : encodeURIComponent(address.text);
 
 // Each rejects on a device with no app for the link, such as a tablet that can't make calls.
 
 export const openDirections = (address) =>
   openPage(
     Platform.OS === 'ios'
-      ? `https://maps.apple.com/?daddr=${placeOf(address)}&dirflg=d`
-      : `https://www.google.com/maps/dir/?api=1&destination=${placeOf(address)}`,
+      ? `https://maps.apple.com/?daddr=${destinationOf(address)}&dirflg=d`
+      : `https://www.google.com/maps/dir/?api=1&destination=${destinationOf(address)}`,
   );
 
 export const openPosition = (position) =>

@@ -15,6 +15,9 @@ export default {
   unseen: 'Has not seen the latest change',
   assign: 'Assign driver',
   reassign: 'Reassign',
+  bookAgain: 'Book again',
+  returnTrip: 'Return trip',
+  map: 'Map of the stops, and of where the driver last tapped',
   driverFor: 'Driver for trip #{{number}}',
   searchDrivers: 'Search drivers',
   contact: {

@@ -15,6 +15,9 @@ export default {
   unseen: 'No ha visto el último cambio',
   assign: 'Asignar conductor',
   reassign: 'Reasignar',
+  bookAgain: 'Reservar de nuevo',
+  returnTrip: 'Viaje de regreso',
+  map: 'Mapa de las paradas y de la última posición del conductor',
   driverFor: 'Conductor del viaje #{{number}}',
   searchDrivers: 'Buscar conductores',
   contact: {

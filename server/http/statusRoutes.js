@@ -12,5 +12,6 @@ export default async function statusRoutes(app, { db, settings, mail }) {
   app.get('/features', needs(PUBLIC), async () => ({
     publicUrl: settings.PUBLIC_URL || null,
     mail: mail !== null,
+    mapsKey: settings.GOOGLE_MAPS_WEB_KEY || null,
   }));
 }

@@ -13,7 +13,7 @@ const directives = {
   scriptSrc: ["'self'"],
   // React Native for Web and the icon font write their style sheets at run time.
   styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:'],
+  imgSrc: ["'self'", 'data:', 'https://maps.googleapis.com/maps/api/staticmap'],
   fontSrc: ["'self'"],
   connectSrc: ["'self'"],
   manifestSrc: ["'self'"],
@@ -29,6 +29,8 @@ export default async function webApp(app) {
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives },
     hsts: false,
+    // A map key that is restricted to this site needs the origin. Paths can hold tokens.
+    referrerPolicy: { policy: 'strict-origin' },
   });
   await app.register(staticFiles, {
     root: ROOT,

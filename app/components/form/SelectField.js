@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { matchesTerms, termsOf, wordsOf } from '../../../rules/search';
 import { colors, radius, size, space } from '../../constants/theme';
@@ -10,6 +10,7 @@ import PickerValue from './PickerValue';
 import TextField from './TextField';
 
 const SEARCH_FROM = 9;
+const LIST_WIDTH = 330;
 
 const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
 
@@ -19,6 +20,7 @@ const renderOption = (option) => <Option accessible role="menuitem" option={opti
 export default function SelectField({ options, value, onChange, ...frame }) {
   const { t } = useTranslation();
   const dropdown = useRef(null);
+  const minWidth = Math.min(LIST_WIDTH, useWindowDimensions().width - 2 * space.page);
   // The dropdown writes an index onto each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
 
@@ -49,7 +51,7 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           flatListProps={{ role: 'menu' }}
           activeColor={colors.teal}
           backgroundColor={colors.backdrop}
-          containerStyle={styles.list}
+          containerStyle={[styles.list, { minWidth }]}
         />
       </View>
       <PickerValue
@@ -68,7 +70,6 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
   },
   list: {
-    width: '90%',
     maxWidth: size.dialog,
     maxHeight: '70%',
     overflow: 'hidden',

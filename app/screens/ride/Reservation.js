@@ -11,14 +11,18 @@ import { useCompany } from '../../services/account.service';
 import { useToday } from '../../services/clock.service';
 import { useRide } from '../../services/rides.service';
 import ReservationForm from './form/ReservationForm';
-import { blankValues, valuesOf } from './form/values';
+import { blankValues, copyValuesOf, returnValuesOf, valuesOf } from './form/values';
 
-/** New or Edit Reservation. The route's params hold the `id` to edit, or the `date` to start on. */
+// The route params that can hold a ride's id, and how each fills in the form from that ride.
+const STARTS = { id: valuesOf, copyOf: copyValuesOf, returnOf: returnValuesOf };
+
+/** Edit Reservation if the route has an `id`, else New Reservation, on its `date` if it has one. */
 export default function Reservation({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
   const company = useCompany();
   const today = useToday();
-  const { ride, error } = useRide(params.id);
+  const start = Object.keys(STARTS).find((name) => params[name]);
+  const { ride, error } = useRide(params[start]);
   const day = isDay(params.date) && params.date > today ? params.date : today;
 
   return (
@@ -29,13 +33,13 @@ export default function Reservation({ route: { params = {} }, navigation }) {
         </AppText>
         <Button kind="text" label={t('common.cancel')} onPress={() => navigation.goBack()} />
       </Row>
-      {params.id && !ride ? (
+      {start && !ride ? (
         <Loading error={error} />
       ) : (
         <ReservationForm
-          key={params.id}
-          ride={ride}
-          initialValues={ride ? valuesOf(ride, company) : blankValues(day, company)}
+          key={params[start]}
+          ride={params.id && ride}
+          initialValues={ride ? STARTS[start](ride, company, today) : blankValues(day, company)}
         />
       )}
     </Screen>

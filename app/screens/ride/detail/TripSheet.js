@@ -13,7 +13,9 @@ import OfficeActions from './OfficeActions';
 import OpenReport from './OpenReport';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
+import Rebook from './Rebook';
 import Timeline from './Timeline';
+import TripMap from './TripMap';
 
 /** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
 export default function TripSheet({ ride, flush }) {
@@ -30,6 +32,8 @@ export default function TripSheet({ ride, flush }) {
         <Passenger ride={ride} withContacts={forOffice} />
         <Timeline ride={ride} />
         {forOffice && <DriverContact ride={ride} />}
+        <TripMap ride={ride} />
+        {forOffice && <Rebook ride={ride} />}
         {forOffice && <History ride={ride} />}
       </Scroll>
       <Footer>

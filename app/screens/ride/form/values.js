@@ -37,6 +37,28 @@ export const valuesOf = (ride, { timezone }) => ({
   signText: ride.signText === signTextFor(ride.passengerName) ? null : ride.signText,
 });
 
+/** The same ride again, on a day and with a driver yet to be chosen. */
+export const copyValuesOf = (ride, company) => ({
+  ...valuesOf(ride, company),
+  pickupDay: '',
+  driverId: '',
+});
+
+/** The way back, at a time and with a driver yet to be chosen. */
+export function returnValuesOf(ride, company, today) {
+  const outward = valuesOf(ride, company);
+  return {
+    ...outward,
+    pickupDay: outward.pickupDay > today ? outward.pickupDay : today,
+    pickupClock: '',
+    pickup: outward.dropoff,
+    stops: [...outward.stops].reverse(),
+    dropoff: outward.pickup,
+    flightNumber: '',
+    driverId: '',
+  };
+}
+
 function pickupTimeOf({ pickupDay, pickupClock }, { timezone }, saved) {
   // An untouched time keeps its seconds, and its side of a repeated hour.
   const isUntouched =
