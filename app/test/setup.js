@@ -1,0 +1,33 @@
+// Only the device is faked. Each fake is a file in device/, and starts every test afresh.
+import { configure } from '@testing-library/react-native';
+import './device/appState';
+import './device/layout';
+import './device/location';
+import './device/network';
+import './device/secureStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => require('./device/datePicker'));
+jest.mock('@react-native-community/netinfo', () => require('./device/network').netInfo);
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}) }));
+jest.mock('expo-linking', () => require('./device/linking'));
+jest.mock('expo-location', () => require('./device/location'));
+jest.mock('expo-secure-store', () => require('./device/secureStore'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  // The server's answers arrive when they will, and not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error');
+});
+
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
