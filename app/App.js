@@ -1,14 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from './components/motion';
 import { paperTheme } from './constants/theme';
 import ClientProvider from './context/ClientProvider';
 import Navigation from './screens/navigation/Navigation';
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <ClientProvider>
           <PaperProvider theme={paperTheme}>
@@ -17,6 +17,6 @@ export default function App() {
           </PaperProvider>
         </ClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

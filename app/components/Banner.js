@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, space } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { FadingIn } from './motion';
 import Row from './Row';
 
 /** A strip across the top of a screen, about the app as a whole. */
 export default function Banner({ icon, title, children }) {
   return (
-    <Animated.View entering={FadeIn}>
+    <FadingIn>
       <Row wrap role="status" style={styles.banner}>
         <Icon name={icon} />
         <AppText variant="small" bold>
@@ -16,7 +16,7 @@ export default function Banner({ icon, title, children }) {
         </AppText>
         {children}
       </Row>
-    </Animated.View>
+    </FadingIn>
   );
 }
 
