@@ -1,14 +1,14 @@
 import 'intl-pluralrules';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { createFormats } from '../../locales/formats';
 import { i18nOptions, languageTag, pickLanguage } from '../../locales/index';
 import { selectCompany } from '../store/session';
+import { hour12 } from './hourCycle';
 
-const hour12 = !getCalendars()[0].uses24hourClock;
 const deviceLanguage = pickLanguage(getLocales().map((locale) => locale.languageTag));
 
 export const languageFor = (preferences) => preferences.language ?? deviceLanguage;

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { may } from '../../rules/access';
 import { api } from '../store/api';
+import { useClient } from './client';
 
-export const { useMembersQuery, useMemberQuery } = api.injectEndpoints({
+export const { useMembersQuery, useMemberQuery, useNewLinkQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     members: build.query({
       query: () => ({ url: '/members' }),
@@ -10,6 +11,11 @@ export const { useMembersQuery, useMemberQuery } = api.injectEndpoints({
       providesTags: ['team'],
     }),
     member: build.query({ query: (id) => ({ url: `/members/${id}` }), providesTags: ['team'] }),
+    // Dropped as soon as it is off the screen, so that each showing gets an unused link.
+    newLink: build.query({
+      query: (id) => ({ method: 'POST', url: `/members/${id}/link`, data: {} }),
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
@@ -17,4 +23,19 @@ export const { useMembersQuery, useMemberQuery } = api.injectEndpoints({
 export function useDrivers() {
   const { data: members } = useMembersQuery();
   return useMemo(() => members?.filter((member) => may(member, 'drive')), [members]);
+}
+
+/** The operator's calls. Not RTK Query mutations, which would keep passwords in the store. */
+export function useTeamCalls() {
+  const { request, store } = useClient();
+  async function write(method, path, data) {
+    const answer = await request({ method, url: `/members${path}`, data });
+    store.dispatch(api.util.invalidateTags(['team']));
+    return answer;
+  }
+  return {
+    add: (member) => write('POST', '', member),
+    change: ({ id }, changes) => write('PATCH', `/${id}`, changes),
+    remove: ({ id }) => write('DELETE', `/${id}`),
+  };
 }

@@ -10,4 +10,5 @@ export { default as mail } from './mail.js';
 export { default as notices } from './notices.js';
 export { default as ride } from './ride.js';
 export { default as settings } from './settings.js';
+export { default as team } from './team.js';
 export { default as trips } from './trips.js';

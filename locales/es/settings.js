@@ -1,5 +1,31 @@
 export default {
   title: 'Ajustes',
+  language: 'Idioma',
+  languageName: 'Español',
+  deviceLanguage: 'El de este dispositivo',
+  password: {
+    title: 'Cambiar contraseña',
+    hint: 'Tu sesión seguirá abierta aquí y se cerrará en tus otros dispositivos.',
+    current: 'Contraseña actual',
+    changed: 'Contraseña cambiada. Se cerró la sesión en tus otros dispositivos.',
+  },
+  company: {
+    title: 'Ajustes de la empresa',
+    hint: 'Nombre, zona horaria, teléfono de la central, tipos de vehículo',
+    timezoneHint:
+      'Los viajes ya reservados no se mueven, así que su hora de recogida se verá distinta.',
+    country: 'País de los teléfonos',
+    dispatch: 'Central',
+    phone: 'Teléfono de la central',
+    phoneHint: 'Si hay un número, los conductores tendrán un botón para llamar a la central.',
+    lead: 'Antelación en minutos',
+    leadHint:
+      'Un viaje requiere atención si falta este tiempo para la recogida y su conductor no está en camino.',
+    vehicleTypes: 'Tipos de vehículo',
+    vehicleType: 'Tipo de vehículo {{number}}',
+    addVehicleType: 'Añadir tipo de vehículo',
+    removeVehicleType: 'Quitar el tipo de vehículo {{number}}',
+  },
   signOut: 'Cerrar sesión',
   signOutQuestion: '¿Cerrar sesión?',
   signOutMessage: 'Este dispositivo olvidará tus viajes y dejará de avisarte.',

@@ -11,6 +11,8 @@ export const refreshInput = v.object({ refreshToken: field.token });
 
 export const forgotInput = v.object({ email: field.email });
 
+export const linkInput = v.object({ token: field.token });
+
 export const resetInput = v.object({ token: field.token, password: field.newPassword });
 
 export const passwordChangeInput = v.object({

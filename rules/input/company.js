@@ -40,6 +40,7 @@ export const newCompanyInput = v.object({
   operator: field.requiredText(LIMITS.name),
   email: field.email,
   password: field.newPassword,
+  drives: v.optional(v.boolean(), false),
 });
 
 export const setupInput = v.object({ ...newCompanyInput.entries, token: field.token });

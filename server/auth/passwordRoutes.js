@@ -1,5 +1,10 @@
 import { PUBLIC } from '../../rules/access.js';
-import { forgotInput, passwordChangeInput, resetInput } from '../../rules/input/account.js';
+import {
+  forgotInput,
+  linkInput,
+  passwordChangeInput,
+  resetInput,
+} from '../../rules/input/account.js';
 import { refuseField } from '../../rules/refusal.js';
 import { toInstant } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
@@ -41,6 +46,13 @@ export default async function passwordRoutes(
         request.log.error({ err }, 'Could not send a reset email'),
       );
     }
+  });
+
+  // Whose link this is, without spending it.
+  app.post('/auth/link', needs(PUBLIC), async (request) => {
+    const { token } = parse(linkInput, request.body);
+    const { email } = accepted(await findPasswordLink(db, token, toInstant(now())));
+    return { email };
   });
 
   app.post('/auth/reset', needs(PUBLIC), async (request) => {

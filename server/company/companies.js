@@ -21,7 +21,11 @@ export const hasCompany = async (db) =>
   Boolean(await db.selectFrom('companies').select('id').limit(1).executeTakeFirst());
 
 /** A company and its operator. `db` is a transaction. */
-export async function insertCompany(db, { operator, email, passwordHash, ...details }, now) {
+export async function insertCompany(
+  db,
+  { operator, email, passwordHash, drives = false, ...details },
+  now,
+) {
   if (!(await claimEmail(db, email))) return emailTaken();
   const row = {
     id: newCompanyId(),
@@ -37,7 +41,7 @@ export async function insertCompany(db, { operator, email, passwordHash, ...deta
     displayName: operator,
     phone: '',
     role: 'operator',
-    drives: false,
+    drives,
   };
   return { company: companyFrom(row), member: await insertMember(db, row.id, login) };
 }

@@ -11,7 +11,7 @@ import { useSignIn } from '../../services/account.service';
 import { selectSession } from '../../store/session';
 import Welcome from './Welcome';
 
-export default function SignIn() {
+export default function SignIn({ navigation }) {
   const { t } = useTranslation();
   const { endedBecause } = useSelector(selectSession);
   const password = useRef(null);
@@ -42,6 +42,11 @@ export default function SignIn() {
       />
       <ErrorMessage error={form.error ?? signedOutBecause} />
       <Button label={t('auth.signIn')} busy={form.isSubmitting} onPress={form.submit} />
+      <Button
+        kind="text"
+        label={t('auth.forgot.link')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
     </Welcome>
   );
 }

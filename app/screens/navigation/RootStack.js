@@ -16,7 +16,12 @@ export default function RootStack() {
     ({ needs, signedOutOnly }) => may(member, needs) && !(member && signedOutOnly),
   );
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={whileLoading}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={whileLoading}
+      // A link that was opened while signed out is followed after signing in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
       {member && <Stack.Screen name="Tabs" component={RoleTabs} />}
       {screens.map(({ name, component, options }) => (
         <Stack.Screen

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touch from '../../components/Touch';
-import { colors, radius, space } from '../../constants/theme';
+import { colors, radius, size, space } from '../../constants/theme';
 
 /** A bar along the bottom or a rail down the side. Unlike the stock one it grows with its text. */
 export default function TabBar({ isRail, state, descriptors, navigation, insets }) {
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },
   rail: { minWidth: 88, paddingHorizontal: space.tight, backgroundColor: colors.tabBar },
   tab: {
+    minWidth: size.touch,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 // Every screen: its path under /app/, and the entry in the table of who may do what that it needs.
 import { PUBLIC } from '../../../rules/access';
+import ForgotPassword from '../auth/ForgotPassword';
 import SignIn from '../auth/SignIn';
 import MyTrips from '../dashboard/MyTrips';
 import Rides from '../dashboard/Rides';
@@ -46,6 +47,13 @@ const SIGN_OPTIONS = {
 
 export const SCREENS = [
   { name: 'SignIn', component: SignIn, path: 'sign-in', needs: PUBLIC, signedOutOnly: true },
+  {
+    name: 'ForgotPassword',
+    component: ForgotPassword,
+    path: 'forgot',
+    needs: PUBLIC,
+    signedOutOnly: true,
+  },
   { name: 'TripDetail', component: TripDetail, path: 'trip/:id', needs: 'readRides' },
   {
     name: 'PickupSign',

@@ -6,6 +6,7 @@ import { likelyCountry } from '../../../rules/phone';
 import { findTimezone } from '../../../rules/time';
 import Button from '../../components/Button';
 import ErrorMessage from '../../components/ErrorMessage';
+import CheckField from '../../components/form/CheckField';
 import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
@@ -19,6 +20,7 @@ const BLANK = {
   operator: '',
   email: '',
   password: '',
+  drives: false,
 };
 
 /** Where the one-time link that the server prints leads. */
@@ -59,6 +61,11 @@ export default function SetUpCompany({ route }) {
         label={t('auth.password')}
         onSubmitEditing={form.submit}
         {...form.field('password')}
+      />
+      <CheckField
+        label={t('auth.setup.drives')}
+        hint={t('auth.setup.drivesHint')}
+        {...form.field('drives')}
       />
       <ErrorMessage error={form.error} />
       <Button label={t('auth.setup.submit')} busy={form.isSubmitting} onPress={form.submit} />

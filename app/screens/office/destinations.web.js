@@ -1,7 +1,20 @@
 import { lazy } from 'react';
 import { PUBLIC } from '../../../rules/access';
 
-export const TABS = [];
+// One file for both screens: whatever two files share would move into the app's first load.
+const teamScreen = (name) =>
+  lazy(async () => ({ default: (await import('./team/screens'))[name] }));
+
+export const TABS = [
+  {
+    name: 'Team',
+    component: teamScreen('Team'),
+    path: 'team',
+    needs: 'manageTeam',
+    icon: 'account-group-outline',
+    title: 'team.title',
+  },
+];
 
 export const SCREENS = [
   {
@@ -9,5 +22,23 @@ export const SCREENS = [
     component: lazy(() => import('./SetUpCompany')),
     path: 'setup',
     needs: PUBLIC,
+  },
+  {
+    name: 'ChoosePassword',
+    component: lazy(() => import('../auth/ChoosePassword')),
+    path: 'reset',
+    needs: PUBLIC,
+  },
+  {
+    name: 'TeamMember',
+    component: teamScreen('TeamMember'),
+    path: 'team/:id',
+    needs: 'manageTeam',
+  },
+  {
+    name: 'CompanySettings',
+    component: lazy(() => import('./company/CompanySettings')),
+    path: 'company',
+    needs: 'manageCompany',
   },
 ];

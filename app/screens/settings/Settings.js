@@ -1,49 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Avatar } from 'react-native-paper';
+import { Platform } from 'react-native';
 import { line } from '../../../locales/formats';
-import { charactersOf } from '../../../rules/text';
-import AppText from '../../components/AppText';
-import Fill from '../../components/Fill';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScreenTitle from '../../components/ScreenTitle';
 import Scroll from '../../components/Scroll';
-import { colors } from '../../constants/theme';
-import { useCompany, useMember } from '../../services/account.service';
+import { useCompany, useMay, useMember } from '../../services/account.service';
+import Identity from './Identity';
+import LanguageRow from './LanguageRow';
+import PasswordRow from './PasswordRow';
 import SettingsGroup from './SettingsGroup';
+import SettingsRow from './SettingsRow';
 import SignOutRow from './SignOutRow';
 
-const initialsOf = (name) =>
-  name
-    .split(/\s+/, 2)
-    .map((word) => charactersOf(word)[0])
-    .join('')
-    .toUpperCase();
-
-export default function Settings() {
+export default function Settings({ navigation }) {
   const { t } = useTranslation();
-  const { displayName, role } = useMember();
+  const { displayName, role, email } = useMember();
   const company = useCompany();
+  const managesCompany = useMay('manageCompany') && Platform.OS === 'web';
   return (
     <Screen>
       <ScreenTitle title={t('settings.title')} />
       <Scroll>
-        <Row>
-          <Avatar.Text
-            aria-hidden
-            label={initialsOf(displayName)}
-            color={colors.amber}
-            style={styles.avatar}
-            labelStyle={styles.initials}
-          />
-          <Fill>
-            <AppText variant="heading">{displayName}</AppText>
-            <AppText variant="small" tone="muted">
-              {line(t(`common.role.${role}`), company.name)}
-            </AppText>
-          </Fill>
-        </Row>
+        <Identity
+          name={displayName}
+          details={[line(t(`common.role.${role}`), company.name), email]}
+        />
+        <SettingsGroup>
+          <LanguageRow />
+          <PasswordRow />
+        </SettingsGroup>
+        {managesCompany && (
+          <SettingsGroup>
+            <SettingsRow
+              icon="domain"
+              label={t('settings.company.title')}
+              hint={t('settings.company.hint')}
+              onPress={() => navigation.navigate('CompanySettings')}
+            />
+          </SettingsGroup>
+        )}
         <SettingsGroup>
           <SignOutRow />
         </SettingsGroup>
@@ -51,8 +46,3 @@ export default function Settings() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { backgroundColor: colors.teal },
-  initials: { fontSize: 24, fontWeight: '700' },
-});

@@ -6,6 +6,13 @@ async function spareSignIn({ server, driver }) {
   return { body: { refreshToken } };
 }
 
+async function unusedLink({ operator }) {
+  const login = { email: newEmail(), displayName: 'Ari Lund', role: 'driver' };
+  const { id } = await operator.post('/members', login);
+  const { token } = await operator.post(`/members/${id}/link`);
+  return { body: { token, password: PASSWORD } };
+}
+
 export default {
   'POST /auth/login': {
     outcomes: forAnyone(200),
@@ -17,15 +24,8 @@ export default {
     outcomes: forAnyone(200),
     sample: () => ({ body: { email: newEmail() } }),
   },
-  'POST /auth/reset': {
-    outcomes: forAnyone(200),
-    async sample({ operator }) {
-      const login = { email: newEmail(), displayName: 'Ari Lund', role: 'driver' };
-      const { id } = await operator.post('/members', login);
-      const { token } = await operator.post(`/members/${id}/link`);
-      return { body: { token, password: PASSWORD } };
-    },
-  },
+  'POST /auth/link': { outcomes: forAnyone(200), sample: unusedLink },
+  'POST /auth/reset': { outcomes: forAnyone(200), sample: unusedLink },
   'POST /auth/password': {
     outcomes: forMembers(200),
     sample: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),

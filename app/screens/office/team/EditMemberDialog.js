@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canDrive } from '../../../../rules/access';
+import { check } from '../../../../rules/input/check';
+import { memberChangeInput } from '../../../../rules/input/member';
+import AppText from '../../../components/AppText';
+import changedValues from '../../../components/form/changedValues';
+import FormDialog from '../../../components/form/FormDialog';
+import useForm from '../../../components/form/useForm';
+import { useMember } from '../../../services/account.service';
+import { useTeamCalls } from '../../../services/team.service';
+import MemberFields from './MemberFields';
+import useUnfinishedRides from './rides/useUnfinishedRides';
+
+export default function EditMemberDialog({ member, onClose }) {
+  const { t } = useTranslation();
+  const operator = useMember();
+  const { change } = useTeamCalls();
+  const count = useUnfinishedRides(member.id).rides.length;
+  const [initialValues] = useState(member);
+  const form = useForm({
+    initialValues,
+    read: (values) => check(memberChangeInput, changedValues(initialValues, values)),
+    onSubmit: (changes) => change(member, changes).then(onClose),
+  });
+  const warnings = [
+    count > 0 && !canDrive(form.values) && t('team.rides.next', { count }),
+    member.id === operator.id && form.values.role !== operator.role && t('team.ownRoleWarning'),
+  ];
+  return (
+    <FormDialog title={t('team.action.edit')} form={form} onClose={onClose}>
+      <MemberFields form={form} />
+      {warnings.filter(Boolean).map((warning) => (
+        <AppText key={warning} variant="small" tone="amber">
+          {warning}
+        </AppText>
+      ))}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { line } from '../../../../locales/formats';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Icon from '../../../components/Icon';
+import Initials from '../../../components/Initials';
+import Row from '../../../components/Row';
+import { colors } from '../../../constants/theme';
+import useMemberText from './useMemberText';
+
+export default memo(function MemberRow({ member, isOpen, onOpen }) {
+  const { role, standing, tone } = useMemberText(member);
+  return (
+    <Card onPress={() => onOpen(member.id)} style={isOpen && styles.open}>
+      <Row>
+        <Initials name={member.displayName} size={40} tone={member.active ? 'amber' : 'muted'} />
+        <Row wrap style={styles.details}>
+          <Fill least={240}>
+            <AppText bold numberOfLines={2}>
+              {member.displayName}
+            </AppText>
+            <AppText variant="small" tone="muted" numberOfLines={1}>
+              {line(member.phone, member.email)}
+            </AppText>
+          </Fill>
+          <Fill least={240}>
+            <AppText variant="small">{role}</AppText>
+            <AppText variant="small" tone={tone}>
+              {standing}
+            </AppText>
+          </Fill>
+        </Row>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  open: { backgroundColor: colors.teal, borderColor: colors.amber },
+  details: { flex: 1, rowGap: 0 },
+});

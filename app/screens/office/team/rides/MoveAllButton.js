@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import AppText from '../../../../components/AppText';
+import Button from '../../../../components/Button';
+import FormDialog from '../../../../components/form/FormDialog';
+import SelectField from '../../../../components/form/SelectField';
+import useForm from '../../../../components/form/useForm';
+import { useRideCalls } from '../../../../services/rides.service';
+import { needsHandover } from '../../../ride/HandoverDialog';
+import useDriverOptions from '../../../ride/useDriverOptions';
+
+const schema = v.object({ driverId: v.string() });
+
+function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
+  const { t } = useTranslation();
+  const { edit } = useRideCalls();
+  const options = useDriverOptions({}).filter(({ value }) => value !== fromId);
+  const form = useForm({
+    initialValues: { driverId: null },
+    schema,
+    // A ride that has moved leaves `rides`, so after a failure the button goes on with the rest.
+    async onSubmit(changes) {
+      for (const ride of rides) await edit(ride, changes);
+      onClose();
+    },
+  });
+  return (
+    <FormDialog
+      title={t('team.rides.move', { count: rides.length })}
+      form={form}
+      submitLabel={t('detail.reassign')}
+      onClose={onClose}
+    >
+      <SelectField
+        label={t('team.rides.newDriver')}
+        icon="steering"
+        options={options}
+        {...form.field('driverId')}
+      />
+      {leavesSome && (
+        <AppText variant="small" tone="muted">
+          {t('team.rides.inProgressStays')}
+        </AppText>
+      )}
+    </FormDialog>
+  );
+}
+
+/** Gives all of a driver's rides to one other driver, or to nobody. */
+export default function MoveAllButton({ driverId, rides }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const movable = rides.filter((ride) => !needsHandover(ride, null));
+  return (
+    <>
+      {movable.length > 1 && (
+        <Button
+          kind="outline"
+          icon="account-switch-outline"
+          label={t('team.rides.move', { count: movable.length })}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <MoveAllDialog
+          fromId={driverId}
+          rides={movable}
+          leavesSome={movable.length < rides.length}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

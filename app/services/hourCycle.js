@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const hour12 = !getCalendars()[0].uses24hourClock;
