@@ -52,3 +52,9 @@ const WRITERS = {
 
 /** The `{title, body}` of one kind of notice about a log entry. */
 export const noticeText = (kind, entry, t, formats) => WRITERS[kind](entry, t, formats);
+
+/** The `{title, body}` that stands for the status notices held back in a burst. */
+export const burstText = ({ count }, t) => ({
+  title: t('notices.burst', { count }),
+  body: t('notices.burstHint'),
+});

@@ -1,6 +1,8 @@
+import { dequal } from 'dequal/lite';
 import { isOffice } from './access.js';
 import { fieldsForDriver } from './ride/seen.js';
 import { isFinished } from './status.js';
+import { MINUTE } from './time.js';
 
 export const OFFICE = 'office';
 
@@ -34,4 +36,61 @@ export function noticesFor(entry) {
 export function isNoticeFor(member, { to, kind }, ride) {
   if (to === OFFICE) return isOffice(member);
   return to === member.id && (kind === 'unassigned') === (ride.driverId !== member.id);
+}
+
+/** Whether any of these fields still has the value that a log entry gave it. */
+export const keepsChange = (ride, { changes }, fields) =>
+  fields.some((name) => name in changes && dequal(changes[name].to, ride[name]));
+
+const STILL_HOLDS = {
+  assigned: ({ trip }, ride) => !isFinished(ride) && trip.pickupAt === ride.pickupAt,
+  cancelled: (_, ride) => ride.status === 'cancelled',
+  changed: (entry, ride) =>
+    entry.answer
+      ? entry.answer === ride.answer?.kind
+      : keepsChange(ride, entry, fieldsForDriver(entry.changes)),
+  status: ({ status }, ride) => status === ride.status,
+  report: ({ report }, ride) => report.id === ride.report?.id,
+};
+
+/** Whether what a notice says is still true of the ride. */
+export const stillHolds = (kind, entry, ride) => STILL_HOLDS[kind]?.(entry, ride) ?? true;
+
+export const isRoutine = ({ kind }) => kind === 'status' || kind === 'burst';
+
+/** Android lets people silence each of these on its own. */
+export const ALERT_CHANNELS = ['trips', 'progress'];
+
+export const alertChannelOf = (notice) => (isRoutine(notice) ? 'progress' : 'trips');
+
+/** On a device, a notification takes the place of an earlier one in its slot. */
+export const slotOf = ({ id, kind }) => (kind === 'burst' ? kind : id);
+
+const BURST_MS = MINUTE;
+const STATUSES_BEFORE_A_BURST = 5;
+
+function burstAt(now, previous) {
+  if (now < previous?.endsAt) return previous;
+  const goesOn = previous?.held > STATUSES_BEFORE_A_BURST && now < previous.endsAt + BURST_MS;
+  return { endsAt: now + BURST_MS, room: goesOn ? 0 : STATUSES_BEFORE_A_BURST, held: 0 };
+}
+
+/**
+ * Keeps a big fleet from flooding its office. Gives the notices `passed` to show now, the `burst`
+ * to hand to the next call and, if status notices were held back, a `summary` to show in their
+ * place at `burst.endsAt`.
+ */
+export function paceNotices(notices, previous, now) {
+  const others = notices.filter(({ kind }) => kind !== 'status');
+  const statuses = notices.length - others.length;
+  if (statuses === 0) return { passed: notices, burst: previous };
+
+  const { endsAt, room, held } = burstAt(now, previous);
+  if (statuses <= room) return { passed: notices, burst: { endsAt, room: room - statuses, held } };
+  const count = held + statuses;
+  return {
+    passed: others,
+    burst: { endsAt, room: 0, held: count },
+    summary: { id: `burst.${endsAt}`, kind: 'burst', count },
+  };
 }

@@ -16,6 +16,9 @@ import liveRoutes from './live/routes.js';
 import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
 import placeRoutes from './places/routes.js';
+import messageRoutes from './messages/routes.js';
+import { createOutbox } from './notices/outbox.js';
+import pushRoutes from './notices/routes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
 import { createContacts } from './team/contacts.js';
@@ -30,6 +33,8 @@ const SUBJECTS = [
   rideReadRoutes,
   rideWriteRoutes,
   liveRoutes,
+  pushRoutes,
+  messageRoutes,
   customerRoutes,
   placeRoutes,
   webApp,
@@ -83,6 +88,9 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
     isRightPassword: createPasswordChecker(),
     mail: createMail(settings),
   };
+  services.outbox = createOutbox({ ...services, logger: app.log });
+  app.addHook('onReady', () => services.outbox.start());
+  app.addHook('onClose', () => services.outbox.stop());
   app.addHook('onClose', () => services.contacts.close());
 
   if (settings.CORS_ORIGIN) {

@@ -14,6 +14,9 @@ const schema = {
     MAIL_FROM: optional('@'),
     GEOCODER_URL: webAddress,
     GOOGLE_MAPS_WEB_KEY: optional('.'),
+    PUSH_GATEWAY_URL: webAddress,
+    PUSH_IOS_TOPIC: { type: 'string', default: 'com.example.limodispatch' },
+    SMS_GATEWAY_URL: webAddress,
     LOG_LEVEL: { type: 'string', enum: ['silent', 'error', 'warn', 'info'], default: 'warn' },
   },
 };

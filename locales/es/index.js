@@ -7,6 +7,7 @@ export { default as errors } from './errors.js';
 export { default as form } from './form.js';
 export { default as input } from './input.js';
 export { default as mail } from './mail.js';
+export { default as messages } from './messages.js';
 export { default as notices } from './notices.js';
 export { default as ride } from './ride.js';
 export { default as settings } from './settings.js';

@@ -13,5 +13,7 @@ export default async function statusRoutes(app, { db, settings, mail }) {
     publicUrl: settings.PUBLIC_URL || null,
     mail: mail !== null,
     mapsKey: settings.GOOGLE_MAPS_WEB_KEY || null,
+    push: Boolean(settings.PUSH_GATEWAY_URL),
+    texts: Boolean(settings.SMS_GATEWAY_URL),
   }));
 }

@@ -17,6 +17,7 @@ export function noticesOf(entry, ride, { member, company, head, locale }) {
       reservationId: entry.reservationId,
       number: entry.trip.number,
       byMemberId: entry.byMemberId,
+      at: entry.receivedAt,
       ...noticeText(
         kind,
         entry,

@@ -23,11 +23,20 @@ const HEADLINES = {
   answered: ({ answer }, t) => t('detail.history.answered', { what: t(`detail.answer.${answer}`) }),
   status_set: (entry, t) => t('detail.history.status_set', { what: statusOf(entry, t) }),
   tapped_earlier: (entry, t) => t('detail.history.tapped_earlier', { what: statusOf(entry, t) }),
+  message: ({ message: { channel, kind, outcome, to } }, t) =>
+    line(
+      t(`messages.outcome.${outcome}`, { channel: t(`messages.channel.${channel}`) }),
+      t(`messages.kind.${kind}`),
+      to,
+    ),
   refused: ({ attempt, reason }, t) =>
     t(`detail.history.refused.${reason}`, {
       what: (attempt.report ? reportOf : statusOf)(attempt, t),
     }),
 };
+
+const wentWrong = ({ kind, message }) =>
+  kind === 'refused' || (message && message.outcome !== 'sent');
 
 export default function HistoryEntry({ entry }) {
   const { t } = useTranslation();
@@ -40,7 +49,7 @@ export default function HistoryEntry({ entry }) {
   return (
     <Row role="listitem" style={styles.entry}>
       <Fill>
-        <AppText variant="small" tone={kind === 'refused' ? 'danger' : 'text'}>
+        <AppText variant="small" tone={wentWrong(entry) ? 'danger' : 'text'}>
           {headline}
         </AppText>
         {Object.entries(fields).map(([field, change]) => (

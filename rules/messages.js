@@ -1,0 +1,120 @@
+// Email and text notices: which a log entry calls for, and whether one is still worth sending.
+// `history` is always the ride's log entries, oldest first.
+import { keepsChange, noticesFor } from './notices.js';
+import { isFinished, rankOf } from './status.js';
+import { DAY, HOUR, MINUTE } from './time.js';
+
+export const MESSAGE_CHANNELS = ['email', 'text'];
+
+const REMIND_AFTER_MS = 5 * MINUTE;
+
+const FIELDS_FOR_CUSTOMER = [
+  'pickupAt',
+  'pickup',
+  'stops',
+  'dropoff',
+  'flightNumber',
+  'passengerName',
+  'passengerCount',
+  'serviceType',
+  'vehicleType',
+];
+
+/** Those of an entry's changes that the customer is told of. Only hourly hire books a duration. */
+export const fieldsForCustomer = ({ changes = {} }, { serviceType }) =>
+  Object.keys(changes).filter(
+    (name) =>
+      FIELDS_FOR_CUSTOMER.includes(name) || (name === 'durationMin' && serviceType === 'hourly'),
+  );
+
+const isAhead = ({ ride, now }) => !isFinished(ride) && Date.parse(ride.pickupAt) > now - HOUR;
+
+/** An online request counts as confirmed from its first driver on. */
+const wasConfirmedBefore = ({ entry, ride, history }) =>
+  !ride.bookedOnline || history.some(({ seq, driverAfter }) => seq < entry.seq && driverAfter);
+
+const reinstates = ({ changes }) => changes?.status?.from === 'cancelled';
+
+const carReaches = (status) => ({
+  to: 'passenger',
+  lifetimeMs: 15 * MINUTE,
+  // From when it happened: a tap can sync long after.
+  since: (entry) => entry.at,
+  follows: ({ kind, status: reached, changes }) =>
+    reached === status &&
+    (kind === 'tapped' || rankOf(changes?.status?.from ?? status) < rankOf(status)),
+  holds: ({ entry, ride }) => ride.status === status && ride.driverId === entry.driverAfter,
+});
+
+const KINDS = {
+  confirmed: {
+    follows: (entry, { bookedOnline }) =>
+      reinstates(entry) ||
+      (bookedOnline ? entry.driverAfter && !entry.driverBefore : entry.kind === 'booked'),
+    holds(facts) {
+      const { entry } = facts;
+      const isNews = wasConfirmedBefore(facts)
+        ? entry.kind === 'booked' || reinstates(entry)
+        : entry.driverAfter !== null;
+      return isNews && isAhead(facts);
+    },
+  },
+  changed: {
+    follows: (entry, ride) => fieldsForCustomer(entry, ride).length > 0,
+    holds: (facts) =>
+      wasConfirmedBefore(facts) &&
+      isAhead(facts) &&
+      keepsChange(facts.ride, facts.entry, fieldsForCustomer(facts.entry, facts.ride)),
+  },
+  cancelled: {
+    follows: ({ changes }) => changes?.status?.to === 'cancelled',
+    // A no-show is told; someone whose ride of last week is being tidied up is not.
+    holds: ({ ride, now }) =>
+      ride.status === 'cancelled' && Date.parse(ride.pickupAt) > now - 6 * HOUR,
+  },
+  on_the_way: carReaches('on_the_way'),
+  arrived: carReaches('waiting_at_pickup'),
+  unseen: {
+    to: 'driver',
+    delayMs: REMIND_AFTER_MS,
+    follows: (entry) =>
+      noticesFor(entry).some(({ to }) => to === entry.driverAfter && to !== entry.byMemberId),
+    holds: ({ entry, ride, history, now }) =>
+      ride.driverId === entry.driverAfter &&
+      !ride.seenAt &&
+      unseenSince(history, Infinity) <= entry.seq &&
+      ride.status !== 'completed' &&
+      Date.parse(ride.pickupAt) + ride.durationMin * MINUTE > now - 6 * HOUR,
+  },
+};
+
+export const MESSAGE_KINDS = Object.keys(KINDS);
+
+/** The `seq` since which a ride's driver had looked at nothing, as of the entry `upTo`. */
+export const unseenSince = (history, upTo) =>
+  history.findLast(
+    ({ seq, kind, driverBefore, driverAfter }) =>
+      seq <= upTo && (kind === 'seen' || driverBefore !== driverAfter),
+  ).seq;
+
+/** The `{kind, dueAt, expiresAt}` of each message that may follow an entry, among `kinds`. */
+export const messagesFor = (entry, ride, kinds) =>
+  kinds
+    .filter((kind) => KINDS[kind].follows(entry, ride))
+    .map((kind) => {
+      const { delayMs = 0, lifetimeMs = DAY, since } = KINDS[kind];
+      const dueAt = Date.parse(entry.receivedAt) + delayMs;
+      return { kind, dueAt, expiresAt: (since ? Date.parse(since(entry)) : dueAt) + lifetimeMs };
+    });
+
+/** Asked at each try, with `{entry, ride, history, now}`. */
+export const isWorthSending = (kind, facts) => KINDS[kind].holds(facts);
+
+export const isForDriver = (kind) => KINDS[kind].to === 'driver';
+
+/** The `{email, text}` addresses for a message, given the ride's driver or customer. Either may be blank. */
+export function addressesFor(kind, ride, person) {
+  if (isForDriver(kind)) return { email: person.email, text: person.phone };
+  const phone = (KINDS[kind].to === 'passenger' && ride.passengerPhone) || ride.customerPhone;
+  return { email: ride.customerEmail || person?.email, text: phone };
+}

@@ -1,0 +1,15 @@
+import { forMembers, forOffice, forOperators } from '../outcomes.js';
+
+export default {
+  'PUT /push-token': {
+    outcomes: forMembers(200),
+    sample: () => ({ body: { token: 'a-phone', platform: 'android', language: 'es' } }),
+  },
+  'DELETE /push-token': { outcomes: forMembers(200) },
+  'GET /push-reach': { outcomes: forOffice(200) },
+  'GET /message-settings': { outcomes: forOperators(200) },
+  'PUT /message-settings': {
+    outcomes: forOperators(200),
+    sample: () => ({ body: { email: [], text: [], language: 'es' } }),
+  },
+};
