@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { InvalidArgumentError, program } from 'commander';
 import { addCompany } from './commands/addCompany.js';
+import { backUpTo, restoreFrom } from './commands/backups.js';
 import { explain } from './commands/failures.js';
 import { resetPassword } from './commands/resetPassword.js';
 import { DEFAULT_ADDRESS, serve } from './commands/serve.js';
@@ -40,6 +41,18 @@ command(
   'print a link where a member chooses a new password',
   resetPassword,
 ).requiredOption('--email <email>', 'the member’s login');
+
+command(
+  'backup',
+  'copy the whole database to a file, also while the server runs',
+  backUpTo,
+).argument('<file>');
+
+command(
+  'restore',
+  'replace the database with a backup, while the server is stopped',
+  restoreFrom,
+).argument('<file>');
 
 try {
   await program.parseAsync();

@@ -1,7 +1,18 @@
+import { resolve } from 'node:path';
 import { openDatabase } from '../db/index.js';
+import { failedTo } from '../troubles.js';
 
-export const openFor = (options, settings) =>
-  openDatabase({ databaseUrl: settings.DATABASE_URL, dataDirectory: options.data });
+/** Which database a command is for, and a `name` for it that gives away no password. */
+export const placeFor = (options, { DATABASE_URL }) => ({
+  databaseUrl: DATABASE_URL,
+  dataDirectory: options.data,
+  name: DATABASE_URL ? 'the database at DATABASE_URL' : `the database in ${resolve(options.data)}`,
+});
+
+export function openFor(options, settings) {
+  const place = placeFor(options, settings);
+  return openDatabase(place).catch(failedTo(`open ${place.name}`));
+}
 
 /** Runs a short command's `work(db)` and closes the database after it. */
 export async function withDatabase(options, settings, work) {

@@ -1,6 +1,7 @@
 import { translateFields } from '../../locales/index.js';
 import { localeFor } from '../http/locale.js';
 import { Refused } from '../http/refusals.js';
+import { troubleOf } from '../troubles.js';
 
 function explainRefusal({ key, params, fields }) {
   const { t } = localeFor('en');
@@ -13,7 +14,5 @@ function explainRefusal({ key, params, fields }) {
 /** Why a command failed, for the person who ran it. */
 export function explain(error) {
   if (error instanceof Refused) return explainRefusal(error.refusal);
-  if (error.code === 'EADDRINUSE')
-    return `Port ${error.port} is already in use. Choose another with --port.`;
-  return error.message;
+  return troubleOf(error) ?? error.message;
 }

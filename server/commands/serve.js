@@ -2,11 +2,20 @@ import closeWithGrace from 'close-with-grace';
 import { buildApp } from '../app.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
 import { hasCompany } from '../company/companies.js';
+import { failedTo } from '../troubles.js';
 import { openFor } from './database.js';
 
 export const DEFAULT_ADDRESS = { host: '127.0.0.1', port: 4000 };
 
+const EVERY_ADDRESS = ['0.0.0.0', '::'];
+
 export async function serve(options, settings) {
+  const { host, port } = options;
+  const mailsOwnAddress = settings.SMTP_URL && !settings.PUBLIC_URL;
+  if (mailsOwnAddress && EVERY_ADDRESS.includes(host)) {
+    throw new Error('Links in emails need an address. Set PUBLIC_URL to the one that people open.');
+  }
+
   const database = await openFor(options, settings);
   const app = await buildApp({ database, settings });
   const setupLink =
@@ -18,9 +27,14 @@ export async function serve(options, settings) {
     await app.close();
     await database.close();
   });
-  const address = await app.listen({ host: options.host, port: options.port });
+  const address = await app.listen({ host, port }).catch(failedTo(`listen on ${host}:${port}`));
 
   const greeting = [`Limo Dispatch is running at ${address}/app/`];
+  if (mailsOwnAddress) {
+    greeting.push(
+      'Links in emails lead there too. If people open another address, set PUBLIC_URL.',
+    );
+  }
   if (setupLink) {
     const link = new URL(setupLink.path, settings.PUBLIC_URL || address);
     greeting.push('', 'Create your company with this one-time link:', link);

@@ -8,7 +8,14 @@ import { claimEmail, emailTaken, insertMember } from '../team/members.js';
 // Short, because every word of the search index is stored beside it.
 const newCompanyId = () => randomToken(9);
 
-export const newEpoch = () => randomToken(9);
+const newEpoch = () => randomToken(9);
+
+/** Makes every device of every company drop its rides and load them again. */
+export async function renewEpochs(db) {
+  for (const { id } of await db.selectFrom('companies').select('id').execute()) {
+    await db.updateTable('companies').set({ epoch: newEpoch() }).where('id', '=', id).execute();
+  }
+}
 
 export const companyFrom = ({ id, data }) => ({ id, ...JSON.parse(data) });
 

@@ -1,14 +1,18 @@
-import { migrate } from './migrate.js';
+import { appliedMigrations, migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
-import { openSqlite } from './sqlite.js';
+import { replacePostgres, snapshotPostgres } from './postgresCopies.js';
+import { replaceSqlite, snapshotSqlite } from './sqliteCopies.js';
+import { openInUse } from './sqliteLock.js';
 
 /**
  * Opens and migrates the database. Beside Kysely's `db` it gives `announce(companyId)` and
  * `onAnnouncement(handler)`, by which servers that share a database wake each other.
  */
 export async function openDatabase({ databaseUrl, dataDirectory }) {
-  const database = databaseUrl ? openPostgres(databaseUrl) : openSqlite(dataDirectory);
+  const database = databaseUrl ? openPostgres(databaseUrl) : openInUse(dataDirectory);
   try {
+    // Refuses a newer release's database before anything is written to it.
+    await appliedMigrations(database.db);
     await migrate(database);
   } catch (error) {
     await database.close();
@@ -16,3 +20,17 @@ export async function openDatabase({ databaseUrl, dataDirectory }) {
   }
   return database;
 }
+
+/**
+ * Runs `read({db, batchesOf})` on the database as it is at one moment, without migrating it or
+ * holding up a server. `batchesOf(query, size)` yields the query's rows, each a list of values.
+ */
+export const readSnapshot = ({ databaseUrl, dataDirectory }, read) =>
+  databaseUrl ? snapshotPostgres(databaseUrl, read) : snapshotSqlite(dataDirectory, read);
+
+/**
+ * Runs `fill(database)` on an empty database, which takes the place of the present one only if
+ * that succeeds. Refuses while a server is using it.
+ */
+export const replaceDatabase = ({ databaseUrl, dataDirectory }, fill) =>
+  databaseUrl ? replacePostgres(databaseUrl, fill) : replaceSqlite(dataDirectory, fill);

@@ -1,19 +1,42 @@
-import { readdir } from 'node:fs/promises';
-import { Migrator } from 'kysely';
+import { readdirSync } from 'node:fs';
+import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-async function loadMigrations(schemaWords) {
+export const MIGRATIONS = readdirSync(FOLDER).map((file) => file.replace(/\.js$/, ''));
+
+/** `subject` is the database or backup that these migrations made. */
+export function refuseIfNewer(subject, migrations) {
+  if (migrations.every((name) => MIGRATIONS.includes(name))) return;
+  throw new Error(`The ${subject} is from a newer release of Limo Dispatch. Upgrade to use it.`);
+}
+
+/** The names of the migrations that a database has been through, all known to this release. */
+export async function appliedMigrations(db) {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  const rows = await db.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();
+  const names = rows.map(({ name }) => name);
+  refuseIfNewer('database', names);
+  return names;
+}
+
+async function loadMigrations(names, schemaWords) {
   const migrations = {};
-  for (const file of await readdir(FOLDER)) {
-    const { up } = await import(new URL(file, FOLDER));
-    migrations[file.replace(/\.js$/, '')] = { up: (db) => up(db, schemaWords) };
+  for (const name of names) {
+    const { up } = await import(new URL(`${name}.js`, FOLDER));
+    migrations[name] = { up: (db) => up(db, schemaWords) };
   }
   return migrations;
 }
 
-export async function migrate({ db, schemaWords }) {
-  const provider = { getMigrations: () => loadMigrations(schemaWords) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+/** Applies those of the named migrations that the database lacks, all or none. */
+export async function migrate({ db, schemaWords, isInTransaction }, names = MIGRATIONS) {
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: () => loadMigrations(names, schemaWords) },
+    allowUnorderedMigrations: true,
+    disableTransactions: isInTransaction,
+  }).migrateToLatest();
   if (error) throw error;
 }

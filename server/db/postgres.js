@@ -3,7 +3,17 @@ import pg from 'pg';
 
 const CHANNEL = 'limo_dispatch';
 const RELISTEN_MS = 1000;
-const CONNECT_TIMEOUT_MS = 10_000;
+
+/** The advisory lock that running servers share, and that a restore needs for itself. */
+export const IN_USE_LOCK = 0x4c494d4f;
+
+const TIME_LIMITS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // A server that freezes or drops off the network must not keep a company locked for the others.
+  idle_in_transaction_session_timeout: 15_000,
+};
 
 // A lost connection also fails the query that was using it, which is where it gets reported.
 // A lost announcement costs at most a second, since every server polls the log as well.
@@ -15,7 +25,7 @@ const types = {
 };
 
 export function openPostgres(connectionString) {
-  const options = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const options = { connectionString, types, ...TIME_LIMITS };
   const pool = new pg.Pool(options)
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
@@ -32,7 +42,7 @@ export function openPostgres(connectionString) {
     listener = client;
     client
       .connect()
-      .then(() => client.query(`listen ${CHANNEL}`))
+      .then(() => client.query(`select pg_advisory_lock_shared(${IN_USE_LOCK}); listen ${CHANNEL}`))
       .catch(() => client.end());
   }
 

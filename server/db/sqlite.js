@@ -28,6 +28,8 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+export const schemaWords = { text: 'text', keyedOnly: sql`without rowid` };
+
 export const sqliteFileIn = (dataDirectory) => join(dataDirectory, 'dispatch.sqlite');
 
 export function openSqlite(dataDirectory) {
@@ -60,7 +62,7 @@ export function openSqlite(dataDirectory) {
 
   return {
     db,
-    schemaWords: { text: 'text', keyedOnly: sql`without rowid` },
+    schemaWords,
     announce() {},
     onAnnouncement() {},
     close: () => db.destroy(),

@@ -1,0 +1,25 @@
+import { toInstant } from '../../rules/time.js';
+import { readSnapshot } from '../db/index.js';
+import { appliedMigrations } from '../db/migrate.js';
+import { tablesMadeBy } from '../db/tables.js';
+import { writeBackup } from './file.js';
+
+// A batch is restored in one statement, and SQLite takes 32,766 values in one.
+const VALUES_PER_BATCH = 4000;
+
+async function* everyBatch({ db, batchesOf }, tables) {
+  for (const { name, columns } of tables) {
+    const size = Math.floor(VALUES_PER_BATCH / columns.length);
+    for await (const rows of batchesOf(db.selectFrom(name).select(columns), size)) {
+      yield { table: name, columns, rows };
+    }
+  }
+}
+
+export const backUp = (place, file) =>
+  readSnapshot(place, async (snapshot) => {
+    const migrations = await appliedMigrations(snapshot.db);
+    if (migrations.length === 0) throw new Error('It holds no Limo Dispatch data.');
+    const header = { madeAt: toInstant(Date.now()), migrations };
+    await writeBackup(file, header, everyBatch(snapshot, await tablesMadeBy(migrations)));
+  });
