@@ -1,4 +1,3 @@
-import { parse as parseQuery } from 'node:querystring';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
 import { refuse } from '../rules/refusal.js';
@@ -8,8 +7,11 @@ import passwordRoutes from './auth/passwordRoutes.js';
 import authRoutes from './auth/routes.js';
 import companyRoutes from './company/routes.js';
 import customerRoutes from './customers/routes.js';
+import { drainOnClose } from './http/drain.js';
 import { createGuard } from './http/guard.js';
+import { loggerOptions } from './http/logging.js';
 import { handleError, sendRefusal } from './http/refusals.js';
+import { readRequests, REQUEST_OPTIONS } from './http/requests.js';
 import statusRoutes from './http/statusRoutes.js';
 import webApp from './http/webApp.js';
 import liveRoutes from './live/routes.js';
@@ -40,41 +42,16 @@ const SUBJECTS = [
   webApp,
 ];
 
-const MOST_BODY_BYTES = 256 * 1024;
-
-const API_HEADERS = {
-  // How a device tells this server's answers from those of a hotel's Wi-Fi or a proxy.
-  'x-limo-dispatch': '1',
-  'cache-control': 'no-store',
-  'x-content-type-options': 'nosniff',
-};
-
-// Addresses, error messages and their details can all hold personal data; these never do.
-const serializers = {
-  req: ({ method, routeOptions }) => ({ method, route: routeOptions?.url }),
-  err: ({ name, code, stack }) => ({
-    type: name,
-    code,
-    stack: stack?.match(/^ +at .*/gm)?.join('\n'),
-  }),
-};
-
-/** A parameter left blank, as in `?date=&status=`, is one that wasn't given. */
-const querystringParser = (text) =>
-  Object.fromEntries(Object.entries(parseQuery(text)).filter(([, value]) => value !== ''));
-
 /**
  * The whole server on an open database. `now` is its clock, `logStream` takes its log, and
  * `prepare(app)` runs before any route is added.
  */
 export async function buildApp({ database, settings, now = Date.now, logStream, prepare }) {
   const app = Fastify({
-    logger: { level: settings.LOG_LEVEL, serializers, stream: logStream },
+    ...REQUEST_OPTIONS,
+    logger: loggerOptions(settings.LOG_LEVEL, logStream),
     trustProxy: settings.TRUST_PROXY || false,
-    bodyLimit: MOST_BODY_BYTES,
-    requestTimeout: 60_000,
-    routerOptions: { querystringParser },
-    frameworkErrors: handleError,
+    return503OnClosing: false,
   });
 
   const { db } = database;
@@ -87,6 +64,8 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
     contacts: createContacts({ db, now, logger: app.log }),
     isRightPassword: createPasswordChecker(),
     mail: createMail(settings),
+    // Never from a request's Host header, which whoever sends the request can choose.
+    linkTo: (path) => new URL(path, settings.PUBLIC_URL || app.listeningOrigin).href,
   };
   services.outbox = createOutbox({ ...services, logger: app.log });
   app.addHook('onReady', () => services.outbox.start());
@@ -101,10 +80,8 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
     });
   }
   app.decorateRequest('caller', null);
-  app.addHook('onRequest', (_, reply, done) => {
-    reply.headers(API_HEADERS);
-    done();
-  });
+  readRequests(app);
+  drainOnClose(app);
   app.addHook('onRequest', createGuard(services));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>

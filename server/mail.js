@@ -1,9 +1,16 @@
 import { createTransport } from 'nodemailer';
 
-/** `send({to, subject, text})` over SMTP. Null unless mail is set up: its links need PUBLIC_URL. */
-export function createMail({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
-  if (!SMTP_URL || !PUBLIC_URL) return null;
-  const from = MAIL_FROM || `dispatch@${new URL(PUBLIC_URL).hostname}`;
-  const transport = createTransport(SMTP_URL, { from });
+/** Most mail providers only send as the address that signed in. */
+function usualSender({ SMTP_URL, PUBLIC_URL }) {
+  const login = decodeURIComponent(new URL(SMTP_URL).username);
+  if (login.includes('@')) return login;
+  return `dispatch@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
+}
+
+/** `send({to, subject, text})` over SMTP. Null unless mail is set up. */
+export function createMail(settings) {
+  if (!settings.SMTP_URL) return null;
+  const from = settings.MAIL_FROM || usualSender(settings);
+  const transport = createTransport(settings.SMTP_URL, { from });
   return { send: (message) => transport.sendMail(message) };
 }

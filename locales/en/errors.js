@@ -12,6 +12,7 @@ export default {
   too_large: 'The request is too large',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   server_error: 'The server could not do that. Try again.',
+  diskFull: 'The server’s disk is full, so that was not saved. Tell whoever runs the server.',
   lastOperator: 'A company needs at least one active operator',
   linkExpired: 'This link has expired or was already used',
   answerOutdated: 'That answer no longer fits this ride',

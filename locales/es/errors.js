@@ -12,6 +12,7 @@ export default {
   too_large: 'La solicitud es demasiado grande',
   rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a intentarlo.',
   server_error: 'El servidor no pudo hacerlo. Vuelve a intentarlo.',
+  diskFull: 'El disco del servidor está lleno y no se guardó. Avisa a quien lo administra.',
   lastOperator: 'La empresa necesita al menos un operador activo',
   linkExpired: 'Este enlace caducó o ya se usó',
   answerOutdated: 'Esa respuesta ya no corresponde a este viaje',

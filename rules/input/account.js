@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
 // Looser than a new login's email, so that a mistyped one is just a wrong sign-in.
-const typedEmail = v.pipe(field.requiredText(LIMITS.email), v.toLowerCase());
+const typedEmail = v.pipe(field.requiredText(LIMITS.email), v.toLowerCase(), v.normalize('NFC'));
 
 export const signInInput = v.object({ email: typedEmail, password: field.password });
 

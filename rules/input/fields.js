@@ -65,7 +65,10 @@ export const phone = v.pipe(
 export const emailOrBlank = v.pipe(
   text(LIMITS.email),
   v.toLowerCase(),
-  v.regex(/^$|^[^\s@<>,;:"]+@[^\s@<>,;:".]+(\.[^\s@<>,;:".]+)+$/, 'input.email'),
+  v.normalize('NFC'),
+  // Nothing invisible, and nothing that a mail header would read as a second address or a comment.
+  v.check((value) => !/[\s\p{Cc}\p{Cf}<>(),;:"\\]/u.test(value), 'input.email'),
+  v.regex(/^$|^[^@]+@[^@.]+(\.[^@.]+)+$/, 'input.email'),
 );
 
 export const email = v.pipe(emailOrBlank, v.nonEmpty('input.required'));

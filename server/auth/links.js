@@ -45,3 +45,13 @@ export const dropSetupLinks = (db) =>
 
 export const dropPasswordLinks = (db, memberId) =>
   db.deleteFrom('links').where('memberId', '=', memberId).execute();
+
+export const dropCompanyLinks = (db, companyId) =>
+  db
+    .deleteFrom('links')
+    .where(
+      'memberId',
+      'in',
+      db.selectFrom('members').select('id').where('companyId', '=', companyId),
+    )
+    .execute();

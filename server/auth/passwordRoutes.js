@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { PUBLIC } from '../../rules/access.js';
 import {
   forgotInput,
@@ -11,27 +12,33 @@ import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
-import { findLogin } from '../team/members.js';
+import { findLogin, hasNewPassword } from '../team/members.js';
 import { createLink, EMAILED_LINK_MS, findPasswordLink, spendLink } from './links.js';
 import { hashPassword } from './passwords.js';
 import { setPassword } from './signIns.js';
 
-export default async function passwordRoutes(
-  app,
-  { db, log, mail, settings, isRightPassword, now },
-) {
+// How long a stopping server waits for reset emails that are on their way.
+const MAIL_GRACE_MS = 3000;
+
+const wrongPassword = () => refuseField('currentPassword', 'input.wrongPassword');
+
+export default async function passwordRoutes(app, { db, log, mail, linkTo, isRightPassword, now }) {
   const forOneEmail = createRateLimit({ count: 10, minutes: 60 });
   const fromOneAddress = createRateLimit({ count: 300, minutes: 60 });
+
+  const sending = new Set();
+  app.addHook('preClose', async () => {
+    await Promise.race([Promise.all(sending), setTimeout(MAIL_GRACE_MS, null, { ref: false })]);
+  });
 
   async function mailResetLink(email, { t }) {
     const login = await findLogin(db, email);
     if (!login?.active) return;
     const { path } = await createLink(db, login.id, now() + EMAILED_LINK_MS);
-    const link = new URL(path, settings.PUBLIC_URL).href;
     await mail.send({
       to: email,
       subject: t('mail.reset.subject'),
-      text: t('mail.reset.text', { link }),
+      text: t('mail.reset.text', { link: linkTo(path) }),
     });
   }
 
@@ -41,11 +48,11 @@ export default async function passwordRoutes(
     await forOneEmail.spend(email);
     // The answer goes first, so that its timing can't tell whether the email is known.
     await reply.send({ mail: mail !== null });
-    if (mail) {
-      mailResetLink(email, localeOf(request)).catch((err) =>
-        request.log.error({ err }, 'Could not send a reset email'),
-      );
-    }
+    if (!mail) return;
+    const sent = mailResetLink(email, localeOf(request))
+      .catch((err) => request.log.error({ err }, 'Could not send a reset email'))
+      .finally(() => sending.delete(sent));
+    sending.add(sent);
   });
 
   // Whose link this is, without spending it.
@@ -75,14 +82,15 @@ export default async function passwordRoutes(
     needs('useOwnAccount'),
     async ({ caller: { member, signInId }, body, ip }) => {
       const { currentPassword, password } = parse(passwordChangeInput, body);
-      if (!(await isRightPassword(await findLogin(db, member.email), currentPassword, ip))) {
-        throw new Refused(refuseField('currentPassword', 'input.wrongPassword'));
-      }
+      const login = (await findLogin(db, member.email)) ?? member;
+      if (!(await isRightPassword(login, currentPassword, ip))) throw new Refused(wrongPassword());
       const passwordHash = await hashPassword(password);
-      await log.write(member.companyId, (transaction) =>
-        setPassword(transaction, member.id, passwordHash, signInId),
-      );
-      return {};
+      const result = await log.write(member.companyId, async (transaction) => {
+        if (await hasNewPassword(transaction.db, login)) return wrongPassword();
+        await setPassword(transaction, member.id, passwordHash, signInId);
+        return {};
+      });
+      return accepted(result);
     },
   );
 }

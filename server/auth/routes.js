@@ -4,7 +4,7 @@ import { refuse } from '../../rules/refusal.js';
 import { toInstant } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
-import { findLogin } from '../team/members.js';
+import { findLogin, hasNewPassword } from '../team/members.js';
 import { endSignIn, extendSignIn, findSignIn, startSignIn } from './signIns.js';
 
 const wrongSignIn = () => refuse('unauthorized', 'errors.wrongSignIn');
@@ -17,9 +17,7 @@ export default async function authRoutes(app, { db, log, callers, isRightPasswor
     if (!login.active) throw new Refused(refuse('no_access'));
 
     const signIn = await log.write(login.companyId, async (transaction) => {
-      // The password may have been changed while it was being checked.
-      const current = await findLogin(transaction.db, email);
-      if (current?.passwordHash !== login.passwordHash) return wrongSignIn();
+      if (await hasNewPassword(transaction.db, login)) return wrongSignIn();
       return startSignIn(transaction.db, login.id, transaction.now);
     });
     return accepted(await callers.grant(accepted(signIn)));

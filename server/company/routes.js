@@ -6,6 +6,7 @@ import { hashPassword } from '../auth/passwords.js';
 import { startSignIn } from '../auth/signIns.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
+import { lockLogins } from '../team/members.js';
 import { changeCompany, insertCompany } from './companies.js';
 
 export default async function companyRoutes(app, { db, log, callers, now }) {
@@ -16,6 +17,8 @@ export default async function companyRoutes(app, { db, log, callers, now }) {
     const passwordHash = await hashPassword(password);
 
     const signIn = await db.transaction().execute(async (transaction) => {
+      // Each server prints its own link, and only one of them may be used.
+      await lockLogins(transaction);
       accepted(await spendLink(transaction, token));
       const { member } = accepted(
         await insertCompany(transaction, { ...details, passwordHash }, time),

@@ -1,7 +1,9 @@
+import { STATUS_CODES } from 'node:http';
 import { translateFields } from '../../locales/index.js';
 import { check } from '../../rules/input/check.js';
 import { refuse } from '../../rules/refusal.js';
-import { localeOf } from './locale.js';
+import { DISK_FULL, troubleOf } from '../troubles.js';
+import { localeFor, localeOf } from './locale.js';
 
 const HTTP_STATUS = {
   invalid: 400,
@@ -40,7 +42,22 @@ export function sendRefusal(request, reply, { code, key, params, fields }) {
     .send({ code, message: t(key, params), fields: fields && translateFields(fields, t) });
 }
 
-function refusalFor({ statusCode }) {
+/** Answers what could not even be read as HTTP. */
+export function refuseConnection(socket, { refusal: { code, key } }) {
+  const status = HTTP_STATUS[code];
+  const body = JSON.stringify({ code, message: localeFor('en').t(key) });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end([...head, '', body].join('\r\n'), () => socket.destroy());
+}
+
+function refusalFor(error) {
+  const { statusCode } = error;
+  if (troubleOf(error) === DISK_FULL) return refuse('server_error', 'errors.diskFull');
   if (statusCode === 413) return refuse('too_large');
   if (statusCode === 403 || statusCode === 404 || statusCode === 414) return refuse('not_found');
   if (statusCode >= 400 && statusCode < 500) return refuse('invalid', 'errors.unreadable');

@@ -1,6 +1,6 @@
 import { may } from '../../rules/access.js';
 import { refuse } from '../../rules/refusal.js';
-import { dropPasswordLinks } from '../auth/links.js';
+import { dropCompanyLinks, dropPasswordLinks } from '../auth/links.js';
 import { setPassword } from '../auth/signIns.js';
 import { madeBy } from '../log/entries.js';
 import {
@@ -19,10 +19,9 @@ export async function addMember({ db, company, append }, by, login) {
   return { member };
 }
 
-async function leavesNoOperator(db, before, after) {
-  if (!may(before, 'manageTeam') || may(after, 'manageTeam')) return false;
-  const team = await listMembers(db, before.companyId);
-  return !team.some((member) => member.id !== before.id && may(member, 'manageTeam'));
+async function isLastOperator(db, { id, companyId }) {
+  const team = await listMembers(db, companyId);
+  return !team.some((member) => member.id !== id && may(member, 'manageTeam'));
 }
 
 export async function changeMember(transaction, caller, id, { passwordHash, ...changes }) {
@@ -30,12 +29,17 @@ export async function changeMember(transaction, caller, id, { passwordHash, ...c
   const before = await findMember(db, company.id, id);
   if (!before) return refuse('not_found');
   const member = { ...before, ...changes };
-  if (await leavesNoOperator(db, before, member)) return refuse('invalid', 'errors.lastOperator');
+  const stepsDown = may(before, 'manageTeam') && !may(member, 'manageTeam');
+  if (stepsDown && (await isLastOperator(db, before))) {
+    return refuse('invalid', 'errors.lastOperator');
+  }
   const hasNewEmail = member.email !== before.email;
   if (hasNewEmail && !(await claimEmail(db, member.email))) return emailTaken();
 
   await updateMember(db, member);
   if (hasNewEmail || !member.active) await dropPasswordLinks(db, id);
+  // A former operator may have kept links that they made for others.
+  if (stepsDown) await dropCompanyLinks(db, company.id);
   if (passwordHash) await setPassword(transaction, id, passwordHash, caller.signInId);
   const renamed = member.displayName !== before.displayName;
   await append({ kind: 'team', memberId: id, renamed, ...madeBy(caller.member) });

@@ -36,10 +36,12 @@ export function createContacts({ db, now, logger }) {
     note(member) {
       if (canDrive(member)) unstored.set(member.id, now());
     },
-    withLatest: (member) =>
-      unstored.has(member.id)
-        ? { ...member, lastContactAt: toInstant(unstored.get(member.id)) }
-        : member,
+    withLatest(member) {
+      if (!unstored.has(member.id)) return member;
+      // Another server may have stored a later contact.
+      const seenHere = toInstant(unstored.get(member.id));
+      return member.lastContactAt > seenHere ? member : { ...member, lastContactAt: seenHere };
+    },
     close() {
       clearInterval(timer);
       return store();

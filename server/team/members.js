@@ -51,8 +51,24 @@ export const findLogin = (db, email) =>
     .where('email', '=', email)
     .executeTakeFirst();
 
+/** Checking a password is slow, and it may be changed meanwhile. */
+export const hasNewPassword = async (db, { email, passwordHash }) =>
+  (await findLogin(db, email))?.passwordHash !== passwordHash;
+
+/**
+ * Emails are unique across companies, so no company's lock guards them. This locks the one row
+ * that all companies share, until the transaction ends.
+ */
+export const lockLogins = (db) =>
+  db
+    .updateTable('secrets')
+    .set((eb) => ({ value: eb.ref('value') }))
+    .where('name', '=', 'signing')
+    .execute();
+
 /** Whether an email is free. A removed member keeps theirs only until someone else needs it. */
 export async function claimEmail(db, email) {
+  await lockLogins(db);
   await db
     .updateTable('members')
     .set({ email: null })
