@@ -42,6 +42,10 @@ export async function createCast(server) {
   };
 }
 
+/** Someone whose call to the route succeeds. */
+export const memberFor = (route, { operator, driver }) =>
+  ROUTES[route].outcomes.operator === 'forbidden' ? driver : operator;
+
 export async function sampleOf(route, cast, caller) {
   const [method, pattern] = route.split(' ');
   return {
@@ -57,4 +61,16 @@ export function pathOf({ pattern, params, query }, encode = encodeURIComponent) 
   const path = pattern.replace(/:(\w+)|\*/g, (_, name = '*') => encode(params[name]));
   const search = stringify(query, '&', '=', { encodeURIComponent: encode });
   return search ? `${path}?${search}` : path;
+}
+
+/** Makes one valid call to every route, and resolves with the requests. */
+export async function useEveryRoute(cast) {
+  const requests = [];
+  for (const route of Object.keys(ROUTES)) {
+    const member = memberFor(route, cast);
+    const request = await sampleOf(route, cast, member);
+    await member.call(request.method, pathOf(request), request.body);
+    requests.push(request);
+  }
+  return requests;
 }
