@@ -35,6 +35,10 @@ export function snapshotPostgres(databaseUrl, read) {
   });
 }
 
+/** The database may hold other programs' tables too. */
+const ownTables = async (db) =>
+  (await tablesMadeBy(await appliedMigrations(db))).map(({ name }) => name);
+
 export const replacePostgres = (databaseUrl, fill) =>
   inLongTransaction(databaseUrl, sql`begin`, async (database) => {
     const { db } = database;
@@ -43,8 +47,7 @@ export const replacePostgres = (databaseUrl, fill) =>
     );
     if (!rows[0].free) throw new Error(IN_USE);
 
-    // Only this program's tables: the database may hold others.
-    const tables = (await tablesMadeBy(await appliedMigrations(db))).map(({ name }) => name);
+    const tables = await ownTables(db);
     for (const name of [
       DEFAULT_MIGRATION_TABLE,
       DEFAULT_MIGRATION_LOCK_TABLE,
@@ -54,6 +57,6 @@ export const replacePostgres = (databaseUrl, fill) =>
     }
     await fill(database);
     // Without statistics the first queries would get plans made for empty tables.
-    const restored = (await tablesMadeBy()).map(({ name }) => sql.table(name));
+    const restored = (await ownTables(db)).map((name) => sql.table(name));
     await sql`analyze ${sql.join(restored)}`.execute(db);
   });
