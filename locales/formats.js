@@ -61,6 +61,7 @@ export function createFormats({ t, language, hour12, timezone }) {
     value,
     clock: (hoursMinutes) => moment.utc(hoursMinutes, 'HH:mm').format(timePattern),
     longDay: (isoDay) => calendar(isoDay, 'ride.format.longDay'),
+    fullDate: (instant) => zoned(instant, 'll'),
     zone: (instant) => zoned(instant, 'z'),
   };
 }

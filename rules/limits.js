@@ -19,4 +19,8 @@ export const LIMITS = {
   id: 100,
   token: 4096,
   pageSize: 1000,
+  amount: 100_000_000_000,
+  routes: 500,
+  noticeHours: 30 * 24,
+  invoiceLines: 500,
 };

@@ -5,6 +5,8 @@ import { createCallers } from './auth/callers.js';
 import { createPasswordChecker } from './auth/guesses.js';
 import passwordRoutes from './auth/passwordRoutes.js';
 import authRoutes from './auth/routes.js';
+import bookingRoutes from './booking/publicRoutes.js';
+import rateRoutes from './booking/rateRoutes.js';
 import companyRoutes from './company/routes.js';
 import customerRoutes from './customers/routes.js';
 import { drainOnClose } from './http/drain.js';
@@ -14,6 +16,8 @@ import { handleError, sendRefusal } from './http/refusals.js';
 import { readRequests, REQUEST_OPTIONS } from './http/requests.js';
 import statusRoutes from './http/statusRoutes.js';
 import webApp from './http/webApp.js';
+import invoicePageRoutes from './invoices/pageRoutes.js';
+import invoiceRoutes from './invoices/routes.js';
 import liveRoutes from './live/routes.js';
 import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
@@ -38,6 +42,10 @@ const SUBJECTS = [
   pushRoutes,
   messageRoutes,
   customerRoutes,
+  rateRoutes,
+  bookingRoutes,
+  invoiceRoutes,
+  invoicePageRoutes,
   placeRoutes,
   webApp,
 ];

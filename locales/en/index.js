@@ -1,14 +1,17 @@
 export { default as auth } from './auth.js';
 export { default as board } from './board.js';
+export { default as booking } from './booking.js';
 export { default as common } from './common.js';
 export { default as customers } from './customers.js';
 export { default as detail } from './detail.js';
 export { default as errors } from './errors.js';
 export { default as form } from './form.js';
 export { default as input } from './input.js';
+export { default as invoices } from './invoices.js';
 export { default as mail } from './mail.js';
 export { default as messages } from './messages.js';
 export { default as notices } from './notices.js';
+export { default as rates } from './rates.js';
 export { default as ride } from './ride.js';
 export { default as settings } from './settings.js';
 export { default as team } from './team.js';

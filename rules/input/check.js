@@ -5,10 +5,11 @@ import { refuse, refuseFields } from '../refusal.js';
 const message = ({ input }) =>
   input === undefined || input === null ? 'input.required' : 'input.wrongKind';
 
-/** A fault is filed under its field, and one in a list also under its place there ("stops.1"). */
+/** A fault is filed under its field, and one in a list also under its place ("lines.1", "lines.1.amount"). */
 function namesOf(path) {
-  const [field, index] = path.map(({ key }) => key);
-  return typeof index === 'number' ? [field, `${field}.${index}`] : [field];
+  const keys = path.map(({ key }) => key);
+  if (typeof keys[1] !== 'number') return [keys[0]];
+  return keys.map((_, depth) => keys.slice(0, depth + 1).join('.'));
 }
 
 /** Reads input with a schema: `{value}`, or a refusal that names each faulty field. */

@@ -19,13 +19,3 @@ export const newCustomerInput = v.object({
   id: v.nullish(field.uuid),
   name: entries.name,
 });
-
-export const pageInput = v.object({
-  limit: v.optional(field.wholeNumber(1, LIMITS.pageSize), 50),
-  after: v.optional(field.wholeNumber(0, 2 ** 31, 'input.page'), 0),
-});
-
-export const customerListInput = v.object({
-  ...pageInput.entries,
-  q: field.optionalText(LIMITS.query),
-});

@@ -14,7 +14,7 @@ const SIGN_CODE_UNITS = LIMITS.signText * 16;
 
 export const signTextFor = (passengerName) => shorten(passengerName, LIMITS.signText);
 
-const entries = {
+export const entries = {
   pickupAt: field.instant,
   pickup: field.address,
   stops: v.nullish(field.list(field.address, LIMITS.stops), []),

@@ -7,15 +7,20 @@ export const matching = (q, country) => (eb) => {
   return q && terms.length === 0 ? eb.lit(false) : eb.and(terms.map((it) => eb(...hasTerm(it))));
 };
 
+/** The arguments that join a table's row for each of a customer's rides. */
+export const sameRideIn = (table) => [
+  table,
+  (join) =>
+    join
+      .onRef(`${table}.companyId`, '=', 'customerRides.companyId')
+      .onRef(`${table}.number`, '=', 'customerRides.number'),
+];
+
 /** A customer's rides, the latest pickup first, as rows for `rideFrom`. */
 export const selectRidesOf = (db, companyId, customerId) =>
   db
     .selectFrom('customerRides')
-    .innerJoin('reservations', (join) =>
-      join
-        .onRef('reservations.companyId', '=', 'customerRides.companyId')
-        .onRef('reservations.number', '=', 'customerRides.number'),
-    )
+    .innerJoin(...sameRideIn('reservations'))
     .leftJoin('members', 'members.id', 'reservations.driverId')
     .select(['reservations.data as ride', 'members.displayName as driverName'])
     .where('customerRides.companyId', '=', companyId)

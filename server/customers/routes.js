@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import {
   BLANK_CUSTOMER,
   customerChangeInput,
-  customerListInput,
   newCustomerInput,
-  pageInput,
 } from '../../rules/input/customer.js';
+import { pageInput, searchPageInput } from '../../rules/input/page.js';
 import { refuse, refuseField } from '../../rules/refusal.js';
 import { pageOf } from '../db/pageOf.js';
 import { needs } from '../http/guard.js';
@@ -35,7 +34,7 @@ export default async function customerRoutes(app, { db, log }) {
   const forOffice = needs('manageCustomers');
 
   app.get('/customers', forOffice, async ({ caller: { company }, query }) => {
-    const { q, ...page } = parse(customerListInput, query);
+    const { q, ...page } = parse(searchPageInput, query);
     const found = selectCustomers(db, company.id).where(matching(q, company.country));
     const { rows, next } = await pageOf(found.orderBy('sortName').orderBy('id'), page);
     return { customers: rows.map(customerFrom), next };

@@ -21,3 +21,6 @@ export const forOperators = (status) => ({
 });
 
 export const forOffice = (status) => ({ ...forOperators(status), dispatcher: status });
+
+/** For something that belongs to one company. */
+export const forOwnOffice = (status) => ({ ...forOffice(status), outsider: 'not_found' });

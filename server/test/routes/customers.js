@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { forOffice } from '../outcomes.js';
+import { forOffice, forOwnOffice } from '../outcomes.js';
 
-const forOwnOffice = { ...forOffice(200), outsider: 'not_found' };
 const details = {
   name: 'Ines Duarte',
   phone: '',
@@ -24,7 +23,10 @@ export default {
     outcomes: forOffice(201),
     sample: () => ({ body: { id: randomUUID(), ...details } }),
   },
-  'GET /customers/:id': { outcomes: forOwnOffice, sample: onNewCustomer() },
-  'PATCH /customers/:id': { outcomes: forOwnOffice, sample: onNewCustomer({ body: details }) },
-  'GET /customers/:id/rides': { outcomes: forOwnOffice, sample: onNewCustomer({ query: page }) },
+  'GET /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer() },
+  'PATCH /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer({ body: details }) },
+  'GET /customers/:id/rides': {
+    outcomes: forOwnOffice(200),
+    sample: onNewCustomer({ query: page }),
+  },
 };

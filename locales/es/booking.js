@@ -1,0 +1,23 @@
+export default {
+  title: 'Reserva un viaje',
+  closed: 'Las reservas en línea no están abiertas en esta dirección',
+  trip: 'Tu viaje',
+  kind: 'Tipo de viaje',
+  hourly: 'Servicio por horas',
+  other: 'Otro viaje',
+  hours: 'Horas',
+  you: 'Tus datos',
+  onRequest: 'Precio a consultar',
+  beforeExtras: 'Sin impuestos, peajes, tiempo de espera ni propina.',
+  willQuote: '{{company}} te contactará con un precio.',
+  tooSmall: 'Hay más pasajeros que plazas en este vehículo',
+  submit: 'Solicitar este viaje',
+  received: 'Solicitud recibida',
+  receivedHint:
+    'Tu referencia es la #{{number}}. {{company}} te contactará para confirmar el viaje.',
+  call: '¿Dudas? Llama al {{phone}}.',
+  tooSoon_zero: 'Elige una hora que aún no haya pasado',
+  tooSoon_one: 'Reserva con al menos {{count}} hora de antelación',
+  tooSoon_other: 'Reserva con al menos {{count}} horas de antelación',
+  priceChanged: 'El precio acaba de cambiar. Revísalo y envía tu solicitud de nuevo.',
+};

@@ -1,0 +1,41 @@
+import { fold } from '../text.js';
+import { decimalsOf, shareOf } from './money.js';
+
+/** The same for every spelling of a vehicle type or a route's name. */
+export const nameKey = (name) => fold(name).replace(/\s+/g, ' ');
+
+const isSame = (a, b) => nameKey(a) === nameKey(b);
+
+export const vehicleOf = ({ vehicles }, trip) =>
+  vehicles.find(({ vehicleType }) => isSame(vehicleType, trip.vehicleType));
+
+function hourlyPrice({ hourly, minHours }, { durationMin }) {
+  const minutes = Math.max(durationMin, Math.round(minHours * 60));
+  return hourly === null ? null : shareOf(hourly, minutes, 60);
+}
+
+/** `{total, route}`: what the rates ask for a trip, or null, and the named route that says so. */
+export function quoteFor(rates, trip) {
+  const onRequest = { total: null, route: null };
+  const vehicle = vehicleOf(rates, trip);
+  if (!vehicle || trip.passengerCount > vehicle.seats) return onRequest;
+  if (trip.serviceType === 'hourly') return { total: hourlyPrice(vehicle, trip), route: null };
+  if (!trip.route || trip.stops.length > 0) return onRequest;
+
+  const flat = rates.routes.find(
+    ({ name, vehicleType }) => isSame(name, trip.route) && isSame(vehicleType, trip.vehicleType),
+  );
+  return flat ? { total: flat.price, route: flat.name } : onRequest;
+}
+
+/** The rates in another currency. Each price keeps its figure: 90 dollars become 90 yen. */
+export function withCurrency(rates, currency) {
+  const kept = (amount) =>
+    amount && shareOf(amount, 10 ** decimalsOf(currency), 10 ** decimalsOf(rates.currency));
+  return {
+    ...rates,
+    currency,
+    vehicles: rates.vehicles.map((vehicle) => ({ ...vehicle, hourly: kept(vehicle.hourly) })),
+    routes: rates.routes.map((route) => ({ ...route, price: kept(route.price) })),
+  };
+}

@@ -1,0 +1,146 @@
+import * as v from 'valibot';
+import { PAYMENT_METHODS, TAX_DECIMALS } from '../billing/invoice.js';
+import { hasKnownBlanks, isWebPage, withScheme } from '../billing/paymentLink.js';
+import { nameKey, vehicleOf } from '../billing/quote.js';
+import { LIMITS } from '../limits.js';
+import * as field from './fields.js';
+import { searchPageInput } from './page.js';
+
+export const DEFAULT_RATES = {
+  currency: 'USD',
+  bookingOpen: false,
+  minNoticeHours: 12,
+  vehicles: [],
+  routes: [],
+  taxPercent: 0,
+  paymentLink: '',
+  invoiceNote: '',
+};
+
+/** NaN is what a form makes of an amount that it can't read. */
+const amount = v.pipe(
+  v.unknown(),
+  v.check((value) => !Number.isNaN(value), 'rates.faults.amount'),
+  v.number(),
+  v.minValue(0, 'input.tooSmall'),
+  v.maxValue(LIMITS.amount, 'rates.faults.hugeAmount'),
+  v.integer('rates.faults.minorUnits'),
+);
+
+const positiveAmount = v.pipe(amount, v.minValue(1, 'rates.faults.zero'));
+
+/** Also as typed: "8.875", "8,875 %". */
+const decimal = (max, decimals) =>
+  v.pipe(
+    v.unknown(),
+    v.transform((value) =>
+      typeof value === 'string' && /^(\d{1,9}[.,]?|\d{0,9}[.,]\d+)? ?%?$/.test(value.trim())
+        ? Number(value.replace(',', '.').replace('%', ''))
+        : value,
+    ),
+    v.number('rates.faults.number'),
+    v.minValue(0, 'input.tooSmall'),
+    v.maxValue(max, 'input.tooLarge'),
+    v.check((value) => Number(value.toFixed(decimals)) === value, 'rates.faults.decimals'),
+  );
+
+const taxPercent = decimal(100, TAX_DECIMALS);
+
+const withoutRepeats = (keyOf, message) =>
+  v.check((items) => {
+    const keys = items.map(keyOf).filter(Boolean);
+    return new Set(keys).size === keys.length;
+  }, message);
+
+const vehicleType = field.requiredText(LIMITS.vehicleType);
+
+export const vehicleRateInput = v.object({
+  vehicleType,
+  seats: field.wholeNumber(1, LIMITS.passengers),
+  hourly: v.nullish(amount, null),
+  minHours: v.nullish(decimal(LIMITS.durationMin / 60, 2), 0),
+});
+
+export const routeRateInput = v.object({
+  name: field.requiredText(LIMITS.name),
+  vehicleType,
+  price: amount,
+});
+
+export const ratesInput = v.pipe(
+  v.object({
+    currency: v.pipe(
+      field.text(LIMITS.id),
+      v.toUpperCase(),
+      v.picklist(Intl.supportedValuesOf('currency'), 'rates.faults.currency'),
+    ),
+    bookingOpen: v.boolean(),
+    minNoticeHours: v.optional(field.wholeNumber(0, LIMITS.noticeHours)),
+    vehicles: v.pipe(
+      field.list(vehicleRateInput, LIMITS.vehicleTypes),
+      withoutRepeats((rate) => nameKey(rate.vehicleType), 'rates.faults.repeatedVehicle'),
+    ),
+    routes: v.optional(
+      v.pipe(
+        field.list(routeRateInput, LIMITS.routes),
+        withoutRepeats(
+          (rate) => `${nameKey(rate.name)}\n${nameKey(rate.vehicleType)}`,
+          'rates.faults.repeatedRoute',
+        ),
+      ),
+    ),
+    taxPercent: v.optional(taxPercent),
+    paymentLink: v.optional(
+      v.pipe(
+        field.text(LIMITS.address),
+        v.transform(withScheme),
+        v.check((link) => link === '' || isWebPage(link), 'rates.faults.paymentLink'),
+        v.check(hasKnownBlanks, 'rates.faults.blank'),
+      ),
+    ),
+    invoiceNote: v.optional(field.text(LIMITS.notes)),
+  }),
+  v.forward(
+    v.check(
+      (rates) => (rates.routes ?? []).every((route) => vehicleOf(rates, route)),
+      'rates.faults.routeVehicle',
+    ),
+    ['routes'],
+  ),
+);
+
+export const priceInput = v.object({ total: v.nullable(amount) });
+
+const line = v.object({
+  description: field.requiredText(LIMITS.address),
+  amount,
+  reservationId: v.nullish(field.uuid, null),
+});
+
+/** As much of an invoice as its total depends on. */
+export const sumsInput = v.object({ taxPercent, lines: v.array(v.pick(line, ['amount'])) });
+
+export const invoiceInput = v.object({
+  id: v.nullish(field.uuid),
+  customerId: field.id,
+  taxPercent: v.nullish(taxPercent),
+  lines: v.pipe(
+    field.list(line, LIMITS.invoiceLines),
+    v.minLength(1, 'invoices.faults.noLines'),
+    withoutRepeats(({ reservationId }) => reservationId, 'invoices.faults.repeatedRide'),
+  ),
+});
+
+export const paymentInput = v.object({
+  id: v.nullish(field.uuid),
+  amount: positiveAmount,
+  method: field.choice(PAYMENT_METHODS),
+});
+
+export const invoiceEmailInput = v.object({ to: field.email });
+
+export const invoiceListInput = v.object({
+  ...searchPageInput.entries,
+  unpaid: v.optional(field.choice(['true'])),
+  customerId: v.optional(field.id),
+});

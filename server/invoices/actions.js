@@ -1,0 +1,84 @@
+// Each function runs inside `log.write`, and adds nothing to the log, which feeds drivers.
+import { totalsOf, tripTimesOf } from '../../rules/billing/invoice.js';
+import { refuseField, refuseFields } from '../../rules/refusal.js';
+import { ratesOf } from '../booking/rates.js';
+import { customerOfRide, findCustomer } from '../customers/customers.js';
+import { findRide } from '../reservations/rides.js';
+import { randomToken } from '../secrets.js';
+import { findBilling, markBilled, releaseRides } from './billedRides.js';
+import {
+  findInvoice,
+  insertInvoice,
+  nextInvoiceNumber,
+  pagePathOf,
+  updateInvoice,
+} from './invoices.js';
+
+/** `{trip}` for a ride that can be billed to this customer, or else `{fault}`. */
+async function billableTrip({ db, company }, customer, reservationId) {
+  const ride = await findRide(db, company.id, reservationId);
+  const owner = ride && (await customerOfRide(db, ride));
+  if (owner?.id !== customer.id) return { fault: { key: 'invoices.faults.notTheirRide' } };
+  const billing = await findBilling(db, ride);
+  if (!billing) return { trip: tripTimesOf(ride) };
+  return { fault: { key: 'invoices.faults.billed', params: { ...billing, number: ride.number } } };
+}
+
+async function linesWithTrips(transaction, customer, given) {
+  const lines = [];
+  for (const [index, line] of given.entries()) {
+    const { trip = null, fault } = line.reservationId
+      ? await billableTrip(transaction, customer, line.reservationId)
+      : {};
+    if (fault) return refuseFields({ lines: fault, [`lines.${index}`]: fault });
+    lines.push({ ...line, trip });
+  }
+  return { lines };
+}
+
+/** Names, times and the note are copied in, so that the invoice reads the same ever after. */
+export async function issueInvoice(transaction, input) {
+  const { db, company, now } = transaction;
+  const earlier = await findInvoice(db, company.id, input.id);
+  if (!earlier.refusal) return { invoice: earlier, repeated: true };
+
+  const customer = await findCustomer(db, company.id, input.customerId);
+  if (!customer) return refuseField('customerId', 'invoices.faults.customer');
+  const { lines, refusal } = await linesWithTrips(transaction, customer, input.lines);
+  if (refusal) return { refusal };
+
+  const rates = await ratesOf(db, company.id);
+  const totals = totalsOf(lines, input.taxPercent ?? rates.taxPercent);
+  const { name, timezone, country, dispatchPhone } = company;
+  const invoice = {
+    id: input.id,
+    companyId: company.id,
+    number: await nextInvoiceNumber(db, company.id),
+    path: pagePathOf(randomToken(24)),
+    issuedAt: now,
+    issuer: { name, timezone, country, dispatchPhone },
+    customerId: customer.id,
+    customerName: customer.name,
+    note: rates.invoiceNote,
+    currency: rates.currency,
+    lines,
+    ...totals,
+    payments: [],
+    balance: totals.total,
+    voidedAt: null,
+    emailed: null,
+  };
+  await insertInvoice(db, invoice);
+  await markBilled(db, invoice);
+  return { invoice };
+}
+
+/** Stores what `rule`, one of those in `rules/billing/invoice.js`, makes of an invoice. */
+export async function changeInvoice({ db, company, now }, by, id, rule, input) {
+  const before = await findInvoice(db, company.id, id);
+  const invoice = before.refusal ? before : rule(before, input, { by, now });
+  if (invoice.refusal) return invoice;
+  await updateInvoice(db, invoice);
+  if (invoice.voidedAt && !before.voidedAt) await releaseRides(db, invoice);
+  return invoice;
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import {
+  noteEmailed,
+  recordPayment,
+  reversePayment,
+  voidInvoice,
+} from '../../rules/billing/invoice.js';
+import {
+  invoiceEmailInput,
+  invoiceInput,
+  invoiceListInput,
+  paymentInput,
+} from '../../rules/input/billing.js';
+import { pageInput } from '../../rules/input/page.js';
+import { refuse } from '../../rules/refusal.js';
+import { requestedCustomer } from '../customers/routes.js';
+import { needs } from '../http/guard.js';
+import { localeOf } from '../http/locale.js';
+import { accepted, parse, Refused } from '../http/refusals.js';
+import { changeInvoice, issueInvoice } from './actions.js';
+import { unbilledRides } from './billedRides.js';
+import { invoiceEmail } from './email.js';
+import { findInvoice, listInvoices } from './invoices.js';
+
+const withId = (input) => ({ ...input, id: input.id ?? randomUUID() });
+
+export default async function invoiceRoutes(app, { db, log, mail, settings }) {
+  const forOffice = needs('manageBilling');
+
+  const requestedInvoice = async ({ caller, params }) =>
+    accepted(await findInvoice(db, caller.company.id, params.id));
+
+  async function change({ caller: { company, member }, params }, rule, input) {
+    const work = (transaction) => changeInvoice(transaction, member, params.id, rule, input);
+    return accepted(await log.write(company.id, work));
+  }
+
+  app.get('/customers/:id/unbilled', forOffice, async (request) => {
+    const { id } = await requestedCustomer(db, request);
+    return unbilledRides(db, request.caller.company.id, id, parse(pageInput, request.query));
+  });
+
+  app.get('/invoices', forOffice, ({ caller, query }) =>
+    listInvoices(db, caller.company, parse(invoiceListInput, query)),
+  );
+
+  app.post('/invoices', forOffice, async ({ caller, body }, reply) => {
+    const input = withId(parse(invoiceInput, body));
+    const { invoice, repeated } = accepted(
+      await log.write(caller.company.id, (transaction) => issueInvoice(transaction, input)),
+    );
+    return reply.code(repeated ? 200 : 201).send(invoice);
+  });
+
+  app.get('/invoices/:id', forOffice, requestedInvoice);
+
+  app.post('/invoices/:id/void', forOffice, (request) => change(request, voidInvoice));
+
+  app.post('/invoices/:id/payments', forOffice, (request) =>
+    change(request, recordPayment, withId(parse(paymentInput, request.body))),
+  );
+
+  app.post('/invoices/:id/payments/:paymentId/reverse', forOffice, (request) =>
+    change(request, reversePayment, request.params.paymentId),
+  );
+
+  app.post('/invoices/:id/email', forOffice, async (request) => {
+    const invoice = await requestedInvoice(request);
+    const { to } = parse(invoiceEmailInput, request.body);
+    if (!mail) throw new Refused(refuse('invalid', 'invoices.faults.noMail'));
+    if (invoice.voidedAt) throw new Refused(refuse('invalid', 'invoices.faults.isVoid'));
+    try {
+      await mail.send({ to, ...invoiceEmail(invoice, settings.PUBLIC_URL, localeOf(request)) });
+    } catch (err) {
+      request.log.warn({ err }, 'Could not email an invoice');
+      throw new Refused(refuse('server_error', 'invoices.faults.notSent'));
+    }
+    return change(request, noteEmailed, to);
+  });
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { forAnyone, forOffice, forOwnOffice } from '../outcomes.js';
+
+async function draft({ operator }) {
+  const customer = await operator.post('/customers', { name: 'Ines Duarte' });
+  const lines = [{ description: 'Tolls', amount: 1250, reservationId: null }];
+  return { id: randomUUID(), customerId: customer.id, taxPercent: 8.875, lines };
+}
+
+const issue = async (cast) => cast.operator.post('/invoices', await draft(cast));
+const payment = () => ({ id: randomUUID(), amount: 500, method: 'cash' });
+const onInvoice = (body) => async (cast) => ({
+  params: { id: (await issue(cast)).id },
+  body: body?.(),
+});
+
+export default {
+  'GET /customers/:id/unbilled': {
+    outcomes: forOwnOffice(200),
+    sample: async (cast) => ({
+      params: { id: (await draft(cast)).customerId },
+      query: { limit: 5 },
+    }),
+  },
+  'GET /invoices': {
+    outcomes: forOffice(200),
+    sample: () => ({ query: { q: 'ines', unpaid: 'true', customerId: randomUUID(), after: 0 } }),
+  },
+  'POST /invoices': {
+    outcomes: { ...forOffice(201), outsider: 'invalid' },
+    sample: async (cast) => ({ body: await draft(cast) }),
+  },
+  'GET /invoices/:id': { outcomes: forOwnOffice(200), sample: onInvoice() },
+  'POST /invoices/:id/void': { outcomes: forOwnOffice(200), sample: onInvoice() },
+  'POST /invoices/:id/payments': { outcomes: forOwnOffice(200), sample: onInvoice(payment) },
+  'POST /invoices/:id/payments/:paymentId/reverse': {
+    outcomes: forOwnOffice(200),
+    async sample(cast) {
+      const { id } = await issue(cast);
+      const { payments } = await cast.operator.post(`/invoices/${id}/payments`, payment());
+      return { params: { id, paymentId: payments[0].id } };
+    },
+  },
+  // These tests' server has no email set up, and says so to the office.
+  'POST /invoices/:id/email': {
+    outcomes: forOwnOffice('invalid'),
+    sample: onInvoice(() => ({ to: 'ines@example.com' })),
+  },
+  'GET /invoice/:token': {
+    outcomes: forAnyone(200),
+    sample: async (cast) => ({ params: { token: (await issue(cast)).path.split('/').at(-1) } }),
+  },
+};
