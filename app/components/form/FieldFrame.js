@@ -7,9 +7,11 @@ import Icon from '../Icon';
 export default function FieldFrame({ label, icon, error, hint, isFocused, children }) {
   return (
     <View style={styles.field}>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
+      {label ? (
+        <AppText variant="caption" tone="muted">
+          {label}
+        </AppText>
+      ) : null}
       <View style={[styles.box, isFocused && styles.focused, error && styles.faulty]}>
         {icon && <Icon name={icon} tone="muted" size={20} />}
         {children}

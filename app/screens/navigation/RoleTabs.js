@@ -4,6 +4,7 @@ import { may } from '../../../rules/access';
 import useIsWide from '../../components/useIsWide';
 import { useMember } from '../../services/account.service';
 import { TABS } from './destinations';
+import { withSteps } from './steps';
 import TabBar from './TabBar';
 import whileLoading from './whileLoading';
 
@@ -15,7 +16,8 @@ export default function RoleTabs() {
   const isWide = useIsWide();
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      backBehavior="fullHistory"
+      UNSTABLE_router={withSteps}
       screenLayout={whileLoading}
       tabBar={(props) => <TabBar isRail={isWide} {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

@@ -1,32 +1,39 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { matchesTerms, termsOf, wordsOf } from '../../../../rules/search';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import ErrorMessage from '../../../components/ErrorMessage';
-import Option from '../../../components/form/Option';
-import TextField from '../../../components/form/TextField';
-import Touch from '../../../components/Touch';
+import Fill from '../../../components/Fill';
 import useAttempt from '../../../components/useAttempt';
-import useIsWide from '../../../components/useIsWide';
 import { useRideCalls } from '../../../services/rides.service';
+import BusyCheck from '../BusyCheck';
+import DriverList from '../DriverList';
 import HandoverDialog, { needsHandover } from '../HandoverDialog';
-import NoDriversHint from '../NoDriversHint';
 import useDriverOptions from '../useDriverOptions';
 
-/** One tap on a name gives the ride to that driver. */
+/** Free drivers come first. The order is settled once, so that no name moves from under a finger. */
+function useFreeFirst(options, isReady) {
+  const [wereBusy, setWereBusy] = useState(null);
+  if (isReady && !wereBusy)
+    setWereBusy(new Set(options.filter(({ hint }) => hint).map(({ value }) => value)));
+  return wereBusy
+    ? [...options].sort((a, b) => wereBusy.has(a.value) - wereBusy.has(b.value))
+    : null;
+}
+
+/** One tap on a name gives the ride to that driver. For one who is busy then, it asks first. */
 export default function ReassignDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const { edit } = useRideCalls();
-  const hasKeyboard = useIsWide();
-  const [query, setQuery] = useState('');
   const [handover, setHandover] = useState(null);
+  const [busyChoice, setBusyChoice] = useState(null);
   const save = (changes) => edit(ride, changes).then(onClose);
   const assign = useAttempt(save);
-  const terms = termsOf(query);
-  const options = useDriverOptions(ride).filter(
-    ({ value, label }) => value !== (ride.driverId ?? '') && matchesTerms(wordsOf(label), terms),
+  const { options, check } = useDriverOptions(ride);
+  const others = useFreeFirst(
+    options.filter(({ value }) => value !== (ride.driverId ?? '')),
+    check.isReady || check.error,
   );
 
   if (handover)
@@ -34,40 +41,57 @@ export default function ReassignDialog({ ride, onClose }) {
       <HandoverDialog onConfirm={(pickup) => save({ ...handover, pickup })} onClose={onClose} />
     );
 
-  const choose = (driverId) =>
+  const giveTo = (driverId) =>
     (needsHandover(ride, driverId) ? setHandover : assign.run)({ driverId });
+
+  function choose(driverId) {
+    const option = options.find(({ value }) => value === driverId);
+    return option.hint ? setBusyChoice(option) : giveTo(driverId);
+  }
+
+  if (busyChoice)
+    return (
+      <Dialog
+        key="overlap"
+        title={t('board.picker.overlapTitle', { name: busyChoice.label })}
+        onClose={onClose}
+        actions={
+          <>
+            <Button
+              kind="text"
+              label={t('board.picker.another')}
+              onPress={() => setBusyChoice(null)}
+            />
+            <Button
+              label={t('board.picker.override')}
+              busy={assign.isRunning}
+              onPress={() => giveTo(busyChoice.value)}
+            />
+          </>
+        }
+      >
+        <AppText tone="amber">{busyChoice.hint}</AppText>
+        <AppText tone="muted">{t('board.picker.overlap')}</AppText>
+        <ErrorMessage error={assign.error} />
+      </Dialog>
+    );
+
   return (
     <Dialog
       title={t('detail.driverFor', { number: ride.number })}
       scrolls={false}
       onClose={onClose}
-      actions={<Button kind="text" label={t('common.cancel')} onPress={onClose} />}
+      actions={
+        <>
+          <Fill>
+            <BusyCheck check={check} />
+          </Fill>
+          <Button kind="text" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
     >
-      <TextField
-        label={t('detail.searchDrivers')}
-        icon="magnify"
-        kind="name"
-        autoFocus={hasKeyboard}
-        value={query}
-        onChange={setQuery}
-      />
-      <FlatList
-        data={options}
-        keyExtractor={({ value }) => value}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        renderItem={({ item }) => (
-          <Touch disabled={assign.isRunning} onPress={() => choose(item.value)}>
-            <Option option={item} />
-          </Touch>
-        )}
-        ListFooterComponent={<NoDriversHint />}
-      />
+      <DriverList options={others} disabled={assign.isRunning} onChoose={choose} />
       <ErrorMessage error={assign.error} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexShrink: 1, height: 300 },
-});

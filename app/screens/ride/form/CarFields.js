@@ -1,17 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Callout from '../../../components/Callout';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import SelectField from '../../../components/form/SelectField';
 import { useCompany } from '../../../services/account.service';
+import BusyCheck from '../BusyCheck';
 import NoDriversHint from '../NoDriversHint';
 import useDriverOptions from '../useDriverOptions';
+import { slotOf } from './values';
 
 export default function CarFields({ form: { field, values }, ride, onLayout }) {
   const { t } = useTranslation();
+  const company = useCompany();
   // A ride keeps its vehicle type after the company stops offering it.
-  const types = new Set([...useCompany().vehicleTypes, values.vehicleType].filter(Boolean));
+  const types = new Set([...company.vehicleTypes, values.vehicleType].filter(Boolean));
   const vehicles = Array.from(types, (type) => ({ value: type, label: type }));
-  const drivers = useDriverOptions(ride ?? {});
+  const { options: drivers, check } = useDriverOptions({
+    ...ride,
+    ...slotOf(values, company, ride),
+  });
+  const chosen = drivers.find(({ value }) => value === values.driverId);
   return (
     <FormSection title={t('form.car')} onLayout={onLayout}>
       <FieldRow>
@@ -28,6 +37,15 @@ export default function CarFields({ form: { field, values }, ride, onLayout }) {
           {...field('driverId')}
         />
       </FieldRow>
+      {chosen?.hint && (
+        <Callout role="status">
+          <AppText variant="small" tone="amber" bold>
+            {chosen.label}: {chosen.hint}
+          </AppText>
+          <AppText variant="small">{t('board.picker.overlap')}</AppText>
+        </Callout>
+      )}
+      {values.driverId ? <BusyCheck check={check} /> : null}
       <NoDriversHint />
     </FormSection>
   );

@@ -6,6 +6,7 @@ import {
   FORM_FIELDS,
   signTextFor,
 } from '../../../../rules/input/reservation';
+import { LIMITS } from '../../../../rules/limits';
 import { refuseFields } from '../../../../rules/refusal';
 import { clockOf, dayOf, instantAt, isDay } from '../../../../rules/time';
 import { BLANK_ADDRESS } from '../../../components/form/AddressField';
@@ -66,6 +67,15 @@ function pickupTimeOf({ pickupDay, pickupClock }, { timezone }, saved) {
     pickupDay === dayOf(saved.pickupAt, timezone) &&
     pickupClock === clockOf(saved.pickupAt, timezone);
   return isUntouched ? saved.pickupAt : instantAt(pickupDay, pickupClock, timezone);
+}
+
+/** When the ride would keep a driver, as far as the form says yet. */
+export function slotOf(values, company, saved) {
+  const minutes = Number(values.durationMin);
+  return {
+    pickupAt: isDay(values.pickupDay) ? pickupTimeOf(values, company, saved) : null,
+    durationMin: minutes > 0 && minutes <= LIMITS.durationMin ? minutes : DEFAULT_DURATION_MIN,
+  };
 }
 
 function pickupFaults({ pickupDay, pickupClock }, pickupAt, fault) {

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { line } from '../../../../locales/formats';
+import IconLine from './IconLine';
+
+export default function Party({ ride: { passengerCount, vehicleType, bookedOnline } }) {
+  const { t } = useTranslation();
+  return (
+    <IconLine
+      icon="account-outline"
+      meaning={t('ride.field.passengerCount')}
+      text={line(passengerCount, vehicleType, bookedOnline && t('common.bookedOnline'))}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
+import StatusBadge from '../../../components/StatusBadge';
+import { size, space } from '../../../constants/theme';
+import DriverName from './DriverName';
+import IconLine from './IconLine';
+import Party from './Party';
+import useRideWords from './useRideWords';
+import Waiting from './Waiting';
+
+/** A warning takes the route's line, so that no change makes a card taller and moves the list. */
+export default function PhoneRow({ ride, facts, clash, leavesCorner, touch }) {
+  const { time, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+  return (
+    <Card {...touch} style={styles.card}>
+      <Row spread>
+        <AppText variant="heading">{time}</AppText>
+        <StatusBadge status={ride.status} />
+      </Row>
+      <Row>
+        <Fill>
+          <AppText bold numberOfLines={1}>
+            {ride.customerName}
+          </AppText>
+        </Fill>
+        <View style={styles.driver}>
+          <DriverName ride={ride} />
+        </View>
+      </Row>
+      <View style={leavesCorner && styles.besideCorner}>
+        <Row>
+          <Fill>
+            <Party ride={ride} />
+          </Fill>
+          <Waiting duration={waiting} />
+        </Row>
+        {warning ? (
+          <IconLine icon="alert-circle-outline" tone="danger" bold text={warning} />
+        ) : (
+          <IconLine icon="map-marker-outline" text={`${from} → ${to}`} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingVertical: 10 },
+  driver: { maxWidth: '48%' },
+  besideCorner: { marginRight: size.touch - space.page },
+});

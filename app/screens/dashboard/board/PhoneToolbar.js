@@ -1,0 +1,50 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import { space } from '../../../constants/theme';
+import BoardTitle from './BoardTitle';
+import DayStepper from './DayStepper';
+import DriverFilter from './DriverFilter';
+import SearchBox from './SearchBox';
+
+function PhoneToolbar({ view, searchBox, onNow }) {
+  const { t } = useTranslation();
+  const [wantsSearch, setWantsSearch] = useState(false);
+  return (
+    <View style={styles.toolbar}>
+      <Row spread style={styles.tight}>
+        <BoardTitle />
+        <Row style={[styles.tight, styles.icons]}>
+          <IconButton icon="clock-outline" label={t('board.jumpToNow')} onPress={onNow} />
+          <DriverFilter view={view} iconOnly />
+          <IconButton
+            icon="magnify"
+            label={t('common.search')}
+            onPress={() => setWantsSearch(true)}
+          />
+        </Row>
+      </Row>
+      {wantsSearch || view.query ? (
+        <SearchBox
+          inputRef={searchBox}
+          view={view}
+          autoFocus={wantsSearch}
+          onClose={() => setWantsSearch(false)}
+        />
+      ) : (
+        <DayStepper view={view} />
+      )}
+      {view.driverId && !view.query ? <DriverFilter view={view} /> : null}
+    </View>
+  );
+}
+
+export default memo(PhoneToolbar);
+
+const styles = StyleSheet.create({
+  toolbar: { gap: space.small, paddingHorizontal: space.page, paddingVertical: space.small },
+  tight: { columnGap: 0, rowGap: 0 },
+  icons: { marginRight: -space.medium },
+});

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import IconButton from '../../../components/IconButton';
+import { space } from '../../../constants/theme';
+import { selectRide } from '../../../store/shownRides';
+import PhoneRow from './PhoneRow';
+import TableRow from './TableRow';
+
+/** A row follows its own ride in the store, so that a driver's tap redraws that row and no other. */
+function RideRow({ id, isWide, onOpen, onAssign, onHover, ...shown }) {
+  const { t } = useTranslation();
+  const ride = useSelector((state) => selectRide(state, id));
+  if (!ride) return null;
+
+  const Layout = isWide ? TableRow : PhoneRow;
+  const offersDriver = ride.status === 'scheduled';
+  return (
+    <View testID="ride-row">
+      <Layout
+        {...shown}
+        ride={ride}
+        leavesCorner={offersDriver}
+        touch={{
+          onPress: () => onOpen(id),
+          onHoverIn: () => onHover(id),
+          onHoverOut: () => onHover(null),
+        }}
+      />
+      {/* Laid over the row, since one button can't hold another. */}
+      {offersDriver && (
+        <View style={[styles.corner, isWide ? styles.ofTable : styles.ofCard]}>
+          <IconButton
+            icon="account-plus-outline"
+            tone="amber"
+            label={t('board.assign', { number: ride.number })}
+            onPress={() => onAssign(id)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default memo(RideRow);
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute' },
+  ofTable: { right: space.tight, top: 0, bottom: 0, justifyContent: 'center' },
+  ofCard: { right: space.large, bottom: space.small },
+});

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../../rules/limits';
+import TextField from '../../../components/form/TextField';
+import IconButton from '../../../components/IconButton';
+
+const TYPING_PAUSE_MS = 200;
+
+/** Searches at each pause in typing. With `onClose` it can be closed even when it is empty. */
+export default function SearchBox({ inputRef, view: { query, search }, autoFocus, onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(query);
+  const [sent, setSent] = useState(query);
+  const [followed, setFollowed] = useState(query);
+
+  // Back, a link or a filter can also change the search.
+  if (query !== followed) {
+    setFollowed(query);
+    setSent(query);
+    if (query !== sent) setText(query);
+  }
+
+  const wanted = text.trim();
+  const send = useEffectEvent(() => {
+    if (wanted === query) return;
+    setSent(wanted);
+    search(wanted);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => send(), wanted ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  function close() {
+    setText('');
+    search('');
+    inputRef.current.blur();
+    onClose?.();
+  }
+
+  return (
+    <TextField
+      ref={inputRef}
+      role="searchbox"
+      aria-label={t('board.search.label')}
+      placeholder={t('board.search.placeholder')}
+      icon="magnify"
+      inputMode="search"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      maxLength={LIMITS.query}
+      value={text}
+      onChange={setText}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+      trailing={
+        text || onClose ? (
+          <IconButton icon="close" tone="muted" label={t('board.search.close')} onPress={close} />
+        ) : null
+      }
+    />
+  );
+}

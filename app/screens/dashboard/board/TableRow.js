@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
+import StatusBadge from '../../../components/StatusBadge';
+import Touch from '../../../components/Touch';
+import { colors, size, space } from '../../../constants/theme';
+import { columns, useHasRouteColumn } from './columns';
+import DriverName from './DriverName';
+import Party from './Party';
+import useRideWords from './useRideWords';
+import Waiting from './Waiting';
+
+const Line = (props) => <AppText variant="small" numberOfLines={1} {...props} />;
+
+/** Two lines whatever the ride's state, so that no change moves the rows below. */
+export default function TableRow({
+  ride,
+  facts,
+  clash,
+  isSelected,
+  followsNow,
+  leavesCorner,
+  touch,
+}) {
+  const { time, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+  const hasRoute = useHasRouteColumn();
+  return (
+    <Touch
+      {...touch}
+      aria-current={isSelected}
+      style={[columns.row, styles.row, isSelected && styles.selected]}
+    >
+      {followsNow && <View style={styles.now} />}
+      <View style={columns.time}>
+        <Line bold>{time}</Line>
+        <Line tone="muted">{`#${ride.number}`}</Line>
+      </View>
+      <View style={columns.customer}>
+        <Line bold>{ride.customerName}</Line>
+        <Party ride={ride} />
+      </View>
+      {hasRoute && (
+        <View style={columns.route}>
+          <Line>{from}</Line>
+          <Line tone="muted">{to}</Line>
+        </View>
+      )}
+      <View style={columns.driver}>
+        <DriverName ride={ride} />
+      </View>
+      <View style={columns.status}>
+        <Row style={styles.progress}>
+          <View>
+            <StatusBadge status={ride.status} />
+          </View>
+          <Waiting duration={waiting} />
+        </Row>
+        {warning && (
+          <Line variant="caption" tone="danger" bold style={leavesCorner && styles.besideCorner}>
+            {warning}
+          </Line>
+        )}
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, outlineOffset: -2 },
+  selected: { backgroundColor: colors.teal },
+  now: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.amber,
+  },
+  progress: { columnGap: space.small },
+  besideCorner: { marginRight: size.touch - space.large },
+});

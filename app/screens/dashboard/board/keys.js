@@ -1,0 +1,16 @@
+/** The keys for each of the board's commands, as `KeyboardEvent.key` names them, in lower case. */
+export const KEYS = {
+  next: ['j', 'arrowdown'],
+  previous: ['k', 'arrowup'],
+  earlier: ['arrowleft'],
+  later: ['arrowright'],
+  now: ['t'],
+  search: ['/'],
+  book: ['n'],
+  assign: ['a'],
+  close: ['escape'],
+};
+
+const CAPS = { arrowdown: '↓', arrowup: '↑', arrowleft: '←', arrowright: '→', escape: 'Esc' };
+
+export const capOf = (key) => CAPS[key] ?? key.toUpperCase();

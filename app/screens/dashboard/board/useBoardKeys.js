@@ -1,0 +1,2 @@
+/** Only a browser reports keys that are pressed outside a text field. */
+export default function useBoardKeys() {}

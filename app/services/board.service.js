@@ -1,0 +1,49 @@
+import { useCallback, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
+import { selectRides } from '../store/shownRides';
+import { useCompany } from './account.service';
+import { useNow } from './clock.service';
+import { useDrivers } from './team.service';
+
+// The pause grows with the fleet: none to speak of for 200 rides, a quarter second for 10,000.
+const RIDES_PER_MS_OF_PAUSE = 40;
+
+/** As `useRides`, for a caller that goes through all of them: a burst of changes redraws it once. */
+export function usePacedRides() {
+  const store = useStore();
+  const subscribe = useCallback(
+    (redraw) => {
+      let timer = null;
+      function endPause() {
+        timer = null;
+        redraw();
+      }
+      const unsubscribe = store.subscribe(() => {
+        timer ??= setTimeout(endPause, selectRides(store.getState()).size / RIDES_PER_MS_OF_PAUSE);
+      });
+      return () => {
+        unsubscribe();
+        clearTimeout(timer);
+      };
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => selectRides(store.getState()));
+}
+
+/** What the board's rules need to know besides the rides. */
+export function useBoardFacts() {
+  const { timezone, leadMinutes } = useCompany();
+  const drivers = useDrivers();
+  // A tick redraws every row, which React can then spread over several frames.
+  const now = useDeferredValue(useNow());
+  return useMemo(
+    () => ({
+      now,
+      timezone,
+      leadMinutes,
+      driverIds: drivers && new Set(drivers.map(({ id }) => id)),
+    }),
+    [now, timezone, leadMinutes, drivers],
+  );
+}
