@@ -4,7 +4,11 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 // Nothing that builds or tests the product calls Expo's or Sentry's servers.
-const QUIET_TOOLS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', SENTRYCLI_SKIP_DOWNLOAD: '1' };
+export const QUIET_TOOLS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  SENTRYCLI_SKIP_DOWNLOAD: '1',
+};
 
 /** Whether a shell command, run from the project's root, succeeds. */
 export function succeeds(command, { env, ...options } = {}) {

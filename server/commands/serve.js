@@ -8,6 +8,18 @@ import { openFor } from './database.js';
 export const DEFAULT_ADDRESS = { host: '127.0.0.1', port: 4000 };
 
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
+
+function closeBeforeExit(app, database) {
+  const { close } = closeWithGrace({ logger: app.log, skip: STOP_SIGNALS }, async ({ err }) => {
+    if (err) app.log.error({ err }, 'Stopping after an error');
+    await app.close();
+    await database.close();
+  });
+  // Under npm one Ctrl-C can arrive twice, and the second must not cut the draining short.
+  let closing;
+  for (const signal of STOP_SIGNALS) process.on(signal, () => (closing ??= close()));
+}
 
 export async function serve(options, settings) {
   const { host, port } = options;
@@ -22,11 +34,7 @@ export async function serve(options, settings) {
     !(await hasCompany(database.db)) &&
     (await createLink(database.db, null, Date.now() + HANDED_LINK_MS));
 
-  closeWithGrace({ logger: app.log }, async ({ err }) => {
-    if (err) app.log.error({ err }, 'Stopping after an error');
-    await app.close();
-    await database.close();
-  });
+  closeBeforeExit(app, database);
   const address = await app.listen({ host, port }).catch(failedTo(`listen on ${host}:${port}`));
 
   const greeting = [`Limo Dispatch is running at ${address}/app/`];

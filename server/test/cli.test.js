@@ -95,7 +95,7 @@ test('a database from a newer release is refused untouched', async (t) => {
   assert.deepEqual(await bytes(), before);
 });
 
-test('SIGTERM finishes the call under way, closes sockets and exits cleanly', async (t) => {
+test('SIGTERM, even twice, finishes the call under way, closes sockets and exits cleanly', async (t) => {
   const place = await installation(t);
   const server = await place.serve();
   const { operator } = await setUpFirm(server.url, server.setupToken);
@@ -113,6 +113,7 @@ test('SIGTERM finishes the call under way, closes sockets and exits cleanly', as
   await once(booking, 'continue');
   const exit = server.stop('SIGTERM');
   assert.notEqual(await board.closed, 4401);
+  server.child.kill('SIGTERM');
   const [response] = await once(booking.end(JSON.stringify(rideForm())), 'response');
   const ride = await json(response);
   assert.deepEqual(await exit, [0, null]);
