@@ -42,6 +42,8 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
+  // A day's rides are written again and again, so rarer checkpoints copy far fewer pages in all.
+  sqlite.pragma('wal_autocheckpoint = 10000');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
   const database = {

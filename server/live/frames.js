@@ -2,7 +2,7 @@ import { createFormats } from '../../locales/formats.js';
 import { noticeText } from '../../locales/noticeText.js';
 import { isOffice, mayReadRide } from '../../rules/access.js';
 import { isNoticeFor, noticesFor } from '../../rules/notices.js';
-import { readPage } from '../log/pages.js';
+import { rideBytes } from '../reservations/rides.js';
 import { cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
@@ -50,10 +50,10 @@ export function frameOf(page, after, reader) {
 
   for (const entry of page.entries) {
     if (entry.seq <= after) continue;
-    const ride = page.rides.get(entry.reservationId);
-    if (!ride) {
+    if (!entry.reservationId) {
       for (const subject of refetchesOf(entry, member)) refetch.add(subject);
     } else if (concerns(member, entry)) {
+      const ride = page.rides.get(entry.reservationId);
       named.add(ride);
       notices.push(...noticesOf(entry, ride, reader));
     }
@@ -79,13 +79,25 @@ export const resetFrame = ({ member, head }) => ({
   cursor: cursorFor(member, head),
 });
 
+const COMMA = Buffer.from(',');
+const FRAME_END = Buffer.from(']}');
+
+/** A frame as encoded JSON, put together from the bytes that its rides already have. */
+export function frameBytes({ reservations, ...frame }) {
+  const json = JSON.stringify(frame);
+  if (!reservations) return Buffer.from(json);
+  const start = Buffer.from(`${json.slice(0, -1)},"reservations":[`);
+  const rides = reservations.flatMap((ride) => [COMMA, rideBytes(ride)]).slice(1);
+  return Buffer.concat([start, ...rides, FRAME_END]);
+}
+
 /** The reader's next frame after a cursor, and the `seq` that it reaches. */
-export async function frameSince(db, reader, cursor) {
+export async function frameSince(readPage, reader, cursor) {
   const { member, company, head } = reader;
   const after = cursor ? seqOf(cursor, member, head) : head.seq;
   if (after === null) return { frame: resetFrame(reader), seq: head.seq };
 
   const driverId = isOffice(member) ? null : member.id;
-  const page = await readPage(db, { companyId: company.id, after, upTo: head.seq, driverId });
+  const page = await readPage({ companyId: company.id, after, upTo: head.seq, driverId });
   return { frame: frameOf(page, after, reader), seq: page.seq };
 }

@@ -34,18 +34,27 @@ function handRound(channel, page, row) {
   }
 }
 
+/** Whether a commit's own page is what a read would give. A change to the team can alter any ride. */
+const isNextPage = (channel, { companyRow, page }) =>
+  companyRow.seq === channel.seq &&
+  page.seq > channel.seq &&
+  page.entries.every(({ reservationId }) => page.rides.has(reservationId));
+
 /** Follows the log of each company that has a socket on this server, and hands its pages round. */
 export function createHub({ db, log, logger }) {
   const channels = new Map();
 
-  async function relay(companyId, channel) {
+  async function relay(companyId, channel, written) {
+    if (written && isNextPage(channel, written))
+      return handRound(channel, written.page, written.companyRow);
+
     const [row] = await selectCompany(db, { companyId });
     while (channel.seq < row.seq) {
       handRound(channel, await readPage(db, { companyId, after: channel.seq, upTo: row.seq }), row);
     }
   }
 
-  async function wake(companyId) {
+  async function wake(companyId, written) {
     const channel = channels.get(companyId);
     if (!channel) return;
     channel.isStale = true;
@@ -54,7 +63,7 @@ export function createHub({ db, log, logger }) {
     channel.isReading = true;
     while (channel.isStale) {
       channel.isStale = false;
-      await relay(companyId, channel).catch((err) =>
+      await relay(companyId, channel, written).catch((err) =>
         logger.error({ err }, 'Could not read the log'),
       );
     }
@@ -62,7 +71,7 @@ export function createHub({ db, log, logger }) {
   }
 
   log.onCommit(wake);
-  const timer = setInterval(() => [...channels.keys()].forEach(wake), SECOND);
+  const timer = setInterval(() => channels.forEach((_, companyId) => wake(companyId)), SECOND);
 
   return {
     /**

@@ -6,6 +6,7 @@ import { needs } from '../http/guard.js';
 import { localeFor, localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { parse } from '../http/refusals.js';
+import { sharedPageReader } from '../log/pages.js';
 import { frameSince } from './frames.js';
 import { createHub } from './hub.js';
 import { CLOSE, sendOrDrop, Subscription } from './subscription.js';
@@ -34,12 +35,13 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
   });
   const hub = createHub({ db, log, logger: app.log });
   app.addHook('onClose', async () => hub.close());
+  const readPage = sharedPageReader(db);
   const messages = createRateLimit({ count: 600, minutes: 1 });
 
   app.get('/changes', needs('readRides'), async (request) => {
     const { since, language } = parse(changesInput, request.query);
     const locale = language ? localeFor(language) : localeOf(request);
-    return (await frameSince(db, { locale, ...request.caller }, since)).frame;
+    return (await frameSince(readPage, { locale, ...request.caller }, since)).frame;
   });
 
   /** Resolves with the member, or closes the socket. */
@@ -48,7 +50,7 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
     if (caller.refusal) socket.close(CLOSE.signedOut);
     if (socket.readyState !== socket.OPEN) return null;
     const reader = { locale: localeFor(hello.language), ...caller };
-    await new Subscription({ db, hub, callers, now }, socket, hello.token, reader).start(
+    await new Subscription({ readPage, hub, callers, now }, socket, hello.token, reader).start(
       hello.since,
     );
     return caller.member;

@@ -1,18 +1,24 @@
 import { columnSlots, prepared } from '../db/prepared.js';
 
+const ENTRY_COLUMNS = ['seq', 'reservationId', 'driverBefore', 'driverAfter', 'data'];
+
 const insert = prepared((db) =>
-  db
-    .insertInto('log')
-    .values(
-      columnSlots('companyId', 'seq', 'reservationId', 'driverBefore', 'driverAfter', 'data'),
-    ),
+  db.insertInto('log').values(columnSlots('companyId', 'previousSeq', ...ENTRY_COLUMNS)),
 );
 
 export function insertEntry(db, companyId, entry) {
-  const { seq, reservationId = null, driverBefore = null, driverAfter = null, ...data } = entry;
+  const {
+    seq,
+    previousSeq = null,
+    reservationId = null,
+    driverBefore = null,
+    driverAfter = null,
+    ...data
+  } = entry;
   return insert(db, {
     companyId,
     seq,
+    previousSeq,
     reservationId,
     driverBefore,
     driverAfter,
@@ -26,13 +32,18 @@ export const entryFrom = ({ seq, reservationId, driverBefore, driverAfter, data 
 /** Who made an entry. The name is kept with it, so history outlives the member. */
 export const madeBy = (member) => ({ byMemberId: member.id, byName: member.displayName });
 
-export async function entriesOfRide(db, { companyId, id }) {
-  const rows = await db
-    .selectFrom('log')
-    .selectAll()
-    .where('companyId', '=', companyId)
-    .where('reservationId', '=', id)
-    .orderBy('seq')
-    .execute();
-  return rows.map(entryFrom);
-}
+const selectChain = prepared((db, $) => {
+  const entries = db.selectFrom('log').selectAll('log').where('log.companyId', '=', $.companyId);
+  return db
+    .withRecursive('chain', () =>
+      entries
+        .where('log.seq', '=', $.seq)
+        .unionAll(entries.innerJoin('chain', 'chain.previousSeq', 'log.seq')),
+    )
+    .selectFrom('chain')
+    .select(ENTRY_COLUMNS)
+    .orderBy('seq');
+});
+
+/** The entries that led to this copy of a ride, whose `seq` is that of the last. */
+export const entriesOfRide = async (db, ride) => (await selectChain(db, ride)).map(entryFrom);

@@ -26,48 +26,51 @@ const storeCounter = prepared((db, $) =>
 export function createLog({ database, now }) {
   const waitingByCompany = new Map();
   const commits = new EventEmitter();
-  const wake = (companyId) => commits.emit('commit', companyId);
-  database.onAnnouncement(wake);
+  database.onAnnouncement((companyId) => commits.emit('commit', companyId));
 
   async function runAll(db, companyId, writes) {
-    const [row] = await lockCounter(db, { companyId });
-    let { seq } = row;
+    const [companyRow] = await lockCounter(db, { companyId });
+    const page = { entries: [], rides: new Map(), seq: companyRow.seq, more: false };
     const transaction = {
       db,
-      company: companyFrom(row),
+      company: companyFrom(companyRow),
       now: toInstant(now()),
+      /** The rides stored so far, by id. */
+      rides: page.rides,
       /** Adds an entry to the log and returns its `seq`. */
-      async append(entry) {
-        seq += 1;
-        await insertEntry(db, companyId, {
+      async append(details) {
+        page.seq += 1;
+        const entry = {
+          seq: page.seq,
           at: transaction.now,
-          ...entry,
-          seq,
           receivedAt: transaction.now,
-        });
-        return seq;
+          ...details,
+        };
+        page.entries.push(entry);
+        await insertEntry(db, companyId, entry);
+        return entry.seq;
       },
     };
     const results = [];
     for (const { work } of writes) results.push(await work(transaction));
-    await storeCounter(db, { companyId, seq });
-    return results;
+    await storeCounter(db, { companyId, seq: page.seq });
+    return { results, companyRow, page };
   }
 
   async function commit(companyId, writes) {
-    let results;
+    let written;
     try {
       await database.db.transaction().execute(async (db) => {
-        results = await runAll(db, companyId, writes);
+        written = await runAll(db, companyId, writes);
       });
     } catch (error) {
       // A COMMIT that failed may yet have gone through, so only earlier failures are run again.
-      if (results || writes.length === 1) for (const { reject } of writes) reject(error);
+      if (written || writes.length === 1) for (const { reject } of writes) reject(error);
       else for (const write of writes) await commit(companyId, [write]);
       return;
     }
-    writes.forEach(({ resolve }, index) => resolve(results[index]));
-    wake(companyId);
+    writes.forEach(({ resolve }, index) => resolve(written.results[index]));
+    commits.emit('commit', companyId, written);
     database.announce(companyId);
   }
 
@@ -94,7 +97,10 @@ export function createLog({ database, now }) {
         waitingByCompany.get(companyId).push({ work, resolve, reject });
       }),
 
-    /** Calls `handler(companyId)` after a commit here, and usually after one on another server. */
+    /**
+     * Calls `handler(companyId, {companyRow, page})` after a commit here, with the company as it was
+     * before and what was added to its log. One on another server usually calls `handler(companyId)`.
+     */
     onCommit: (handler) => commits.on('commit', handler),
   };
 }

@@ -15,6 +15,14 @@ export const rideFrom = ({ ride, driverName }) => Object.assign(JSON.parse(ride)
 export const rideJsonFrom = ({ ride, driverName }) =>
   `${ride.slice(0, -1)},"driverName":${JSON.stringify(driverName)}}`;
 
+const bytesByRide = new WeakMap();
+
+/** A ride as encoded JSON, made once however many replies and frames carry it. */
+export function rideBytes(ride) {
+  if (!bytesByRide.has(ride)) bytesByRide.set(ride, Buffer.from(JSON.stringify(ride)));
+  return bytesByRide.get(ride);
+}
+
 const selectRide = prepared((db, $) =>
   selectRides(db)
     .where('reservations.companyId', '=', $.companyId)
@@ -71,11 +79,12 @@ function statementFor(before, columns) {
  * entry. A result without an entry changes nothing. `before` is null for a new ride. `words`, from
  * `indexWords`, comes with any change to the ride's text or pickup time.
  */
-export async function recordChange({ db, append }, by, before, result, words) {
+export async function recordChange({ db, append, rides }, by, before, result, words) {
   if (!result.entry) return result;
   const { id, number, passengerName, pickupAt, status, driverId } = result.ride;
   const seq = await append({
     reservationId: id,
+    previousSeq: before?.seq,
     driverBefore: before?.driverId ?? null,
     driverAfter: driverId,
     trip: { number, passengerName, pickupAt, status },
@@ -83,7 +92,10 @@ export async function recordChange({ db, append }, by, before, result, words) {
     ...madeBy(by),
   });
   const ride = { ...result.ride, seq };
-  const columns = columnsOf(ride, JSON.stringify({ ...ride, driverName: undefined }), words);
+  const data = JSON.stringify({ ...ride, driverName: undefined });
+  const columns = columnsOf(ride, data, words);
   await statementFor(before, columns)(db, columns);
+  bytesByRide.set(ride, Buffer.from(rideJsonFrom({ ride: data, driverName: ride.driverName })));
+  rides.set(id, ride);
   return { refusal: result.refusal, ride };
 }

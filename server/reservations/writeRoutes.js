@@ -11,6 +11,7 @@ import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
 import { answerAction, reportAction, seenAction, statusAction } from './actions.js';
 import { createRide, updateRide } from './forms.js';
+import { rideBytes } from './rides.js';
 
 const ACTION_ROUTES = [
   { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
@@ -34,12 +35,16 @@ export default async function rideWriteRoutes(app, { log }) {
   });
 
   for (const { path, access, schema, action } of ACTION_ROUTES) {
-    app.post(`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
-      const { ride } = await write(caller, action, params.id, parse(schema, body));
-      // A repeated tap can arrive after the ride has gone to someone else.
-      return mayReadRide(caller.member, ride)
-        ? ride
-        : { id: ride.id, seq: ride.seq, removed: true };
-    });
+    app.post(
+      `/reservations/:id/${path}`,
+      needs(access),
+      async ({ caller, params, body }, reply) => {
+        const { ride } = await write(caller, action, params.id, parse(schema, body));
+        // A repeated tap can arrive after the ride has gone to someone else.
+        if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
+        reply.type('application/json; charset=utf-8');
+        return rideBytes(ride);
+      },
+    );
   }
 }

@@ -107,12 +107,13 @@ export async function up(db, { text, keyedOnly }) {
       .addColumn('companyId', text, required)
       .addColumn('seq', 'bigint', required)
       .addColumn('reservationId', text)
+      // The ride's entry before this one. An index by ride would cost each tap another page on disk.
+      .addColumn('previousSeq', 'bigint')
       .addColumn('driverBefore', text)
       .addColumn('driverAfter', text)
       .addColumn('data', text, required)
       .addPrimaryKeyConstraint('logKey', ['companyId', 'seq'])
       .modifyEnd(keyedOnly),
-    schema.createIndex('logByReservation').on('log').columns(['reservationId', 'companyId', 'seq']),
 
     schema
       .createTable('outcomes')
