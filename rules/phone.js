@@ -1,4 +1,8 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import {
+  findPhoneNumbersInText,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
 import { countriesIn } from './time.js';
 
 export const digitsOf = (text) => text.replace(/\D/g, '');
@@ -6,7 +10,8 @@ export const digitsOf = (text) => text.replace(/\D/g, '');
 /** A typed number read in the company's country; undefined if it can't be a whole number. */
 export function readPhone(text, country) {
   const phone = parsePhoneNumberFromString(text, country);
-  return phone?.isPossible() ? phone : undefined;
+  // With a second number or "after 5pm" beside it, a number has to be picked out of the text.
+  return phone?.isPossible() ? phone : findPhoneNumbersInText(text, country)[0]?.number;
 }
 
 /** The same for every spelling of one number, and empty for a blank one. */
