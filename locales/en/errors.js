@@ -1,7 +1,8 @@
 export default {
   invalid: 'Some fields need another look',
   notAnObject: 'Send a JSON object',
-  unreadable: 'The request could not be read. Send JSON to a well-formed address.',
+  unreadable:
+    'The request could not be read. Send UTF-8 JSON, as application/json, to a well-formed address.',
   unauthorized: 'Please sign in again',
   wrongSignIn: 'Wrong email or password',
   no_access: 'Your company has not given you access',

@@ -1,7 +1,8 @@
 export default {
   invalid: 'Revisa algunos campos',
   notAnObject: 'Envía un objeto JSON',
-  unreadable: 'No se pudo leer la solicitud. Envía JSON a una dirección bien formada.',
+  unreadable:
+    'No se pudo leer la solicitud. Envía JSON en UTF-8, como application/json, a una dirección bien formada.',
   unauthorized: 'Vuelve a iniciar sesión',
   wrongSignIn: 'Correo o contraseña incorrectos',
   no_access: 'Tu empresa no te ha dado acceso',

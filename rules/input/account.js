@@ -1,11 +1,10 @@
 import * as v from 'valibot';
-import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
 // Looser than a new login's email, so that a mistyped one is just a wrong sign-in.
-const typedEmail = v.pipe(field.requiredText(LIMITS.email), v.toLowerCase(), v.normalize('NFC'));
+const email = v.pipe(field.typedEmail, v.nonEmpty('input.required'));
 
-export const signInInput = v.object({ email: typedEmail, password: field.password });
+export const signInInput = v.object({ email, password: field.password });
 
 export const refreshInput = v.object({ refreshToken: field.token });
 

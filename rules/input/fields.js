@@ -10,7 +10,16 @@ const storable = (limit) => [
   v.check((value) => !UNSTORABLE.test(value), 'input.badCharacter'),
 ];
 
-export const text = (limit) => v.pipe(v.string(), v.trim(), ...storable(limit));
+// Direction marks and zero-width spaces come along with text copied from a chat or a contact card.
+const visiblePart = (value) => value.replace(/\p{Cf}/gu, '').trim();
+
+export const text = (limit) =>
+  v.pipe(
+    v.string(),
+    v.trim(),
+    ...storable(limit),
+    v.transform((value) => (visiblePart(value) ? value : '')),
+  );
 
 export const requiredText = (limit) => v.pipe(text(limit), v.nonEmpty('input.required'));
 
@@ -22,13 +31,17 @@ export const token = requiredText(LIMITS.token);
 
 export const uuid = v.pipe(v.string(), v.uuid('input.uuid'), v.toLowerCase());
 
-/** Also takes digits as text, which is how forms and query strings carry them. */
+/** Forms and query strings carry numbers as text, and some keyboards type them full-width. */
+const numberLike = (pattern) =>
+  v.transform((value) => {
+    const typed = typeof value === 'string' ? value.normalize('NFKC').trim() : '';
+    return pattern.test(typed) ? Number(typed) : value;
+  });
+
 export const wholeNumber = (min, max, message) =>
   v.pipe(
     v.unknown(),
-    v.transform((value) =>
-      typeof value === 'string' && /^\s*-?\d+\s*$/.test(value) ? Number(value) : value,
-    ),
+    numberLike(/^-?\d+$/),
     v.number(message ?? 'input.wholeNumber'),
     v.integer(message ?? 'input.wholeNumber'),
     v.minValue(min, message ?? 'input.tooSmall'),
@@ -62,12 +75,19 @@ export const phone = v.pipe(
   v.check((value) => value === '' || /(\p{Nd}.*){3}/u.test(value), 'input.phone'),
 );
 
-export const emailOrBlank = v.pipe(
+/** The one spelling of an email, whether or not it is a proper one. */
+export const typedEmail = v.pipe(
   text(LIMITS.email),
+  v.transform(visiblePart),
+  v.normalize('NFKC'),
   v.toLowerCase(),
-  v.normalize('NFC'),
-  // Nothing invisible, and nothing that a mail header would read as a second address or a comment.
-  v.check((value) => !/[\s\p{Cc}\p{Cf}<>(),;:"\\]/u.test(value), 'input.email'),
+);
+
+export const emailOrBlank = v.pipe(
+  typedEmail,
+  v.maxLength(LIMITS.email, 'input.tooLong'),
+  // Nothing that a mail header would read as a second address or a comment.
+  v.check((value) => !/[\s\p{Cc}<>(),;:"\\]/u.test(value), 'input.email'),
   v.regex(/^$|^[^@]+@[^@.]+(\.[^@.]+)+$/, 'input.email'),
 );
 
@@ -85,6 +105,8 @@ export const newPassword = v.pipe(password, v.minLength(LIMITS.passwordMin, 'inp
 
 const degrees = (limit) =>
   v.pipe(
+    v.unknown(),
+    numberLike(/^-?\d+(\.\d+)?$/),
     v.number('input.position'),
     v.check((value) => Math.abs(value) <= limit, 'input.position'),
   );

@@ -46,17 +46,7 @@ export const entries = {
 /** What the office fills in, with what matters most to a driver first. */
 export const FORM_FIELDS = Object.keys(entries);
 
-const schema = v.pipe(
-  v.object(entries),
-  v.forward(
-    v.partialCheck(
-      [['serviceType'], ['dropoff']],
-      ({ serviceType, dropoff }) => serviceType === 'hourly' || Boolean(dropoff?.text),
-      'input.dropoff',
-    ),
-    ['dropoff'],
-  ),
-);
+const schema = v.object(entries);
 
 function withDefaults(form) {
   const passengerName = form.passengerName || form.customerName;
@@ -75,13 +65,20 @@ function withDefaults(form) {
  */
 export function checkReservation(input, { now, saved }) {
   const { value, refusal } = check(schema, input);
-  const pickup = v.safeParse(entries.pickupAt, input?.pickupAt);
-  if (
-    pickup.success &&
-    pickup.output !== saved?.pickupAt &&
-    Date.parse(pickup.output) < now - DAY
-  ) {
-    return refuseFields({ ...refusal?.fields, pickupAt: { key: 'input.pickupTooOld' } });
+  const isReadableAnd = (name, isFaulty) => {
+    const { success, output } = v.safeParse(entries[name], input?.[name]);
+    return success && isFaulty(output);
+  };
+
+  // Judged whatever else is wrong, so that the form shows every fault at once.
+  const faults = { ...refusal?.fields };
+  if (isReadableAnd('pickupAt', (at) => at !== saved?.pickupAt && Date.parse(at) < now - DAY)) {
+    faults.pickupAt = { key: 'input.pickupTooOld' };
   }
+  const needsDropoff = isReadableAnd('serviceType', (type) => type !== 'hourly');
+  if (needsDropoff && isReadableAnd('dropoff', (dropoff) => !dropoff?.text)) {
+    faults.dropoff = { key: 'input.dropoff' };
+  }
+  if (Object.keys(faults).length > 0) return refuseFields(faults);
   return refusal ? { refusal } : { value: withDefaults(value) };
 }
