@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { book, edit, minute, rideAt, see, set, tap } from './rides.js';
+
+const seenRide = (status = 'assigned') => see(rideAt(status), { now: 10 }).ride;
+
+test('a ride is unseen until its own driver opens it, and the first look counts', () => {
+  assert.equal(book({ driverId: 'sam' }).seenAt, null);
+  assert.equal(see(rideAt('assigned'), { by: 'dana' }).refusal.code, 'forbidden');
+  assert.equal(see(seenRide()).ride.seenAt, minute(10));
+});
+
+test('a cancellation is news, and a new driver has seen nothing', () => {
+  assert.deepEqual(set(seenRide(), 'cancelled').ride.unseenChanges, { status: 'assigned' });
+  const { ride } = edit(seenRide(), { driverId: 'dana', passengerCount: 5 });
+  assert.deepEqual([ride.seenAt, ride.unseenChanges], [null, {}]);
+});
+
+test('a driver’s own changes, office-only fields and edits to history are no news', () => {
+  for (const { ride } of [
+    tap(seenRide(), 'on_the_way'),
+    edit(seenRide(), {}),
+    edit(seenRide(), { passengerCount: 5 }, { by: 'sam' }),
+    edit(seenRide(), { customerEmail: 'accounts@example.com' }),
+    edit(seenRide('completed'), { passengerNotes: 'Left an umbrella' }),
+  ]) {
+    assert.deepEqual([ride.seenAt, ride.unseenChanges], [minute(10), {}]);
+  }
+});
+
+const EDITS = {
+  passengerCount: fc.integer({ min: 1, max: 3 }),
+  pickupAt: fc.constantFrom(minute(60), minute(90)),
+  flightNumber: fc.constantFrom('', 'BA117'),
+};
+
+test('unseen changes are exactly what differs from the copy that the driver last saw', () => {
+  const step = fc.record({
+    fields: fc.record(EDITS, { requiredKeys: [] }),
+    opens: fc.option(fc.nat(2)),
+  });
+  const differences = (copy, ride) =>
+    Object.keys(EDITS)
+      .filter((name) => copy[name] !== ride[name])
+      .map((name) => [name, copy[name]]);
+
+  const property = fc.property(fc.array(step), (steps) => {
+    let ride = seenRide();
+    let lastSeen = ride;
+    const copies = [];
+    for (const { fields, opens } of steps) {
+      ({ ride } = edit(ride, fields));
+      copies.unshift(ride);
+      // The phone may hold a copy from a few edits ago.
+      if (copies[opens]) {
+        ({ ride } = see(ride, { version: copies[opens].version }));
+        const since = copies.slice(0, opens + 1);
+        if (since.every((copy) => differences(copy, ride).length === 0)) lastSeen = ride;
+      }
+      const unseen = differences(lastSeen, ride);
+      assert.deepEqual(ride.unseenChanges, Object.fromEntries(unseen));
+      if (unseen.length > 0) assert.equal(ride.seenAt, null);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
