@@ -22,6 +22,7 @@ export async function spawnServer(
   return {
     url,
     child,
+    setupLink: /\S+token=\S+/.exec(greeting)?.[0],
     setupToken: /token=(\S+)/.exec(greeting)?.[1],
     stop(signal = 'SIGTERM') {
       child.kill(signal);

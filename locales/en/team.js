@@ -19,7 +19,7 @@ export default {
     hint: 'Give each driver a login. If you drive the car yourself, your own login can do both jobs.',
     add: 'Add a driver',
   },
-  signedInAt: 'Signed in {{time}}',
+  signedInAgo: 'Signed in {{duration}} ago',
   notSignedIn: 'Not signed in yet',
   disabled: 'Disabled',
   gone: 'No longer on the team',
@@ -112,6 +112,8 @@ export default {
     restart: '2. Stop the server and start it again with its address:',
     runProxy:
       '3. Install Caddy, a free web server that gets the certificate for you, and run it in a second terminal:',
+    portBusy:
+      'On Debian or Ubuntu, first stop the Caddy that apt starts: sudo systemctl stop caddy',
     wifiTitle: 'Only trying it out?',
     wifi: 'Start the server like this instead, then open this page at the computer’s network address, such as http://192.168.1.20:4000. Phones on the same Wi-Fi can then reach it, unencrypted.',
   },

@@ -19,7 +19,7 @@ export default {
     hint: 'Crea una cuenta para cada conductor. Si conduces tú, tu propia cuenta sirve para las dos cosas.',
     add: 'Añadir un conductor',
   },
-  signedInAt: 'Inició sesión el {{time}}',
+  signedInAgo: 'Inició sesión hace {{duration}}',
   notSignedIn: 'Aún no ha iniciado sesión',
   disabled: 'Cuenta desactivada',
   gone: 'Ya no está en el equipo',
@@ -115,6 +115,7 @@ export default {
     restart: '2. Detén el servidor y vuelve a iniciarlo con su dirección:',
     runProxy:
       '3. Instala Caddy, un servidor web gratuito que obtiene el certificado por ti, y ejecútalo en otra terminal:',
+    portBusy: 'En Debian o Ubuntu, detén antes el Caddy que inicia apt: sudo systemctl stop caddy',
     wifiTitle: '¿Solo quieres probar?',
     wifi: 'Inicia el servidor así y abre esta página en la dirección de red de la computadora, por ejemplo http://192.168.1.20:4000. Los teléfonos de la misma red wifi podrán conectarse, sin cifrado.',
   },

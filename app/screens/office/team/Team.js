@@ -30,6 +30,12 @@ export default function Team({ navigation }) {
     [isWide, navigation],
   );
 
+  const controls = (
+    <>
+      <PhoneAccess />
+      <RosterFilters roster={roster} />
+    </>
+  );
   const nobody = roster.isLoaded ? (
     <EmptyState icon="account-search-outline" title={t('team.noMatch')}>
       <Button kind="outline" label={t('team.showEveryone')} onPress={roster.clear} />
@@ -45,18 +51,14 @@ export default function Team({ navigation }) {
           <ScreenTitle title={t('team.title')}>
             <Button icon="plus" label={t('team.add')} onPress={add} />
           </ScreenTitle>
+          {isWide && controls}
           <FlashList
             data={roster.members}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <MemberRow member={item} isOpen={item.id === besideId} onOpen={open} />
             )}
-            ListHeaderComponent={
-              <>
-                <PhoneAccess />
-                <RosterFilters roster={roster} />
-              </>
-            }
+            ListHeaderComponent={isWide ? null : controls}
             ListEmptyComponent={nobody}
             ListFooterComponent={<FirstDriverPrompt onAdd={add} />}
             maintainVisibleContentPosition={{ disabled: true }}

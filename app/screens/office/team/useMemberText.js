@@ -1,18 +1,19 @@
+import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { isOffice } from '../../../../rules/access';
-import { useFormats } from '../../../services/language';
+import { useNow } from '../../../services/clock.service';
 
 /** A member's role, and how their login stands, in words. */
 export default function useMemberText(member) {
-  const { t } = useTranslation();
-  const formats = useFormats();
+  const { t, i18n } = useTranslation();
+  const now = useNow();
   const role = line(
     t(`common.role.${member.role}`),
     isOffice(member) && member.drives && t('team.alsoDrives'),
   );
   if (!member.active) return { role, standing: t('team.disabled'), tone: 'danger' };
   if (!member.lastSignInAt) return { role, standing: t('team.notSignedIn'), tone: 'amber' };
-  const time = formats.dateTime(member.lastSignInAt);
-  return { role, standing: t('team.signedInAt', { time }), tone: 'muted' };
+  const duration = moment(member.lastSignInAt).locale(i18n.language).from(now, true);
+  return { role, standing: t('team.signedInAgo', { duration }), tone: 'muted' };
 }

@@ -1,5 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../../components/AppText';
@@ -12,19 +11,23 @@ import { colors, radius, space } from '../../../../constants/theme';
 export default function Copyable({ text }) {
   const { t } = useTranslation();
   const [copied, setCopied] = useState(null);
-  const isCopied = copied === text;
+  const shown = useRef(null);
+
+  // Plain HTTP has no Clipboard API, and a dialog's hold on the focus defeats expo-clipboard's
+  // way around that: it reports success and copies nothing.
+  function copy() {
+    window.getSelection().selectAllChildren(shown.current);
+    if (document.execCommand('copy')) setCopied(text);
+  }
+
   return (
     <Row style={styles.box}>
       <Fill>
-        <AppText variant="caption" selectable style={styles.text}>
+        <AppText ref={shown} variant="caption" selectable style={styles.text}>
           {text}
         </AppText>
       </Fill>
-      <Button
-        kind="text"
-        label={t(isCopied ? 'team.copied' : 'team.copy')}
-        onPress={async () => (await setStringAsync(text)) && setCopied(text)}
-      />
+      <Button kind="text" label={t(copied === text ? 'team.copied' : 'team.copy')} onPress={copy} />
     </Row>
   );
 }

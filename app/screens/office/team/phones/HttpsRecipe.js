@@ -36,6 +36,9 @@ export default function HttpsRecipe({ reach, onClose }) {
       <Copyable text={`PUBLIC_URL=https://${domain} TRUST_PROXY=127.0.0.1 npm start`} />
       <AppText variant="small">{t('team.https.runProxy')}</AppText>
       <Copyable text={`sudo caddy reverse-proxy --from ${domain} --to 127.0.0.1:4000`} />
+      <AppText variant="small" tone="muted">
+        {t('team.https.portBusy')}
+      </AppText>
       {reach === 'never' && (
         <FormSection title={t('team.https.wifiTitle')}>
           <AppText variant="small">{t('team.https.wifi')}</AppText>

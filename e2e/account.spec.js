@@ -1,0 +1,65 @@
+import { PASSWORD } from '../testing/firm.js';
+import { startMailbox } from '../testing/mailbox.js';
+import { button, expect, PHONE, shown, signIn, test } from './fixtures.js';
+import { fill, tab } from './steps.js';
+
+const PUBLIC_URL = 'https://dispatch.example';
+
+const testWithMail = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
+  async mailbox({}, use) {
+    const mailbox = await startMailbox();
+    await use(mailbox);
+    await mailbox.stop();
+  },
+  environment: ({ mailbox }, use) => use({ PUBLIC_URL, SMTP_URL: mailbox.url }),
+});
+
+test('changing a password ends the member’s other sign-ins, and keeps this one', async ({
+  firm,
+  open,
+}) => {
+  const [phone, oldPhone] = await Promise.all([open(firm.sam, PHONE), open(firm.sam, PHONE)]);
+  await tab(phone, 'Settings').click();
+  await button(phone, 'Change password').click();
+  await fill(phone, { 'Current password': PASSWORD, 'New password': 'a better one' });
+  await button(phone, 'Save').click();
+  await expect(shown(phone, 'Your other devices were signed out')).toBeVisible();
+  await expect(oldPhone.getByRole('alert')).toHaveText('Please sign in again');
+
+  await firm.dispatcher.book({ driverId: firm.sam.id });
+  await tab(phone, 'My Trips').click();
+  await expect(shown(phone, 'Amara Okafor').first()).toBeVisible();
+  await signIn(oldPhone, firm.sam, 'a better one');
+  await expect(shown(oldPhone, 'Amara Okafor')).toBeVisible();
+});
+
+test('without mail, Forgot password says to ask the operator', async ({ open }) => {
+  const phone = await open(null, PHONE, 'forgot');
+  await expect(shown(phone, 'Ask your company’s operator')).toBeVisible();
+  await expect(button(phone, 'Email me a link')).toHaveCount(0);
+  await button(phone, 'Back to Sign In').click();
+  await expect(button(phone, 'Sign In')).toBeVisible();
+});
+
+testWithMail(
+  'Forgot password mails a link that sets a new one',
+  async ({ firm, open, mailbox }) => {
+    const phone = await open(null, PHONE);
+    await button(phone, 'Forgot password?').click();
+    await button(phone, 'Email me a link').click();
+    await expect(shown(phone, 'Required')).toBeVisible();
+    await fill(phone, { Email: firm.sam.email.toUpperCase() });
+    await button(phone, 'Email me a link').click();
+    await expect(shown(phone, 'Check your email')).toBeVisible();
+
+    const email = await mailbox.next();
+    const link = new URL(/https:\S+/.exec(email.text)[0]);
+    expect([email.to.text, link.origin]).toEqual([firm.sam.email, PUBLIC_URL]);
+    await phone.goto(link.pathname + link.search);
+    await fill(phone, { 'New password': 'one I remember' });
+    await button(phone, 'Save and sign in').click();
+    await expect(shown(phone, 'No trips assigned')).toBeVisible();
+    expect((await firm.sam.call('GET', '/me')).status).toBe(401);
+  },
+);

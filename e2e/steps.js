@@ -1,0 +1,33 @@
+// What people do in several stories.
+import { button } from './fixtures.js';
+
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+
+/** A card or row, by some of its text. */
+export const row = (page, name) => page.getByRole('button', { name });
+
+/** Types each value into the visible field of that label. */
+export async function fill(page, values) {
+  for (const [label, value] of Object.entries(values))
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+}
+
+export async function choose(page, label, option) {
+  await row(page, `${label}:`).click();
+  await page.getByRole('menuitem', { name: option }).click();
+}
+
+export async function searchAndChoose(page, label, option) {
+  await row(page, `${label}:`).click();
+  await fill(page, { Search: option });
+  await page.getByRole('menuitem', { name: option }).click();
+}
+
+/** Takes the pinned trip to Completed, and calls `afterEach(status)` on the way. */
+export async function driveTrip(phone, afterEach) {
+  for (const status of ['On The Way', 'Waiting At Pickup', 'In Progress', 'Completed']) {
+    await button(phone, `Mark ${status}`).click();
+    if (status === 'Completed') await button(phone, 'Complete trip').click();
+    await afterEach(status);
+  }
+}
