@@ -1,3 +1,5 @@
+import { concernsOtherTabs } from './sync/records';
+
 // NetInfo misses `online` and `offline` in Chromium, where it listens to `navigator.connection`.
 export function onWakeup(handler) {
   const listening = new AbortController();
@@ -9,6 +11,6 @@ export function onWakeup(handler) {
   listen('online');
   listen('offline');
   listen('visibilitychange', () => !document.hidden);
-  listen('storage', ({ key }) => /^(waiting|refused)\//.test(key));
+  listen('storage', ({ key }) => concernsOtherTabs(key));
   return () => listening.abort();
 }

@@ -13,6 +13,9 @@ export const doubtedRidesDropped = createAction('rides/doubtedDropped');
 
 export const lossDismissed = createAction('rides/lossDismissed');
 
+/** The `{id, number}` of each loss that was still undismissed when the app last ran. */
+export const lossesRestored = createAction('rides/lossesRestored');
+
 const initialState = {
   byId: new Map(),
   // The `seq` of each removal, so that a slower copy can't bring the ride back.
@@ -87,11 +90,21 @@ function dismissLoss(state, id) {
   return next;
 }
 
+function restoreLosses(state, losses) {
+  const { next, set } = editing(state);
+  for (const { id, number } of losses) {
+    set('lost', id, number);
+    set('removedAt', id, 0);
+  }
+  return next;
+}
+
 const REDUCERS = {
   [ridesReceived.type]: receive,
   [ridesDoubted.type]: doubt,
   [doubtedRidesDropped.type]: dropDoubted,
   [lossDismissed.type]: dismissLoss,
+  [lossesRestored.type]: restoreLosses,
 };
 
 export const ridesSlice = {

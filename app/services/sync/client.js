@@ -26,6 +26,8 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   const preferences = () => selectPreferences(store.getState());
   const device = { ...given, records, languageTag: () => languageTagFor(preferences()) };
   const send = createHttp({ adapter, languageTag: device.languageTag, onReachability });
+  // An earlier sign-in may be to another server, whose silence doesn't make this app offline.
+  const sendUnseen = createHttp({ adapter, languageTag: device.languageTag });
   const noticeHandlers = new Set();
   const farewells = new Map();
   let current = null;
@@ -40,7 +42,14 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
 
   function wake() {
     if (current?.isStarted) current.sync.wake();
+    if (current?.isStored) followOtherTabs(current).catch(carryOn);
     for (const farewell of farewells.values()) farewell.wake();
+  }
+
+  /** Signing out in one browser tab signs out the rest, with or without a connection. */
+  async function followOtherTabs(opened) {
+    const stored = await records.read('session');
+    if (current === opened && stored?.signIn.id !== opened.signIn.id) await signOut();
   }
 
   function onReachability(isReachable) {
@@ -54,7 +63,6 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   const authorize = (signIn, options) =>
     createAuthorization({
       ...options,
-      send,
       clock: device.clock,
       baseURL: serverUrl || signIn.serverUrl,
       readRefreshToken: async () =>
@@ -68,15 +76,15 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       farewells.delete(signIn.id);
       savedSignIns.remove(signIn.id).catch(carryOn);
     }
-    const farewell = createFarewell({ ...device, signIn, authorize, send, onDone });
+    const farewell = createFarewell({ ...device, signIn, authorize, send: sendUnseen, onDone });
     farewells.set(signIn.id, farewell);
     farewell.wake();
   }
 
   const storeSession = ({ refreshToken, ...signIn }, { member, company }) =>
-    records.write('session', { signIn, member, company }).catch(carryOn);
+    records.write('session', { signIn, member, company }).then(() => true, carryOn);
 
-  async function open(signIn, account) {
+  async function open(signIn, account, isStored = true) {
     const isCurrent = () => current?.signIn === signIn;
 
     function onAccount({ member, company }) {
@@ -95,12 +103,13 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       onNotices: (notices) =>
         notices.length > 0 && noticeHandlers.forEach((handler) => handler(notices)),
       authorization: authorize(signIn, {
+        send,
         firstToken: account.accessToken,
         onRenewed: onAccount,
         onRefused: (code) => isCurrent() && signOut(code),
       }),
     });
-    const opened = { signIn, sync, isStarted: false };
+    const opened = { signIn, sync, isStored, isStarted: false };
     current = opened;
     store.dispatch(accountReceived(account));
     await sync.start();
@@ -134,7 +143,11 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       store.dispatch(preferencesChanged(await records.read('preferences').catch(carryOn)));
       const session = await records.read('session').catch(carryOn);
       if (session) await open(session.signIn, session);
-      else store.dispatch(signedOut());
+      else {
+        store.dispatch(signedOut());
+        // The app may have been killed halfway through signing out.
+        await records.clearCache().catch(carryOn);
+      }
       for (const signIn of await savedSignIns.list().catch(() => [])) {
         if (signIn.id !== current?.signIn.id && !farewells.has(signIn.id)) seeOff(signIn);
       }
@@ -151,8 +164,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
         refreshToken,
       };
       await savedSignIns.add(signIn).catch(carryOn);
-      await storeSession(signIn, grant);
-      await open(signIn, grant);
+      await open(signIn, grant, Boolean(await storeSession(signIn, grant)));
     },
 
     async setPreferences(changes) {

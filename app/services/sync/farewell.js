@@ -5,7 +5,7 @@ import { createQueue } from './queue.js';
  * waiting taps, then their logout. If the server has ended the sign-in, the taps stay stored.
  */
 export function createFarewell({ signIn, authorize, send, onDone, ...device }) {
-  const authorization = authorize(signIn, { onRefused: finish });
+  const authorization = authorize(signIn, { send, onRefused: finish });
   const queue = createQueue({
     ...device,
     memberId: signIn.memberId,

@@ -76,6 +76,8 @@ export function createFeed({
       hello: { token, since: cursor, language: languageTag() },
       onFrame(frame) {
         retry.reset();
+        // Only a request's answer ends "Offline", and sends the waiting taps.
+        if (!isLive && isOffline()) poll();
         setLive(true);
         apply(frame);
       },

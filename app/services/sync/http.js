@@ -32,11 +32,11 @@ export function createHttp({ adapter, languageTag, onReachability }) {
     // A hotel's sign-in page or a proxy's error can have any status, but not this header.
     if (!response?.headers['x-limo-dispatch'] || typeof response.data !== 'object') {
       // A slow failure says nothing of a connection that has answered since.
-      if (answers === answersBefore) onReachability(false);
+      if (answers === answersBefore) onReachability?.(false);
       throw unreachable();
     }
     answers += 1;
-    onReachability(true);
+    onReachability?.(true);
     if (response.status >= 400) throw new ApiError(response.data, response.status);
     return response.data;
   };

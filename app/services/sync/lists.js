@@ -1,5 +1,5 @@
 import { listChanged, listForgotten, listKeyOf } from '../../store/lists.js';
-import { ridesDoubted, ridesReceived } from '../../store/rides.js';
+import { ridesDoubted } from '../../store/rides.js';
 import { isFinalRefusal } from './http.js';
 import { createRetry } from './timing.js';
 
@@ -14,7 +14,7 @@ const freshProgress = () => ({ isLoading: false, isDone: false, next: null, ids:
  * A query is `{id}` or the parameters of GET /reservations. With a `limit` it loads one page at a
  * time, and otherwise whole.
  */
-export function createLists({ request, dispatch, clock, onReloaded }) {
+export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
   const lists = new Map();
   const retry = createRetry(clock, loadWatched);
   // Nothing loads before the feed has its cursor, or a change could fall between the two.
@@ -34,7 +34,7 @@ export function createLists({ request, dispatch, clock, onReloaded }) {
   }
 
   function receive({ key, query, progress }, { reservations, next }) {
-    dispatch(ridesReceived({ reservations }));
+    onRides({ reservations });
     progress.next = next;
     progress.isDone = !next || Boolean(query.limit);
     if (query.limit)

@@ -1,10 +1,15 @@
 import { dequal } from 'dequal/lite';
-import { canDrive, isOffice } from '../../../rules/access.js';
+import { isOffice } from '../../../rules/access.js';
 import { addDays, dayOf, SECOND, startOfDay } from '../../../rules/time.js';
 import { api } from '../../store/api.js';
 import { connectionChanged, selectIsOffline } from '../../store/connection.js';
 import { queueChanged } from '../../store/queue.js';
-import { doubtedRidesDropped, ridesReceived, selectServerRides } from '../../store/rides.js';
+import {
+  doubtedRidesDropped,
+  lossesRestored,
+  ridesReceived,
+  selectServerRides,
+} from '../../store/rides.js';
 import { selectCompany, selectMember } from '../../store/session.js';
 import { createFeed } from './feed.js';
 import { createLists } from './lists.js';
@@ -34,12 +39,13 @@ export function createMemberSync({
   let isStopped = false;
   const dispatch = (action) => isStopped || store.dispatch(action);
 
-  const cache = createRideCache({ ...device, memberId, rides: () => select(selectServerRides) });
+  const cache = createRideCache({ ...device, memberId, store });
 
   const lists = createLists({
     request,
     dispatch,
     clock,
+    onRides: receive,
     onReloaded() {
       const since = startOfDay(addDays(today(), -1), select(selectCompany).timezone);
       dispatch(doubtedRidesDropped({ memberId, since }));
@@ -85,9 +91,13 @@ export function createMemberSync({
   /** Resolves once the member's own trips are cached, so that a sent tap can leave the queue. */
   async function receive({ reservations = [], removed = [] }) {
     if (isStopped || reservations.length + removed.length === 0) return;
+    const held = select(selectServerRides);
+    const hasOwn = [...reservations, ...removed].some(
+      ({ id, driverId }) => driverId === memberId || held.get(id)?.driverId === memberId,
+    );
     dispatch(ridesReceived({ reservations, removed }));
     if (isOffice(select(selectMember))) cache.saveOthersSoon();
-    if (canDrive(select(selectMember))) await cache.saveOwn();
+    if (hasOwn) await cache.saveOwn();
   }
 
   async function changeRide(config) {
@@ -122,9 +132,10 @@ export function createMemberSync({
 
     /** Resolves once what the device has stored is on the screen. */
     async start() {
-      const reservations = await cache.read();
+      const { reservations, losses } = await cache.read();
       await queue.wake();
       if (isStopped) return;
+      dispatch(lossesRestored(losses));
       dispatch(ridesReceived({ reservations }));
       keepStandingLists();
       feed.connect();

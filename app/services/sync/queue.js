@@ -40,7 +40,6 @@ export function createQueue({
     });
   const waiting = shelf('waiting');
   const refused = shelf('refused');
-  const awaitingLocation = new Set();
   const retry = createRetry(clock, flush);
   let isSending = false;
   let hasNews = false;
@@ -61,11 +60,18 @@ export function createQueue({
     await waiting.remove(item.id);
   }
 
+  // Another tab, or this member's earlier sign-in, may be working on the same shelves.
+  const readShelves = () => Promise.all([waiting.list(), refused.list()]);
+
+  // The tab that is looking for the position may have been closed, so the wait ends by itself.
+  const awaitsLocation = ({ isLocating, at }) =>
+    isLocating && Math.abs(clock.now() - Date.parse(at)) < LOCATION_WAIT_MS;
+
   async function sendAll() {
     while (!isStopped) {
-      const [item] = await waiting.list();
+      const [[item]] = await readShelves();
       if (!item) return onEmpty?.();
-      if (awaitingLocation.has(item.id)) return;
+      if (awaitsLocation(item)) return retry.schedule();
       await send(item);
       retry.reset();
     }
@@ -92,9 +98,7 @@ export function createQueue({
     });
 
   async function addLocation(id) {
-    const location = await positionNow();
-    if (location) await waiting.amend(id, { location });
-    awaitingLocation.delete(id);
+    await waiting.amend(id, { location: await positionNow(), isLocating: false });
     flush();
   }
 
@@ -116,17 +120,16 @@ export function createQueue({
   return {
     async tap(ride, newStatus) {
       const id = newId();
-      awaitingLocation.add(id);
-      await add('status', ride, { newStatus, location: null }, id);
+      await add('status', ride, { newStatus, location: null, isLocating: true }, id);
       addLocation(id);
     },
     report: (ride, { kind, note }) => add('report', ride, { kind, note }),
     markSeen: (ride) => add('seen', ride, { version: ride.version }),
     dismissRefusal: refused.remove,
 
-    /** Reads storage again, which another tab may have changed, and tries to send now. */
+    /** Resolves once what is stored is shown, and tries to send it now. */
     async wake() {
-      await Promise.all([waiting.list(), refused.list()]);
+      await readShelves();
       flush();
     },
     stop() {

@@ -2,6 +2,9 @@ const CACHE_PREFIX = 'cache/';
 
 export const cacheKey = (name) => CACHE_PREFIX + name;
 
+/** Whether a client should be woken when another browser tab changes this key. */
+export const concernsOtherTabs = (key) => /^(session$|waiting\/|refused\/)/.test(key);
+
 function parseOrSkip(text) {
   try {
     return text ? [JSON.parse(text)] : [];

@@ -1,12 +1,13 @@
 import { isFinished } from '../../../rules/status.js';
 import { DAY, SECOND } from '../../../rules/time.js';
+import { selectLostTrips, selectServerRides } from '../../store/rides.js';
 import { cacheKey, carryOn } from './records.js';
 import { createTurns } from './timing.js';
 
 // Android can't read a row over about 2 MB and holds 6 MB in all; Safari holds 2.6 million
 // characters. Six rows of this size fit both at three bytes a character.
 const ROW_CHARACTERS = 300_000;
-const ROWS = { own: 4, others: 2 };
+const ROWS = { own: 4, others: 2, lost: 1 };
 
 // A busy board changes many times a second, and is only a convenience to have offline.
 const OTHERS_EVERY_MS = 5 * SECOND;
@@ -26,8 +27,11 @@ function packRows(rides, rowCount) {
   return rows.map((texts) => `[${texts.join(',')}]`);
 }
 
-/** Keeps one member's rides for the next start: their own trips, and the others nearest to now. */
-export function createRideCache({ memberId, records, clock, rides }) {
+/**
+ * Keeps one member's rides for the next start: their own trips, the others nearest to now, and
+ * which trips they have yet to be told were taken away.
+ */
+export function createRideCache({ memberId, records, clock, store }) {
   const prefix = cacheKey(`${memberId}/`);
   const inTurn = createTurns();
   let cancelOthers = null;
@@ -37,24 +41,36 @@ export function createRideCache({ memberId, records, clock, rides }) {
     const now = clock.now();
     const distance = (ride) => Math.abs(Date.parse(ride.pickupAt) - now);
     const isHistory = (ride) => isFinished(ride) && Date.parse(ride.pickupAt) < now - DAY;
-    return [...rides().values()]
+    return [...selectServerRides(store.getState()).values()]
       .filter(({ driverId }) => (driverId === memberId) === (group === 'own'))
       .map((ride) => ({ ride, rank: distance(ride) + (isHistory(ride) ? now : 0) }))
       .sort((a, b) => a.rank - b.rank)
       .map(({ ride }) => ride);
   }
 
-  const save = (group) =>
+  const save = (group, contents = () => mostNeededFirst(group)) =>
     inTurn(async () => {
-      const rows = packRows(mostNeededFirst(group), ROWS[group]);
+      const rows = packRows(contents(), ROWS[group]);
       for (const [index, text] of rows.entries()) {
         if (!isStopped) await records.writeCacheRow(`${prefix}${group}.${index}`, text);
       }
     }).catch(carryOn);
 
+  const read = async (group) =>
+    (await records.readAll(prefix + group).catch(() => [])).flat().filter((ride) => ride?.id);
+
+  let losses = selectLostTrips(store.getState());
+  const stopWatchingLosses = store.subscribe(() => {
+    if (losses === selectLostTrips(store.getState())) return;
+    losses = selectLostTrips(store.getState());
+    save('lost', () => Array.from(losses, ([id, number]) => ({ id, number })));
+  });
+
   return {
-    read: async () =>
-      (await records.readAll(prefix).catch(() => [])).flat().filter((ride) => ride?.id),
+    async read() {
+      const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
+      return { reservations: [...own, ...others], losses: lost };
+    },
     saveOwn: () => save('own'),
 
     saveAll: () => Promise.all([save('own'), save('others')]),
@@ -69,6 +85,7 @@ export function createRideCache({ memberId, records, clock, rides }) {
     /** Resolves once nothing more will be written. */
     stop() {
       isStopped = true;
+      stopWatchingLosses();
       cancelOthers?.();
       return inTurn(carryOn);
     },

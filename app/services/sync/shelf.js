@@ -47,8 +47,8 @@ export function createShelf({ records, prefix, clock, onChange }) {
       }),
 
     amend: (id, changes) =>
-      inTurn(() => {
-        const item = items.find((held) => held.id === id);
+      inTurn(async () => {
+        const item = (await sync()).find((held) => held.id === id);
         return item && put(id, { ...item, ...changes });
       }),
   };
