@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { FAULTS } from '../faults.js';
+import { ACCOUNT_MOVES, DRIVER_MOVES, OFFICE_MOVES } from '../moves.js';
+import { runSchedule } from '../schedule.js';
+import { FATES } from '../world/network.js';
+import { stage } from './fixture.js';
+
+const SEEDS = Array.from({ length: 15 }, (_, index) => index + 1);
+
+test('no tap is lost, doubled or re-timed, and every view ends equal to the server’s', async () => {
+  const happened = new Set();
+  for (const seed of SEEDS) {
+    const { problems, trace } = await runSchedule(stage, seed);
+    assert.deepEqual(problems, [], `npm run soak -- --seed ${seed}`);
+    for (const line of trace) happened.add(line.split(' ').at(-1));
+  }
+  const events = [FATES, FAULTS, DRIVER_MOVES, OFFICE_MOVES, ACCOUNT_MOVES].flatMap(Object.keys);
+  assert.deepEqual(
+    events.filter((name) => !happened.has(name)),
+    [],
+  );
+});
+
+test('a schedule repeats from its seed, to the millisecond', async () => {
+  // The server draws its own ids, which addresses hold.
+  const course = async () =>
+    (await runSchedule(stage, 7)).trace.map((line) => line.replace(/[\da-f-]{36}|\?\S+/g, ''));
+  assert.deepEqual(await course(), await course());
+});
+
+const without = (field, path) => (message) =>
+  path.test(message.url)
+    ? {
+        ...message,
+        url: message.url.replace(`${field}=`, 'ignored='),
+        body: message.body && JSON.stringify({ ...JSON.parse(message.body), [field]: undefined }),
+      }
+    : message;
+
+const SABOTAGE = [
+  ['de-duplication', without('id', /\/(status|report)$/), /doubled:/],
+  ['catch-up', without('since', /^\/(changes|live)/), /view (lacks|differs)/],
+  ['a tap’s own time', without('at', /\/status$/), /re-timed:/],
+  ['a tap’s step', without('status', /\/status$/), /lost:/],
+];
+
+for (const [name, tamper, expected] of SABOTAGE) {
+  test(`the checks fail when ${name} is taken off the wire`, async () => {
+    for (const seed of SEEDS) {
+      const { problems } = await runSchedule(stage, seed, { tamper });
+      if (problems.some((problem) => expected.test(problem))) return;
+    }
+    assert.fail(`No schedule found ${expected}`);
+  });
+}
