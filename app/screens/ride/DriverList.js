@@ -8,6 +8,7 @@ import TextField from '../../components/form/TextField';
 import Loading from '../../components/Loading';
 import Touch from '../../components/Touch';
 import useIsWide from '../../components/useIsWide';
+import { colors } from '../../constants/theme';
 import NoDriversHint from './NoDriversHint';
 
 /** Drivers to search, in a dialog; `options` is null while they load. Enter picks the only match. */
@@ -56,5 +57,10 @@ export default function DriverList({ options, disabled, onChoose }) {
 const styles = StyleSheet.create({
   list: { flexShrink: 1, height: 350 },
   // Room for a hint, so that a driver who becomes busy doesn't move the names below.
-  driver: { minHeight: 58, justifyContent: 'center' },
+  driver: {
+    minHeight: 58,
+    justifyContent: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
 });

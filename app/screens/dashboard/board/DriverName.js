@@ -6,14 +6,12 @@ import IconLine from './IconLine';
 /** Who has the ride and, for as long as it matters, whether they have seen its latest change. */
 export default function DriverName({ ride }) {
   const { t } = useTranslation();
-  const isOver = isFinished(ride);
-  if (!ride.driverId)
+  const name = { text: ride.driverName ?? t('ride.unassigned'), tone: 'text' };
+  if (isUnseen(ride))
     return (
-      <IconLine text={t('ride.unassigned')} tone={isOver ? 'muted' : 'amber'} bold={!isOver} />
+      <IconLine {...name} icon="eye-off-outline" iconTone="amber" meaning={t('board.unseen')} />
     );
-
-  const receipt = isUnseen(ride)
-    ? { icon: 'eye-off-outline', iconTone: 'amber', meaning: t('board.unseen') }
-    : !isOver && { icon: 'check-all', iconTone: 'good', meaning: t('board.seen') };
-  return <IconLine text={ride.driverName} tone="text" {...receipt} />;
+  if (isFinished(ride)) return <IconLine {...name} icon="steering" tone="muted" />;
+  if (!ride.driverId) return <IconLine {...name} tone="amber" bold />;
+  return <IconLine {...name} icon="check-all" iconTone="good" meaning={t('board.seen')} />;
 }

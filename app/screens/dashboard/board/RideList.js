@@ -74,7 +74,7 @@ export default function RideList({
   const showsSaved = shown.length > 0 && loading.error?.code === 'unreachable';
   const isLoading = (!loading.isLoaded || loading.hasMore) && !showsSaved;
   return (
-    <Fill {...handlers}>
+    <Fill testID="rides" {...handlers}>
       <FlashList
         ref={list}
         data={shown}

@@ -31,6 +31,7 @@ export default function TableRow({
       style={[columns.row, styles.row, isSelected && styles.selected]}
     >
       {followsNow && <View style={styles.now} />}
+      {warning && <View style={styles.flagged} />}
       <View style={columns.time}>
         <Line bold>{time}</Line>
         <Line tone="muted">{`#${ride.number}`}</Line>
@@ -75,6 +76,14 @@ const styles = StyleSheet.create({
     right: 0,
     height: 1,
     backgroundColor: colors.amber,
+  },
+  flagged: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 3,
+    backgroundColor: colors.danger,
   },
   progress: { columnGap: space.small },
   besideCorner: { marginRight: size.touch - space.large },

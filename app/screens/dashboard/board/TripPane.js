@@ -76,7 +76,7 @@ export default function TripPane({ view }) {
 const styles = StyleSheet.create({
   pane: {
     width: '29%',
-    minWidth: 340,
+    minWidth: 360,
     maxWidth: 480,
     borderLeftWidth: 1,
     borderColor: colors.line,

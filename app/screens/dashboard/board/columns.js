@@ -20,5 +20,5 @@ export const columns = StyleSheet.create({
   customer: { flex: 18 },
   route: { flex: 24 },
   driver: { flex: 15 },
-  status: { flex: 26, minWidth: 190 },
+  status: { flex: 26, minWidth: 184 },
 });

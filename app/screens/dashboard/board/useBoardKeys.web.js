@@ -10,6 +10,9 @@ const isSpokenFor = ({ ctrlKey, metaKey, altKey, target }) =>
   target.matches('input, textarea') ||
   document.querySelector('[aria-modal]');
 
+const focusSelectedRow = () =>
+  document.querySelector('[aria-current="true"]')?.focus({ preventScroll: true });
+
 /** Runs `commands`, one for each entry in KEYS, while the table is the screen in front. */
 export default function useBoardKeys(commands) {
   const navigation = useNavigation();
@@ -21,6 +24,7 @@ export default function useBoardKeys(commands) {
     if (!command) return;
     event.preventDefault();
     commands[command]();
+    if (command === 'next' || command === 'previous') requestAnimationFrame(focusSelectedRow);
   });
 
   useEffect(() => {

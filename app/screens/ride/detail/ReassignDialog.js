@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { line } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import ErrorMessage from '../../../components/ErrorMessage';
 import Fill from '../../../components/Fill';
 import useAttempt from '../../../components/useAttempt';
+import { useFormats } from '../../../services/language';
 import { useRideCalls } from '../../../services/rides.service';
 import BusyCheck from '../BusyCheck';
 import DriverList from '../DriverList';
@@ -25,6 +27,7 @@ function useFreeFirst(options, isReady) {
 /** One tap on a name gives the ride to that driver. For one who is busy then, it asks first. */
 export default function ReassignDialog({ ride, onClose }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { edit } = useRideCalls();
   const [handover, setHandover] = useState(null);
   const [busyChoice, setBusyChoice] = useState(null);
@@ -90,6 +93,13 @@ export default function ReassignDialog({ ride, onClose }) {
         </>
       }
     >
+      <AppText variant="small" tone="muted">
+        {line(
+          formats.dateTime(ride.pickupAt),
+          formats.duration(ride.durationMin),
+          ride.vehicleType,
+        )}
+      </AppText>
       <DriverList options={others} disabled={assign.isRunning} onChoose={choose} />
       <ErrorMessage error={assign.error} />
     </Dialog>

@@ -16,6 +16,7 @@ import PickupTime from './PickupTime';
 import Rebook from './Rebook';
 import Timeline from './Timeline';
 import TripMap from './TripMap';
+import Warnings from './Warnings';
 
 /** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
 export default function TripSheet({ ride, flush }) {
@@ -28,6 +29,7 @@ export default function TripSheet({ ride, flush }) {
         <PickupTime ride={ride} />
         {forDriver && <DriverNews ride={ride} />}
         {ride.report && <OpenReport ride={ride} canAnswer={forOffice} />}
+        {forOffice && <Warnings ride={ride} />}
         <RouteStops ride={ride} />
         <Passenger ride={ride} withContacts={forOffice} />
         <Timeline ride={ride} />

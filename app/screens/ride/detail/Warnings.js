@@ -1,0 +1,24 @@
+import { doubleBookings } from '../../../../rules/overlap';
+import AppText from '../../../components/AppText';
+import Callout from '../../../components/Callout';
+import { useBoardFacts, usePacedRides } from '../../../services/board.service';
+import useWarnings from '../useWarnings';
+
+/** For the office: every reason why the ride needs attention, but for a report, which has its own box. */
+export default function Warnings({ ride }) {
+  const sameDriver = [...usePacedRides().values()].filter(
+    ({ driverId }) => driverId === ride.driverId,
+  );
+  const clash = doubleBookings(sameDriver).get(ride.id);
+  const warnings = useWarnings({ ...ride, report: null }, useBoardFacts(), clash?.number);
+  if (warnings.length === 0) return null;
+  return (
+    <Callout urgent>
+      {warnings.map((warning) => (
+        <AppText key={warning} variant="small" bold>
+          {warning}
+        </AppText>
+      ))}
+    </Callout>
+  );
+}

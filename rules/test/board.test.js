@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { boardOf, daysFrom, FILTERS } from '../board.js';
+import { STATUSES } from '../status.js';
+import { addDays } from '../time.js';
+import { anyRides, FACTS, holds, rideIn } from './boardRides.js';
+
+const TODAY = '2030-06-20';
+
+const numbersOn = (rides, view) =>
+  boardOf(rides, { days: [TODAY], filter: 'all', ...view }, FACTS).listed.map(
+    ({ number }) => number,
+  );
+
+const anyView = fc.record({
+  days: fc
+    .tuple(fc.integer({ min: -8, max: 8 }), fc.constantFrom(1, 7))
+    .map(([offset, count]) => daysFrom(addDays(TODAY, offset), count)),
+  driverId: fc.constantFrom('', 'sam'),
+});
+
+test('today has earlier unfinished rides on top and the next six hours; another day has only its own', () => {
+  const rides = [
+    rideIn(7 * 60, { number: 1 }),
+    rideIn(5 * 60, { number: 2 }),
+    rideIn(-60, { number: 3, status: 'completed', driverId: 'dana' }),
+    rideIn(-24 * 60, { number: 4, status: 'in_progress' }),
+    rideIn(-25 * 60, { number: 5, status: 'completed' }),
+  ];
+  assert.deepEqual(numbersOn(rides), [4, 3, 2]);
+  assert.deepEqual(numbersOn(rides, { driverId: 'dana' }), [3]);
+  assert.deepEqual(numbersOn(rides, { days: daysFrom(TODAY, 7) }), [4, 3, 2, 1]);
+  assert.deepEqual(numbersOn(rides, { days: ['2030-06-21'] }), [2, 1]);
+  assert.deepEqual(numbersOn(rides, { days: ['2030-06-19'] }), [5, 4]);
+});
+
+test('each chip counts what it lists, and the statuses add up to All', () => {
+  holds(anyRides, anyView, fc.constantFrom(...FILTERS), (rides, view, filter) => {
+    const { counts } = boardOf(rides, { ...view, filter: 'all' }, FACTS);
+    assert.equal(numbersOn(rides, { ...view, filter }).length, counts[filter]);
+    assert.equal(
+      STATUSES.reduce((sum, status) => sum + counts[status], 0),
+      counts.all,
+    );
+  });
+});
+
+test('the same rides need attention whatever date is shown', () => {
+  holds(anyRides, anyView, (rides, { days }) => {
+    assert.deepEqual(
+      numbersOn(rides, { filter: 'attention', days }),
+      numbersOn(rides, { filter: 'attention' }),
+    );
+  });
+});
