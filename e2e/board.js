@@ -5,7 +5,8 @@ const ZONE = 'America/New_York';
 /** A time in the test firm's zone. */
 export const at = (day, clock) => instantAt(day, clock, ZONE);
 
-export const row = (page, customer) => page.getByRole('button', { name: customer });
+export const row = (page, customer) =>
+  page.getByTestId('rides').getByRole('button', { name: customer });
 
 export const chip = (page, name) => page.getByRole('radio', { name });
 

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Activity, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Fill from '../../../components/Fill';
@@ -52,6 +52,8 @@ export default function Board({ view, isWide }) {
     close: () => view.select(''),
   });
 
+  // In a browser a covered screen has no size, and a list that measured it would lose its place.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   const Toolbar = isWide ? WideToolbar : PhoneToolbar;
   return (
     <Fill>
@@ -63,22 +65,24 @@ export default function Board({ view, isWide }) {
         </AppText>
       ) : null}
       {isWide && <TableHead />}
-      <RideList
-        // Another list starts at its top, and doesn't wait for the pointer to rest.
-        key={[isWide, view.query || [view.days, view.filter, view.driverId]].join()}
-        ref={list}
-        rides={listed}
-        clashes={clashes}
-        facts={facts}
-        loading={loading}
-        isWide={isWide}
-        selectedId={view.rideId}
-        seeksNow={seeksNow}
-        onFoundNow={() => setSeeksNow(false)}
-        onOpen={isWide ? view.select : openAlone}
-        onAssign={setAssigningId}
-        empty={<EmptyBoard view={view} onBook={book} />}
-      />
+      <Activity mode={isCovered ? 'hidden' : 'visible'}>
+        <RideList
+          // Another list starts at its top, and doesn't wait for the pointer to rest.
+          key={[isWide, view.query || [view.days, view.filter, view.driverId]].join()}
+          ref={list}
+          rides={listed}
+          clashes={clashes}
+          facts={facts}
+          loading={loading}
+          isWide={isWide}
+          selectedId={view.rideId}
+          seeksNow={seeksNow}
+          onFoundNow={() => setSeeksNow(false)}
+          onOpen={isWide ? view.select : openAlone}
+          onAssign={setAssigningId}
+          empty={<EmptyBoard view={view} onBook={book} />}
+        />
+      </Activity>
       {!isWide && <NewRideButton onPress={book} />}
       {assigning && <ReassignDialog ride={assigning} onClose={() => setAssigningId('')} />}
     </Fill>

@@ -1,8 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { SECOND } from '../../../../rules/time';
 
 // Long enough to aim at a row and press it, and for a flick to come to rest.
 const REST_MS = 3 * SECOND;
+
+// A browser never reports the end of a touch whose element has gone, so that hold runs out too.
+const LONGEST_TOUCH_MS = 30 * SECOND;
 
 const isMouse = ({ nativeEvent }) => nativeEvent.pointerType === 'mouse';
 
@@ -10,27 +13,29 @@ const isMouse = ({ nativeEvent }) => nativeEvent.pointerType === 'mouse';
 export default function usePointerHold() {
   const [isHeld, setIsHeld] = useState(false);
   const timer = useRef(null);
-  useEffect(() => () => clearTimeout(timer.current), []);
 
-  const handlers = useMemo(() => {
-    function hold() {
-      clearTimeout(timer.current);
-      setIsHeld(true);
-    }
-    function holdBriefly() {
-      hold();
-      timer.current = setTimeout(() => setIsHeld(false), REST_MS);
-    }
-    return {
-      onTouchStart: hold,
-      onTouchEnd: holdBriefly,
-      onTouchCancel: holdBriefly,
-      onWheel: holdBriefly,
-      onPointerDown: (event) => isMouse(event) && holdBriefly(),
-      onPointerMove: (event) => isMouse(event) && holdBriefly(),
-      onPointerLeave: (event) => isMouse(event) && setIsHeld(false),
-    };
+  const release = useCallback(() => {
+    clearTimeout(timer.current);
+    setIsHeld(false);
   }, []);
+  useEffect(() => release, [release]);
 
-  return { isHeld, handlers };
+  function holdFor(milliseconds) {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(release, milliseconds);
+    setIsHeld(true);
+  }
+
+  return {
+    isHeld,
+    handlers: {
+      onTouchStart: () => holdFor(LONGEST_TOUCH_MS),
+      onTouchEnd: () => holdFor(REST_MS),
+      onTouchCancel: () => holdFor(REST_MS),
+      onWheel: () => holdFor(REST_MS),
+      onPointerDown: (event) => isMouse(event) && holdFor(REST_MS),
+      onPointerMove: (event) => isMouse(event) && holdFor(REST_MS),
+      onPointerLeave: (event) => isMouse(event) && release(),
+    },
+  };
 }
