@@ -54,7 +54,7 @@ test('from the printed link to a first completed ride, with the board following'
   await fillCompany(office);
   await button(office, 'Create company').click();
 
-  await tab(office, 'Team').click();
+  await button(office, 'Add your first driver').click();
   await expect(shown(office, 'Phones can’t open the address you are using')).toBeVisible();
   await button(office, 'Add a driver').click();
   await fill(office, {
@@ -62,6 +62,8 @@ test('from the printed link to a first completed ride, with the board following'
     Email: 'Sam@Example.com ',
     'Password (optional)': PASSWORD,
   });
+  await office.keyboard.press('Escape');
+  await button(office, 'Keep editing').click();
   await button(office, 'Save').click();
   await expect(row(office, 'Sam Whitaker')).toContainText('Not signed in yet');
 

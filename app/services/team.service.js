@@ -25,12 +25,16 @@ export function useDrivers() {
   return useMemo(() => members?.filter((member) => may(member, 'drive')), [members]);
 }
 
-/** The operator's calls. Not RTK Query mutations, which would keep passwords in the store. */
+/**
+ * The operator's calls, each resolving once the list of members shows it. They are not RTK Query
+ * mutations, which would keep passwords in the store.
+ */
 export function useTeamCalls() {
   const { request, store } = useClient();
   async function write(method, path, data) {
     const answer = await request({ method, url: `/members${path}`, data });
     store.dispatch(api.util.invalidateTags(['team']));
+    await store.dispatch(api.util.getRunningQueryThunk('members'));
     return answer;
   }
   return {

@@ -25,6 +25,11 @@ export default {
     addVehicleType: 'Add vehicle type',
     removeVehicleType: 'Remove vehicle type {{number}}',
   },
+  homeScreen: {
+    title: 'Put this app on your home screen',
+    steps:
+      'On an iPhone, tap Share in Safari, then Add to Home Screen. On Android, open Chrome’s menu and tap Add to Home screen.',
+  },
   signOut: 'Sign Out',
   signOutQuestion: 'Sign out?',
   signOutMessage: 'This device will forget your rides and stop alerting you.',

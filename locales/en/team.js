@@ -94,8 +94,7 @@ export default {
   app: {
     title: 'Get the app on a phone',
     open: '1. Scan this code with the phone’s camera, or open the address in its browser.',
-    addToHome:
-      '2. On an iPhone, tap Share in Safari, then Add to Home Screen. On Android, open Chrome’s menu and tap Add to Home screen.',
+    addToHome: '2. $t(settings.homeScreen.steps)',
     signIn: '3. Open it from the home screen and sign in.',
   },
   https: {

@@ -26,6 +26,11 @@ export default {
     addVehicleType: 'Añadir tipo de vehículo',
     removeVehicleType: 'Quitar el tipo de vehículo {{number}}',
   },
+  homeScreen: {
+    title: 'Añade esta app a tu pantalla de inicio',
+    steps:
+      'En un iPhone, toca Compartir en Safari y luego Añadir a pantalla de inicio. En Android, abre el menú de Chrome y toca Añadir a pantalla de inicio.',
+  },
   signOut: 'Cerrar sesión',
   signOutQuestion: '¿Cerrar sesión?',
   signOutMessage: 'Este dispositivo olvidará tus viajes y dejará de avisarte.',

@@ -96,8 +96,7 @@ export default {
   app: {
     title: 'Instalar la app en un teléfono',
     open: '1. Escanea este código con la cámara del teléfono o abre la dirección en su navegador.',
-    addToHome:
-      '2. En un iPhone, toca Compartir en Safari y luego Añadir a pantalla de inicio. En Android, abre el menú de Chrome y toca Añadir a pantalla de inicio.',
+    addToHome: '2. $t(settings.homeScreen.steps)',
     signIn: '3. Ábrela desde la pantalla de inicio e inicia sesión.',
   },
   https: {

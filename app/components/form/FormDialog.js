@@ -1,15 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../Button';
 import Dialog from '../Dialog';
 import ErrorMessage from '../ErrorMessage';
+import DiscardDialog from './DiscardDialog';
 
-/** A short form from `useForm`, in a dialog. */
+/** A short form from `useForm`, in a dialog. Escape and Back ask before dropping what was typed. */
 export default function FormDialog({ title, form, submitLabel, onClose, children }) {
   const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <Dialog
       title={title}
-      onClose={onClose}
+      onClose={form.formik.dirty ? () => setIsAsking(true) : onClose}
       actions={
         <>
           <Button kind="text" label={t('common.cancel')} onPress={onClose} />
@@ -23,6 +26,7 @@ export default function FormDialog({ title, form, submitLabel, onClose, children
     >
       {children}
       <ErrorMessage error={form.error} />
+      {isAsking && <DiscardDialog onConfirm={onClose} onClose={() => setIsAsking(false)} />}
     </Dialog>
   );
 }

@@ -1,14 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import ConfirmDialog from '../ConfirmDialog';
+import DiscardDialog from './DiscardDialog';
 
 const askBrowser = (event) => event.preventDefault();
 
 /** Asks before the screen, or the browser's tab, is left with unsaved changes. */
 export default function LeaveGuard({ hasChanges }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
@@ -21,11 +19,7 @@ export default function LeaveGuard({ hasChanges }) {
 
   if (!leaving) return null;
   return (
-    <ConfirmDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      declineLabel={t('common.discard.decline')}
+    <DiscardDialog
       onConfirm={() => navigation.dispatch(leaving)}
       onClose={() => setLeaving(null)}
     />

@@ -67,7 +67,7 @@ export default function ForgotPassword({ navigation }) {
         {t('auth.forgot.ifOperator')}
       </AppText>
       <AppText variant="small" selectable>
-        npx limo-dispatch reset-password --email …
+        node server/cli.js reset-password --email …
       </AppText>
     </Callout>,
   );

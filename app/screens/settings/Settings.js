@@ -5,6 +5,8 @@ import Screen from '../../components/Screen';
 import ScreenTitle from '../../components/ScreenTitle';
 import Scroll from '../../components/Scroll';
 import { useCompany, useMay, useMember } from '../../services/account.service';
+import CallDispatchRow from './CallDispatchRow';
+import HomeScreenTip from './HomeScreenTip';
 import Identity from './Identity';
 import LanguageRow from './LanguageRow';
 import PasswordRow from './PasswordRow';
@@ -17,6 +19,7 @@ export default function Settings({ navigation }) {
   const { displayName, role, email } = useMember();
   const company = useCompany();
   const managesCompany = useMay('manageCompany') && Platform.OS === 'web';
+  const callsDispatch = useMay('drive') && company.dispatchPhone !== '';
   return (
     <Screen>
       <ScreenTitle title={t('settings.title')} />
@@ -28,6 +31,7 @@ export default function Settings({ navigation }) {
         <SettingsGroup>
           <LanguageRow />
           <PasswordRow />
+          {callsDispatch && <CallDispatchRow phone={company.dispatchPhone} />}
         </SettingsGroup>
         {managesCompany && (
           <SettingsGroup>
@@ -42,6 +46,7 @@ export default function Settings({ navigation }) {
         <SettingsGroup>
           <SignOutRow />
         </SettingsGroup>
+        <HomeScreenTip />
       </Scroll>
     </Screen>
   );

@@ -19,14 +19,19 @@ const BLANK = {
 };
 
 /** A member who is given no password gets a link straight away, to choose their own. */
-export default function AddMemberDialog({ onClose }) {
+export default function AddMemberDialog({ onAdded, onClose }) {
   const { t } = useTranslation();
   const { add } = useTeamCalls();
   const [invited, setInvited] = useState(null);
   const form = useForm({
     initialValues: BLANK,
     read: (values) => check(newMemberInput, { ...values, password: values.password || null }),
-    onSubmit: (member) => add(member).then(member.password ? onClose : setInvited),
+    async onSubmit(login) {
+      const member = await add(login);
+      onAdded(member.id);
+      if (login.password) onClose();
+      else setInvited(member);
+    },
   });
 
   if (invited) return <LinkDialog member={invited} onClose={onClose} />;

@@ -67,7 +67,7 @@ export default function Team({ navigation }) {
         </Fill>
         {besideId && <MemberPanel key={besideId} id={besideId} onClose={() => setOpenId(null)} />}
       </View>
-      {isAdding && <AddMemberDialog onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddMemberDialog onAdded={setOpenId} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import Dialog from '../../../../components/Dialog';
+import ErrorMessage from '../../../../components/ErrorMessage';
 import Loading from '../../../../components/Loading';
 import { useFormats } from '../../../../services/language';
 import { useNewLinkQuery } from '../../../../services/team.service';
@@ -25,7 +26,7 @@ export default function LinkDialog({ member, onClose }) {
       onClose={onClose}
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
-      {link ? (
+      {link && (
         <>
           <AppText tone="muted">{t(isLocal ? 'team.link.onlyHere' : 'team.link.hint')}</AppText>
           {isLocal ? (
@@ -40,9 +41,10 @@ export default function LinkDialog({ member, onClose }) {
             {t('team.link.expires', { time: formats.dateTime(data.expiresAt) })}
           </AppText>
         </>
-      ) : (
-        <Loading error={error} onRetry={refetch} />
       )}
+      {!link && !error && <Loading />}
+      <ErrorMessage error={error} />
+      {error && <Button kind="outline" label={t('common.tryAgain')} onPress={() => refetch()} />}
     </Dialog>
   );
 }
