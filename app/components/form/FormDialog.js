@@ -9,6 +9,7 @@ import DiscardDialog from './DiscardDialog';
 export default function FormDialog({ title, form, submitLabel, onClose, children }) {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
+  if (isAsking) return <DiscardDialog onConfirm={onClose} onClose={() => setIsAsking(false)} />;
   return (
     <Dialog
       title={title}
@@ -26,7 +27,6 @@ export default function FormDialog({ title, form, submitLabel, onClose, children
     >
       {children}
       <ErrorMessage error={form.error} />
-      {isAsking && <DiscardDialog onConfirm={onClose} onClose={() => setIsAsking(false)} />}
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
@@ -6,9 +7,8 @@ import ErrorMessage from '../../../../components/ErrorMessage';
 import Loading from '../../../../components/Loading';
 import { useFormats } from '../../../../services/language';
 import { useNewLinkQuery } from '../../../../services/team.service';
-import SettingsGroup from '../../../settings/SettingsGroup';
 import Copyable from './Copyable';
-import HttpsRow from './HttpsRow';
+import HttpsRecipe from './HttpsRecipe';
 import QrCode from './QrCode';
 import usePhoneAddress from './usePhoneAddress';
 
@@ -18,8 +18,11 @@ export default function LinkDialog({ member, onClose }) {
   const formats = useFormats();
   const { reach, linkTo } = usePhoneAddress();
   const { data, error, refetch } = useNewLinkQuery(member.id, { refetchOnReconnect: false });
+  const [showsRecipe, setShowsRecipe] = useState(false);
   const link = data && reach && linkTo(data.path);
   const isLocal = reach === 'never';
+
+  if (showsRecipe) return <HttpsRecipe reach={reach} onClose={() => setShowsRecipe(false)} />;
   return (
     <Dialog
       title={t('team.link.title', { name: member.displayName })}
@@ -30,9 +33,11 @@ export default function LinkDialog({ member, onClose }) {
         <>
           <AppText tone="muted">{t(isLocal ? 'team.link.onlyHere' : 'team.link.hint')}</AppText>
           {isLocal ? (
-            <SettingsGroup>
-              <HttpsRow reach={reach} />
-            </SettingsGroup>
+            <Button
+              kind="outline"
+              label={t('team.https.title')}
+              onPress={() => setShowsRecipe(true)}
+            />
           ) : (
             <QrCode link={link} />
           )}

@@ -15,7 +15,7 @@ const schema = v.object({ driverId: v.string() });
 function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
   const { t } = useTranslation();
   const { edit } = useRideCalls();
-  const options = useDriverOptions({}).filter(({ value }) => value !== fromId);
+  const options = useDriverOptions({}).options.filter(({ value }) => value !== fromId);
   const form = useForm({
     initialValues: { driverId: null },
     schema,
