@@ -28,7 +28,10 @@ export default async function authRoutes(app, { db, log, callers, isRightPasswor
     const signIn = await findSignIn(db, refreshToken, toInstant(now()));
     if (!signIn) throw new Refused(refuse('unauthorized'));
     const grant = accepted(await callers.grant({ ...signIn, refreshToken }));
-    await log.write(signIn.companyId, (transaction) => extendSignIn(transaction, signIn.id));
+    // With a full disk, drivers must still be able to read their trips.
+    await log
+      .write(signIn.companyId, (transaction) => extendSignIn(transaction, signIn.id))
+      .catch((err) => request.log.error({ err }, 'Could not extend a sign-in'));
     return grant;
   });
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { scratchDatabase } from '../../testing/database.js';
-import { PASSWORD, rideForm } from '../../testing/firm.js';
+import { caller, PASSWORD, rideForm } from '../../testing/firm.js';
 import { startMailbox } from '../../testing/mailbox.js';
 import { startServer } from '../../testing/server.js';
 import { openLive } from '../../testing/socket.js';
@@ -102,6 +102,37 @@ test(
     await operator.book();
   },
 );
+
+test(
+  'a database that takes no writes still renews tokens and serves rides',
+  { skip: ON_POSTGRES },
+  async (t) => {
+    const server = await loggedServer(t);
+    const { operator } = await server.addFirm();
+    const ride = await operator.book();
+    await sql`pragma query_only = on`.execute(server.db);
+
+    const { accessToken } = await server.visitor.post('/auth/refresh', {
+      refreshToken: operator.refreshToken,
+    });
+    assert.deepEqual((await caller(server.url, accessToken).get('/reservations')).reservations, [
+      ride,
+    ]);
+  },
+);
+
+test('the web app may run only its own scripts, and never in a frame', async (t) => {
+  const { visitor } = await loggedServer(t);
+  const policy = (await visitor.call('GET', '/app/')).headers['content-security-policy'].split(';');
+  for (const rule of [
+    "default-src 'none'",
+    "script-src 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ]) {
+    assert.ok(policy.includes(rule), rule);
+  }
+});
 
 test('SQLite syncs every commit to disk, also after reopening', async (t) => {
   const place = await scratchDatabase('');
