@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { readFileSync } from 'node:fs';
 import { InvalidArgumentError, program } from 'commander';
 import { addCompany } from './commands/addCompany.js';
 import { backUpTo, restoreFrom } from './commands/backups.js';
@@ -23,7 +24,8 @@ const command = (usage, description, run) =>
       return run(this.opts(), readSettings(), ...this.args);
     });
 
-program.name('limo-dispatch').description('The Limo Dispatch server');
+const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+program.name('limo-dispatch').description('The Limo Dispatch server').version(version);
 
 command('serve', 'run the API, live updates and the web app', serve)
   .option('--port <number>', 'the port to listen on', portNumber, DEFAULT_ADDRESS.port)

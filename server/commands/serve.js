@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from '../app.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
@@ -21,6 +22,12 @@ function closeBeforeExit(app, database) {
   for (const signal of STOP_SIGNALS) process.on(signal, () => (closing ??= close()));
 }
 
+const networkAddresses = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+
 export async function serve(options, settings) {
   const { host, port } = options;
   const mailsOwnAddress = settings.SMTP_URL && !settings.PUBLIC_URL;
@@ -38,6 +45,13 @@ export async function serve(options, settings) {
   const address = await app.listen({ host, port }).catch(failedTo(`listen on ${host}:${port}`));
 
   const greeting = [`Limo Dispatch is running at ${address}/app/`];
+  if (EVERY_ADDRESS.includes(host)) {
+    for (const hostname of networkAddresses()) {
+      greeting.push(
+        `Phones on this network open http://${hostname}:${app.server.address().port}/app/`,
+      );
+    }
+  }
   if (mailsOwnAddress) {
     greeting.push(
       'Links in emails lead there too. If people open another address, set PUBLIC_URL.',
