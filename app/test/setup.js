@@ -1,6 +1,7 @@
 // Only the device is faked. Each fake is a file in device/, and starts every test afresh.
 import { configure } from '@testing-library/react-native';
 import './device/appState';
+import './device/display';
 import './device/layout';
 import './device/location';
 import './device/network';
@@ -13,9 +14,12 @@ jest.mock('@react-native-community/datetimepicker', () => require('./device/date
 jest.mock('@react-native-community/netinfo', () => require('./device/network').netInfo);
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}) }));
+jest.mock('expo-keep-awake', () => require('./device/display'));
 jest.mock('expo-linking', () => require('./device/linking'));
 jest.mock('expo-location', () => require('./device/location'));
+jest.mock('expo-screen-orientation', () => require('./device/display'));
 jest.mock('expo-secure-store', () => require('./device/secureStore'));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,8 +1,8 @@
-import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { mapPinsOf } from '../../../../rules/places';
+import { HAS_MAP_KEY } from '../../../constants/config';
 import { MAP_FRAME, pinColorOf } from './mapLook';
 
 const LEAST_DEGREES = 0.01;
@@ -18,7 +18,7 @@ export default function TripMap({ ride }) {
   const { t } = useTranslation();
   const pins = mapPinsOf(ride);
   // Mounting the map in a build without a key crashes the app.
-  if (!Constants.expoConfig?.extra?.maps?.[Platform.OS] || pins.length === 0) return null;
+  if (!HAS_MAP_KEY || pins.length === 0) return null;
 
   const [latitude, latitudeDelta] = spanOf(pins.map(({ lat }) => lat));
   const [longitude, longitudeDelta] = spanOf(pins.map(({ lng }) => lng));

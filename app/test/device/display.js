@@ -1,0 +1,25 @@
+// Stands in for both expo-keep-awake and expo-screen-orientation.
+import { act } from '@testing-library/react-native';
+
+export const { Orientation } = jest.requireActual('expo-screen-orientation');
+
+export const wakeLocks = new Set();
+const listeners = new Set();
+
+beforeEach(() => wakeLocks.clear());
+
+export const activateKeepAwakeAsync = async (tag) => void wakeLocks.add(tag);
+
+export const deactivateKeepAwake = async (tag) => void wakeLocks.delete(tag);
+
+export const getOrientationAsync = async () => Orientation.PORTRAIT_UP;
+
+export function addOrientationChangeListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export function turnDevice() {
+  const orientationInfo = { orientation: Orientation.LANDSCAPE_LEFT };
+  act(() => listeners.forEach((listener) => listener({ orientationInfo })));
+}
