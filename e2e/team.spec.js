@@ -15,6 +15,7 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
   const rides = await Promise.all(
     [0, 2, 24 * 40].map((hours) => dispatcher.book({ driverId: sam.id, pickupAt: inHours(hours) })),
   );
+  await dispatcher.book({ driverId: dana.id, pickupAt: rides[2].pickupAt });
   await dispatcher.setStatus(rides[0], 'in_progress');
   const [office, phone] = await Promise.all([
     open(firm.operator, DESKTOP, 'team'),
@@ -32,6 +33,7 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
 
   await button(office, 'Move 2 rides').click();
   await choose(office, 'New driver', 'Dana Cole');
+  await expect(shown(office, `has another ride during #${rides[2].number},`)).toBeVisible();
   await button(office, 'Reassign').click();
   await button(office, 'Remove from team').click();
   await button(office, 'Remove').click();

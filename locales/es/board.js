@@ -15,7 +15,7 @@ export default {
   date: 'Fecha mostrada',
   week: 'Semana',
   now: 'Ahora',
-  jumpToNow: 'Ir a ahora',
+  jumpToNow: 'Ir a la hora actual',
   previous: { day: 'Día anterior', week: 'Semana anterior' },
   next: { day: 'Día siguiente', week: 'Semana siguiente' },
   filter: { label: 'Filtrar por estado', all: 'Todos', attention: 'Por atender' },
@@ -48,7 +48,7 @@ export default {
     changeUnseen: 'Cambio sin ver',
     cancellationUnseen: 'Cancelación sin ver',
   },
-  timing: { ahead: 'recogida en {{duration}}', due: 'es la hora', late: '{{duration}} tarde' },
+  timing: { ahead: 'recogida en {{duration}}', due: 'es la hora', late: '{{duration}} de retraso' },
   pane: {
     empty: 'Elige un viaje para verlo aquí',
     close: 'Cerrar el detalle del viaje',

@@ -21,8 +21,8 @@ export default {
   driverFor: 'Conductor del viaje #{{number}}',
   searchDrivers: 'Buscar conductores',
   contact: {
-    now: 'Teléfono en contacto ahora mismo',
-    at: 'Último contacto del teléfono: {{time}}',
+    now: 'Teléfono conectado ahora mismo',
+    at: 'Última conexión del teléfono: {{time}}',
     never: 'Aún no ha abierto la app',
     disabled: 'Esta cuenta está desactivada',
   },

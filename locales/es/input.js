@@ -10,8 +10,9 @@ export default {
   badCharacter: 'Contiene un carácter que no se puede guardar',
   uuid: 'Debe ser un UUID',
   choice: 'No es una de las opciones',
-  instant: 'Necesita una fecha y hora reales con su desfase, como 2030-06-20T14:30:00-04:00',
-  day: 'Necesita una fecha real, como 2030-06-20',
+  instant:
+    'Debe ser una fecha y hora válidas con su diferencia horaria, como 2030-06-20T14:30:00-04:00',
+  day: 'Debe ser una fecha válida, como 2030-06-20',
   page: 'No es un marcador de página de esta lista',
   idUsed: 'Ya se usó para otro viaje',
   phone: 'Escribe un número de teléfono',

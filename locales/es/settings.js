@@ -20,7 +20,7 @@ export default {
     phoneHint: 'Si hay un número, los conductores tendrán un botón para llamar a la central.',
     lead: 'Antelación en minutos',
     leadHint:
-      'Un viaje requiere atención si falta este tiempo para la recogida y su conductor no está en camino.',
+      'Un viaje aparece en «Por atender» si falta este tiempo para la recogida y su conductor no está en camino.',
     vehicleTypes: 'Tipos de vehículo',
     vehicleType: 'Tipo de vehículo {{number}}',
     addVehicleType: 'Añadir tipo de vehículo',

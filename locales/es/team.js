@@ -77,6 +77,7 @@ export default {
     move_one: 'Reasignar {{count}} viaje',
     move_other: 'Reasignar {{count}} viajes',
     newDriver: 'Nuevo conductor',
+    overlap: 'Este conductor ya tiene otro viaje que se cruza con: {{numbers}}.',
     inProgressStays:
       'Los viajes en curso no se incluyen. Reasígnalos uno a uno para indicar dónde está el pasajero.',
     showMore: 'Mostrar más',
@@ -104,7 +105,7 @@ export default {
     cost: {
       never:
         'Los teléfonos no pueden abrir la dirección que estás usando. Mira cómo configurar una.',
-      http: 'Los viajes funcionan, pero las contraseñas se envían sin cifrar y los navegadores no permiten ubicación, avisos ni abrir la app sin conexión. Mira cómo configurar una.',
+      http: 'Los viajes funcionan, pero las contraseñas se envían sin cifrar y los navegadores no permiten usar la ubicación, recibir notificaciones ni abrir la app sin conexión. Mira cómo configurar una.',
     },
     title: 'Configurar una dirección HTTPS',
     pointDomain:

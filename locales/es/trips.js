@@ -13,7 +13,7 @@ export default {
     past: 'Los viajes aparecen aquí cuando terminan.',
   },
   new: 'Nuevo',
-  changed: 'Cambió',
+  changed: 'Modificado',
   details: 'Detalles',
   showSign: 'Mostrar cartel',
   signLabel: '{{text}}. Cerrar el cartel',

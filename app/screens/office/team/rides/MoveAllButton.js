@@ -9,6 +9,7 @@ import useForm from '../../../../components/form/useForm';
 import { useRideCalls } from '../../../../services/rides.service';
 import { needsHandover } from '../../../ride/HandoverDialog';
 import useDriverOptions from '../../../ride/useDriverOptions';
+import OverlapWarning from './OverlapWarning';
 
 const schema = v.object({ driverId: v.string() });
 
@@ -38,6 +39,9 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
         options={options}
         {...form.field('driverId')}
       />
+      {form.values.driverId ? (
+        <OverlapWarning driverId={form.values.driverId} rides={rides} />
+      ) : null}
       {leavesSome && (
         <AppText variant="small" tone="muted">
           {t('team.rides.inProgressStays')}
