@@ -101,10 +101,11 @@ export default {
   https: {
     missing: 'This server has no HTTPS address',
     cost: {
-      never: 'Phones can’t open the address you are using. See how to set one up.',
-      http: 'Trips work, but passwords travel unencrypted, and browsers allow no location, alerts or opening offline. See how to set one up.',
+      never: 'Phones can’t open the address you are using. See how to fix this.',
+      http: 'Passwords travel unencrypted. See how to fix this.',
     },
     title: 'Set up an HTTPS address',
+    why: 'Trips work without one, but browsers then allow no location, notifications or opening offline.',
     pointDomain:
       '1. Point a domain name at the computer that runs this server, and open its ports 80 and 443.',
     domain: 'Your domain',

@@ -9,7 +9,7 @@ export default {
   you: 'Tus datos',
   onRequest: 'Precio a consultar',
   beforeExtras: 'Sin impuestos, peajes, tiempo de espera ni propina.',
-  willQuote: '{{company}} te contactará con un precio.',
+  willQuote: '{{company}} se pondrá en contacto contigo para darte un precio.',
   tooSmall: 'Hay más pasajeros que plazas en este vehículo',
   submit: 'Solicitar este viaje',
   received: 'Solicitud recibida',

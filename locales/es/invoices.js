@@ -38,7 +38,8 @@ export default {
   method: 'Forma de pago',
   reverse: 'Revertir',
   reverseQuestion: '¿Revertir este pago?',
-  reverseMessage: 'Se vuelven a deber {{amount}}. No se devuelve ningún dinero.',
+  reverseMessage:
+    'El importe de {{amount}} volverá a quedar pendiente. No se hace ningún reembolso.',
   reversed: 'Revertido por {{name}} el {{date}}',
   void: 'Anular factura',
   voidQuestion: '¿Anular esta factura?',

@@ -10,7 +10,7 @@ export default {
   seatCount_other: '{{count}} plazas',
   hourly: 'Tarifa por hora ({{currency}})',
   perHour: '{{price}} por hora',
-  minHours: 'Horas mínimas',
+  minHours: 'Mínimo de horas',
   minimum: 'mínimo {{hours}} h',
   routes: 'Precios fijos',
   addRoute: 'Añadir precio fijo',

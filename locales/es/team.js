@@ -103,11 +103,11 @@ export default {
   https: {
     missing: 'Este servidor no tiene dirección HTTPS',
     cost: {
-      never:
-        'Los teléfonos no pueden abrir la dirección que estás usando. Mira cómo configurar una.',
-      http: 'Los viajes funcionan, pero las contraseñas se envían sin cifrar y los navegadores no permiten usar la ubicación, recibir notificaciones ni abrir la app sin conexión. Mira cómo configurar una.',
+      never: 'Los teléfonos no pueden abrir la dirección que estás usando. Mira cómo solucionarlo.',
+      http: 'Las contraseñas se envían sin cifrar. Mira cómo solucionarlo.',
     },
     title: 'Configurar una dirección HTTPS',
+    why: 'Los viajes funcionan sin ella, pero los navegadores no permiten usar la ubicación, recibir notificaciones ni abrir la app sin conexión.',
     pointDomain:
       '1. Apunta un dominio a la computadora donde funciona este servidor y abre sus puertos 80 y 443.',
     domain: 'Tu dominio',

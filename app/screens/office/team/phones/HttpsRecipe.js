@@ -22,6 +22,9 @@ export default function HttpsRecipe({ reach, onClose }) {
       onClose={onClose}
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
+      <AppText variant="small" tone="muted">
+        {t('team.https.why')}
+      </AppText>
       <AppText variant="small">{t('team.https.pointDomain')}</AppText>
       <TextField
         label={t('team.https.domain')}
