@@ -21,8 +21,7 @@ const filesIn = (folder, isSkipped = () => false) =>
   });
 
 function fingerprint() {
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
+  const hash = createHash('sha256');
   const sources = ['app', 'rules', 'locales', 'scripts'].flatMap((folder) =>
     filesIn(join(ROOT, folder), (name) => NOT_SOURCE.test(name)),
   );
@@ -68,7 +67,11 @@ async function writeServiceWorker() {
 const sources = fingerprint();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the web app. The first time, this can take a minute or two.');
-  run('npx expo export --platform web --output-dir ../web', { cwd: join(ROOT, 'app') });
+  run('npx expo export --platform web --output-dir ../web', {
+    cwd: join(ROOT, 'app'),
+    // The web app calls the server that served it, whatever is set for a phone build.
+    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+  });
   await writeServiceWorker();
   await Promise.all(
     filesIn(OUTPUT)
