@@ -14,6 +14,33 @@ const mustNotImport = (files, ...folders) => ({
   },
 });
 
+// Node and browsers have all of these, so no test here would notice that a phone doesn't.
+const message = 'React Native 0.86 and its Hermes engine lack this.';
+const runsOnHermes = {
+  files: ['app/**', 'rules/**', 'locales/**'],
+  ignores: ['**/test/**', '**/*.{web,config}.js', 'app/public/**', 'app/screens/office/**'],
+  languageOptions: { globals: { URL: 'readonly' } },
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['crypto', 'localStorage', 'MessageEvent', 'BroadcastChannel', 'Iterator', 'Buffer'].map(
+        (name) => ({ name, message }),
+      ),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        'MemberExpression[property.name=/^(toSorted|fromAsync)$/]',
+        'MemberExpression[object.name=/^(Object|Map)$/][property.name=groupBy]',
+        'MemberExpression[object.name=Intl][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+        'Literal[regex.flags=/v/]',
+        // Iterator helpers, as in `map.values().filter(…)`.
+        'MemberExpression[property.name!=next] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+      ].map((selector) => ({ selector, message })),
+    ],
+  },
+};
+
 export default defineConfig([
   globalIgnores(['web', 'app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results']),
   js.configs.recommended,
@@ -30,6 +57,7 @@ export default defineConfig([
     },
   },
 
+  runsOnHermes,
   mustNotImport(['rules/**'], 'app', 'server', 'locales'),
   mustNotImport(['server/**'], 'app'),
   mustNotImport(['app/**'], 'server'),

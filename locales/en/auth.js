@@ -7,6 +7,16 @@ export default {
   backToSignIn: 'Back to Sign In',
   companyName: 'Company name',
   timezone: 'Timezone',
+  server: {
+    title: 'Find your company',
+    hint: 'Type or paste the address that your office uses to open Limo Dispatch.',
+    address: 'Server address',
+    submit: 'Continue',
+    change: '{{host}} · Change',
+    malformed: 'Enter a web address, like dispatch.example.com',
+    needsHttps: 'Use the https:// address. Plain http:// works only on your own network.',
+    noAnswer: 'No Limo Dispatch server answered at {{url}}. Check the address and your connection.',
+  },
   setup: {
     title: 'Create your company',
     hint: 'You will be its operator, and can add drivers next.',

@@ -7,6 +7,17 @@ export default {
   backToSignIn: 'Volver al inicio de sesión',
   companyName: 'Nombre de la empresa',
   timezone: 'Zona horaria',
+  server: {
+    title: 'Encuentra tu empresa',
+    hint: 'Escribe o pega la dirección con la que tu oficina abre Limo Dispatch.',
+    address: 'Dirección del servidor',
+    submit: 'Continuar',
+    change: '{{host}} · Cambiar',
+    malformed: 'Escribe una dirección web, como dispatch.example.com',
+    needsHttps: 'Usa la dirección con https://. Con http:// solo funciona en tu propia red.',
+    noAnswer:
+      'Ningún servidor de Limo Dispatch respondió en {{url}}. Revisa la dirección y tu conexión.',
+  },
   setup: {
     title: 'Crea tu empresa',
     hint: 'Serás su operador y después podrás añadir conductores.',

@@ -72,6 +72,7 @@ export const ratesInput = v.pipe(
     currency: v.pipe(
       field.text(LIMITS.id),
       v.toUpperCase(),
+      // eslint-disable-next-line no-restricted-syntax -- Rates are edited only on the web.
       v.picklist(Intl.supportedValuesOf('currency'), 'rates.faults.currency'),
     ),
     bookingOpen: v.boolean(),

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { signInInput } from '../../../rules/input/account';
@@ -8,12 +8,16 @@ import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
 import { useSignIn } from '../../services/account.service';
+import { useChosenServer } from '../../services/server.service';
 import { selectSession } from '../../store/session';
+import ChooseServer from './ChooseServer';
 import Welcome from './Welcome';
 
 export default function SignIn({ navigation }) {
   const { t } = useTranslation();
   const { endedBecause } = useSelector(selectSession);
+  const serverUrl = useChosenServer();
+  const [isChoosing, setIsChoosing] = useState(serverUrl === '');
   const password = useRef(null);
   const form = useForm({
     initialValues: { email: '', password: '' },
@@ -22,6 +26,8 @@ export default function SignIn({ navigation }) {
   });
   const signedOutBecause = endedBecause && { message: t(`errors.${endedBecause}`) };
 
+  if (isChoosing)
+    return <ChooseServer serverUrl={serverUrl} onChosen={() => setIsChoosing(false)} />;
   return (
     <Welcome title={t('auth.signIn')} hint={t('auth.signInHint')}>
       <TextField
@@ -30,6 +36,7 @@ export default function SignIn({ navigation }) {
         kind="email"
         autoComplete="username"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => password.current.focus()}
         {...form.field('email')}
       />
@@ -47,6 +54,14 @@ export default function SignIn({ navigation }) {
         label={t('auth.forgot.link')}
         onPress={() => navigation.navigate('ForgotPassword')}
       />
+      {serverUrl ? (
+        <Button
+          kind="text"
+          icon="web"
+          label={t('auth.server.change', { host: new URL(serverUrl).host })}
+          onPress={() => setIsChoosing(true)}
+        />
+      ) : null}
     </Welcome>
   );
 }

@@ -10,9 +10,10 @@ const CURVE = 40;
 /** The page around Sign In and the other forms that come before it. */
 export default function Welcome({ title, hint, children }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={{ height: top, backgroundColor: colors.teal }} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}
