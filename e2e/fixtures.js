@@ -10,6 +10,11 @@ export const DESKTOP = { viewport: { width: 1440, height: 860 } };
 // Far from the company's New York, so that a time shown in the device's zone is caught.
 const DEVICE = { locale: 'en-US', timezoneId: 'Asia/Tokyo' };
 
+// An alert repeats words that tests look for. A device with `storageState: undefined` has them on.
+const withAlertsOff = (origin) => ({
+  origins: [{ origin, localStorage: [{ name: 'preferences', value: '{"notifications":false}' }] }],
+});
+
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Text on the screen in front: those behind it are still in the page, hidden. */
@@ -51,6 +56,7 @@ export const test = base.extend({
       const context = await browser.newContext({
         ...DEVICE,
         baseURL: `${server.url}/app/`,
+        storageState: withAlertsOff(server.url),
         ...device,
       });
       contexts.push(context);

@@ -4,7 +4,8 @@ const LOGIN = { username: 'sms', password: 'p@ss word' };
 
 /**
  * Stands in for SMS Gateway for Android in local mode. `texts` has each `{id, to, text, ttl}` that
- * it queued, and `url` holds its login. A test may set `isDown`, or the `state` that texts report.
+ * it queued, and `url` holds its login. A test may set `isDown`, `losesAnswers`, or the
+ * `state` that texts report.
  */
 export async function startSmsGateway() {
   const app = Fastify({ forceCloseConnections: true });
@@ -12,6 +13,7 @@ export async function startSmsGateway() {
     texts: [],
     state: 'Sent',
     isDown: false,
+    losesAnswers: false,
     textsTo: (number) => gateway.texts.filter(({ to }) => to === number).map(({ text }) => text),
     stop: () => app.close(),
   };
@@ -27,6 +29,7 @@ export async function startSmsGateway() {
   app.post('/message', async ({ body: { id, textMessage, phoneNumbers, ttl } }, reply) => {
     if (find(id)) return reply.code(409).send({ message: 'This id is taken' });
     gateway.texts.push({ id, to: phoneNumbers[0], text: textMessage.text, ttl });
+    if (gateway.losesAnswers) return reply.code(504).send('Gateway Timeout');
     return reply.code(202).send(report(find(id), 'Pending'));
   });
   app.get('/message/:id', async ({ params: { id } }) => report(find(id), gateway.state));

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { alertsSlice } from './alerts.js';
 import { api } from './api.js';
 import { connectionSlice } from './connection.js';
 import { listsSlice } from './lists.js';
@@ -14,6 +15,7 @@ const slices = combineSlices(
   ridesSlice,
   listsSlice,
   queueSlice,
+  alertsSlice,
   api,
 );
 

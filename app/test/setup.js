@@ -5,6 +5,7 @@ import './device/display';
 import './device/layout';
 import './device/location';
 import './device/network';
+import './device/notifications';
 import './device/secureStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,6 +19,7 @@ jest.mock('expo-keep-awake', () => require('./device/display'));
 jest.mock('expo-linking', () => require('./device/linking'));
 jest.mock('expo-location', () => require('./device/location'));
 jest.mock('expo-screen-orientation', () => require('./device/display'));
+jest.mock('expo-notifications', () => require('./device/notifications'));
 jest.mock('expo-secure-store', () => require('./device/secureStore'));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 jest.mock(

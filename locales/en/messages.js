@@ -26,7 +26,7 @@ export default {
   language: 'Language of the notices',
   channel: { email: 'Email', text: 'Text' },
   notSetUp: {
-    email: 'This server can’t send email yet. It needs the settings SMTP_URL and PUBLIC_URL.',
+    email: 'This server can’t send email yet. It needs the setting SMTP_URL.',
     text: 'This server can’t send texts yet. It needs the setting SMS_GATEWAY_URL.',
   },
   kind: {
@@ -41,7 +41,8 @@ export default {
     confirmed: 'When the office books a ride, or assigns an online request.',
     changed: 'A new time, address, flight, passenger or vehicle.',
     cancelled: 'Also for an online request that you turn down.',
-    on_the_way: 'Names the driver. A text goes to the passenger’s phone, if the ride has one.',
+    on_the_way: 'To the customer, with the driver’s name.',
+    on_the_way_text: 'To the passenger’s phone, or else the customer’s, with the driver’s name.',
     arrived: 'The same, once the driver is at the pickup.',
     unseen: 'When an assignment, change or cancellation is still unseen after five minutes.',
   },

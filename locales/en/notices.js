@@ -8,4 +8,19 @@ export default {
   burst_one: '{{count}} more driver update',
   burst_other: '{{count}} more driver updates',
   burstHint: 'Rides shows where each trip stands.',
+  title: 'Notifications',
+  onlyWhileOpen: 'Alerts only while the app is open',
+  hint: {
+    always: 'Alerts even when the app is closed',
+    off: 'No alerts on this device. Lists still update live.',
+    undetermined: 'Turn this on to see them over other apps too.',
+    denied: 'Notification permission is denied. Allow it in your phone’s settings.',
+    denied_web: 'Notification permission is denied. Allow it in this site’s browser settings.',
+    unsupported:
+      'This browser shows them only inside the app. Notifications need an HTTPS address and, on an iPhone, Add to Home Screen.',
+  },
+  allow: 'Turn on notifications',
+  hide: 'Hide alerts',
+  moreWaiting: '+{{count}} more',
+  channel: { trips: 'Trips and reports', progress: 'Drivers’ progress' },
 };

@@ -26,7 +26,7 @@ export default {
   language: 'Idioma de los avisos',
   channel: { email: 'Correo', text: 'SMS' },
   notSetUp: {
-    email: 'Este servidor aún no puede enviar correos. Necesita los ajustes SMTP_URL y PUBLIC_URL.',
+    email: 'Este servidor aún no puede enviar correos. Necesita el ajuste SMTP_URL.',
     text: 'Este servidor aún no puede enviar SMS. Necesita el ajuste SMS_GATEWAY_URL.',
   },
   kind: {

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { navigationTheme } from '../../constants/theme';
+import PushProvider from '../../context/PushProvider';
 import { selectSession } from '../../store/session';
 import linking from './linking';
 import RootStack from './RootStack';
@@ -17,7 +18,9 @@ export default function Navigation() {
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <RootStack />
+      <PushProvider>
+        <RootStack />
+      </PushProvider>
     </NavigationContainer>
   );
 }

@@ -41,4 +41,10 @@ export const SCREENS = [
     path: 'company',
     needs: 'manageCompany',
   },
+  {
+    name: 'MessageSettings',
+    component: lazy(() => import('./MessageSettings')),
+    path: 'notices',
+    needs: 'manageCompany',
+  },
 ];

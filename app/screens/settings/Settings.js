@@ -9,6 +9,7 @@ import CallDispatchRow from './CallDispatchRow';
 import HomeScreenTip from './HomeScreenTip';
 import Identity from './Identity';
 import LanguageRow from './LanguageRow';
+import NotificationsRow from './NotificationsRow';
 import PasswordRow from './PasswordRow';
 import SettingsGroup from './SettingsGroup';
 import SettingsRow from './SettingsRow';
@@ -29,6 +30,7 @@ export default function Settings({ navigation }) {
           details={[line(t(`common.role.${role}`), company.name), email]}
         />
         <SettingsGroup>
+          <NotificationsRow />
           <LanguageRow />
           <PasswordRow />
           {callsDispatch && <CallDispatchRow phone={company.dispatchPhone} />}
@@ -40,6 +42,11 @@ export default function Settings({ navigation }) {
               label={t('settings.company.title')}
               hint={t('settings.company.hint')}
               onPress={() => navigation.navigate('CompanySettings')}
+            />
+            <SettingsRow
+              icon="message-text-outline"
+              label={t('messages.title')}
+              onPress={() => navigation.navigate('MessageSettings')}
             />
           </SettingsGroup>
         )}

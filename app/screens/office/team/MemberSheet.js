@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { may } from '../../../../rules/access';
+import AlertReach from '../../../components/AlertReach';
 import EmptyState from '../../../components/EmptyState';
 import Loading from '../../../components/Loading';
 import Scroll from '../../../components/Scroll';
@@ -31,6 +32,7 @@ export default function MemberSheet({ id }) {
       ) : (
         <EmptyState icon="account-off-outline" title={t('team.gone')} />
       )}
+      {drives && <AlertReach memberId={id} />}
       {!drives && <UnfinishedRides isStranded driverId={id} />}
       {member && <MemberActions member={member} />}
       {drives && <UnfinishedRides driverId={id} />}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MINUTE, SECOND } from '../../../../rules/time';
+import AlertReach from '../../../components/AlertReach';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { useNow } from '../../../services/clock.service';
@@ -47,6 +48,7 @@ export default function DriverContact({ ride: { driverId, driverName, seenAt, st
             : t('detail.unseen')}
         </AppText>
       )}
+      {status !== 'completed' && <AlertReach memberId={driverId} />}
     </Person>
   );
 }

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
+import { useSelector } from 'react-redux';
+import InAppAlert from '../components/InAppAlert';
+import { useClient } from '../services/client';
+import { PushContext } from '../services/push.service';
+import { present } from '../services/push/present';
+import PushService from '../services/push/PushService';
+import { selectPreferences } from '../store/preferences';
+import { selectMember } from '../store/session';
+
+const showsSign = (navigation) =>
+  navigation.isReady() && navigation.getCurrentRoute()?.name === 'PickupSign';
+
+function openNotice(navigation, { reservationId: id, number }) {
+  if (id) navigation.navigate('TripDetail', { id, number });
+  else navigation.navigate('Tabs', { screen: 'Rides' }, { pop: true });
+}
+
+/** Runs a PushService for as long as someone is signed in. It goes around the root navigator. */
+export default function PushProvider({ children }) {
+  const client = useClient();
+  const navigation = useNavigation();
+  const memberId = useSelector((state) => selectMember(state)?.id);
+  const { language, notifications } = useSelector(selectPreferences);
+  const push = useRef(null);
+  const isSignShowing = useSyncExternalStore(
+    useCallback((onChange) => navigation.addListener('state', onChange), [navigation]),
+    () => showsSign(navigation),
+  );
+
+  useEffect(() => {
+    if (!memberId) return undefined;
+    const service = new PushService(client, memberId);
+    push.current = service;
+    service.onReceive((notice) => present(client.store, notice, showsSign(navigation)));
+    const stopOpening = service.onOpen((notice) => openNotice(navigation, notice));
+    // Signing in to a dispatch app is when the question makes most sense.
+    if (selectPreferences(client.store.getState()).notifications) service.register();
+    return () => {
+      push.current = null;
+      stopOpening();
+      service.stop();
+    };
+  }, [client, memberId, navigation]);
+
+  useEffect(() => {
+    push.current?.refresh();
+  }, [memberId, language, notifications]);
+
+  return (
+    <PushContext value={push}>
+      {children}
+      {!isSignShowing && <InAppAlert onOpen={(notice) => openNotice(navigation, notice)} />}
+    </PushContext>
+  );
+}

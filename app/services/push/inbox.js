@@ -1,0 +1,38 @@
+import { burstText } from '../../../locales/noticeText';
+import { paceNotices } from '../../../rules/notices';
+import { i18n } from '../language';
+import { changeShown } from './shownNotices';
+
+const MOST_REMEMBERED = 1000;
+
+/**
+ * Calls `onNotice` once for each notice, however many ways it arrives and in however many tabs,
+ * with a count in place of a burst of status notices.
+ */
+export function createInbox(memberId, onNotice) {
+  const summaryTimers = new Map();
+
+  async function receive(notices) {
+    let paced;
+    await changeShown((record) => {
+      const { ids = [], burst } = record?.memberId === memberId ? record : {};
+      const known = new Set(ids);
+      const fresh = notices.filter(({ id }) => !known.has(id) && known.add(id));
+      paced = paceNotices(fresh, burst, Date.now());
+      return { memberId, ids: [...known].slice(-MOST_REMEMBERED), burst: paced.burst };
+    });
+    for (const notice of paced.passed) onNotice(notice);
+    if (paced.summary) summarize(paced);
+  }
+
+  function summarize({ summary, burst }) {
+    clearTimeout(summaryTimers.get(summary.id));
+    const timer = setTimeout(() => {
+      summaryTimers.delete(summary.id);
+      receive([{ ...summary, ...burstText(summary, i18n.t) }]);
+    }, burst.endsAt - Date.now());
+    summaryTimers.set(summary.id, timer);
+  }
+
+  return { receive, stop: () => summaryTimers.forEach((timer) => clearTimeout(timer)) };
+}
