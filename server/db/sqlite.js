@@ -44,6 +44,8 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('fullfsync = ON');
   // A day's rides are written again and again, so rarer checkpoints copy far fewer pages in all.
   sqlite.pragma('wal_autocheckpoint = 10000');
+  // In kB. The system caches the file too, so a larger cache here costs memory and gains little.
+  sqlite.pragma('cache_size = -4000');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
   const database = {

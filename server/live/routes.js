@@ -44,13 +44,16 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
     return (await frameSince(readPage, { locale, ...request.caller }, since)).frame;
   });
 
+  // A copy, or V8 learns from sockets that callers live long and keeps every request's in old space.
+  const identify = async (token) => structuredClone(await callers.identify(token));
+
   /** Resolves with the member, or closes the socket. */
   async function greet(socket, hello) {
-    const caller = await callers.identify(hello?.token);
+    const caller = await identify(hello?.token);
     if (caller.refusal) socket.close(CLOSE.signedOut);
     if (socket.readyState !== socket.OPEN) return null;
     const reader = { locale: localeFor(hello.language), ...caller };
-    await new Subscription({ readPage, hub, callers, now }, socket, hello.token, reader).start(
+    await new Subscription({ readPage, hub, identify, now }, socket, hello.token, reader).start(
       hello.since,
     );
     return caller.member;

@@ -66,7 +66,7 @@ export class Subscription {
 
   /** Also moves the reader's `head` to the end of the log, as of the same instant. */
   async #confirmSignIn() {
-    const caller = await this.#services.callers.identify(this.#token);
+    const caller = await this.#services.identify(this.#token);
     if (caller.member?.role === this.#reader.member.role) Object.assign(this.#reader, caller);
     else this.#socket.close(CLOSE.signedOut);
     return this.#socket.readyState === this.#socket.OPEN;

@@ -71,6 +71,28 @@ test('a socket that joins in a rush of changes gets every ride and each notice o
   );
 });
 
+test('a socket and a poll get the same frame for each kind of change', async () => {
+  const { dispatcher, sam, dana } = await staffedFirm(server);
+  const ride = await dispatcher.book({ passengerName: 'Zoë "李" O’Neil' });
+  const board = await openLive(dispatcher);
+  const changes = [
+    () => dispatcher.edit(ride, { driverId: sam.id }),
+    () => sam.setStatus(ride, 'on_the_way', { location: { lat: 40.6, lng: -73.8 } }),
+    () => sam.post(`/reservations/${ride.id}/report`, { kind: 'late', note: 'Tráfico' }),
+    () => dispatcher.edit(ride, { driverId: dana.id }),
+    () => dispatcher.setStatus(ride, 'scheduled'),
+  ];
+  const poll = ({ cursor }) => dispatcher.get(`/changes?since=${cursor}`);
+  let previous = board.first;
+  for (const change of changes) {
+    await change();
+    const frame = await board.next();
+    assert.deepEqual(frame, await poll(previous));
+    assert.deepEqual((await poll(board.first)).reservations, [await dispatcher.ride(ride)]);
+    previous = frame;
+  }
+});
+
 test('a cursor that can’t be served gets a reset', async () => {
   const { operator, sam, dana } = await staffedFirm(server);
   const stranger = (await server.addFirm()).operator;

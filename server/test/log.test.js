@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { openDatabase } from '../db/index.js';
+import { readPage } from '../log/pages.js';
+import { createLog } from '../log/writer.js';
+import { serverForFile } from './fixture.js';
+
+const databases = [];
+after(() => Promise.all(databases.map((database) => database.close())));
+const server = await serverForFile();
+
+/** A writer with a connection of its own, as each server has. */
+async function openLog() {
+  databases.push(await openDatabase(server.place));
+  return createLog({ database: databases.at(-1), now: server.now });
+}
+
+const log = await openLog();
+const upTo = (length) => Array.from({ length }, (_, index) => index + 1);
+const note =
+  (label) =>
+  ({ append }) =>
+    append({ kind: 'note', label });
+
+/** A new company's id, its stored `[seq, label]` pairs, and how many entries each commit held. */
+async function newCompany() {
+  const { id } = (await server.addFirm()).company;
+  const commits = [];
+  log.onCommit((companyId, written) => {
+    if (companyId === id && written) commits.push(written.page.entries.length);
+  });
+  async function stored() {
+    const { entries } = await readPage(server.db, { companyId: id, after: 0, upTo: 1000 });
+    return entries.map(({ seq, label }) => [seq, label]);
+  }
+  return { id, commits, stored };
+}
+
+test('writes that arrive together share commits, in the order that they came', async () => {
+  const { id, commits, stored } = await newCompany();
+  const labels = upTo(450);
+  assert.deepEqual(await Promise.all(labels.map((label) => log.write(id, note(label)))), labels);
+  assert.deepEqual(commits, [200, 200, 50]);
+  assert.deepEqual(
+    await stored(),
+    labels.map((label) => [label, label]),
+  );
+});
+
+test('a write is answered only once another connection can read it', async () => {
+  const { id, stored } = await newCompany();
+  let isAnswered = false;
+  const first = log.write(id, note('first')).then(() => (isAnswered = true));
+  const meanwhile = await log.write(id, async () => ({ rows: await stored(), isAnswered }));
+  assert.deepEqual(meanwhile, { rows: [], isAnswered: false });
+  await first;
+  assert.deepEqual(await stored(), [[1, 'first']]);
+});
+
+const FAILURES = {
+  'an SQL error': (db) => db.insertInto('secrets').values({ name: 'signing', value: '' }).execute(),
+  'a thrown error': () => Promise.reject(new Error('A fault in the code')),
+};
+
+for (const [name, fail] of Object.entries(FAILURES)) {
+  test(`${name} in one write undoes that write alone, and leaves no gap`, async () => {
+    const { id, stored } = await newCompany();
+    async function failing(transaction) {
+      await note('undone')(transaction);
+      await fail(transaction.db);
+    }
+    const writes = [note('a'), note('b'), failing, note('c')].map((work) => log.write(id, work));
+    const outcomes = await Promise.allSettled(writes);
+    assert.deepEqual(
+      outcomes.map(({ value, status }) => value ?? status),
+      [1, 2, 'rejected', 3],
+    );
+    await log.write(id, note('d'));
+    assert.deepEqual(
+      await stored(),
+      [...'abcd'].map((label, index) => [index + 1, label]),
+    );
+  });
+}
+
+test('each company counts for itself', async () => {
+  const companies = [await newCompany(), await newCompany()];
+  const writes = upTo(6).map((label) => log.write(companies[label % 2].id, note(label)));
+  assert.deepEqual(await Promise.all(writes), [1, 1, 2, 2, 3, 3]);
+});
+
+const skip = !server.place.databaseUrl && 'Only PostgreSQL serves several servers';
+
+test('two servers that write at once never share or skip a seq', { skip }, async () => {
+  const { id, stored } = await newCompany();
+  const answered = [];
+  async function writeInTurn(writer, name) {
+    for (const count of upTo(40)) {
+      const label = `${name} ${count}`;
+      answered.push([await writer.write(id, note(label)), label]);
+    }
+  }
+  await Promise.all([log, await openLog()].map(writeInTurn));
+  answered.sort(([a], [b]) => a - b);
+  assert.deepEqual(
+    answered.map(([seq]) => seq),
+    upTo(80),
+  );
+  assert.deepEqual(await stored(), answered);
+});

@@ -1,0 +1,178 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { matchesTerms, rideWordsOf, termsOf } from '../../rules/search.js';
+import { dayOf, HOUR, toInstant } from '../../rules/time.js';
+import { serverForFile, staffedFirm } from './fixture.js';
+
+const server = await serverForFile();
+const START = Date.parse('2090-06-20T00:00:00Z');
+const hoursOn = (hours) => toInstant(START + hours * HOUR);
+const numbersOf = (rides) => rides.map(({ number }) => number);
+const byPickup = (a, b) => a.pickupAt.localeCompare(b.pickupAt) || a.number - b.number;
+
+/** The numbers of every match, from all of its pages. */
+async function search(member, q, filters) {
+  const { reservations, next } = await member.get(
+    `/reservations?${new URLSearchParams({ q, ...filters })}`,
+  );
+  const later = next ? await search(member, q, { ...filters, after: next }) : [];
+  return [...numbersOf(reservations), ...later];
+}
+
+test('a ride is found however its details are typed', async (t) => {
+  const { operator } = await server.addFirm();
+  await operator.book();
+  const ride = await operator.book({
+    customerName: 'O’Brien & Søn',
+    customerPhone: '(646) 555-0199',
+    passengerName: 'José Müller-Weiß',
+    passengerPhone: '+44 20 7946 0958',
+    flightNumber: 'B6 1234',
+    pickup: { text: 'L.G.A. Terminal B' },
+    stops: [{ text: '東京 Café, Łódź Street' }],
+    dropoff: { text: '350 W 42nd St' },
+  });
+  const queries = {
+    'accents and case': ['jose', 'JOSÉ', 'jose\u0301', 'muller weiss', 'Müller-Weiß', '  mul  jo '],
+    punctuation: ["O'Brien", 'obrien', 'brien son', 'o’brien &'],
+    phones: [
+      '6465550199',
+      '646-555-0199',
+      '+1 (646) 555 0199',
+      '1.646.555.0199',
+      '646 555',
+      '0199',
+    ],
+    'phones abroad': ['+442079460958', '020 7946 0958', '011 44 20 7946 0958', '7946'],
+    'ride number': [`${ride.number}`, `#${ride.number}`],
+    flight: ['B6 1234', 'b61234', 'b6-1234', '1234'],
+    addresses: ['lga', 'L.G.A.', 'lodz cafe', '東京', '350 w 42', '42nd St.'],
+    'several fields at once': ['jose lga 0199'],
+  };
+  for (const [kind, spellings] of Object.entries(queries)) {
+    await t.test(kind, async () => {
+      for (const q of spellings) assert.deepEqual(await search(operator, q), [ride.number], q);
+    });
+  }
+
+  await t.test('but not by the middle of a word, a wildcard or another ride’s word', async () => {
+    for (const q of ['uller', '%', 'j_se', '%ose', 'jose okafor', '646 555 0148'])
+      assert.deepEqual(await search(operator, q), [], q);
+  });
+});
+
+test('an edit takes a ride’s old words away, and a new date keeps the rest', async () => {
+  const { operator } = await server.addFirm();
+  const ride = await operator.book({ pickupAt: hoursOn(12) });
+  await operator.edit(ride, { passengerName: 'Amara Lindqvist' });
+  assert.deepEqual(await search(operator, 'okafor'), []);
+  assert.deepEqual(await search(operator, 'amara lind'), [ride.number]);
+
+  await operator.edit(ride, { pickupAt: hoursOn(24 * 400) });
+  await operator.edit(ride, { passengerName: 'Amara Okafor' });
+  const saved = await operator.setStatus(ride, 'cancelled');
+  assert.deepEqual(await search(operator, 'okafor jfk'), [ride.number]);
+  assert.deepEqual(await search(operator, 'okafor', { date: '2090-06-20' }), []);
+
+  const indexed = await server.db
+    .selectFrom('reservationWords')
+    .select('word')
+    .where('companyId', '=', ride.companyId)
+    .execute();
+  assert.deepEqual(indexed.map(({ word }) => word).sort(), rideWordsOf(saved, 'US').sort());
+});
+
+test('a driver finds only their own rides, and nobody another company’s', async () => {
+  const { dispatcher, sam, dana } = await staffedFirm(server);
+  const own = await dispatcher.book({ driverId: sam.id });
+  const other = await dispatcher.book({ driverId: dana.id });
+  assert.deepEqual(await search(sam, 'okafor'), [own.number]);
+  assert.deepEqual(await search(sam, `${other.number}`), []);
+  assert.deepEqual(await search(sam, 'okafor', { driverId: dana.id }), []);
+  assert.deepEqual(await search((await server.addFirm()).operator, 'okafor'), []);
+
+  await dispatcher.edit(own, { driverId: dana.id });
+  assert.deepEqual(await search(sam, 'okafor'), []);
+});
+
+test('pages run in pickup order across a day crowded with matches', async () => {
+  const { operator } = await server.addFirm();
+  const crowd = Array.from({ length: 1010 }, (_, index) => (index * 7) % 24);
+  const hours = [-900, -1, ...crowd, 24, 30, 9000];
+  const rides = [];
+  while (hours.length > 0) {
+    const booking = hours.splice(0, 100).map((hour) => operator.book({ pickupAt: hoursOn(hour) }));
+    rides.push(...(await Promise.all(booking)));
+  }
+  await operator.book({ pickupAt: hoursOn(5), passengerName: 'Someone Else' });
+
+  const expected = numbersOf(rides.sort(byPickup));
+  assert.deepEqual(await search(operator, 'okafor', { limit: 338 }), expected);
+  assert.deepEqual(
+    await search(operator, 'oka', { limit: 338, order: 'desc' }),
+    expected.reverse(),
+  );
+});
+
+test('any search gives what a scan of every ride gives', async () => {
+  const { dispatcher, company, sam } = await staffedFirm(server);
+  const word = fc.constantFrom(
+    'Ana',
+    'Anaïs',
+    'André',
+    'Núñez',
+    'Nunn',
+    'O’Neil',
+    'New',
+    '10',
+    '1012',
+    '李',
+  );
+  const phrase = fc.array(word, { minLength: 1, maxLength: 2 }).map((words) => words.join(' '));
+  const pickupAt = fc.oneof(fc.nat(72), fc.nat(24 * 900)).map(hoursOn);
+  const form = fc.record({
+    passengerName: phrase,
+    pickup: fc.record({ text: phrase }),
+    pickupAt,
+    driverId: fc.constantFrom(sam.id, null),
+  });
+
+  const forms = fc.sample(form, { seed: 5, numRuns: 110 });
+  const rides = [];
+  for (const fields of forms.splice(0, 80)) rides.push(await dispatcher.book(fields));
+  for (const [index, fields] of forms.entries()) {
+    rides[index] = await dispatcher.edit(rides[index], fields);
+    rides[index + 40] = await dispatcher.setStatus(rides[index + 40], 'cancelled');
+  }
+
+  const dayOfRide = (ride) => dayOf(ride.pickupAt, company.timezone);
+  const day = fc.constantFrom(...rides.map(dayOfRide));
+  const prefix = fc
+    .tuple(word, fc.integer({ min: 1, max: 6 }))
+    .map(([text, length]) => text.slice(0, length));
+  const query = fc.array(prefix, { minLength: 1, maxLength: 3 }).map((terms) => terms.join(' '));
+  const filters = fc.record({
+    order: fc.constantFrom('asc', 'desc'),
+    limit: fc.integer({ min: 3, max: 40 }),
+    narrowing: fc.oneof(
+      fc.constantFrom({}, { status: 'cancelled' }, { status: 'assigned' }, { driverId: sam.id }),
+      fc.record({ from: day, to: day }, { requiredKeys: [] }),
+    ),
+  });
+
+  const property = fc.asyncProperty(query, filters, async (q, { order, limit, narrowing }) => {
+    const { from = '0', to = '9', ...equal } = narrowing;
+    const scanned = rides
+      .filter((ride) => matchesTerms(rideWordsOf(ride, 'US'), termsOf(q, 'US')))
+      .filter((ride) => dayOfRide(ride) >= from && dayOfRide(ride) <= to)
+      .filter((ride) => Object.entries(equal).every(([name, value]) => ride[name] === value))
+      .sort(byPickup);
+    if (order === 'desc') scanned.reverse();
+    assert.deepEqual(
+      await search(dispatcher, q, { order, limit, ...narrowing }),
+      numbersOf(scanned),
+    );
+  });
+  await fc.assert(property, { seed: 5, numRuns: 120 });
+});
