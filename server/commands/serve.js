@@ -8,6 +8,9 @@ import { openFor } from './database.js';
 
 export const DEFAULT_ADDRESS = { host: '127.0.0.1', port: 4000 };
 
+// After an outage, a whole fleet connects in the same second.
+const MOST_WAITING_CONNECTIONS = 8192;
+
 const EVERY_ADDRESS = ['0.0.0.0', '::'];
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 
@@ -42,7 +45,9 @@ export async function serve(options, settings) {
     (await createLink(database.db, null, Date.now() + HANDED_LINK_MS));
 
   closeBeforeExit(app, database);
-  const address = await app.listen({ host, port }).catch(failedTo(`listen on ${host}:${port}`));
+  const address = await app
+    .listen({ host, port, backlog: MOST_WAITING_CONNECTIONS })
+    .catch(failedTo(`listen on ${host}:${port}`));
 
   const greeting = [`Limo Dispatch is running at ${address}/app/`];
   if (EVERY_ADDRESS.includes(host)) {

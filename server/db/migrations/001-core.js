@@ -73,10 +73,12 @@ export async function up(db, { text, keyedOnly }) {
       .createIndex('reservationsByPickup')
       .on('reservations')
       .columns(['companyId', 'pickupAt', 'number']),
+    // Partial, or SQLite would rather walk every driver's rides in the index above.
     schema
       .createIndex('reservationsByDriver')
       .on('reservations')
-      .columns(['companyId', 'driverId', 'pickupAt', 'number']),
+      .columns(['companyId', 'driverId', 'pickupAt', 'number'])
+      .where('driverId', 'is not', null),
     schema
       .createIndex('reservationsOpen')
       .on('reservations')
