@@ -27,6 +27,13 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
       waitMin !== null && t('invoices.wait', { time: formats.duration(waitMin) }),
     );
 
+  const vehicleRate = ({ seats, hourly, minHours }) =>
+    line(
+      t('rates.seatCount', { count: seats }),
+      hourly !== null && t('rates.perHour', { price: money(hourly) }),
+      hourly !== null && minHours > 0 && t('rates.minimum', { hours: decimal(minHours) }),
+    );
+
   const payment = ({ method, at }) => line(t(`invoices.paidBy.${method}`), formats.fullDate(at));
 
   const row = (label, amount, isMain = false) => ({ label, text: money(amount), isMain });
@@ -43,6 +50,7 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
     money,
     decimal,
     tripTimes,
+    vehicleRate,
     payment,
     totalRows,
     balanceRow,

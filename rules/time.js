@@ -33,6 +33,8 @@ export function findTimezone(text) {
 
 export const timezoneNames = () => moment.tz.names();
 
+export const cityOf = (timezone) => timezone.split('/').pop().replaceAll('_', ' ');
+
 export const countriesIn = (timezone) => moment.tz.zone(timezone)?.countries() ?? [];
 
 export const dayOf = (time, timezone) => moment.tz(new Date(time), timezone).format(DAY_FORMAT);

@@ -4,7 +4,7 @@ import { dialLink } from '../../rules/phone';
 import { hasPosition, isAirport } from '../../rules/places';
 
 // On web, expo-linking would put the page in place of the board.
-const openPage = async (url) =>
+export const openPage = async (url) =>
   Platform.OS === 'web' ? window.open(url, '_blank', 'noopener') : openURL(url);
 
 const placeOf = ({ lat, lng }) => encodeURIComponent(`${lat},${lng}`);

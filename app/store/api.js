@@ -15,7 +15,7 @@ async function baseQuery(config, { extra }) {
  */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['team'],
+  tagTypes: ['team', 'business'],
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });

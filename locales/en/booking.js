@@ -1,5 +1,6 @@
 export default {
   title: 'Book a ride',
+  hint: 'Choose a trip to get a quote. You pay nothing on this page.',
   closed: 'Online booking isn’t open at this address',
   trip: 'Your trip',
   kind: 'Kind of trip',
@@ -7,6 +8,7 @@ export default {
   other: 'Another trip',
   hours: 'Hours',
   you: 'Your details',
+  ifNotYou: 'If it isn’t you',
   onRequest: 'Price on request',
   beforeExtras: 'Before any tax, tolls, waiting time or gratuity.',
   willQuote: '{{company}} will get in touch with a price.',
@@ -14,7 +16,6 @@ export default {
   submit: 'Request this ride',
   received: 'Request received',
   receivedHint: 'Your reference is #{{number}}. {{company}} will get in touch to confirm the ride.',
-  call: 'Questions? Call {{phone}}.',
   tooSoon_zero: 'Pick a time that is still to come',
   tooSoon_one: 'Book at least {{count}} hour ahead',
   tooSoon_other: 'Book at least {{count}} hours ahead',

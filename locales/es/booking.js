@@ -1,5 +1,6 @@
 export default {
   title: 'Reserva un viaje',
+  hint: 'Elige un viaje para ver su precio. En esta página no pagas nada.',
   closed: 'Las reservas en línea no están abiertas en esta dirección',
   trip: 'Tu viaje',
   kind: 'Tipo de viaje',
@@ -7,6 +8,7 @@ export default {
   other: 'Otro viaje',
   hours: 'Horas',
   you: 'Tus datos',
+  ifNotYou: 'Si no eres tú',
   onRequest: 'Precio a consultar',
   beforeExtras: 'Sin impuestos, peajes, tiempo de espera ni propina.',
   willQuote: '{{company}} se pondrá en contacto contigo para darte un precio.',
@@ -15,7 +17,6 @@ export default {
   received: 'Solicitud recibida',
   receivedHint:
     'Tu referencia es la #{{number}}. {{company}} te contactará para confirmar el viaje.',
-  call: '¿Dudas? Llama al {{phone}}.',
   tooSoon_zero: 'Elige una hora que aún no haya pasado',
   tooSoon_one: 'Reserva con al menos {{count}} hora de antelación',
   tooSoon_other: 'Reserva con al menos {{count}} horas de antelación',

@@ -11,7 +11,6 @@ export default {
   issueHint: 'Una factura emitida se puede anular, pero no editar.',
   unbilled: 'Viajes sin facturar',
   allBilled: 'No hay más viajes que facturar',
-  addRide: 'Añadir el viaje #{{number}}',
   addCompleted: 'Añadir viajes completados ({{rides}})',
   earlierRides: 'Mostrar viajes anteriores',
   lines: 'En esta factura',
@@ -33,14 +32,13 @@ export default {
   email: 'Enviar por correo',
   send: 'Enviar',
   emailed: 'Enviada a {{to}} el {{date}}',
-  payments: 'Pagos',
   record: 'Registrar pago',
   method: 'Forma de pago',
   reverse: 'Revertir',
   reverseQuestion: '¿Revertir este pago?',
   reverseMessage:
     'El importe de {{amount}} volverá a quedar pendiente. No se hace ningún reembolso.',
-  reversed: 'Revertido por {{name}} el {{date}}',
+  reversed: '{{name}} revirtió {{amount}} el {{date}}',
   void: 'Anular factura',
   voidQuestion: '¿Anular esta factura?',
   voidMessage: 'Conserva su número y sus viajes se pueden volver a facturar. No se puede deshacer.',
@@ -61,7 +59,7 @@ export default {
     isVoid: 'Esta factura está anulada',
     hasPayments: 'Revierte primero los pagos de esta factura',
     noMail:
-      'Este servidor no tiene correo configurado. Envía tú el enlace de la página para imprimir.',
+      'Para enviar correos, este servidor necesita los ajustes SMTP_URL y PUBLIC_URL. Mientras tanto, envía tú la página para imprimir.',
     notSent:
       'El servidor de correo no aceptó el mensaje. Revisa la dirección y vuelve a intentarlo.',
   },

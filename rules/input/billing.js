@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { PAYMENT_METHODS, TAX_DECIMALS } from '../billing/invoice.js';
 import { hasKnownBlanks, isWebPage, withScheme } from '../billing/paymentLink.js';
-import { nameKey, vehicleOf } from '../billing/quote.js';
+import { nameKey } from '../billing/quote.js';
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 import { searchPageInput } from './page.js';
@@ -54,63 +54,56 @@ const withoutRepeats = (keyOf, message) =>
 
 const vehicleType = field.requiredText(LIMITS.vehicleType);
 
-export const vehicleRateInput = v.object({
+const vehicleRateInput = v.object({
   vehicleType,
   seats: field.wholeNumber(1, LIMITS.passengers),
   hourly: v.nullish(amount, null),
   minHours: v.nullish(decimal(LIMITS.durationMin / 60, 2), 0),
 });
 
-export const routeRateInput = v.object({
+const routeRateInput = v.object({
   name: field.requiredText(LIMITS.name),
   vehicleType,
   price: amount,
 });
 
-export const ratesInput = v.pipe(
-  v.object({
-    currency: v.pipe(
-      field.text(LIMITS.id),
-      v.toUpperCase(),
-      // eslint-disable-next-line no-restricted-syntax -- Rates are edited only on the web.
-      v.picklist(Intl.supportedValuesOf('currency'), 'rates.faults.currency'),
-    ),
-    bookingOpen: v.boolean(),
-    minNoticeHours: v.optional(field.wholeNumber(0, LIMITS.noticeHours)),
-    vehicles: v.pipe(
-      field.list(vehicleRateInput, LIMITS.vehicleTypes),
-      withoutRepeats((rate) => nameKey(rate.vehicleType), 'rates.faults.repeatedVehicle'),
-    ),
-    routes: v.optional(
-      v.pipe(
-        field.list(routeRateInput, LIMITS.routes),
-        withoutRepeats(
-          (rate) => `${nameKey(rate.name)}\n${nameKey(rate.vehicleType)}`,
-          'rates.faults.repeatedRoute',
-        ),
-      ),
-    ),
-    taxPercent: v.optional(taxPercent),
-    paymentLink: v.optional(
-      v.pipe(
-        field.text(LIMITS.address),
-        v.transform(withScheme),
-        v.check((link) => link === '' || isWebPage(link), 'rates.faults.paymentLink'),
-        v.check(hasKnownBlanks, 'rates.faults.blank'),
-      ),
-    ),
-    invoiceNote: v.optional(field.text(LIMITS.notes)),
-  }),
-  v.forward(
-    v.check(
-      (rates) => (rates.routes ?? []).every((route) => vehicleOf(rates, route)),
-      'rates.faults.routeVehicle',
-    ),
-    ['routes'],
-  ),
+const currency = v.pipe(
+  field.text(LIMITS.id),
+  v.toUpperCase(),
+  // eslint-disable-next-line no-restricted-syntax -- Rates are edited only on the web.
+  v.check((code) => Intl.supportedValuesOf('currency').includes(code), 'rates.faults.currency'),
 );
 
-export const priceInput = v.object({ total: v.nullable(amount) });
+export const ratesInput = v.object({
+  currency,
+  bookingOpen: v.boolean(),
+  minNoticeHours: v.optional(field.wholeNumber(0, LIMITS.noticeHours)),
+  vehicles: v.pipe(
+    field.list(vehicleRateInput, LIMITS.vehicleTypes),
+    withoutRepeats((rate) => nameKey(rate.vehicleType), 'rates.faults.repeatedVehicle'),
+  ),
+  routes: v.optional(
+    v.pipe(
+      field.list(routeRateInput, LIMITS.routes),
+      withoutRepeats(
+        (rate) => `${nameKey(rate.name)}\n${nameKey(rate.vehicleType)}`,
+        'rates.faults.repeatedRoute',
+      ),
+    ),
+  ),
+  taxPercent: v.optional(taxPercent),
+  paymentLink: v.optional(
+    v.pipe(
+      field.text(LIMITS.address),
+      v.transform(withScheme),
+      v.check((link) => link === '' || isWebPage(link), 'rates.faults.paymentLink'),
+      v.check(hasKnownBlanks, 'rates.faults.blank'),
+    ),
+  ),
+  invoiceNote: v.optional(field.text(LIMITS.notes)),
+});
+
+export const priceInput = v.object({ total: v.nullable(amount), currency: v.nullish(currency) });
 
 const line = v.object({
   description: field.requiredText(LIMITS.address),

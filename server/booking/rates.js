@@ -9,11 +9,14 @@ export async function ratesOf(db, companyId) {
   return { ...DEFAULT_RATES, ...(row && JSON.parse(row.data)) };
 }
 
-export function storeRates(db, companyId, rates) {
+/** What `changes` leaves out stays as it is. Runs inside `log.write`. */
+export async function changeRates({ db, company }, changes) {
+  const rates = { ...(await ratesOf(db, company.id)), ...changes };
   const data = JSON.stringify(rates);
-  return db
+  await db
     .insertInto('rates')
-    .values({ companyId, data })
+    .values({ companyId: company.id, data })
     .onConflict((conflict) => conflict.column('companyId').doUpdateSet({ data }))
     .execute();
+  return rates;
 }

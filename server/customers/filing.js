@@ -62,7 +62,7 @@ async function customerFor(transaction, before, ride, pickedId) {
   const contact = contactOf(ride);
   const current = before && (await customerOfRide(transaction.db, before));
   const isKept = (name) => current && contactOf(before)[name] === contact[name];
-  if (FIELDS.every(isKept)) return current;
+  if (!pickedId && FIELDS.every(isKept)) return current;
 
   const named = await namedCustomer(transaction, contact, pickedId);
   const isCorrection = (isKept('name') || isKept('phone')) && (!named || named.id === current.id);

@@ -26,11 +26,11 @@ async function billableTrip({ db, company }, customer, reservationId) {
 
 async function linesWithTrips(transaction, customer, given) {
   const lines = [];
-  for (const [index, line] of given.entries()) {
+  for (const line of given) {
     const { trip = null, fault } = line.reservationId
       ? await billableTrip(transaction, customer, line.reservationId)
       : {};
-    if (fault) return refuseFields({ lines: fault, [`lines.${index}`]: fault });
+    if (fault) return refuseFields({ lines: fault });
     lines.push({ ...line, trip });
   }
   return { lines };

@@ -1,6 +1,6 @@
 import { createBillingFormats } from '../../locales/billingFormats.js';
 
-export function invoiceEmail(invoice, publicUrl, locale) {
+export function invoiceEmail(invoice, link, locale) {
   const { number, issuer, currency } = invoice;
   const { money } = createBillingFormats(locale, issuer, currency);
   const words = {
@@ -8,7 +8,7 @@ export function invoiceEmail(invoice, publicUrl, locale) {
     company: issuer.name,
     total: money(invoice.total),
     balance: money(invoice.balance),
-    link: new URL(invoice.path, publicUrl).href,
+    link,
   };
   return {
     subject: locale.t('invoices.mail.subject', words),

@@ -24,7 +24,7 @@ import { findInvoice, listInvoices } from './invoices.js';
 
 const withId = (input) => ({ ...input, id: input.id ?? randomUUID() });
 
-export default async function invoiceRoutes(app, { db, log, mail, settings }) {
+export default async function invoiceRoutes(app, { db, log, mail, settings, linkTo }) {
   const forOffice = needs('manageBilling');
 
   const requestedInvoice = async ({ caller, params }) =>
@@ -67,10 +67,12 @@ export default async function invoiceRoutes(app, { db, log, mail, settings }) {
   app.post('/invoices/:id/email', forOffice, async (request) => {
     const invoice = await requestedInvoice(request);
     const { to } = parse(invoiceEmailInput, request.body);
-    if (!mail) throw new Refused(refuse('invalid', 'invoices.faults.noMail'));
+    // Without a public address, the link would be one that no customer can open.
+    if (!mail || !settings.PUBLIC_URL)
+      throw new Refused(refuse('invalid', 'invoices.faults.noMail'));
     if (invoice.voidedAt) throw new Refused(refuse('invalid', 'invoices.faults.isVoid'));
     try {
-      await mail.send({ to, ...invoiceEmail(invoice, settings.PUBLIC_URL, localeOf(request)) });
+      await mail.send({ to, ...invoiceEmail(invoice, linkTo(invoice.path), localeOf(request)) });
     } catch (err) {
       request.log.warn({ err }, 'Could not email an invoice');
       throw new Refused(refuse('server_error', 'invoices.faults.notSent'));

@@ -8,7 +8,7 @@ import { colors, size, space } from '../../constants/theme';
 const CURVE = 40;
 
 /** The page around Sign In and the other forms that come before it. */
-export default function Welcome({ title, hint, children }) {
+export default function Welcome({ brand, title, hint, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -22,8 +22,8 @@ export default function Welcome({ title, hint, children }) {
         <View role="main" style={styles.card}>
           <View style={styles.heading}>
             <Icon name="account-tie-hat" size={64} />
-            <AppText variant="heading" tone="amber">
-              {t('common.appName')}
+            <AppText variant="heading" tone="amber" centered>
+              {brand ?? t('common.appName')}
             </AppText>
           </View>
           <View style={styles.heading}>

@@ -1,11 +1,28 @@
 import { lazy } from 'react';
 import { PUBLIC } from '../../../rules/access';
 
-// One file for both screens: whatever two files share would move into the app's first load.
-const teamScreen = (name) =>
-  lazy(async () => ({ default: (await import('./team/screens'))[name] }));
+// One file for each group of screens: whatever two files share would move into the app's first load.
+const screenFrom = (load) => (name) => lazy(async () => ({ default: (await load())[name] }));
+const teamScreen = screenFrom(() => import('./team/screens'));
+const businessScreen = screenFrom(() => import('./businessScreens'));
+
+const business = (name, path, needs, tab) => ({
+  name,
+  component: businessScreen(name),
+  path,
+  needs,
+  ...tab,
+});
 
 export const TABS = [
+  business('Customers', 'customers', 'manageCustomers', {
+    icon: 'account-box-outline',
+    title: 'customers.title',
+  }),
+  business('Invoices', 'invoices', 'manageBilling', {
+    icon: 'receipt-text-outline',
+    title: 'invoices.title',
+  }),
   {
     name: 'Team',
     component: teamScreen('Team'),
@@ -17,6 +34,11 @@ export const TABS = [
 ];
 
 export const SCREENS = [
+  business('Customer', 'customers/:id', 'manageCustomers'),
+  business('NewInvoice', 'customers/:id/invoice', 'manageBilling'),
+  business('Invoice', 'invoices/:id', 'manageBilling'),
+  business('Rates', 'rates', 'manageCompany'),
+  business('BookOnline', 'book/:companyId', PUBLIC),
   {
     name: 'SetUpCompany',
     component: lazy(() => import('./SetUpCompany')),

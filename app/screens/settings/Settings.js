@@ -48,6 +48,11 @@ export default function Settings({ navigation }) {
               label={t('messages.title')}
               onPress={() => navigation.navigate('MessageSettings')}
             />
+            <SettingsRow
+              icon="cash"
+              label={t('rates.title')}
+              onPress={() => navigation.navigate('Rates')}
+            />
           </SettingsGroup>
         )}
         <SettingsGroup>

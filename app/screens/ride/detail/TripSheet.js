@@ -5,6 +5,7 @@ import RouteStops from '../../../components/RouteStops';
 import Scroll from '../../../components/Scroll';
 import { colors, radius, space } from '../../../constants/theme';
 import { useMay, useMember } from '../../../services/account.service';
+import RidePrice from '../../office/rates/RidePrice';
 import DriverActions from './DriverActions';
 import DriverContact from './DriverContact';
 import DriverNews from './DriverNews';
@@ -34,6 +35,7 @@ export default function TripSheet({ ride, flush }) {
         <Passenger ride={ride} withContacts={forOffice} />
         <Timeline ride={ride} />
         {forOffice && <DriverContact ride={ride} />}
+        {forOffice && <RidePrice ride={ride} />}
         <TripMap ride={ride} />
         {forOffice && <Rebook ride={ride} />}
         {forOffice && <History ride={ride} />}

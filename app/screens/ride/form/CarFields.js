@@ -4,6 +4,7 @@ import Callout from '../../../components/Callout';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import SelectField from '../../../components/form/SelectField';
+import VehicleTypeField from '../../../components/form/VehicleTypeField';
 import { useCompany } from '../../../services/account.service';
 import BusyCheck from '../BusyCheck';
 import NoDriversHint from '../NoDriversHint';
@@ -13,9 +14,6 @@ import { slotOf } from './values';
 export default function CarFields({ form: { field, values }, ride, onLayout }) {
   const { t } = useTranslation();
   const company = useCompany();
-  // A ride keeps its vehicle type after the company stops offering it.
-  const types = new Set([...company.vehicleTypes, values.vehicleType].filter(Boolean));
-  const vehicles = Array.from(types, (type) => ({ value: type, label: type }));
   const { options: drivers, check } = useDriverOptions({
     ...ride,
     ...slotOf(values, company, ride),
@@ -24,12 +22,7 @@ export default function CarFields({ form: { field, values }, ride, onLayout }) {
   return (
     <FormSection title={t('form.car')} onLayout={onLayout}>
       <FieldRow>
-        <SelectField
-          label={t('form.vehicleType')}
-          icon="car-outline"
-          options={vehicles}
-          {...field('vehicleType')}
-        />
+        <VehicleTypeField types={company.vehicleTypes} {...field('vehicleType')} />
         <SelectField
           label={t('common.driver')}
           icon="steering"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SERVICE_TYPES } from '../../../../rules/input/reservation';
+import { cityOf } from '../../../../rules/time';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import MomentField from '../../../components/form/MomentField';
@@ -9,7 +10,7 @@ import { useCompany } from '../../../services/account.service';
 
 export default function WhenFields({ form: { field }, onLayout }) {
   const { t } = useTranslation();
-  const city = useCompany().timezone.split('/').pop().replaceAll('_', ' ');
+  const city = cityOf(useCompany().timezone);
   const services = SERVICE_TYPES.map((value) => ({ value, label: t(`ride.service.${value}`) }));
   return (
     <FormSection title={t('form.when', { city })} onLayout={onLayout}>

@@ -84,10 +84,15 @@ function pickupFaults({ pickupDay, pickupClock }, pickupAt, fault) {
   return pickupAt ? { pickupDay: fault } : { pickupClock: { key: 'form.skippedTime' } };
 }
 
+function checkOfficeForm(input, context) {
+  const { value, refusal } = checkReservation(input, context);
+  return refusal ? { refusal } : { value: { ...value, customerId: input.customerId } };
+}
+
 /** The form as the server takes it, or a refusal that names the form's own fields. */
-export function readValues(values, company, saved) {
+export function readValues(values, company, saved, checkForm = checkOfficeForm) {
   const pickupAt = pickupTimeOf(values, company, saved);
-  const result = checkReservation({ ...values, pickupAt }, { now: Date.now(), saved });
+  const result = checkForm({ ...values, pickupAt }, { now: Date.now(), saved });
   const { pickupAt: fault, ...others } = result.refusal?.fields ?? {};
   return fault ? refuseFields({ ...others, ...pickupFaults(values, pickupAt, fault) }) : result;
 }

@@ -1,0 +1,3 @@
+export default function routeText({ pickup, dropoff }) {
+  return dropoff ? `${pickup.text} → ${dropoff.text}` : pickup.text;
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { priceInput } from '../../../../rules/input/billing';
+import { check } from '../../../../rules/input/check';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Fill from '../../../components/Fill';
+import FormDialog from '../../../components/form/FormDialog';
+import TextField from '../../../components/form/TextField';
+import useForm from '../../../components/form/useForm';
+import Row from '../../../components/Row';
+import { usePriceQuery, useSetPriceMutation } from '../../../services/booking.service';
+import { errorText } from '../../../services/language';
+import useBillingFormats from '../useBillingFormats';
+import useWhileShown from '../useWhileShown';
+
+function PriceDialog({ id, price, formats, onClose }) {
+  const { t } = useTranslation();
+  const [setPrice] = useSetPriceMutation();
+  const form = useForm({
+    initialValues: { total: formats.typed(price.total ?? price.suggested) },
+    read: ({ total }) =>
+      check(priceInput, { total: formats.read(total), currency: price.currency }),
+    onSubmit: (change) =>
+      setPrice({ id, ...change })
+        .unwrap()
+        .then(onClose),
+  });
+  return (
+    <FormDialog title={t('rates.setPrice')} form={form} onClose={onClose}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={t('rates.priceIn', { currency: price.currency })}
+        kind="decimal"
+        onSubmitEditing={form.submit}
+        {...form.field('total')}
+      />
+    </FormDialog>
+  );
+}
+
+function Price({ id, price, heading }) {
+  const { t } = useTranslation();
+  const { total, route, suggested } = price;
+  const formats = useBillingFormats(price.currency);
+  const [isEditing, setIsEditing] = useState(false);
+  const note = route
+    ? t('rates.quotedFor', { route })
+    : total === null &&
+      suggested !== null &&
+      t('rates.suggested', { price: formats.money(suggested) });
+  return (
+    <Row>
+      <Fill>
+        {heading}
+        <AppText bold>{total === null ? t('rates.notSet') : formats.money(total)}</AppText>
+        {note && (
+          <AppText variant="small" tone="muted">
+            {note}
+          </AppText>
+        )}
+      </Fill>
+      <Button kind="text" label={t('rates.setPrice')} onPress={() => setIsEditing(true)} />
+      {isEditing && (
+        <PriceDialog id={id} price={price} formats={formats} onClose={() => setIsEditing(false)} />
+      )}
+    </Row>
+  );
+}
+
+export default function RidePrice({ ride: { id, version } }) {
+  const { t } = useTranslation();
+  const { data: price, error } = usePriceQuery({ id, version }, useWhileShown());
+  const heading = (
+    <AppText variant="label" tone="muted">
+      {t('rates.price')}
+    </AppText>
+  );
+  if (price) return <Price id={id} price={price} heading={heading} />;
+  return (
+    <View>
+      {heading}
+      <AppText variant="small" tone="muted">
+        {error ? errorText(error) : t('common.loading')}
+      </AppText>
+    </View>
+  );
+}
