@@ -3,6 +3,7 @@ import Button from '../../../components/Button';
 import ErrorMessage from '../../../components/ErrorMessage';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
+import useFocusOnFault from '../useFocusOnFault';
 import PickupFields from './PickupFields';
 import Quote from './Quote';
 import TripFields from './TripFields';
@@ -12,6 +13,7 @@ export default function BookingForm({ companyId, offer, onBooked }) {
   const { t } = useTranslation();
   const { form, quote } = useBookingForm(companyId, offer, onBooked);
   const { field } = form;
+  useFocusOnFault(form);
   return (
     <>
       <TripFields form={form} offer={offer} />
@@ -39,7 +41,12 @@ export default function BookingForm({ companyId, offer, onBooked }) {
           autoComplete="tel"
           {...field('customerPhone')}
         />
-<TextField label={t('form.passengerName')} kind="name" placeholder={t('booking.ifNotYou')} {...field('passengerName')} />
+        <TextField
+          label={t('form.passengerName')}
+          kind="name"
+          placeholder={t('booking.ifNotYou')}
+          {...field('passengerName')}
+        />
         <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />
       </FormSection>
       <ErrorMessage error={form.error} />

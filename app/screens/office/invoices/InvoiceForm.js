@@ -16,6 +16,7 @@ import Scroll from '../../../components/Scroll';
 import { newId } from '../../../services/ids';
 import { useInvoiceCalls } from '../../../services/invoices.service';
 import useBillingFormats from '../useBillingFormats';
+import useFocusOnFault from '../useFocusOnFault';
 import AmountRow from './AmountRow';
 import LineFields from './LineFields';
 import UnbilledRides from './UnbilledRides';
@@ -37,6 +38,7 @@ export default function InvoiceForm({ customerId, rates: { currency, taxPercent 
     read: (values) => check(invoiceInput, draftOf(values)),
     onSubmit: (draft) => issue(draft).then(setIssued),
   });
+  useFocusOnFault(form);
   const { value: lines, onChange: setLines, error: linesFault } = form.field('lines');
   // Such as no lines at all, or a ride that a colleague has just billed: no field shows those.
   const isListFault = String(form.faultyFields) === 'lines';
