@@ -5,6 +5,8 @@ import { after, test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { scratchDatabase } from '../../testing/database.js';
 import { caller, setUpFirm } from '../../testing/firm.js';
+import { outboxIdle } from '../../testing/outbox.js';
+import { freePort } from '../../testing/postgres.js';
 import { startServer } from '../../testing/server.js';
 import { backUp } from '../backup/backUp.js';
 import { restore } from '../backup/restore.js';
@@ -23,11 +25,18 @@ const onShelf = (name) => join(shelf.dataDirectory, name);
 
 /** A firm that has used every route, so that tables added later get rows too. */
 async function busyFirm() {
-  const server = await startServer({ place: original });
+  // Nothing answers there, so a push stays in the outbox.
+  const environment = {
+    PUSH_GATEWAY_URL: `http://127.0.0.1:${await freePort()}`,
+    LOG_LEVEL: 'silent',
+  };
+  const server = await startServer({ place: original, environment });
   const cast = await createCast(server);
   await useEveryRoute(cast);
+  await cast.driver.put('/push-token', { token: 'a-phone', platform: 'android' });
   const ride = await cast.newRide({ passengerNotes: 'Línea 1\n"二" \\ \u2028 🚘' });
   const { cursor } = await cast.driver.get('/changes');
+  await outboxIdle(server);
   await server.stop();
   return { ride, cursor, driver: cast.driver };
 }
@@ -56,6 +65,8 @@ test('a SQLite backup restores whole on either database, and from there back to 
   await restore(back, file);
 
   const expected = withoutEpochs(await contentsAt(original));
+  for (const [table, rows] of Object.entries(expected))
+    assert.ok(rows.length > 0, `busyFirm() fills ${table}`);
   for (const place of [there, back])
     assert.deepEqual(withoutEpochs(await contentsAt(place)), expected);
 

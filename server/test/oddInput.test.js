@@ -7,18 +7,21 @@ import fc from 'fast-check';
 import { WebSocket } from 'ws';
 import { openLive } from '../../testing/socket.js';
 import { contentsOf, serverForFile } from './fixture.js';
-import { NUL, oddBytes, oddHeaders, oddJson, oddText } from './oddValues.js';
+import { oddBytes, oddHeaders, oddJson, oddText, UNSTORABLE } from './oddValues.js';
 import { createCast, memberFor, pathOf, ROUTES, sampleOf } from './routeTable.js';
 
 // For a longer search: FUZZ_SEED=2 FUZZ_RUNS=100 node --test server/test/oddInput.test.js
 const seed = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS ?? 4);
 
-// Tables that change though no call succeeded: stored refusals, and any written in the background.
+// Refusals are stored there, so that a repeated tap gets the same one.
 const UNCHECKED_TABLES = ['outcomes'];
 
 const logged = [];
-const server = await serverForFile({ logStream: { write: (line) => logged.push(line) } });
+const server = await serverForFile({
+  environment: { TRUST_PROXY: 'loopback' },
+  logStream: { write: (line) => logged.push(line) },
+});
 const cast = await createCast(server);
 
 async function storedData() {
@@ -57,14 +60,20 @@ function faultsFor(sample) {
     oddHeaders.map((value) => ({ part: 'headers', value })),
     oddBytes.map((value) => ({ part: 'bytes', value })),
   ];
-  const examples = fields.map((field) => [
-    { ...field, value: field.part === 'body' ? JSON.stringify(NUL) : NUL },
-  ]);
+  const examples = fields.flatMap((field) =>
+    UNSTORABLE.map((value) => [
+      { ...field, value: field.part === 'body' ? JSON.stringify(value) : value },
+    ]),
+  );
   const numRuns = examples.length + RUNS_PER_FIELD * faults.length;
   return { fault: fc.oneof(...faults), options: { examples, numRuns, unbiased: true } };
 }
 
 const encode = (value) => (String(value).isWellFormed() ? encodeURIComponent(value) : '%ED%A0%80');
+
+// Each call comes from its own address, since one that was throttled would test nothing.
+let calls = 0;
+const nextAddress = () => `2001:db8:${(calls += 1).toString(16)}::1`;
 
 /** Node's own client, which tidies nothing. It names JSON on every call, with a body or without. */
 async function send({ accessToken }, request) {
@@ -75,6 +84,7 @@ async function send({ accessToken }, request) {
       authorization: `Bearer ${accessToken}`,
       'content-type': 'application/json',
       'content-length': Buffer.byteLength(request.bytes),
+      'x-forwarded-for': nextAddress(),
       ...request.headers,
     },
   });
@@ -94,7 +104,7 @@ for (const route of Object.keys(ROUTES)) {
     const property = fc.asyncProperty(fault, async (chosen) => {
       const { status, answer } = await send(member, spoiled(sample, chosen));
       assert.deepEqual(logged.splice(0), []);
-      assert.ok(status < 500, answer);
+      assert.ok(status < 500 && status !== 429, answer);
       const { code, message } = status >= 400 ? JSON.parse(answer) : {};
       if (status >= 400) assert.ok(/^[a-z_]+$/.test(code ?? '') && /^\S+ /.test(message), answer);
       if (sample.method === 'GET') return;

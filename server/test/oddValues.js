@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-export const NUL = 'a\0b';
+export const UNSTORABLE = ['a\0b', '\ud800'];
 
 const TEXTS = [
-  ...[NUL, '\ud800', 'x\udfff', '', ' ', '\r\nbcc: a@example.com', '\u202e', '%', '../..', "'; --"],
+  ...[...UNSTORABLE, 'x\udfff', '', ' ', '\r\nbcc: a@example.com', '\u202e', '%', '../..', "'; --"],
   ...['__proto__', 'constructor', '{{limit}} $t(errors.invalid)', '<script>', '\u{10FFFF}'],
   ...['2030-02-30', '2030-02-30T10:00:00Z', '2030-03-10T02:30', '2030-03-10T02:30:00-05:00'],
   ...['0000-00-00', '2399-12-31T23:59:59-23:59', '2030-06-20T24:00:00Z', '2030-06-20T10:00+99:99'],

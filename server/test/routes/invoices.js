@@ -28,7 +28,12 @@ export default {
   },
   'POST /invoices': {
     outcomes: { ...forOffice(201), outsider: 'invalid' },
-    sample: async (cast) => ({ body: await draft(cast) }),
+    async sample(cast) {
+      const ride = await cast.operator.book();
+      const { customers } = await cast.operator.get('/customers?q=2125550148');
+      const lines = [{ description: 'Airport', amount: 18500, reservationId: ride.id }];
+      return { body: { ...(await draft(cast)), customerId: customers[0].id, lines } };
+    },
   },
   'GET /invoices/:id': { outcomes: forOwnOffice(200), sample: onInvoice() },
   'POST /invoices/:id/void': { outcomes: forOwnOffice(200), sample: onInvoice() },
