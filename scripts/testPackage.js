@@ -7,10 +7,10 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { caller, setUpFirm } from '../../testing/firm.js';
-import { spawnServer } from '../../testing/serverProcess.js';
-import { openLive } from '../../testing/socket.js';
-import { QUIET_TOOLS, ROOT } from '../run.js';
+import { caller, setUpFirm } from '../testing/firm.js';
+import { spawnServer } from '../testing/serverProcess.js';
+import { openLive } from '../testing/socket.js';
+import { QUIET_TOOLS, ROOT } from './run.js';
 
 // Where better-sqlite3 has to be compiled, optimising it would take most of the time.
 const env = { ...process.env, ...QUIET_TOOLS, CFLAGS: '-O0', CXXFLAGS: '-O0', DATABASE_URL: '' };
