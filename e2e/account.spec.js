@@ -1,7 +1,7 @@
 import { PASSWORD } from '../testing/firm.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { button, expect, PHONE, shown, signIn, test } from './fixtures.js';
-import { fill, tab } from './steps.js';
+import { fill, stored, tab } from './steps.js';
 
 const PUBLIC_URL = 'https://dispatch.example';
 
@@ -32,6 +32,22 @@ test('changing a password ends the member’s other sign-ins, and keeps this one
   await expect(shown(phone, 'Amara Okafor').first()).toBeVisible();
   await signIn(oldPhone, firm.sam, 'a better one');
   await expect(shown(oldPhone, 'Amara Okafor')).toBeVisible();
+});
+
+test('a locked-out member’s link works on a phone that still holds their ended sign-in', async ({
+  firm,
+  open,
+}) => {
+  const phone = await open(firm.sam, PHONE);
+  await phone.goto('about:blank');
+  await firm.operator.patch(`/members/${firm.sam.id}`, { password: 'nobody knows this' });
+  const { path } = await firm.operator.post(`/members/${firm.sam.id}/link`);
+  await phone.goto(path);
+  await expect.poll(() => stored(phone)).not.toContain(firm.sam.id);
+
+  await fill(phone, { 'New password': 'one of my own' });
+  await button(phone, 'Save and sign in').click();
+  await expect(shown(phone, 'No trips assigned')).toBeVisible();
 });
 
 test('without mail, Forgot password says to ask the operator', async ({ open }) => {

@@ -6,6 +6,9 @@ export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 /** A card or row, by some of its text. */
 export const row = (page, name) => page.getByRole('button', { name });
 
+/** Everything that the browser keeps for the app, as text. */
+export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
 /** Types each value into the visible field of that label. */
 export async function fill(page, values) {
   for (const [label, value] of Object.entries(values))

@@ -1,10 +1,8 @@
 import { inHours } from '../testing/firm.js';
 import { button, DESKTOP, expect, PHONE, shown, signIn, test } from './fixtures.js';
-import { choose, fill, row, searchAndChoose, tab } from './steps.js';
+import { choose, fill, row, searchAndChoose, stored, tab } from './steps.js';
 
 test.use({ environment: { PUBLIC_URL: 'https://dispatch.example' } });
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a disabled driver’s phone signs out and forgets the rides, which the operator then moves', async ({
   firm,

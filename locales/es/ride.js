@@ -9,7 +9,7 @@ export default {
     scheduled: 'Programado',
     assigned: 'Asignado',
     on_the_way: 'En camino',
-    waiting_at_pickup: 'Esperando al pasajero',
+    waiting_at_pickup: 'Esperando',
     in_progress: 'En curso',
     completed: 'Completado',
     cancelled: 'Cancelado',

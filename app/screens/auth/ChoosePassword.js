@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resetInput } from '../../../rules/input/account';
 import AppText from '../../components/AppText';
@@ -55,7 +56,10 @@ export default function ChoosePassword({ route, navigation }) {
   const { t } = useTranslation();
   const member = useMember();
   const token = route.params?.token ?? '';
-  const { currentData: link, error, refetch } = usePasswordLinkQuery(token);
+  // Kept here, since spending the link can end a sign-in, which empties the store.
+  const [link, setLink] = useState(null);
+  const { data, error, refetch } = usePasswordLinkQuery(token, { skip: link !== null });
+  if (data && !link) setLink(data);
   const title = t('auth.choose.title');
 
   if (link) {

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { may } from '../../../rules/access';
 import { useMember } from '../../services/account.service';
 import { SCREENS } from './destinations';
@@ -10,8 +11,19 @@ const Stack = createNativeStackNavigator();
 // Android unlocks the orientation on any screen that doesn't name one.
 const SCREEN_OPTIONS = { headerShown: false, orientation: 'portrait' };
 
+/**
+ * A key that closes every open screen when someone signs in. It stays as it is when a sign-in ends,
+ * or a locked-out member's phone would leave their password link as soon as it found that out.
+ */
+function useSignInKey(memberId) {
+  const [last, setLast] = useState({ memberId, count: 0 });
+  if (memberId !== last.memberId) setLast({ memberId, count: last.count + (memberId ? 1 : 0) });
+  return String(last.count);
+}
+
 export default function RootStack() {
   const member = useMember();
+  const signInKey = useSignInKey(member?.id);
   const screens = SCREENS.filter(
     ({ needs, signedOutOnly }) => may(member, needs) && !(member && signedOutOnly),
   );
@@ -29,7 +41,7 @@ export default function RootStack() {
           name={name}
           component={component}
           options={options}
-          navigationKey={member?.id}
+          navigationKey={signInKey}
         />
       ))}
     </Stack.Navigator>
