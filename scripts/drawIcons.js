@@ -18,6 +18,9 @@ const PICTURES = {
   'notification-icon': { side: 96, share: 0.92, color: 'white' },
   splash: { side: 1024, share: 0.8 },
   favicon: { side: 48, share: 0.82, ground: TEAL, corner: '20%' },
+  // For the installed web app, which is masked to a circle of 4/5 of its side.
+  '../public/icon-192': { side: 192, share: 0.58, ground: TEAL },
+  '../public/icon-512': { side: 512, share: 0.58, ground: TEAL },
 };
 
 const mark = readFileSync(join(ASSETS, 'mark.svg'), 'utf8');
