@@ -4,7 +4,7 @@ import { lossDismissed, selectLostTrips } from '../app/store/rides.js';
 import { selectRides } from '../app/store/shownRides.js';
 import { answersFor, REPORT_KINDS } from '../rules/ride/reports.js';
 import { isFinished, nextStep, STATUSES } from '../rules/status.js';
-import { toInstant } from '../rules/time.js';
+import { dayOf, SECOND, toInstant } from '../rules/time.js';
 import { inHours, rideForm } from '../testing/firm.js';
 
 /** A move on one of the rides that the app shows, if any fits. */
@@ -87,6 +87,18 @@ export const OFFICE_MOVES = {
         answer: random.helpers.arrayElement(answersFor(ride)),
       }),
   ),
+};
+
+/** Has a query on the screen for a while. */
+const lookAt = (queryFor) =>
+  onRide(Boolean, ({ random, company }, { client }, ride) => {
+    const lookAway = client.sync().lists.watch(queryFor(ride, company));
+    setTimeout(lookAway, random.number.int(20 * SECOND));
+  });
+
+export const READING_MOVES = {
+  openDetail: lookAt(({ id }) => ({ id })),
+  openDay: lookAt(({ pickupAt }, { timezone }) => ({ date: dayOf(pickupAt, timezone) })),
 };
 
 export const ACCOUNT_MOVES = {

@@ -4,7 +4,7 @@ import { canDrive, isOffice } from '../rules/access.js';
 import { HOUR, MINUTE, SECOND } from '../rules/time.js';
 import { findProblems } from './checks.js';
 import { FAULTS, restart } from './faults.js';
-import { ACCOUNT_MOVES, anyRide, DRIVER_MOVES, OFFICE_MOVES } from './moves.js';
+import { ACCOUNT_MOVES, anyRide, DRIVER_MOVES, OFFICE_MOVES, READING_MOVES } from './moves.js';
 import { AFTERNOON, createWorld } from './world/index.js';
 import { FATES } from './world/network.js';
 
@@ -21,9 +21,12 @@ const KINDS = weighted([
   [30, { tap: DRIVER_MOVES.tap }, canDrive],
   [15, DRIVER_MOVES, canDrive],
   [25, OFFICE_MOVES, isOffice],
+  [6, READING_MOVES, Boolean],
   [1, ACCOUNT_MOVES, Boolean],
   [25, FAULTS, Boolean],
 ]);
+
+export const EVENT_NAMES = KINDS.flatMap(({ value: [events] }) => Object.keys(events));
 
 /** One or two in the office and one or two drivers, the last of whom may have two browser tabs. */
 async function setUp(world) {

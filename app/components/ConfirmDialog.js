@@ -11,6 +11,7 @@ export default function ConfirmDialog({
   message,
   confirmLabel,
   declineLabel,
+  disabled,
   onConfirm,
   onClose,
 }) {
@@ -25,8 +26,18 @@ export default function ConfirmDialog({
       onClose={onClose}
       actions={
         <>
-          <Button kind="text" label={declineLabel ?? t('common.cancel')} onPress={onClose} />
-          <Button label={confirmLabel} busy={confirm.isRunning} onPress={confirm.run} />
+          <Button
+            kind="text"
+            label={declineLabel ?? t('common.cancel')}
+            disabled={disabled}
+            onPress={onClose}
+          />
+          <Button
+            label={confirmLabel}
+            busy={confirm.isRunning}
+            disabled={disabled}
+            onPress={confirm.run}
+          />
         </>
       }
     >

@@ -11,24 +11,33 @@ import Callout from './Callout';
 import Fill from './Fill';
 import IconButton from './IconButton';
 
+/** A trip that was cancelled while it was driven offline is one piece of news, not four. */
+function byTripAndReason(refused) {
+  const groups = {};
+  for (const item of refused) (groups[`${item.reservationId} ${item.message}`] ??= []).push(item);
+  return Object.values(groups);
+}
+
 function useAlerts() {
   const { t } = useTranslation();
   const formats = useFormats();
   const dispatch = useDispatch();
   const queue = useQueue();
 
-  const refusals = useSelector(selectRefused).map(
-    ({ id, number, newStatus, kind, at, message }) => ({
-      id,
-      text: t('trips.refused', {
-        number,
-        what: t(newStatus ? `ride.status.${newStatus}` : `ride.report.${kind}`),
-        time: formats.time(at),
-        reason: message,
-      }),
-      dismiss: () => queue.dismissRefusal(id),
+  const attemptText = ({ newStatus, kind, at }) =>
+    t('trips.attempt', {
+      what: t(newStatus ? `ride.status.${newStatus}` : `ride.report.${kind}`),
+      time: formats.time(at),
+    });
+  const refusals = byTripAndReason(useSelector(selectRefused)).map((items) => ({
+    id: items[0].id,
+    text: t('trips.refused', {
+      number: items[0].number,
+      reason: items[0].message,
+      attempts: items.map(attemptText).join(', '),
     }),
-  );
+    dismiss: () => items.forEach(({ id }) => queue.dismissRefusal(id)),
+  }));
   const losses = Array.from(useSelector(selectLostTrips), ([id, number]) => ({
     id,
     text: t('ride.noLongerYours', { number }),

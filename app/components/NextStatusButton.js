@@ -20,7 +20,7 @@ const SETTLE_MS = 700;
 
 /**
  * False for a moment after `subject` changes. The second half of a double tap lands then, whether
- * the first half took a step, opened this screen or closed the sign.
+ * the first half took a step, raised a question, opened this screen or closed the sign.
  */
 function useHasSettled(subject) {
   const [settled, setSettled] = useState(null);
@@ -42,9 +42,10 @@ export default function NextStatusButton({ ride }) {
   const queue = useQueue();
   const status = nextStep(ride);
   const subject = `${ride.id} ${status} ${useIsFocused()}`;
-  const hasSettled = useHasSettled(subject);
   // Tied to its subject, so that an office change can't turn the answer into a different tap.
   const [asking, setAsking] = useState(null);
+  const isAsking = asking?.subject === subject;
+  const hasSettled = useHasSettled(`${subject} ${isAsking}`);
 
   const tap = useAttempt(async () => {
     impactAsync().catch(() => {});
@@ -68,7 +69,7 @@ export default function NextStatusButton({ ride }) {
         </AppText>
         <Icon name="arrow-right" tone="onAmber" />
       </Touch>
-      {asking?.subject === subject && (
+      {isAsking && (
         <ConfirmDialog
           title={t(`trips.ask.${asking.kind}.title`)}
           message={t(`trips.ask.${asking.kind}.message`, {
@@ -77,6 +78,7 @@ export default function NextStatusButton({ ride }) {
           })}
           confirmLabel={t(`trips.ask.${asking.kind}.confirm`)}
           declineLabel={t('trips.notYet')}
+          disabled={!hasSettled}
           onConfirm={tap.run}
           onClose={() => setAsking(null)}
         />

@@ -8,13 +8,17 @@ import AppText from './AppText';
 export default function WaitClock({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const wait = waitOf(ride, useNow());
+  const now = useNow();
+  const wait = waitOf(ride, now);
   if (!wait) return null;
+  const isEarly = wait.running && now < Date.parse(ride.pickupAt);
+  const isCounting = wait.running && !isEarly;
+  const duration = formats.duration(wait.minutes);
   return (
-    <AppText role="timer" tone={wait.running ? 'amber' : 'muted'} bold={wait.running}>
-      {t(wait.running ? 'trips.waiting' : 'trips.waited', {
-        duration: formats.duration(wait.minutes),
-      })}
+    <AppText role="timer" tone={isCounting ? 'amber' : 'muted'} bold={isCounting}>
+      {isEarly
+        ? t('trips.waitStarts', { time: formats.timeBeside(ride.pickupAt, now) })
+        : t(wait.running ? 'trips.waiting' : 'trips.waited', { duration })}
     </AppText>
   );
 }

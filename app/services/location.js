@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { AppState } from 'react-native';
 import { SECOND } from '../../rules/time';
 
 const FRESH_MS = 30 * SECOND;
@@ -9,8 +10,7 @@ async function isPermitted() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
-/** Where the device is, or null without permission. It can hang, so the caller limits the wait. */
-export async function locate() {
+async function findPosition() {
   if (!(await isPermitted())) return null;
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: FRESH_MS })) ??
@@ -20,4 +20,19 @@ export async function locate() {
       maximumAge: FRESH_MS,
     }));
   return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/**
+ * Where the device is, or null without permission. It can hang, so the caller limits the wait.
+ * Timers stop in the background, so a driver who taps and turns to their map ends the wait too.
+ */
+export function locate() {
+  let leaving;
+  return new Promise((resolve, reject) => {
+    leaving = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && resolve(null),
+    );
+    findPosition().then(resolve, reject);
+  }).finally(() => leaving.remove());
 }

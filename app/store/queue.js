@@ -10,9 +10,11 @@ export const queueSlice = createSlice({
   selectors: {
     selectWaiting: ({ waiting }) => waiting,
     selectRefused: ({ refused }) => refused,
+    selectHasUnstored: ({ waiting }) => waiting.some(({ isUnstored }) => isUnstored),
     selectUnsentCount: ({ waiting }) => waiting.filter(({ type }) => type !== 'seen').length,
   },
 });
 
 export const { queueChanged } = queueSlice.actions;
-export const { selectWaiting, selectRefused, selectUnsentCount } = queueSlice.selectors;
+export const { selectWaiting, selectRefused, selectHasUnstored, selectUnsentCount } =
+  queueSlice.selectors;

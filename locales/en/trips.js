@@ -20,11 +20,14 @@ export default {
   mark: 'Mark {{status}}',
   notYet: 'Not yet',
   unsent: 'Saved here, not sent yet',
+  unstored: 'Not sent yet, and this device has no room to save it. Keep the app open.',
+  waitStarts: 'Wait starts at {{time}}',
   waiting: 'Waiting {{duration}}',
   waited: 'Waited {{duration}}',
   directions: '{{label}}: {{address}}. Get directions',
   noMapApp: 'No map app could be opened.',
-  refused: 'Trip #{{number}}: your “{{what}}” at {{time}} was not applied. {{reason}}.',
+  refused: 'Trip #{{number}}: {{reason}}. Not applied: {{attempts}}.',
+  attempt: '“{{what}}” at {{time}}',
   ask: {
     complete: {
       title: 'Complete this trip?',

@@ -20,11 +20,14 @@ export default {
   mark: 'Marcar: {{status}}',
   notYet: 'Todavía no',
   unsent: 'Guardado aquí, aún sin enviar',
+  unstored: 'Aún no se ha enviado y no hay espacio para guardarlo. Mantén la app abierta.',
+  waitStarts: 'Inicio de la espera: {{time}}',
   waiting: 'Esperando {{duration}}',
   waited: 'Esperó {{duration}}',
   directions: '{{label}}: {{address}}. Cómo llegar',
   noMapApp: 'No se pudo abrir ninguna app de mapas.',
-  refused: 'Viaje #{{number}}: tu «{{what}}» de las {{time}} no se aplicó. {{reason}}.',
+  refused: 'Viaje #{{number}}: {{reason}}. Sin aplicar: {{attempts}}.',
+  attempt: '«{{what}}» ({{time}})',
   ask: {
     complete: {
       title: '¿Completar este viaje?',

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { FAULTS } from '../faults.js';
-import { ACCOUNT_MOVES, DRIVER_MOVES, OFFICE_MOVES } from '../moves.js';
-import { runSchedule } from '../schedule.js';
+import { EVENT_NAMES, runSchedule } from '../schedule.js';
 import { FATES } from '../world/network.js';
 import { stage } from './fixture.js';
 
@@ -15,7 +13,7 @@ test('no tap is lost, doubled or re-timed, and every view ends equal to the serv
     assert.deepEqual(problems, [], `npm run soak -- --seed ${seed}`);
     for (const line of trace) happened.add(line.split(' ').at(-1));
   }
-  const events = [FATES, FAULTS, DRIVER_MOVES, OFFICE_MOVES, ACCOUNT_MOVES].flatMap(Object.keys);
+  const events = [...EVENT_NAMES, ...Object.keys(FATES)];
   assert.deepEqual(
     events.filter((name) => !happened.has(name)),
     [],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { selectRefused, selectWaiting } from '../../app/store/queue.js';
+import { selectHasUnstored, selectRefused, selectWaiting } from '../../app/store/queue.js';
 import { lossDismissed, selectLostTrips } from '../../app/store/rides.js';
 import { selectMember } from '../../app/store/session.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
@@ -75,11 +75,12 @@ for (const [name, befall] of Object.entries(MISHAPS)) {
   });
 }
 
-test('a tap that no storage will take is still sent while the app runs', async (t) => {
-  const { network, disk, ride, tap, arrived } = await samsPhone(t);
+test('a tap that no storage will take says so, and is sent while the app runs', async (t) => {
+  const { app, network, disk, ride, tap, arrived } = await samsPhone(t);
   network.loseSignal();
   disk.capacity = 0;
   const made = [await tap(ride), await tap(ride)];
+  assert.ok(app.select(selectHasUnstored));
   network.hasSignal = true;
   await pass(MINUTE);
   assert.deepEqual(await arrived(), made);

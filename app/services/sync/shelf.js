@@ -6,7 +6,7 @@ const byPlace = (a, b) => a.place - b.place || (a.id < b.id ? -1 : 1);
 
 /**
  * An ordered set of items, each under a storage key of its own, so that two browser tabs never
- * overwrite each other's. What storage won't take is still kept for as long as the app runs.
+ * overwrite each other's. What storage won't take is kept while the app runs, marked `isUnstored`.
  */
 export function createShelf({ records, prefix, clock, onChange }) {
   const inTurn = createTurns();
@@ -15,10 +15,11 @@ export function createShelf({ records, prefix, clock, onChange }) {
   const unstored = new Map();
 
   async function sync() {
-    const changes = [...unstored];
-    for (const [id, item] of changes) {
+    const changes = new Map();
+    for (const [id, item] of unstored) {
       const storing = item ? records.write(prefix + id, item) : records.remove(prefix + id);
       await storing.then(() => unstored.delete(id), carryOn);
+      changes.set(id, item && unstored.has(id) ? { ...item, isUnstored: true } : item);
     }
     const stored = await records.readAll(prefix).catch(() => items);
     const byId = new Map([...stored.map((item) => [item.id, item]), ...changes]);
@@ -49,7 +50,7 @@ export function createShelf({ records, prefix, clock, onChange }) {
     amend: (id, changes) =>
       inTurn(async () => {
         const item = (await sync()).find((held) => held.id === id);
-        return item && put(id, { ...item, ...changes });
+        return item && put(id, { ...(unstored.get(id) ?? item), ...changes });
       }),
   };
 }

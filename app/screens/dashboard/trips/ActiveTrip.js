@@ -17,6 +17,7 @@ import { colors, space } from '../../../constants/theme';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
+import OpenReport from '../../ride/detail/OpenReport';
 import TripHeadline from './TripHeadline';
 
 /** The pinned card, from which a whole trip can be driven. */
@@ -39,6 +40,7 @@ export default function ActiveTrip({ ride }) {
         <TripHeadline ride={ride} />
         <WaitClock ride={ride} />
         <OfficeNews ride={ride} />
+        {ride.report && <OpenReport ride={ride} />}
       </Touch>
       <RouteStops ride={ride} />
       <Row wrap>
