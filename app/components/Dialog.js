@@ -1,8 +1,21 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../constants/theme';
 import AppText from './AppText';
 import Row from './Row';
+
+const IOS_DISMISSAL_MS = 100;
+
+/** iOS never shows a dialog that is presented while the one it replaces is being dismissed. */
+function useMayPresent() {
+  const [mayPresent, setMayPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setMayPresent(true), IOS_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return mayPresent;
+}
 
 /**
  * A centred dialog, open for as long as it is mounted. It is React Native's Modal rather than
@@ -13,6 +26,7 @@ export default function Dialog({ title, actions, onClose, scrolls = true, childr
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      visible={useMayPresent()}
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -13,19 +13,16 @@ export default function Screen({ fullWidth, children }) {
   const isAboveTabBar = Boolean(useContext(BottomTabBarHeightContext));
   const isFocused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView
-        edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
-        style={styles.page}
-      >
+    <SafeAreaView edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined} style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
         {isFocused && <OfflineBanner />}
         {isFocused && <NewReleaseBanner />}
         <View role="main" style={[styles.page, !fullWidth && styles.column]}>
           {isFocused && <DriverAlerts />}
           {children}
         </View>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
   );
 }
 

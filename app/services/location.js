@@ -5,8 +5,9 @@ import { SECOND } from '../../rules/time';
 const FRESH_MS = 30 * SECOND;
 
 async function isPermitted() {
-  const permission = await Location.getForegroundPermissionsAsync();
-  if (permission.status !== 'undetermined') return permission.granted;
+  const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  // Not `status`, which on Android reads "denied" once an "Only this time" has run out.
+  if (granted || !canAskAgain) return granted;
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 

@@ -38,6 +38,8 @@ export default function TextField({
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}
         cursorColor={colors.amber}
+        // iOS brings a field out from under the keyboard only if it doesn't scroll by itself.
+        scrollEnabled={false}
         onChangeText={onChange}
         onFocus={() => {
           setIsFocused(true);

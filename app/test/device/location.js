@@ -4,16 +4,23 @@ const AT_THE_TERMINAL = { lat: 40.6443, lng: -73.7823 };
 export const gps = {};
 
 beforeEach(() => {
-  Object.assign(gps, { status: 'undetermined', answer: 'granted', position: AT_THE_TERMINAL });
+  Object.assign(gps, {
+    status: 'undetermined',
+    canAskAgain: true,
+    answer: 'granted',
+    position: AT_THE_TERMINAL,
+  });
 });
 
 export const getForegroundPermissionsAsync = async () => ({
   status: gps.status,
   granted: gps.status === 'granted',
+  canAskAgain: gps.canAskAgain,
 });
 
 export const requestForegroundPermissionsAsync = jest.fn(async () => {
-  gps.status = await gps.answer;
+  gps.status = gps.answer;
+  gps.canAskAgain = gps.answer !== 'denied';
   return getForegroundPermissionsAsync();
 });
 
