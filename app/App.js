@@ -1,9 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashBoundary from './components/CrashBoundary';
 import { GestureRoot } from './components/motion';
 import { paperTheme } from './constants/theme';
 import ClientProvider from './context/ClientProvider';
+import CrashReporter from './context/CrashReporter';
 import Navigation from './screens/navigation/Navigation';
 
 export default function App() {
@@ -13,7 +15,10 @@ export default function App() {
         <ClientProvider>
           <PaperProvider theme={paperTheme}>
             <StatusBar style="light" />
-            <Navigation />
+            <CrashReporter />
+            <CrashBoundary>
+              <Navigation />
+            </CrashBoundary>
           </PaperProvider>
         </ClientProvider>
       </SafeAreaProvider>

@@ -25,6 +25,10 @@ const schema = {
     PUSH_GATEWAY_URL: webAddress,
     PUSH_IOS_TOPIC: { type: 'string', default: 'com.example.limodispatch' },
     SMS_GATEWAY_URL: webAddress,
+    SENTRY_WEB_DSN: optional(
+      '^https?://\\w+@[\\w.-]+(:\\d+)?/\\S+$',
+      'a DSN like https://key@sentry.example.com/1',
+    ),
     LOG_LEVEL: {
       enum: LOG_LEVELS,
       default: 'warn',

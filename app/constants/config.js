@@ -7,3 +7,6 @@ export const SERVER_URL = (
 ).replace(/\/+$/, '');
 
 export const HAS_MAP_KEY = Boolean(Constants.expoConfig?.extra?.maps?.[Platform.OS]);
+
+/** Empty when a phone build reports no crashes. The web app gets its DSN from the server. */
+export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN || '';

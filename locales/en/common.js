@@ -38,6 +38,11 @@ export default {
     dispatcher: 'Dispatcher',
     driver: 'Driver',
   },
+  crash: {
+    title: 'This screen stopped working',
+    hint: 'Your status updates are saved and still reach the office. A form you had not saved needs typing again. If this keeps happening, tell your company’s operator.',
+    reopen: 'Reopen the app',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

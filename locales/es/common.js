@@ -38,6 +38,11 @@ export default {
     dispatcher: 'Despachador',
     driver: 'Conductor',
   },
+  crash: {
+    title: 'Esta pantalla dejó de funcionar',
+    hint: 'Tus cambios de estado están guardados y llegarán a la oficina. Si no habías guardado un formulario, tendrás que escribirlo de nuevo. Si se repite, avisa al operador de tu empresa.',
+    reopen: 'Volver a abrir la app',
+  },
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribiste no se ha guardado.',

@@ -15,5 +15,6 @@ export default async function statusRoutes(app, { db, settings, mail }) {
     mapsKey: settings.GOOGLE_MAPS_WEB_KEY || null,
     push: Boolean(settings.PUSH_GATEWAY_URL),
     texts: Boolean(settings.SMS_GATEWAY_URL),
+    sentryDsn: settings.SENTRY_WEB_DSN || null,
   }));
 }
