@@ -1,4 +1,6 @@
 // The whole app, on a phone of fakes, against a real server.
+import assert from 'node:assert';
+import { inspect } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
@@ -16,9 +18,9 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** As if the app had been built with this `EXPO_PUBLIC_API_URL`. */
-export const buildWithAddress = (url) =>
-  jest.replaceProperty(jest.requireActual('../constants/config'), 'SERVER_URL', url);
+/** As if the app had been built with this value for one of the constants in config.js. */
+export const buildWith = (name, value) =>
+  jest.replaceProperty(jest.requireActual('../constants/config'), name, value);
 
 /**
  * Starts this test's server, with `environment` as its settings. Its company has an operator, a
@@ -29,7 +31,7 @@ export async function openFirm(environment) {
   const server = await spawnServer(require.resolve('../../server/cli'), place, { environment });
   stopServer = () => server.stop('SIGKILL').then(place.remove);
   network.leadTo(server.url);
-  buildWithAddress(network.url());
+  buildWith('SERVER_URL', network.url());
 
   const firm = await setUpFirm(server.url, server.setupToken);
   const [dispatcher, sam] = await Promise.all([
@@ -44,31 +46,44 @@ export const launch = () => render(<App />);
 /** Storage and the keychain stay as they are, for the next `launch`. */
 export const kill = () => screen.unmount();
 
-// In place of the whole element tree.
-const SAYING_WHAT_IS_SHOWN = {
-  onTimeout(error) {
-    const texts = screen.queryAllByText(/\w/).flatMap(({ children }) => children);
-    const words = texts.filter((text) => typeof text === 'string');
-    error.message = `${error.message.split('\n')[0]}\nThe screen shows: ${words.join(' | ')}`;
-    return error;
-  },
-};
-
-const find = (query) => waitFor(query, SAYING_WHAT_IS_SHOWN);
-
-/** Waits for text on the screen in front. */
-export const shown = (text) => find(() => screen.getAllByText(text)[0]);
-
-export const gone = (text) => find(() => expect(screen.queryAllByText(text).length).toBe(0));
-
-/** Waits until a control can be pressed, and presses it. Of several, the last is on top. */
-export async function press(name, role = 'button') {
-  const controls = await find(() => screen.getAllByRole(role, { name, disabled: false }));
-  fireEvent.press(controls.at(-1));
+function sayWhatIsShown({ message }) {
+  const texts = screen.queryAllByText(/\w/).flatMap(({ children }) => children);
+  const words = texts.filter((text) => typeof text === 'string');
+  return `${message}\nThe screen shows: ${words.join(' | ')}`;
 }
 
+/** Tries `attempt` until it stops throwing. */
+export async function eventually(attempt) {
+  try {
+    return await waitFor(attempt);
+  } catch (error) {
+    throw new Error(sayWhatIsShown(error));
+  }
+}
+
+// Not `findBy`, which prints the whole element tree. Of several matches, the last is on top.
+const find = (by, ...query) =>
+  eventually(
+    () => screen[`queryAllBy${by}`](...query).at(-1) ?? assert.fail(`No ${inspect(query)}`),
+  );
+
+/** Waits for text on the screen in front. */
+export const shown = (text) => find('Text', text);
+
+export const gone = (text) => eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+/** Waits until a control can be pressed, and presses it. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await find('Role', role, { name, disabled: false }));
+
 export const type = async (label, text) =>
-  fireEvent.changeText(await find(() => screen.getByLabelText(label)), text);
+  fireEvent.changeText(await find('LabelText', label), text);
+
+/** Picks from a dropdown, whose list is a window of its own under a hidden anchor. */
+export async function choose(label, option) {
+  await press(new RegExp(`^${label}: `));
+  fireEvent.press(await find('LabelText', option, { includeHiddenElements: true }));
+}
 
 export async function signIn({ email }) {
   await type('Email', email);

@@ -2,11 +2,14 @@
 import { configure } from '@testing-library/react-native';
 import './device/appState';
 import './device/display';
+import './device/hermes';
 import './device/layout';
 import './device/location';
 import './device/network';
 import './device/notifications';
 import './device/secureStore';
+import './device/sentry';
+import './device/timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,11 +32,12 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const logError = jest.spyOn(console, 'error');
+
 beforeEach(() => {
   // The server's answers arrive when they will, and not inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
-  jest.spyOn(console, 'error');
 });
 
-afterEach(() => expect(console.error).not.toHaveBeenCalled());
+afterEach(() => expect(logError).not.toHaveBeenCalled());

@@ -2,9 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import moment from 'moment-timezone';
 import { Platform, View } from 'react-native';
 
-export default function DatePicker(props) {
-  return <View testID="system picker" {...props} />;
-}
+export default jest.fn((props) => <View testID="system picker" {...props} />);
 
 /**
  * Chooses `YYYY-MM-DD` or `HH:mm` in the open picker. Like the system's, it shows the clock of
