@@ -1,8 +1,23 @@
-// Bundles the app for both phones, which catches imports that only the web accepts.
+// Bundles the app for both phones, which catches imports and syntax that only the web accepts.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
+
+const WEB_ONLY = /\/app\/(screens\/office\/(?!destinations\.js)|.*\.web\.js$)/;
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 
-run(`npx expo export --platform ios --platform android ${bytecode}`, { cwd: join(ROOT, 'app') });
+run(`npx expo export --platform ios --platform android --source-maps ${bytecode}`, {
+  cwd: join(ROOT, 'app'),
+});
+
+const exported = (path) => JSON.parse(readFileSync(join(ROOT, 'app/dist', path), 'utf8'));
+
+for (const [platform, { bundle }] of Object.entries(exported('metadata.json').fileMetadata)) {
+  const { sources } = exported(`${bundle}.map`);
+  assert(sources.includes('/app/App.js'), 'The source map names its files in an unknown way');
+  const strays = sources.filter((source) => WEB_ONLY.test(source));
+  assert.deepEqual(strays, [], `The ${platform} bundle holds web-only code: ${strays}`);
+}
