@@ -6,7 +6,7 @@ import { network } from './device/network';
 import { gone, kill, launch, launchAs, openFirm, press, pressAndroidBack, shown } from './phone';
 
 const propsOf = (type) =>
-  screen.UNSAFE_root.findAll((node) => node.type === type).map(({ props }) => props);
+  screen.UNSAFE_root.findAll((node) => node.type === type).map(({ props }) => ({ ...props }));
 
 const layOut = (element, width, height) =>
   act(() => element.props.onLayout({ nativeEvent: { layout: { width, height } } }));

@@ -1,4 +1,3 @@
-/* global URL */
 import { decimalsOf, majorUnits } from './money.js';
 
 // A browser's address bar encodes the braces.
