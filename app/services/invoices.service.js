@@ -1,10 +1,14 @@
+import { LIMITS } from '../../rules/limits';
 import { api } from '../store/api';
 import { pagedQuery } from './pagedQuery';
 
 const endpoints = api.injectEndpoints({
   endpoints: (build) => ({
     invoices: pagedQuery(build, 'invoices', (params) => ({ url: '/invoices', params })),
-    unbilled: pagedQuery(build, 'rides', (id) => ({ url: `/customers/${id}/unbilled` })),
+    unbilled: pagedQuery(build, 'rides', (id) => ({
+      url: `/customers/${id}/unbilled`,
+      params: { limit: LIMITS.invoiceLines },
+    })),
     invoice: build.query({
       query: (id) => ({ url: `/invoices/${id}` }),
       providesTags: ['business'],

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../../rules/limits';
@@ -16,12 +17,15 @@ import { itemsOf } from '../../../services/pagedQuery';
 import routeText from '../customers/routeText';
 import useWhileShown from '../useWhileShown';
 
+const SHOWN_AT_ONCE = 20;
+
 const describe = (ride) => `${ride.passengerName}: ${routeText(ride)}`;
 
 /** The customer's rides that are on no invoice and not among `lines`. Pressing one makes it a line. */
 export default function UnbilledRides({ customerId, lines, formats, onAdd }) {
   const { t } = useTranslation();
   const query = useUnbilledInfiniteQuery(customerId, useWhileShown());
+  const [shownCount, setShownCount] = useState(SHOWN_AT_ONCE);
   const taken = new Set(lines.map(({ reservationId }) => reservationId));
   const rides = itemsOf(query.data)?.filter(({ id }) => !taken.has(id));
   if (!rides) return <Loading error={query.error} onRetry={query.refetch} />;
@@ -35,6 +39,11 @@ export default function UnbilledRides({ customerId, lines, formats, onAdd }) {
     amount: formats.typed(ride.price.suggested),
   });
 
+  function showMore() {
+    if (rides.length <= shownCount) query.fetchNextPage();
+    setShownCount(shownCount + SHOWN_AT_ONCE);
+  }
+
   return (
     <FormSection title={t('invoices.unbilled')}>
       {completed.length > 1 && (
@@ -44,7 +53,7 @@ export default function UnbilledRides({ customerId, lines, formats, onAdd }) {
           onPress={() => onAdd(completed.map(lineFor).reverse())}
         />
       )}
-      {rides.map((ride) => (
+      {rides.slice(0, shownCount).map((ride) => (
         <Card key={ride.id} onPress={() => onAdd([lineFor(ride)])} style={styles.ride}>
           <Row>
             <StatusBadge status={ride.status} />
@@ -60,12 +69,12 @@ export default function UnbilledRides({ customerId, lines, formats, onAdd }) {
           </AppText>
         </Card>
       ))}
-      {query.hasNextPage ? (
+      {query.hasNextPage || rides.length > shownCount ? (
         <Button
           kind="text"
           label={t('invoices.earlierRides')}
           busy={query.isFetching}
-          onPress={() => query.fetchNextPage()}
+          onPress={showMore}
         />
       ) : (
         rides.length === 0 && <AppText tone="muted">{t('invoices.allBilled')}</AppText>
