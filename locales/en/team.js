@@ -116,6 +116,6 @@ export default {
     portBusy:
       'On Debian or Ubuntu, first stop the Caddy that apt starts: sudo systemctl stop caddy',
     wifiTitle: 'Only trying it out?',
-    wifi: 'Start the server like this instead, then open this page at the computer’s network address, such as http://192.168.1.20:4000. Phones on the same Wi-Fi can then reach it, unencrypted.',
+    wifi: 'Start the server like this instead, then open this page at the network address that it prints. Phones on the same Wi-Fi can then reach it, unencrypted.',
   },
 };

@@ -13,15 +13,15 @@ export default {
   hint: {
     always: 'Avisos incluso con la app cerrada',
     off: 'Sin avisos en este dispositivo. Las listas siguen actualizándose.',
-    undetermined: 'Actívalas para verlos también sobre otras apps.',
+    undetermined: 'Activa las notificaciones para ver los avisos también sobre otras apps.',
     denied: 'El permiso de notificaciones está denegado. Concédelo en los ajustes del teléfono.',
     denied_web:
       'El permiso de notificaciones está denegado. Concédelo en los ajustes del navegador para este sitio.',
     unsupported:
-      'Este navegador solo los muestra dentro de la app. Las notificaciones requieren una dirección HTTPS y, en un iPhone, Añadir a pantalla de inicio.',
+      'Este navegador solo muestra los avisos dentro de la app. Las notificaciones requieren una dirección HTTPS y, en un iPhone, añadir la app a la pantalla de inicio.',
   },
   allow: 'Activar notificaciones',
   hide: 'Ocultar avisos',
-  moreWaiting: '+{{count}} más',
-  channel: { trips: 'Viajes y reportes', progress: 'Avance de los conductores' },
+  moreWaiting: '{{count}} más',
+  channel: { trips: 'Viajes e incidencias', progress: 'Avance de los conductores' },
 };

@@ -117,6 +117,6 @@ export default {
       '3. Instala Caddy, un servidor web gratuito que obtiene el certificado por ti, y ejecútalo en otra terminal:',
     portBusy: 'En Debian o Ubuntu, detén antes el Caddy que inicia apt: sudo systemctl stop caddy',
     wifiTitle: '¿Solo quieres probar?',
-    wifi: 'Inicia el servidor así y abre esta página en la dirección de red de la computadora, por ejemplo http://192.168.1.20:4000. Los teléfonos de la misma red wifi podrán conectarse, sin cifrado.',
+    wifi: 'Inicia el servidor así y abre esta página en la dirección de red que muestre. Los teléfonos de la misma red wifi podrán conectarse, sin cifrado.',
   },
 };
