@@ -41,8 +41,9 @@ export default {
     confirmed: 'Cuando la oficina reserva un viaje o asigna una solicitud en línea.',
     changed: 'Un cambio de hora, dirección, vuelo, pasajero o vehículo.',
     cancelled: 'También si rechazas una solicitud en línea.',
-    on_the_way:
-      'Incluye el nombre del conductor. El SMS va al teléfono del pasajero, si el viaje lo tiene.',
+    on_the_way: 'Al cliente, con el nombre del conductor.',
+    on_the_way_text:
+      'Al teléfono del pasajero o, si no lo hay, al del cliente, con el nombre del conductor.',
     arrived: 'Lo mismo, cuando el conductor llega al punto de recogida.',
     unseen: 'Si a los cinco minutos no ha visto una asignación, un cambio o una cancelación.',
   },
