@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { scratchDatabase } from '../../testing/database.js';
 import { caller, PASSWORD, rideForm } from '../../testing/firm.js';
 import { startMailbox } from '../../testing/mailbox.js';
+import { eventually } from '../../testing/outbox.js';
 import { startServer } from '../../testing/server.js';
 import { openLive } from '../../testing/socket.js';
 import { openDatabase } from '../db/index.js';
@@ -12,7 +12,7 @@ import { needs } from '../http/guard.js';
 import { readSettings } from '../settings.js';
 import { createCast, useEveryRoute } from './routeTable.js';
 
-const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
+const SQLITE_ONLY = { skip: process.env.TEST_DATABASE_URL && 'needs SQLite’s pragmas' };
 
 async function loggedServer(t, options) {
   const lines = [];
@@ -67,14 +67,14 @@ test('a refused mail password is logged in words, without the password or the re
   const server = await loggedServer(t, { environment: { SMTP_URL: href } });
   const { operator } = await server.addFirm();
   await server.visitor.post('/auth/forgot', { email: operator.email });
-  while (server.errors().length === 0) await setTimeout(20);
+  await eventually(() => server.errors().length > 0);
   assert.equal(server.errors()[0].err.reason, 'The user name or password was refused.');
   assert.doesNotMatch(server.lines.join(''), /hunter2|@example/);
 });
 
 test(
   'a full disk is said once, nothing unsaved is acknowledged, and work resumes with room',
-  { skip: ON_POSTGRES },
+  SQLITE_ONLY,
   async (t) => {
     const server = await loggedServer(t);
     const { operator } = await server.addFirm();
@@ -105,7 +105,7 @@ test(
 
 test(
   'a database that takes no writes still renews tokens and serves rides',
-  { skip: ON_POSTGRES },
+  SQLITE_ONLY,
   async (t) => {
     const server = await loggedServer(t);
     const { operator } = await server.addFirm();

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { caller, firmDetails, rideForm, setUpFirm, signIn } from '../../testing/firm.js';
+import { eventually } from '../../testing/outbox.js';
 import { startPostgres } from '../../testing/postgres.js';
 import { openLive } from '../../testing/socket.js';
 import { installation } from './commands.js';
@@ -101,7 +101,7 @@ describe('two servers on one PostgreSQL database', { skip, timeout: 180_000 }, (
     assert.equal(meanwhile.body.code, 'server_error');
 
     for (const member of [operator, onWest]) {
-      while ((await member.call('GET', '/health')).status !== 200) await setTimeout(50);
+      await eventually(async () => (await member.call('GET', '/health')).status === 200);
     }
     await operator.post('/reservations', form);
     await assertArrive([...acknowledged, form.id], board, onWest);
