@@ -8,6 +8,8 @@ const TROUBLES = [
   [/^(EIO|EFBIG|SQLITE_IOERR)/, 'The disk failed to read or write. It may be full.'],
   [/^(EACCES|EPERM|EROFS|SQLITE_CANTOPEN|SQLITE_READONLY|42501)/, 'This user lacks permission.'],
   [/^ENOENT$/, 'There is no such file or folder.'],
+  [/^(EEXIST|ENOTDIR)$/, 'That is a file, not a folder.'],
+  [/^EISDIR$/, 'That is a folder, not a file.'],
   [/^(SQLITE_CORRUPT|SQLITE_NOTADB)/, DAMAGED],
   [/^SQLITE_BUSY/, 'Another program has locked the database.'],
   [/^EADDRINUSE$/, 'That port is already in use. Choose another with --port.'],
