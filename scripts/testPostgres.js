@@ -24,10 +24,14 @@ if (!args.some((arg) => arg.endsWith('.js'))) {
 
 if (!findPostgres()) installPostgres();
 const cluster = await startPostgres();
-const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...args], {
-  stdio: 'inherit',
-  env: { ...process.env, TEST_DATABASE_URL: cluster.url },
-});
+const tests = spawn(
+  process.execPath,
+  ['--test', '--test-concurrency=3', '--test-reporter=spec', ...args],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, TEST_DATABASE_URL: cluster.url },
+  },
+);
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill(signal));
 const [exitCode] = await once(tests, 'exit');
 await cluster.remove();
