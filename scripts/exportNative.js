@@ -1,10 +1,13 @@
 // Bundles the app for both phones, which catches imports and syntax that only the web accepts.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
-const WEB_ONLY = /\/app\/(screens\/office\/(?!destinations\.js)|.*\.web\.js$)/;
+// A file there that has a `.web.js` twin is the phone's empty stand-in for it.
+const isWebOnly = (source) =>
+  source.startsWith('/app/screens/office/') &&
+  !existsSync(join(ROOT, source.replace(/js$/, 'web.js')));
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
@@ -18,6 +21,6 @@ const exported = (path) => JSON.parse(readFileSync(join(ROOT, 'app/dist', path),
 for (const [platform, { bundle }] of Object.entries(exported('metadata.json').fileMetadata)) {
   const { sources } = exported(`${bundle}.map`);
   assert(sources.includes('/app/App.js'), 'The source map names its files in an unknown way');
-  const strays = sources.filter((source) => WEB_ONLY.test(source));
+  const strays = sources.filter(isWebOnly);
   assert.deepEqual(strays, [], `The ${platform} bundle holds web-only code: ${strays}`);
 }

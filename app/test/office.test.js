@@ -51,9 +51,9 @@ test('a dispatcher whose phone is in Tokyo books in New York time, and follows t
 
   await sam.setStatus(reservations[0], 'on_the_way');
   await sam.setStatus(reservations[0], 'waiting_at_pickup');
-  await shown(/^Waiting \d/);
+  await shown(/^Wait starts at/);
   await sam.setStatus(reservations[0], 'in_progress');
-  await gone(/^Waiting \d/);
+  await gone(/^Wait starts at/);
 
   await press('Reassign');
   await press(/Dana Cole/);
