@@ -1,8 +1,9 @@
+import { unescape } from 'node:querystring';
 import { createTransport } from 'nodemailer';
 
 /** Most mail providers only send as the address that signed in. */
 function usualSender({ SMTP_URL, PUBLIC_URL }) {
-  const login = decodeURIComponent(new URL(SMTP_URL).username);
+  const login = unescape(new URL(SMTP_URL).username);
   if (login.includes('@')) return login;
   return `dispatch@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
 }
