@@ -1,5 +1,7 @@
 // Far from the test company's New York, so that a time shown in the phone's zone is caught.
 process.env.TZ = 'Asia/Tokyo';
+// Under Node, axios would otherwise send the phone's requests to the machine's HTTP proxy.
+process.env.no_proxy = '127.0.0.1';
 
 const SCRIPTS = '\\.[jt]sx?$';
 const SHIPPED_UNCOMPILED = [
