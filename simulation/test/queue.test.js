@@ -6,6 +6,7 @@ import { selectMember, selectSession } from '../../app/store/session.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
 import { POSITION } from '../world/device.js';
 import { FATES } from '../world/network.js';
+import { pause } from '../world/stage.js';
 import { pass, samsPhone, until } from './fixture.js';
 
 async function secondTab({ device }) {
@@ -96,4 +97,21 @@ test('a hotel’s sign-in page is Offline, and a failing server is not', async (
   assert.equal(await connectionUnder(FATES.serverError), 'reconnecting');
   network.carriesSockets = true;
   assert.equal(await connectionUnder(FATES.delivered), 'live');
+});
+
+test('a tap that lands after its driver has signed in again doesn’t slip off the screen', async (t) => {
+  const { app, network, ride, sam, grantFor, shown, tap } = await samsPhone(t);
+  network.carriesSockets = false;
+  // The tap is sent before the sign-out, by the sign-out, and by the new sign-in.
+  const slowly = (deliver) => pause(5 * SECOND).then(deliver);
+  const fates = [slowly, slowly];
+  network.fateOf = ({ url }) =>
+    url.endsWith('/status') ? (fates.shift() ?? FATES.serverError) : FATES.delivered;
+  await tap(ride);
+  await pass(SECOND);
+  await until(app.client.signOut());
+  await pass(SECOND);
+  await until(app.client.signIn(await grantFor(sam)));
+  await pass(14 * SECOND);
+  assert.equal(shown(ride).status, 'on_the_way');
 });

@@ -20,11 +20,17 @@ test('no tap is lost, doubled or re-timed, and every view ends equal to the serv
   );
 });
 
-test('a schedule repeats from its seed, to the millisecond', async () => {
-  // The server draws its own ids, which addresses hold.
-  const course = async () =>
-    (await runSchedule(stage, 7)).trace.map((line) => line.replace(/[\da-f-]{36}|\?\S+/g, ''));
-  assert.deepEqual(await course(), await course());
+test('a schedule repeats from its seed to the millisecond, whatever ran before it', async () => {
+  async function coursesOf(seeds) {
+    const courses = {};
+    for (const seed of seeds) {
+      // The server draws its own ids, which addresses hold.
+      const { trace } = await runSchedule(stage, seed);
+      courses[seed] = trace.map((line) => line.replace(/[\da-f-]{36}|\?\S+/g, ''));
+    }
+    return courses;
+  }
+  assert.deepEqual(await coursesOf([1, 2, 3, 4]), await coursesOf([4, 3, 2, 1]));
 });
 
 const without = (field, path) => (message) =>

@@ -32,10 +32,13 @@ export async function createWorld(stage, seed, startsAt = AFTERNOON) {
       return app;
     },
 
-    /** Leaves nothing running that the next world on this stage would meet. */
+    /**
+     * Leaves nothing running, and takes whole minutes in all, so that every world meets the server's
+     * own timers at the same moments.
+     */
     async end() {
       for (const { apps } of devices) for (const app of apps) app.kill();
-      await stage.pass(MINUTE);
+      await stage.pass(2 * MINUTE - ((Date.now() - startsAt) % MINUTE));
     },
   };
 }

@@ -76,7 +76,15 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       farewells.delete(signIn.id);
       savedSignIns.remove(signIn.id).catch(carryOn);
     }
-    const farewell = createFarewell({ ...device, signIn, authorize, send: sendUnseen, onDone });
+    const isBack = () => current?.signIn.memberId === signIn.memberId;
+    const farewell = createFarewell({
+      ...device,
+      signIn,
+      authorize,
+      send: sendUnseen,
+      isBack,
+      onDone,
+    });
     farewells.set(signIn.id, farewell);
     farewell.wake();
   }

@@ -57,7 +57,8 @@ export function createQueue({
       if (!isFinalRefusal(error)) throw error;
       if (type !== 'seen') await refused.add({ ...item, message: error.message });
     }
-    await waiting.remove(item.id);
+    // After a stop nobody took in the answer, so whoever goes on must ask again.
+    if (!isStopped) await waiting.remove(item.id);
   }
 
   // Another tab, or this member's earlier sign-in, may be working on the same shelves.
