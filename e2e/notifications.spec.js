@@ -30,15 +30,17 @@ async function trayOf(page) {
     watch,
     raised: () => raised,
     showing: () => worker.evaluate(async () => (await self.registration.getNotifications()).length),
+    /** Resolves with the address that it would open, if no tab has the app. */
     tap: (title) =>
       worker.evaluate(async (wanted) => {
         const notifications = await self.registration.getNotifications();
         const notification = notifications.find((it) => it.title === wanted);
-        // Only a real tap may bring a window to the front.
-        const waitUntil = (opening) => opening.catch(() => {});
-        self.dispatchEvent(
-          Object.assign(new Event('notificationclick'), { notification, waitUntil }),
-        );
+        // Only a real tap may open a window or bring one to the front.
+        self.clients.openWindow = async (address) => String(address);
+        return new Promise((waitUntil) => {
+          const tap = Object.assign(new Event('notificationclick'), { notification, waitUntil });
+          self.dispatchEvent(tap);
+        }).catch(() => null);
       }, title),
   };
 }
@@ -83,15 +85,21 @@ test('acceptance check 9: a new pickup time notifies the driver and shows in the
 
   await button(phone, 'Show Sign').click();
   await expect(phone).toHaveURL(/sign$/);
+  await phone.evaluate(() => {
+    navigator.vibrate = () => (window.hasBuzzed = true);
+  });
   await firm.dispatcher.edit(ride, { signText: 'Lindqvist' });
-  await expect(shown(phone, 'Lindqvist', { exact: true }).first()).toBeVisible();
+  await expect.poll(() => phone.evaluate(() => window.hasBuzzed)).toBe(true);
   await expect(phone.getByRole('alert')).toHaveCount(0);
   await phone.goBack();
   await expect(phone.getByRole('alert')).toContainText('Trip changed: sign now Lindqvist');
   expect(tray.raised()).toEqual([TRIP_CHANGED]);
 });
 
-test('with two tabs open, each notice shows once', async ({ firm, open }) => {
+test('with two tabs open each notice shows once, and with none a tap opens its trip', async ({
+  firm,
+  open,
+}) => {
   const first = await open(firm.sam, { ...PHONE, ...ALLOWED });
   const tray = await trayOf(first);
   const second = await first.context().newPage();
@@ -105,6 +113,10 @@ test('with two tabs open, each notice shows once', async ({ firm, open }) => {
   await first.close();
   await firm.dispatcher.edit(rides[0], { pickupAt: QUARTER_PAST });
   await expect.poll(tray.raised).toEqual([NEW_TRIP, NEW_TRIP, NEW_TRIP, TRIP_CHANGED]);
+
+  await second.goto('about:blank');
+  await second.goto(await tray.tap(TRIP_CHANGED));
+  await expect(second.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
 });
 
 test('field case 4: the next driver on a phone gets none of the last one’s notifications', async ({
@@ -143,4 +155,23 @@ test('with permission denied, Settings has the hint and the app alerts by itself
   await phone.getByRole('alert').getByRole('button', { name: NEW_TRIP }).click();
   await expect(phone.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
   await expect(phone.getByRole('alert')).toHaveCount(0);
+});
+
+test('a burst of taps reaches the office as a count, while a report comes at once', async ({
+  firm,
+  open,
+}) => {
+  const rides = await Promise.all(
+    Array.from({ length: 20 }, () => firm.dispatcher.book({ driverId: firm.sam.id })),
+  );
+  const board = await open(firm.dispatcher, { ...DESKTOP, ...ALLOWED });
+  const tray = await trayOf(board);
+  await board.clock.install();
+  await Promise.all(rides.map((ride) => firm.sam.setStatus(ride, 'on_the_way')));
+  await firm.sam.post(`/reservations/${rides[0].id}/report`, { id: 'r', kind: 'breakdown' });
+  await expect.poll(tray.raised).toContain('Sam Whitaker: Breakdown');
+  const single = tray.raised().length - 1;
+  expect(single).toBeLessThanOrEqual(5);
+  await board.clock.fastForward('01:00');
+  await expect.poll(tray.raised).toContain(`${20 - single} more driver updates`);
 });

@@ -10,9 +10,12 @@ export const alertsSlice = createSlice({
   initialState: { permission: null, reachesClosedApp: null, inApp: [] },
   reducers: {
     alertingChanged: (alerts, { payload }) => ({ ...alerts, ...payload }),
-    // Routine news waits behind the rest, and only the latest of it.
+    // Routine news gives way to any that follows it, and other news to more of the same ride.
     inAppAlertAdded(alerts, { payload: notice }) {
-      alerts.inApp = [...alerts.inApp.filter((waiting) => !isRoutine(waiting)), notice];
+      const givesWay = (waiting) =>
+        isRoutine(waiting) ||
+        (!isRoutine(notice) && waiting.reservationId === notice.reservationId);
+      alerts.inApp = [...alerts.inApp.filter((waiting) => !givesWay(waiting)), notice];
     },
     inAppAlertsClosed(alerts, { payload: ids }) {
       alerts.inApp = alerts.inApp.filter(({ id }) => !ids.includes(id));

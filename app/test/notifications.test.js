@@ -21,8 +21,6 @@ const bannersAre = (...titles) => waitFor(() => expect(tray.banners).toEqual(tit
 
 let gorush;
 
-beforeEach(() => jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {}));
-
 afterEach(() => gorush?.stop());
 
 async function firmWithGateway() {

@@ -1,6 +1,8 @@
 // expo-notifications, and the system's tray behind it.
 import { act } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, Vibration } from 'react-native';
+
+Vibration.vibrate = jest.fn();
 
 const tokenListeners = new Set();
 const tapListeners = new Set();
