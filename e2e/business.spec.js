@@ -5,6 +5,7 @@ import { inHours } from '../testing/firm.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startSmsGateway } from '../testing/smsGateway.js';
 import { test as base, button, DESKTOP, expect, PHONE, shown } from './fixtures.js';
+import { choose, driveTrip, fill, row, tab } from './steps.js';
 
 const standIn =
   (start) =>
@@ -26,18 +27,7 @@ const test = base.extend({
     }),
 });
 
-const field = (page, label) =>
-  page.getByLabel(label, { exact: true }).and(page.locator('input:visible, textarea:visible'));
-const press = (page, name) => page.getByRole('button', { name }).click();
-
-async function fill(page, values) {
-  for (const [label, text] of Object.entries(values)) await field(page, label).last().fill(text);
-}
-
-async function choose(page, label, name) {
-  await press(page, `${label}:`);
-  await page.getByRole('menuitem', { name }).click();
-}
+const press = (page, name) => row(page, name).click();
 
 async function saveDialog(page, values) {
   await fill(page, values);
@@ -58,7 +48,7 @@ test('the whole business: quote, booking, dispatch, notices, invoice and payment
 }) => {
   await firm.operator.put('/message-settings', { email: ['confirmed'], text: ['on_the_way'] });
   const [office, phone] = await Promise.all([open(firm.operator, DESKTOP), open(firm.sam, PHONE)]);
-  const goToTab = (name) => office.getByRole('tab', { name }).click();
+  const goToTab = (name) => tab(office, name).click();
 
   await test.step('the operator sets rates and opens the booking page', async () => {
     await goToTab('Settings');
@@ -117,15 +107,9 @@ test('the whole business: quote, booking, dispatch, notices, invoice and payment
   });
 
   await test.step('the driver completes it, and the customer is texted', async () => {
-    await button(phone, 'Mark On The Way').click();
-    await expect
-      .poll(() => gateway.textsTo('+19175550123').join())
-      .toContain('Sam Whitaker, is on the way');
-    for (const step of ['Waiting At Pickup', 'In Progress', 'Completed']) {
-      await button(phone, `Mark ${step}`).click();
-    }
-    await button(phone, 'Complete trip').click();
-    await expect(office.getByRole('button', { name: /Amara Okafor.*Completed/ })).toBeVisible();
+    const texts = () => gateway.textsTo('+19175550123').join();
+    await driveTrip(phone, () => expect.poll(texts).toContain('Sam Whitaker, is on the way'));
+    await expect(row(office, /Amara Okafor.*Completed/)).toBeVisible();
   });
 
   await test.step('the office issues the invoice and emails it', async () => {
@@ -138,7 +122,7 @@ test('the whole business: quote, booking, dispatch, notices, invoice and payment
     await expect(shown(office, '$172.02')).toBeVisible();
     await button(office, 'Issue invoice').click();
     await button(office, 'Email invoice').click();
-    await expect(field(office, 'Email')).toHaveValue('amara@example.com');
+    await expect(office.getByLabel('Email', { exact: true })).toHaveValue('amara@example.com');
     await button(office, 'Send').click();
   });
 
@@ -177,7 +161,7 @@ test('a dispatcher books a known customer, prices the ride, and undoes a wrong p
     'Customer name': 'ines',
   });
   await page.getByRole('menuitem', { name: 'Inés Duarte' }).click();
-  await expect(field(page, 'Customer email')).toHaveValue('ines@example.com');
+  await expect(page.getByLabel('Customer email')).toHaveValue('ines@example.com');
   await button(page, 'Save').click();
   await button(page, 'Set price').click();
   await saveDialog(page, { 'Price (JPY)': '12,000' });

@@ -9,10 +9,10 @@ export const row = (page, name) => page.getByRole('button', { name });
 /** Everything that the browser keeps for the app, as text. */
 export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
-/** Types each value into the visible field of that label. */
+/** Types each value into the last visible field of that label. */
 export async function fill(page, values) {
   for (const [label, value] of Object.entries(values))
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
 }
 
 export async function choose(page, label, option) {

@@ -116,5 +116,6 @@ export const isForDriver = (kind) => KINDS[kind].to === 'driver';
 export function addressesFor(kind, ride, person) {
   if (isForDriver(kind)) return { email: person.email, text: person.phone };
   const phone = (KINDS[kind].to === 'passenger' && ride.passengerPhone) || ride.customerPhone;
-  return { email: ride.customerEmail || person?.email, text: phone };
+  const usualEmail = person?.emailFromVisitor ? '' : person?.email;
+  return { email: ride.customerEmail || usualEmail, text: phone };
 }

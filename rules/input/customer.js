@@ -10,7 +10,14 @@ const entries = {
   optedOut: v.boolean(),
 };
 
-export const BLANK_CUSTOMER = { name: '', phone: '', email: '', notes: '', optedOut: false };
+export const BLANK_CUSTOMER = {
+  name: '',
+  phone: '',
+  email: '',
+  emailFromVisitor: false,
+  notes: '',
+  optedOut: false,
+};
 
 export const customerChangeInput = v.partial(v.object(entries));
 

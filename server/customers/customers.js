@@ -4,7 +4,7 @@ import { fold } from '../../rules/text.js';
 import { columnSlots, prepared } from '../db/prepared.js';
 
 const SORT_NAME_LENGTH = 60;
-const DETAILS = ['name', 'phone', 'email', 'notes', 'optedOut'];
+const DETAILS = ['name', 'phone', 'email', 'emailFromVisitor', 'notes', 'optedOut'];
 const STORED = [...DETAILS, 'sortName', 'words', 'phoneKey'];
 
 export const selectCustomers = (db, companyId) =>
@@ -13,7 +13,11 @@ export const selectCustomers = (db, companyId) =>
     .select(['id', ...DETAILS])
     .where('customers.companyId', '=', companyId);
 
-export const customerFrom = (row) => ({ ...row, optedOut: Boolean(row.optedOut) });
+export const customerFrom = (row) => ({
+  ...row,
+  emailFromVisitor: Boolean(row.emailFromVisitor),
+  optedOut: Boolean(row.optedOut),
+});
 
 function finder(build) {
   const select = prepared((db, $) => build(selectCustomers(db, $.companyId), $.value));
@@ -38,7 +42,7 @@ const keyOf = (phone, { country }) => phoneKey(phone, country) || null;
 export const customerWithPhone = (db, company, phone) =>
   findByPhoneKey(db, company.id, keyOf(phone, company));
 
-/** `{id, name, phone, email, notes, optedOut}`. One who has `optedOut` wants no emails or texts. */
+/** A customer who has `optedOut` wants no emails or texts. */
 export const customerOfRide = (db, { companyId, number }) =>
   findByRideNumber(db, companyId, number);
 
@@ -48,6 +52,7 @@ function columnsOf(customer, company) {
   return {
     ...customer,
     companyId: company.id,
+    emailFromVisitor: Number(customer.emailFromVisitor),
     optedOut: Number(customer.optedOut),
     sortName: [...fold(name)].slice(0, SORT_NAME_LENGTH).join(''),
     words: ` ${[...new Set(words)].join(' ')}`,

@@ -71,10 +71,21 @@ async function customerFor(transaction, before, ride, pickedId) {
   }
 
   const known = named ?? (isKept('name') && current);
-  if (!known)
-    return insertCustomer(transaction, { ...BLANK_CUSTOMER, ...contact, id: randomUUID() });
-  // Anyone can type anyone's number into the booking page.
-  return ride.bookedOnline ? known : complete(transaction, known, contact);
+  // Anyone can type anyone's number into the booking page, so the office's word outranks a visitor's.
+  const emailFromVisitor = ride.bookedOnline;
+  if (!known) {
+    return insertCustomer(transaction, {
+      ...BLANK_CUSTOMER,
+      ...contact,
+      emailFromVisitor,
+      id: randomUUID(),
+    });
+  }
+  if (ride.bookedOnline) return known;
+  if (known.emailFromVisitor && contact.email) {
+    return updateCustomer(transaction, { ...known, email: contact.email, emailFromVisitor });
+  }
+  return complete(transaction, known, contact);
 }
 
 /** Finds or creates the customer of a ride saved from `input`. `before` is null for a new ride. */

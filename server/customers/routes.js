@@ -59,7 +59,8 @@ export default async function customerRoutes(app, { db, log }) {
     const result = await log.write(company.id, async (transaction) => {
       const customer = await findCustomer(transaction.db, company.id, params.id);
       if (!customer) return refuse('not_found');
-      return save(transaction, { ...customer, ...changes }, updateCustomer);
+      const emailFromVisitor = customer.emailFromVisitor && !changes.email;
+      return save(transaction, { ...customer, ...changes, emailFromVisitor }, updateCustomer);
     });
     return accepted(result);
   });

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { addressesFor } from '../../rules/messages.js';
 import { bookingForm, RATES } from '../../testing/billing.js';
 import { inHours } from '../../testing/firm.js';
+import { customerOfRide } from '../customers/customers.js';
 import { assertRefused, serverForFile } from './fixture.js';
 
 const server = await serverForFile();
@@ -110,6 +112,18 @@ test('a visitor who types a customer’s number or id changes nothing of theirs'
   await book({ customerPhone: '', customerId: customer.id });
   assert.deepEqual(await operator.get(`/customers/${customer.id}`), customer);
   assert.equal((await operator.get(`/customers/${customer.id}/rides`)).reservations.length, 2);
+});
+
+test('a visitor’s email gets no news of the office’s rides for that number, until the office uses it', async () => {
+  const { operator, book } = await openFirm();
+  const customerEmail = 'first@example.com';
+  await book({ customerEmail });
+  const ride = await operator.book();
+  const recipient = async () =>
+    addressesFor('confirmed', ride, await customerOfRide(server.db, ride)).email;
+  assert.equal(await recipient(), '');
+  await operator.book({ customerEmail });
+  assert.equal(await recipient(), customerEmail);
 });
 
 test('one visitor can book 20 rides an hour', async () => {

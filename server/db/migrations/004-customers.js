@@ -13,6 +13,7 @@ export async function up({ schema }, { text, keyedOnly }) {
       .addColumn('name', text, required)
       .addColumn('phone', text, required)
       .addColumn('email', text, required)
+      .addColumn('emailFromVisitor', 'integer', required)
       .addColumn('optedOut', 'integer', required)
       .addColumn('notes', text, required)
       .addPrimaryKeyConstraint('customersKey', ['companyId', 'sortName', 'id'])
