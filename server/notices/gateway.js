@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { SECOND } from '../../rules/time.js';
 import { sendFailure } from './sender.js';
 
@@ -11,7 +12,7 @@ export const GATEWAY_LEASE_MS = 30 * SECOND;
  */
 export function createGatewayCall(address) {
   const { origin, pathname, username, password } = new URL(address);
-  const login = Buffer.from(decodeURIComponent(`${username}:${password}`)).toString('base64');
+  const login = Buffer.from(unescape(`${username}:${password}`)).toString('base64');
   const headers = {
     'content-type': 'application/json',
     ...(username && { authorization: `Basic ${login}` }),

@@ -30,7 +30,10 @@ export default class PushService {
       this.#registration.stop,
       this.#inbox.stop,
       client.onNotices((notices) => this.#inbox.receive(this.#withoutPushed(notices))),
-      notifier.onPush((notice) => notice.memberId === memberId && this.fire(notice)),
+      // An app in front counts a burst for itself.
+      notifier.onPush((notice) => {
+        if (notice.memberId === memberId && notice.kind !== 'burst') this.fire(notice);
+      }),
       onAppState((state) => {
         if (state !== 'active') return;
         this.#inFrontSince = Date.now();
