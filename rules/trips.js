@@ -37,12 +37,16 @@ export const activeTripOf = (trips, periods) =>
 /** Rides in pickup order, either way, with each day's date put before its rides. */
 export function withDayHeadings(rides, timezone) {
   let [start, end] = ['', ''];
-  return rides.flatMap((ride) => {
-    if (ride.pickupAt >= start && ride.pickupAt < end) return [ride];
-    const day = dayOf(ride.pickupAt, timezone);
-    [start, end] = [startOfDay(day, timezone), endOfDay(day, timezone)];
-    return [day, ride];
-  });
+  const rows = [];
+  for (const ride of rides) {
+    if (ride.pickupAt < start || ride.pickupAt >= end) {
+      const day = dayOf(ride.pickupAt, timezone);
+      [start, end] = [startOfDay(day, timezone), endOfDay(day, timezone)];
+      rows.push(day);
+    }
+    rows.push(ride);
+  }
+  return rows;
 }
 
 /** What to ask before the driver's next tap, and `about` which ride; null for most taps. */

@@ -1,8 +1,7 @@
-import { useCallback, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 import { selectRides } from '../store/shownRides';
 import { useCompany } from './account.service';
-import { useNow } from './clock.service';
 import { useDrivers } from './team.service';
 
 // The pause grows with the fleet: none to speak of for 200 rides, a quarter second for 10,000.
@@ -31,19 +30,12 @@ export function usePacedRides() {
   return useSyncExternalStore(subscribe, () => selectRides(store.getState()));
 }
 
-/** What the board's rules need to know besides the rides. */
+/** What the board's rules need to know of the company. */
 export function useBoardFacts() {
   const { timezone, leadMinutes } = useCompany();
   const drivers = useDrivers();
-  // A tick redraws every row, which React can then spread over several frames.
-  const now = useDeferredValue(useNow());
   return useMemo(
-    () => ({
-      now,
-      timezone,
-      leadMinutes,
-      driverIds: drivers && new Set(drivers.map(({ id }) => id)),
-    }),
-    [now, timezone, leadMinutes, drivers],
+    () => ({ timezone, leadMinutes, driverIds: drivers && new Set(drivers.map(({ id }) => id)) }),
+    [timezone, leadMinutes, drivers],
   );
 }

@@ -10,11 +10,22 @@ function onForegroundChange(listener) {
   return () => subscription.remove();
 }
 
+/** Ticks fall on the same instants for everyone, so that no two parts of a screen disagree. */
 function onTick(listener) {
-  const timer = setInterval(listener, TICK_MS);
+  let timer;
+  function awaitTick() {
+    timer = setTimeout(
+      () => {
+        awaitTick();
+        listener();
+      },
+      TICK_MS - (Date.now() % TICK_MS),
+    );
+  }
+  awaitTick();
   const stopListening = onForegroundChange(listener);
   return () => {
-    clearInterval(timer);
+    clearTimeout(timer);
     stopListening();
   };
 }

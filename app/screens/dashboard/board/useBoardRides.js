@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { boardOf } from '../../../../rules/board';
 import { addDays } from '../../../../rules/time';
 import { usePacedRides } from '../../../services/board.service';
+import { useNow } from '../../../services/clock.service';
 import { useRideLists } from '../../../services/rides.service';
 import { boardQueries } from '../../../services/sync/standingLists';
 
@@ -26,6 +27,7 @@ function useSearch(q, today) {
 /** The view's rides as `boardOf` gives them, or a search's, and how far they have loaded. */
 export default function useBoardRides({ today, days, filter, driverId, query }, facts) {
   const rides = usePacedRides();
+  const now = useNow();
   const standing = useRideLists(boardQueries(today));
   const period = useRideLists([
     ...days.map((date) => ({ date })),
@@ -37,8 +39,8 @@ export default function useBoardRides({ today, days, filter, driverId, query }, 
   const search = useSearch(query, today);
 
   const board = useMemo(
-    () => boardOf([...rides.values()], { days, filter, driverId }, facts),
-    [rides, days, filter, driverId, facts],
+    () => boardOf([...rides.values()], { days, filter, driverId }, { ...facts, now }),
+    [rides, days, filter, driverId, facts, now],
   );
   const found = useMemo(
     () => search.ids?.flatMap((id) => rides.get(id) ?? []),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { waitOf } from '../../../../rules/wait';
+import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
 import useWarnings from '../../ride/useWarnings';
 
@@ -8,7 +9,7 @@ import useWarnings from '../../ride/useWarnings';
 export default function useRideWords(ride, facts, clash) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const wait = waitOf(ride, facts.now);
+  const wait = waitOf(ride, useNow());
   const [warning, ...others] = useWarnings(ride, facts, clash);
   return {
     time: formats.time(ride.pickupAt),

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** A row is a ride, or the date that heads a day's rides. */
 export const keyOf = (row) => row.id ?? row;
@@ -19,7 +19,8 @@ function anchorOf(list, shown, next, hoveredId) {
   ];
   for (const row of candidates) {
     const index = next.findIndex((other) => isSamePlace(row, other));
-    if (index >= 0) return { index, depth: list.getLayout(shown.indexOf(row)).y - offset };
+    if (index >= 0)
+      return { rows: next, index, depth: list.getLayout(shown.indexOf(row)).y - offset };
   }
   return null;
 }
@@ -34,7 +35,7 @@ export default function useSteadyRows(listRef, rows, isHeld) {
   const hoveredId = useRef(null);
   const anchor = useRef(null);
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     const firstMoved = shown.findIndex((row, index) => !isSamePlace(row, rows[index]));
     if (firstMoved < 0 && shown.length === rows.length) return;
     const list = listRef.current;
@@ -46,10 +47,10 @@ export default function useSteadyRows(listRef, rows, isHeld) {
   }, [listRef, rows, shown, isHeld]);
 
   const onLaidOut = useCallback(() => {
-    if (!anchor.current) return;
+    const list = listRef.current;
+    if (!anchor.current || anchor.current.rows !== list.props.data) return;
     const { index, depth } = anchor.current;
     anchor.current = null;
-    const list = listRef.current;
     list.scrollToOffset({ offset: list.getLayout(index).y - depth, animated: false });
   }, [listRef]);
 
