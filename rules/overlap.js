@@ -40,7 +40,9 @@ export function doubleBookings(rides) {
   const clashes = new Map();
   for (const schedule of schedules.values()) {
     let lastToEnd = null;
-    for (const booking of schedule.sort((a, b) => a.span.start - b.span.start)) {
+    for (const booking of schedule.sort(
+      (a, b) => a.span.start - b.span.start || a.ride.number - b.ride.number,
+    )) {
       if (lastToEnd && intersect(lastToEnd.span, booking.span))
         clashes.set(booking.ride.id, lastToEnd.ride).set(lastToEnd.ride.id, booking.ride);
       if (!lastToEnd || booking.span.end > lastToEnd.span.end) lastToEnd = booking;

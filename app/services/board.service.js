@@ -7,7 +7,7 @@ import { useDrivers } from './team.service';
 // The pause grows with the fleet: none to speak of for 200 rides, a quarter second for 10,000.
 const RIDES_PER_MS_OF_PAUSE = 40;
 
-/** As `useRides`, for a caller that goes through all of them: a burst of changes redraws it once. */
+/** Every ride that the device knows of, by id. A burst of changes redraws the caller once. */
 export function usePacedRides() {
   const store = useStore();
   const subscribe = useCallback(

@@ -3,15 +3,16 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { boardOf, daysFrom, FILTERS } from '../board.js';
 import { STATUSES } from '../status.js';
-import { addDays } from '../time.js';
+import { createSurvey } from '../survey.js';
+import { addDays, MINUTE } from '../time.js';
 import { anyRides, FACTS, holds, rideIn } from './boardRides.js';
 
 const TODAY = '2030-06-20';
 
-const numbersOn = (rides, view) =>
-  boardOf(rides, { days: [TODAY], filter: 'all', ...view }, FACTS).listed.map(
-    ({ number }) => number,
-  );
+const boardFor = (rides, view) =>
+  boardOf(createSurvey()(rides, FACTS), { days: [TODAY], filter: 'all', ...view });
+
+const numbersOn = (rides, view) => boardFor(rides, view).listed.map(({ number }) => number);
 
 const anyView = fc.record({
   days: fc
@@ -37,7 +38,7 @@ test('today has earlier unfinished rides on top and the next six hours; another 
 
 test('each chip counts what it lists, and the statuses add up to All', () => {
   holds(anyRides, anyView, fc.constantFrom(...FILTERS), (rides, view, filter) => {
-    const { counts } = boardOf(rides, { ...view, filter: 'all' }, FACTS);
+    const { counts } = boardFor(rides, view);
     assert.equal(numbersOn(rides, { ...view, filter }).length, counts[filter]);
     assert.equal(
       STATUSES.reduce((sum, status) => sum + counts[status], 0),
@@ -52,5 +53,26 @@ test('the same rides need attention whatever date is shown', () => {
       numbersOn(rides, { filter: 'attention', days }),
       numbersOn(rides, { filter: 'attention' }),
     );
+  });
+});
+
+test('a survey that is kept up says the same as a new one, whatever changes', () => {
+  const anyChange = fc.record({
+    copies: anyRides,
+    changed: fc.array(fc.nat(12), { maxLength: 3 }),
+    dropped: fc.nat(30),
+    minutes: fc.constantFrom(0, 0, 45),
+  });
+  holds(anyRides, fc.array(anyChange), (first, changes) => {
+    const survey = createSurvey();
+    const known = new Map(first.map((ride) => [ride.number, ride]));
+    let facts = FACTS;
+    for (const { copies, changed, dropped, minutes } of changes) {
+      for (const copy of copies) if (changed.includes(copy.number)) known.set(copy.number, copy);
+      known.delete(dropped);
+      if (minutes) facts = { ...facts, now: facts.now + minutes * MINUTE };
+      const rides = [...known.values()];
+      assert.deepEqual(survey(rides, facts), createSurvey()(rides, facts));
+    }
   });
 });

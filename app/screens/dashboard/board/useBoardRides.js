@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { boardOf } from '../../../../rules/board';
+import { createSurvey } from '../../../../rules/survey';
 import { addDays } from '../../../../rules/time';
 import { usePacedRides } from '../../../services/board.service';
 import { useNow } from '../../../services/clock.service';
@@ -24,10 +25,17 @@ function useSearch(q, today) {
   return { ...(reachesPast ? past : coming), ids };
 }
 
+function useSurvey(rides, companyFacts) {
+  const [survey] = useState(createSurvey);
+  const now = useNow();
+  const facts = useMemo(() => ({ ...companyFacts, now }), [companyFacts, now]);
+  return useMemo(() => survey([...rides.values()], facts), [survey, rides, facts]);
+}
+
 /** The view's rides as `boardOf` gives them, or a search's, and how far they have loaded. */
 export default function useBoardRides({ today, days, filter, driverId, query }, facts) {
   const rides = usePacedRides();
-  const now = useNow();
+  const surveyed = useSurvey(rides, facts);
   const standing = useRideLists(boardQueries(today));
   const period = useRideLists([
     ...days.map((date) => ({ date })),
@@ -39,8 +47,8 @@ export default function useBoardRides({ today, days, filter, driverId, query }, 
   const search = useSearch(query, today);
 
   const board = useMemo(
-    () => boardOf([...rides.values()], { days, filter, driverId }, { ...facts, now }),
-    [rides, days, filter, driverId, facts, now],
+    () => ({ ...boardOf(surveyed, { days, filter, driverId }), clashes: surveyed.clashes }),
+    [surveyed, days, filter, driverId],
   );
   const found = useMemo(
     () => search.ids?.flatMap((id) => rides.get(id) ?? []),
