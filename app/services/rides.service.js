@@ -3,13 +3,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { api } from '../store/api';
 import { selectIsOffline } from '../store/connection';
 import { listKeyOf, selectList } from '../store/lists';
-import { selectRide, selectRides } from '../store/shownRides';
+import { selectRide } from '../store/shownRides';
 import { useClient } from './client';
 
 const OFFLINE = { code: 'unreachable' };
-
-/** Every ride that the device knows of, by id. Screens pick out the ones they show. */
-export const useRides = () => useSelector(selectRides);
 
 /**
  * Keeps these queries' rides in the store for as long as the caller is mounted. `ids`, `hasMore`

@@ -1,6 +1,7 @@
 // Plain reducers rather than Immer's drafts, which would walk a whole day's rides at every tap.
 import { createAction } from '@reduxjs/toolkit';
 import { isFinished } from '../../rules/status.js';
+import LayeredMap from './LayeredMap.js';
 
 /** The one way in, for `{reservations, removed}` from a list, a reply, a poll or the socket. */
 export const ridesReceived = createAction('rides/received');
@@ -17,7 +18,7 @@ export const lossDismissed = createAction('rides/lossDismissed');
 export const lossesRestored = createAction('rides/lossesRestored');
 
 const initialState = {
-  byId: new Map(),
+  byId: new LayeredMap(),
   // The `seq` of each removal, so that a slower copy can't bring the ride back.
   removedAt: new Map(),
   // Each ride that awaits confirming, with the lowest `seq` that may replace it.
@@ -26,11 +27,13 @@ const initialState = {
   lost: new Map(),
 };
 
+const copyOf = (map) => (map instanceof LayeredMap ? map.copy() : new Map(map));
+
 /** Edits the state's maps, copying each only if it changes. */
 function editing(state) {
   const next = { ...state };
   const own = (name) =>
-    next[name] === state[name] ? (next[name] = new Map(state[name])) : next[name];
+    next[name] === state[name] ? (next[name] = copyOf(state[name])) : next[name];
   return {
     next,
     set: (name, id, value) => own(name).set(id, value),

@@ -26,7 +26,7 @@ export const selectRides = createSelector(
   [selectServerRides, selectWaiting],
   (serverRides, waiting) => {
     if (waiting.length === 0) return serverRides;
-    const rides = new Map(serverRides);
+    const rides = serverRides.copy();
     for (const item of waiting) {
       const ride = rides.get(item.reservationId);
       if (ride) rides.set(ride.id, withItem(ride, item));
