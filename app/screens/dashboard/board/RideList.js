@@ -1,5 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useImperativeHandle, useMemo, useRef } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { toInstant } from '../../../../rules/time';
 import { withDayHeadings } from '../../../../rules/trips';
@@ -8,6 +16,7 @@ import Fill from '../../../components/Fill';
 import Loading from '../../../components/Loading';
 import { useCompany } from '../../../services/account.service';
 import { useNow } from '../../../services/clock.service';
+import DayInSight from './DayInSight';
 import { NEW_RIDE_CLEARANCE } from './NewRideButton';
 import RideRow from './RideRow';
 import useListPlace from './useListPlace';
@@ -63,6 +72,10 @@ export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, em
     },
   }));
 
+  const hasSeveralDays = rows.length > rides.length + 1;
+  const [topRow, setTopRow] = useState(null);
+  const noteTopRow = useCallback(({ viewableItems }) => setTopRow(viewableItems[0]?.item), []);
+
   // Saved rides speak for themselves under the Offline banner.
   const showsSaved = rides.length > 0 && loading.error?.code === 'unreachable';
   const isLoading = (!loading.isLoaded || loading.hasMore) && !showsSaved;
@@ -79,11 +92,13 @@ export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, em
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={!isWide && styles.clearOfButton}
           onCommitLayoutEffect={onLaidOut}
+          onViewableItemsChanged={noteTopRow}
           onEndReached={loading.hasMore ? loading.loadMore : undefined}
           ListEmptyComponent={isLoading || rides.length > 0 ? null : empty}
           ListFooterComponent={isLoading ? <Loading error={loading.error} /> : null}
         />
       </RowContext>
+      {hasSeveralDays && topRow?.id && <DayInSight ride={topRow} />}
     </Fill>
   );
 }

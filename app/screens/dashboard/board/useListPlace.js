@@ -15,7 +15,7 @@ export default function useListPlace(listRef, { rows, selectedId, nowIndex, isWh
     if (selectedIndex < 0) return;
     const isNew = lastSelected.current.id !== selectedId;
     lastSelected.current = { id: selectedId, index: selectedIndex };
-    if (!isNew) return;
+    if (!isNew || nowIndex !== null) return;
     const list = listRef.current;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (selectedIndex > startIndex && selectedIndex < endIndex) return;
@@ -26,7 +26,7 @@ export default function useListPlace(listRef, { rows, selectedId, nowIndex, isWh
       viewPosition: isFar ? 0.5 : nearestEdge,
       animated: false,
     });
-  }, [listRef, selectedId, selectedIndex]);
+  }, [listRef, selectedId, selectedIndex, nowIndex]);
 
   useEffect(() => {
     if (nowIndex === null || (nowIndex < 0 && !isWhole)) return;
