@@ -48,6 +48,7 @@ export function openPostgres(connectionString) {
 
   return {
     db,
+    transaction: (work) => db.transaction().execute(work),
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
     announce: (companyId) =>

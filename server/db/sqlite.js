@@ -11,6 +11,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { directRunners } from './prepared.js';
 
 const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
 
@@ -26,6 +27,21 @@ class TransactionalAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
     return true;
   }
+}
+
+/** A statement as `(parameters) => rows`. Rows are put together here, which is quicker than in C++. */
+function runnerOf(statement) {
+  if (!statement.reader) return (parameters) => statement.run(parameters) && [];
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  function rowFrom(values) {
+    const row = {};
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  }
+  return (parameters) => statement.all(parameters).map(rowFrom);
 }
 
 export const schemaWords = { text: 'text', keyedOnly: sql`without rowid` };
@@ -64,8 +80,20 @@ export function openSqlite(dataDirectory) {
     },
   });
 
+  const runners = new LRUCache({ max: 500, memoMethod: (text) => runnerOf(sqlite.prepare(text)) });
+  const run = (text, parameters) => runners.memo(text)(parameters);
+  // There is one connection, so a query from outside a transaction waits for that to end.
+  directRunners.set(db, (text, parameters) =>
+    sqlite.inTransaction ? null : run(text, parameters),
+  );
+
   return {
     db,
+    transaction: (work) =>
+      db.transaction().execute((transaction) => {
+        directRunners.set(transaction, run);
+        return work(transaction);
+      }),
     schemaWords,
     announce() {},
     onAnnouncement() {},

@@ -19,6 +19,15 @@ const storeCounter = prepared((db, $) =>
   db.updateTable('companies').set({ seq: $.seq }).where('id', '=', $.companyId),
 );
 
+/** Waits for a turn of the event loop that brings no more writes, so that they share one fsync. */
+async function gather(waiting) {
+  let count;
+  do {
+    count = waiting.length;
+    await setImmediate();
+  } while (waiting.length > count && waiting.length < MOST_WRITES_PER_COMMIT);
+}
+
 /**
  * The one way to change a company's data. Each transaction locks the company's counter row before
  * it reads anything, so commit order is `seq` order on any number of servers.
@@ -60,7 +69,7 @@ export function createLog({ database, now }) {
   async function commit(companyId, writes) {
     let written;
     try {
-      await database.db.transaction().execute(async (db) => {
+      await database.transaction(async (db) => {
         written = await runAll(db, companyId, writes);
       });
     } catch (error) {
@@ -70,14 +79,14 @@ export function createLog({ database, now }) {
       return;
     }
     writes.forEach(({ resolve }, index) => resolve(written.results[index]));
-    commits.emit('commit', companyId, written);
     database.announce(companyId);
+    // After the replies, so that their senders can get on while everyone else is told.
+    process.nextTick(() => commits.emit('commit', companyId, written));
   }
 
   async function drain(companyId, waiting) {
     do {
-      // Writes that arrive in the same turn of the event loop share a commit, and so an fsync.
-      await setImmediate();
+      await gather(waiting);
       await commit(companyId, waiting.splice(0, MOST_WRITES_PER_COMMIT));
     } while (waiting.length > 0);
     waitingByCompany.delete(companyId);

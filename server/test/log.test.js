@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { openDatabase } from '../db/index.js';
 import { readPage } from '../log/pages.js';
 import { createLog } from '../log/writer.js';
@@ -40,6 +41,7 @@ test('writes that arrive together share commits, in the order that they came', a
   const { id, commits, stored } = await newCompany();
   const labels = upTo(450);
   assert.deepEqual(await Promise.all(labels.map((label) => log.write(id, note(label)))), labels);
+  await setImmediate();
   assert.deepEqual(commits, [200, 200, 50]);
   assert.deepEqual(
     await stored(),
@@ -55,6 +57,19 @@ test('a write is answered only once another connection can read it', async () =>
   assert.deepEqual(meanwhile, { rows: [], isAnswered: false });
   await first;
   assert.deepEqual(await stored(), [[1, 'first']]);
+});
+
+test('a read beside a write never sees what is then undone', async () => {
+  const { id } = await newCompany();
+  let reading;
+  const write = log.write(id, async (transaction) => {
+    await note('undone')(transaction);
+    reading = readPage(databases[0].db, { companyId: id, after: 0, upTo: 1 });
+    await setImmediate();
+    throw new Error('A fault in the code');
+  });
+  await assert.rejects(write);
+  assert.deepEqual((await reading).entries, []);
 });
 
 const FAILURES = {

@@ -34,7 +34,8 @@ export async function up(db, { text, keyedOnly }) {
       .addColumn('active', 'integer', required)
       .addColumn('removedAt', text)
       .addColumn('lastSignInAt', text)
-      .addColumn('lastContactAt', text),
+      .addColumn('lastContactAt', text)
+      .modifyEnd(keyedOnly),
     schema.createIndex('membersByCompany').on('members').column('companyId'),
 
     schema
@@ -42,7 +43,8 @@ export async function up(db, { text, keyedOnly }) {
       .addColumn('id', text, key)
       .addColumn('memberId', text, belongsTo('members'))
       .addColumn('tokenHash', text, (column) => column.notNull().unique())
-      .addColumn('lastUsedAt', text, required),
+      .addColumn('lastUsedAt', text, required)
+      .modifyEnd(keyedOnly),
     schema.createIndex('signInsByMember').on('signIns').column('memberId'),
 
     schema
