@@ -17,8 +17,20 @@ const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
 
 /** Takes the write lock up front: a deferred transaction fails if another process writes first. */
 class ImmediateDriver extends SqliteDriver {
+  #database;
+
+  constructor({ database }) {
+    super({ database });
+    this.#database = database;
+  }
+
   async beginTransaction(connection) {
     await connection.executeQuery(BEGIN_IMMEDIATE);
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
+  async rollbackTransaction(connection) {
+    if (this.#database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 

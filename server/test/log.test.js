@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { openDatabase } from '../db/index.js';
 import { readPage } from '../log/pages.js';
 import { createLog } from '../log/writer.js';
@@ -104,9 +105,10 @@ test('each company counts for itself', async () => {
   assert.deepEqual(await Promise.all(writes), [1, 1, 2, 2, 3, 3]);
 });
 
-const skip = !server.place.databaseUrl && 'Only PostgreSQL serves several servers';
+const postgresOnly = { skip: !server.place.databaseUrl };
+const sqliteOnly = { skip: !postgresOnly.skip };
 
-test('two servers that write at once never share or skip a seq', { skip }, async () => {
+test('two servers that write at once never share or skip a seq', postgresOnly, async () => {
   const { id, stored } = await newCompany();
   const answered = [];
   async function writeInTurn(writer, name) {
@@ -123,3 +125,18 @@ test('two servers that write at once never share or skip a seq', { skip }, async
   );
   assert.deepEqual(await stored(), answered);
 });
+
+test(
+  'a full disk is named as the cause, and writes go on once there is room',
+  sqliteOnly,
+  async () => {
+    const { id, stored } = await newCompany();
+    const limitPages = (count) =>
+      sql`pragma max_page_count = ${sql.lit(count)}`.execute(databases[0].db);
+    await limitPages(1);
+    await assert.rejects(log.write(id, note('long'.repeat(50_000))), { code: 'SQLITE_FULL' });
+    await limitPages(1e6);
+    await log.write(id, note('short'));
+    assert.deepEqual(await stored(), [[1, 'short']]);
+  },
+);
