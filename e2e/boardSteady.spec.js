@@ -73,12 +73,12 @@ test('cards keep their places while a finger is on them, and catch up once it li
   await expect(row(page, guest(8))).toHaveCount(0);
 });
 
-test('Now jumps from another date to the present, even in a day that is still loading', async ({
+test('Now and a link each find their ride in a long day, and the list keeps its place', async ({
   firm,
   open,
 }) => {
   const hours = [...Array(110).fill(1), 15, ...Array(20).fill(22)];
-  await Promise.all(hours.map((hour) => bookAt(firm, hour)));
+  const rides = await Promise.all(hours.map((hour) => bookAt(firm, hour)));
   const page = await open(firm.dispatcher, DESKTOP);
   await page.clock.install({ time: at(DAY, '15:00') });
   const laterPage = new Promise((resolve) => page.route(/after=/, resolve));
@@ -93,4 +93,9 @@ test('Now jumps from another date to the present, even in a day that is still lo
   await button(page, 'New ride').click();
   await button(page, 'Cancel').click();
   await expect.poll(() => topOf(row(page, guest(15)))).toBe(top);
+
+  await page.unrouteAll();
+  await page.goto(`rides?ride=${rides[hours.indexOf(15)].id}`);
+  await expect(chip(page, `All ${hours.length}`)).toBeVisible();
+  await expect(row(page, guest(15))).toBeInViewport();
 });

@@ -5,7 +5,7 @@ const NOW_POSITION = 0.3;
 
 /**
  * Scrolls a FlashList of `rows` to where it is asked: to each newly selected ride, and to
- * `nowIndex` unless that is null. Either waits for its row, which may be on a page still to load.
+ * `nowIndex` unless that is null. Either waits until the list `isWhole`, as pages fill in above.
  */
 export default function useListPlace(listRef, { rows, selectedId, nowIndex, isWhole, onFoundNow }) {
   const selectedIndex = selectedId ? rows.findIndex(({ id }) => id === selectedId) : -1;
@@ -13,9 +13,9 @@ export default function useListPlace(listRef, { rows, selectedId, nowIndex, isWh
 
   useEffect(() => {
     if (selectedIndex < 0) return;
-    const isNew = lastSelected.current.id !== selectedId;
-    lastSelected.current = { id: selectedId, index: selectedIndex };
-    if (!isNew || nowIndex !== null) return;
+    const wasPlaced = lastSelected.current.id === selectedId && lastSelected.current.isPlaced;
+    lastSelected.current = { id: selectedId, index: selectedIndex, isPlaced: wasPlaced || isWhole };
+    if (wasPlaced || !isWhole || nowIndex !== null) return;
     const list = listRef.current;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (selectedIndex > startIndex && selectedIndex < endIndex) return;
@@ -26,10 +26,10 @@ export default function useListPlace(listRef, { rows, selectedId, nowIndex, isWh
       viewPosition: isFar ? 0.5 : nearestEdge,
       animated: false,
     });
-  }, [listRef, selectedId, selectedIndex, nowIndex]);
+  }, [listRef, selectedId, selectedIndex, isWhole, nowIndex]);
 
   useEffect(() => {
-    if (nowIndex === null || (nowIndex < 0 && !isWhole)) return;
+    if (nowIndex === null || !isWhole) return;
     const index = nowIndex < 0 ? rows.length - 1 : nowIndex;
     listRef.current.scrollToIndex({ index, viewPosition: NOW_POSITION, animated: false });
     onFoundNow();
