@@ -17,12 +17,18 @@ const nextRelease = () => ({
 const test = base.extend({
   async server({ environment }, use) {
     let files = {};
+    const headers = {};
     const prepare = (app) =>
       app.addHook('onRequest', async ({ url }, reply) => {
+        reply.headers(headers);
         if (files[url]) return reply.type(files[url][0]).send(files[url][1]);
       });
     const server = await startServer({ environment, prepare });
-    await use({ ...server, upgrade: () => (files = nextRelease()) });
+    await use({
+      ...server,
+      upgrade: () => (files = nextRelease()),
+      addHeader: (name, value) => (headers[name] = value),
+    });
     await server.stop();
   },
 });
@@ -61,4 +67,17 @@ test('the web app is installable, opens any screen offline, and takes up a new r
   await button(page, 'Reload').click();
   await expect(page.locator('body#next').getByRole('heading', { name: 'Team' })).toBeVisible();
   await expect(button(page, 'Reload')).toHaveCount(0);
+});
+
+test('a browser that has the app takes up a setting that changes its security policy', async ({
+  server,
+  firm,
+  open,
+}) => {
+  const page = await open(firm.sam, DESKTOP);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  server.addHeader('content-security-policy', "connect-src 'self' https://sentry.example.com");
+  await expect
+    .poll(async () => (await page.reload()).headers()['content-security-policy'])
+    .toContain('sentry.example.com');
 });

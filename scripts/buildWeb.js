@@ -53,7 +53,7 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',
-    importScripts: ['notification-taps.js'],
+    importScripts: ['notification-taps.js', 'page-headers.js'],
     // A board stays open for weeks, so a new release can't wait for every tab to close.
     skipWaiting: true,
     clientsClaim: true,
