@@ -2,13 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dayOf, SECOND } from '../../rules/time';
 import { useCompany } from './account.service';
+import { onAppState } from './foreground';
 
 const TICK_MS = 10 * SECOND;
-
-function onForegroundChange(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Ticks fall on the same instants for everyone, so that no two parts of a screen disagree. */
 function onTick(listener) {
@@ -23,7 +19,7 @@ function onTick(listener) {
     );
   }
   awaitTick();
-  const stopListening = onForegroundChange(listener);
+  const stopListening = onAppState(listener);
   return () => {
     clearTimeout(timer);
     stopListening();
@@ -42,4 +38,4 @@ export function useToday() {
 }
 
 export const useIsInForeground = () =>
-  useSyncExternalStore(onForegroundChange, () => AppState.currentState === 'active');
+  useSyncExternalStore(onAppState, () => AppState.currentState === 'active');

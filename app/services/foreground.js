@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 export const isInFront = () => AppState.currentState !== 'background';
 
-/** Returns how to stop. */
+/** Calls `handler(state)` as the app goes to the `background` or is `active` again. Returns how to stop. */
 export function onAppState(handler) {
   const listening = AppState.addEventListener('change', handler);
   return () => listening.remove();

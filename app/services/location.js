@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 import { SECOND } from '../../rules/time';
+import { onAppState } from './foreground';
 
 const FRESH_MS = 30 * SECOND;
 
@@ -28,12 +28,9 @@ async function findPosition() {
  * Timers stop in the background, so a driver who taps and turns to their map ends the wait too.
  */
 export function locate() {
-  let leaving;
+  let stopListening;
   return new Promise((resolve, reject) => {
-    leaving = AppState.addEventListener(
-      'change',
-      (state) => state === 'background' && resolve(null),
-    );
+    stopListening = onAppState((state) => state === 'background' && resolve(null));
     findPosition().then(resolve, reject);
-  }).finally(() => leaving.remove());
+  }).finally(() => stopListening());
 }

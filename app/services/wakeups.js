@@ -1,18 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { onAppState } from './foreground';
 
 // Its probe would call Google, and its verdict isn't used: real requests decide what is offline.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Calls `handler` whenever trying the network again might go differently. Returns how to stop. */
 export function onWakeup(handler) {
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && handler(),
-  );
-  const stopListening = NetInfo.addEventListener(() => handler());
-  return () => {
-    foreground.remove();
-    stopListening();
-  };
+  const stops = [
+    onAppState((state) => state === 'active' && handler()),
+    NetInfo.addEventListener(() => handler()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -12,6 +12,7 @@ export default {
     upcoming: 'Trips for tomorrow and later appear here.',
     past: 'Trips appear here once they are finished.',
   },
+  completed: 'Done today',
   new: 'New',
   changed: 'Changed',
   details: 'Details',

@@ -12,6 +12,7 @@ export default {
     upcoming: 'Aquí aparecen los viajes de mañana en adelante.',
     past: 'Los viajes aparecen aquí cuando terminan.',
   },
+  completed: 'Hechos hoy',
   new: 'Nuevo',
   changed: 'Modificado',
   details: 'Detalles',

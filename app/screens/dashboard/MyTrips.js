@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import DayHeading from '../../components/DayHeading';
 import EmptyState from '../../components/EmptyState';
+import ListHeading from '../../components/ListHeading';
 import LiveBadge from '../../components/LiveBadge';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
@@ -9,17 +10,20 @@ import ScreenTitle from '../../components/ScreenTitle';
 import ActiveTrip from './trips/ActiveTrip';
 import ListedTrip from './trips/ListedTrip';
 import PeriodTabs, { PERIODS } from './trips/PeriodTabs';
-import useTrips from './trips/useTrips';
+import useTrips, { COMPLETED } from './trips/useTrips';
 
 // Anchoring would let a new first trip land out of sight.
 const NO_ANCHOR = { disabled: true };
-
-const renderRow = ({ item }) => (item.id ? <ListedTrip ride={item} /> : <DayHeading day={item} />);
 
 export default function MyTrips({ route, navigation }) {
   const { t } = useTranslation();
   const period = PERIODS.find((name) => name === route.params?.period) ?? 'today';
   const { active, rows, isLoaded, error, loadMore } = useTrips(period);
+
+  function renderRow({ item }) {
+    if (item === COMPLETED) return <ListHeading>{t('trips.completed')}</ListHeading>;
+    return item.id ? <ListedTrip ride={item} /> : <DayHeading day={item} />;
+  }
 
   const nothing = isLoaded ? (
     <EmptyState icon="steering" title={t('trips.empty')} hint={t(`trips.emptyHint.${period}`)} />

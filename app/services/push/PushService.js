@@ -1,6 +1,6 @@
 import { selectAlerts } from '../../store/alerts';
 import { selectMember } from '../../store/session';
-import { isInFront, onAppState } from './foreground';
+import { isInFront, onAppState } from '../foreground';
 import { createInbox } from './inbox';
 import { notifier } from './notifier';
 import { createRegistration } from './registration';

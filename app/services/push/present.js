@@ -2,7 +2,7 @@ import { isRoutine } from '../../../rules/notices';
 import { SECOND } from '../../../rules/time';
 import { inAppAlertAdded, selectAlerts } from '../../store/alerts';
 import { selectPreferences } from '../../store/preferences';
-import { isInFront } from './foreground';
+import { isInFront } from '../foreground';
 import { notifier } from './notifier';
 
 let nudgedAt = 0;

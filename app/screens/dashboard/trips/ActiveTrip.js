@@ -5,7 +5,6 @@ import { dayOf } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Fill from '../../../components/Fill';
 import NextStatusButton from '../../../components/NextStatusButton';
 import OfficeNews from '../../../components/OfficeNews';
 import RouteStops from '../../../components/RouteStops';
@@ -44,22 +43,20 @@ export default function ActiveTrip({ ride }) {
       </Touch>
       <RouteStops ride={ride} />
       <Row wrap>
-        <Fill least={130}>
-          <Button
-            kind="outline"
-            icon="card-text-outline"
-            label={t('trips.showSign')}
-            onPress={open('PickupSign')}
-          />
-        </Fill>
-        <Fill least={110}>
-          <Button
-            kind="outline"
-            icon="text-box-outline"
-            label={t('trips.details')}
-            onPress={open('TripDetail')}
-          />
-        </Fill>
+        <Button
+          kind="outline"
+          icon="card-text-outline"
+          label={t('trips.showSign')}
+          onPress={open('PickupSign')}
+          style={styles.action}
+        />
+        <Button
+          kind="outline"
+          icon="text-box-outline"
+          label={t('trips.details')}
+          onPress={open('TripDetail')}
+          style={styles.action}
+        />
       </Row>
       <NextStatusButton ride={ride} />
       <UnsentMark ride={ride} />
@@ -69,5 +66,6 @@ export default function ActiveTrip({ ride }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.medium, borderColor: colors.amber },
+  action: { flexGrow: 1, paddingHorizontal: space.small },
   summary: { gap: space.tight },
 });

@@ -9,7 +9,20 @@ import useOwnTrips from './useOwnTrips';
 
 const PAST_PAGE = 50;
 
-/** One of My Trips' tabs: the trip to pin, and the other trips under their dates. */
+export const COMPLETED = 'completed';
+
+const ROWS = {
+  // Late in a long shift, the next trips would otherwise lie under a screenful of completed ones.
+  today(trips, timezone) {
+    const ahead = trips.filter(({ status }) => status !== COMPLETED);
+    const done = trips.filter(({ status }) => status === COMPLETED).reverse();
+    return [...withDayHeadings(ahead, timezone), ...(done.length > 0 ? [COMPLETED, ...done] : [])];
+  },
+  upcoming: withDayHeadings,
+  past: (trips, timezone) => withDayHeadings(trips.reverse(), timezone),
+};
+
+/** One of My Trips' tabs: the trip to pin, and the other trips under their headings. */
 export default function useTrips(period) {
   const { id: driverId } = useMember();
   const { timezone } = useCompany();
@@ -25,10 +38,7 @@ export default function useTrips(period) {
   const shown = useMemo(() => {
     const active = period === 'today' ? activeTripOf(trips, periods) : undefined;
     const listed = trips.filter((trip) => trip !== active && periods[period](trip));
-    return {
-      active,
-      rows: withDayHeadings(period === 'past' ? listed.reverse() : listed, timezone),
-    };
+    return { active, rows: ROWS[period](listed, timezone) };
   }, [trips, periods, period, timezone]);
 
   return { ...lists, ...shown };

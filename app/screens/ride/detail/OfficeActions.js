@@ -31,23 +31,23 @@ function CancelDialog({ ride, onClose }) {
 
 const DIALOGS = { reassign: ReassignDialog, status: SetStatusDialog, cancel: CancelDialog };
 
-/** `compact` leaves room for the driver's buttons, on an owner's own trip. */
-export default function OfficeActions({ ride, compact }) {
+export default function OfficeActions({ ride }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [open, setOpen] = useState(null);
   const OpenDialog = DIALOGS[open];
-  const prominent = (kind) => (compact ? { kind: 'text' } : { kind, style: styles.half });
 
   return (
     <Row spread style={styles.actions}>
       <Button
-        {...prominent('primary')}
+        kind="primary"
+        style={styles.half}
         label={t('common.edit')}
         onPress={() => navigation.navigate('Reservation', { id: ride.id })}
       />
       <Button
-        {...prominent('outline')}
+        kind="outline"
+        style={styles.half}
         label={t(ride.driverId ? 'detail.reassign' : 'detail.assign')}
         onPress={() => setOpen('reassign')}
       />

@@ -6,6 +6,7 @@ import { colors, space } from '../../../constants/theme';
 import { useFormats } from '../../../services/language';
 
 const STEP_WIDTH = 64;
+const FIVE_STEPS_FROM = 360;
 
 function stepsOf({ status, statusTimes }) {
   const steps = [statusTimes.assigned ? 'assigned' : 'scheduled', ...DRIVER_STEPS];
@@ -15,18 +16,16 @@ function stepsOf({ status, statusTimes }) {
 export default function Timeline({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  // Where five don't fit, three to a row look better than four and one.
+  const flexBasis = STEP_WIDTH * fontScale * (width < FIVE_STEPS_FROM * fontScale ? 1.3 : 1);
   return (
     <View role="list" aria-label={t('detail.timeline')} style={styles.timeline}>
       {stepsOf(ride).map((step) => {
         const at = ride.statusTimes[step];
         const isReached = rankOf(step) <= rankOf(ride.status);
         return (
-          <View
-            key={step}
-            role="listitem"
-            style={[styles.step, { flexBasis: STEP_WIDTH * fontScale }]}
-          >
+          <View key={step} role="listitem" style={[styles.step, { flexBasis }]}>
             <View
               style={[
                 styles.bar,

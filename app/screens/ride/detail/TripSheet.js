@@ -34,6 +34,7 @@ export default function TripSheet({ ride, flush }) {
         <RouteStops ride={ride} />
         <Passenger ride={ride} withContacts={forOffice} />
         <Timeline ride={ride} />
+        {forOffice && forDriver && <OfficeActions ride={ride} />}
         {forOffice && <DriverContact ride={ride} />}
         {forOffice && <RidePrice ride={ride} />}
         <TripMap ride={ride} />
@@ -41,8 +42,7 @@ export default function TripSheet({ ride, flush }) {
         {forOffice && <History ride={ride} />}
       </Scroll>
       <Footer>
-        {forOffice && <OfficeActions ride={ride} compact={forDriver} />}
-        {forDriver && <DriverActions ride={ride} />}
+        {forDriver ? <DriverActions ride={ride} /> : forOffice && <OfficeActions ride={ride} />}
       </Footer>
     </View>
   );
