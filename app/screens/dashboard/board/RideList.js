@@ -62,7 +62,8 @@ export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, em
     rows: shown,
     selectedId,
     nowIndex: seeksNow ? nextIndex : null,
-    isWhole: (loading.isLoaded || Boolean(loading.error)) && shown.length === rows.length,
+    isWhole:
+      (loading.isLoaded || Boolean(loading.error)) && (isHeld || shown.length === rows.length),
     onFoundNow,
   });
   useImperativeHandle(ref, () => ({
