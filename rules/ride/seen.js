@@ -12,20 +12,29 @@ export const fieldsForDriver = (changes) =>
 /** The ride after an office change, holding each changed field's value as its driver last saw it. */
 export function withUnseenChanges(before, after, changes, { by, now }) {
   const byItsDriver = isDriverOf(by, after);
-  const changed = { ...after, changedVersion: after.version };
+  const { editedWhileFinished, ...rest } = after;
+  const changed = { ...rest, changedVersion: after.version };
   if (after.driverId !== before.driverId) {
     return { ...changed, seenAt: byItsDriver ? now : null, unseenChanges: {} };
   }
 
   const fields = fieldsForDriver(changes);
   const hasNews = fields.length > 0 || (after.answer && after.answer !== before.answer);
-  const isHistory = isFinished(before) && before.status === after.status;
-  if (!after.driverId || !hasNews || isHistory || (byItsDriver && before.seenAt)) return after;
+  if (!after.driverId || !hasNews || (byItsDriver && before.seenAt)) return after;
+
+  const earlier = {
+    ...Object.fromEntries(fields.map((name) => [name, before[name]])),
+    ...editedWhileFinished,
+  };
+  // An edit to a finished ride is no news, unless the ride is reopened.
+  if (isFinished(before) && before.status === after.status) {
+    return { ...after, editedWhileFinished: earlier };
+  }
 
   const unseenChanges = { ...before.unseenChanges };
-  for (const name of fields) {
-    if (!(name in unseenChanges)) unseenChanges[name] = before[name];
-    else if (dequal(unseenChanges[name], after[name])) delete unseenChanges[name];
+  for (const name of Object.keys(earlier)) {
+    if (!(name in unseenChanges)) unseenChanges[name] = earlier[name];
+    if (dequal(unseenChanges[name], after[name])) delete unseenChanges[name];
   }
   return { ...changed, seenAt: null, unseenChanges };
 }

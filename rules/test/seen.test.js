@@ -29,6 +29,18 @@ test('a driver’s own changes, office-only fields and edits to history are no n
   }
 });
 
+test('edits to a finished ride become news when it is reopened, and only that once', () => {
+  for (const status of ['cancelled', 'completed']) {
+    const moved = edit(seenRide(status), { pickupAt: minute(90), passengerCount: 5 }).ride;
+    const movedAgain = edit(moved, { pickupAt: minute(120), passengerCount: 2 }).ride;
+    const reopened = set(movedAgain, 'assigned').ride;
+    assert.deepEqual(reopened.unseenChanges, { status, pickupAt: minute(60) });
+
+    const { ride } = edit(see(reopened).ride, { flightNumber: 'BA117' });
+    assert.deepEqual(ride.unseenChanges, { flightNumber: '' });
+  }
+});
+
 const EDITS = {
   passengerCount: fc.integer({ min: 1, max: 3 }),
   pickupAt: fc.constantFrom(minute(60), minute(90)),
