@@ -7,13 +7,14 @@ import { MINUTE } from './time.js';
 export const OFFICE = 'office';
 
 function driverNotices({ driverBefore, driverAfter, changes = {}, answer, trip }) {
+  const lost = { to: driverBefore, kind: 'unassigned' };
+  const gained = { to: driverAfter, kind: 'assigned' };
+  const handedOver = driverBefore !== driverAfter;
+  // Its driver may not have heard of the cancellation yet, and now never will.
+  if (handedOver && trip.status === 'cancelled') return [lost];
   if (isFinished(trip) && !changes.status && !answer) return [];
-  if (driverBefore !== driverAfter) {
-    return [
-      { to: driverBefore, kind: 'unassigned' },
-      { to: driverAfter, kind: 'assigned' },
-    ];
-  }
+  if (handedOver) return [lost, gained];
+  if (changes.status?.from === 'cancelled' && trip.status === 'assigned') return [gained];
   if (changes.status?.to === 'cancelled') return [{ to: driverAfter, kind: 'cancelled' }];
   return answer || fieldsForDriver(changes).length > 0
     ? [{ to: driverAfter, kind: 'changed' }]

@@ -53,6 +53,22 @@ test('a former driver catches up with a removal and nothing else of the ride', a
   assert.deepEqual((await openLive(sam, { since: cursor })).first, frame);
 });
 
+test('both drivers are told when a cancelled ride changes hands and is put back on', async () => {
+  const { dispatcher, sam, dana } = await staffedFirm(server);
+  const ride = await dispatcher.book({ driverId: sam.id });
+  const [forSam, forDana] = await Promise.all([sam.get('/changes'), dana.get('/changes')]);
+  await dispatcher.setStatus(ride, 'cancelled');
+  await dispatcher.edit(ride, { driverId: dana.id, pickupAt: '2090-06-20T18:15:00-04:00' });
+  await dispatcher.setStatus(ride, 'assigned');
+
+  assert.deepEqual(titles(await sam.get(`/changes?since=${forSam.cursor}`)), [
+    `Trip #${ride.number} is no longer yours`,
+  ]);
+  assert.deepEqual(titles(await dana.get(`/changes?since=${forDana.cursor}`)), [
+    'New trip: Tue, Jun 20, 6:15 PM',
+  ]);
+});
+
 test('a socket that joins in a rush of changes gets every ride and each notice once', async () => {
   const { dispatcher, sam } = await staffedFirm(server);
   const { cursor } = await sam.get('/changes');
