@@ -23,7 +23,9 @@ export function officeChange(before, after, entry, context) {
   const changes = changesBetween(before, after);
   const handedOver = after.driverId !== before.driverId;
   const statusEvent = changes.status || (handedOver && !isFinished(after));
-  const settled = handedOver ? { ...after, report: null, answer: null } : after;
+  const settled = handedOver
+    ? { ...after, report: null, answer: null, lastDriverLocation: null }
+    : after;
   return {
     ride: withUnseenChanges(before, revised(settled, context), changes, context),
     entry: { changes, ...(statusEvent && { status: after.status }), ...entry },

@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import { mayReadRide } from '../../rules/access.js';
+import { isOffice, mayReadRide } from '../../rules/access.js';
 import { rideListInput } from '../../rules/input/rideActions.js';
 import { refuse } from '../../rules/refusal.js';
 import { needs } from '../http/guard.js';
@@ -8,13 +8,17 @@ import { entriesOfRide } from '../log/entries.js';
 import { listRides } from './list.js';
 import { findRide, rideJsonFrom } from './rides.js';
 
-const statusEventOf = ({ id, seq, status, at, receivedAt, byMemberId, location = null }) => ({
+const statusEventOf = (
+  { id, seq, status, at, receivedAt, byMemberId, location = null },
+  reader,
+) => ({
   id: id ?? String(seq),
   status,
   at,
   receivedAt,
   byMemberId,
-  location,
+  // Where an earlier driver set off from is often their home.
+  location: isOffice(reader) || reader.id === byMemberId ? location : null,
 });
 
 export default async function rideReadRoutes(app, { db }) {
@@ -42,7 +46,8 @@ export default async function rideReadRoutes(app, { db }) {
 
   app.get('/reservations/:id/events', needs('readRides'), async (request) => {
     const entries = await entriesOfRide(db, await requestedRide(request));
-    return { events: entries.filter(({ status }) => status).map(statusEventOf) };
+    const steps = entries.filter(({ status }) => status);
+    return { events: steps.map((entry) => statusEventOf(entry, request.caller.member)) };
   });
 
   app.get('/reservations/:id/history', needs('manageRides'), async (request) => ({

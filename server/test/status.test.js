@@ -130,6 +130,18 @@ test('a change of driver starts an unfinished ride over, and leaves a finished o
   assert.equal((await dispatcher.edit(ride, { driverId: sam.id })).status, 'completed');
 });
 
+test('a ride’s next driver doesn’t learn where the last one was', async () => {
+  const ride = await sam.setStatus(await samsRide(), 'on_the_way', { location });
+  const placesFor = async (member) =>
+    (await member.get(`/reservations/${ride.id}/events`)).events.flatMap((it) => it.location ?? []);
+  assert.deepEqual(await placesFor(sam), [location]);
+
+  await dispatcher.setStatus(ride, 'cancelled');
+  await dispatcher.edit(ride, { driverId: dana.id });
+  assert.deepEqual([await placesFor(dana), await placesFor(dispatcher)], [[], [location]]);
+  assert.equal((await dana.ride(ride)).lastDriverLocation, null);
+});
+
 test('scheduled clears the driver, and assigned needs one', async () => {
   const ride = await dispatcher.setStatus(await samsRide(), 'scheduled');
   assert.deepEqual([ride.driverId, ride.driverName], [null, null]);
