@@ -3,6 +3,7 @@ import { refuse } from '../../rules/refusal.js';
 import { dropCompanyLinks, dropPasswordLinks } from '../auth/links.js';
 import { setPassword } from '../auth/signIns.js';
 import { madeBy } from '../log/entries.js';
+import { forgetDevicesOf } from '../notices/devices.js';
 import {
   claimEmail,
   emailTaken,
@@ -38,6 +39,8 @@ export async function changeMember(transaction, caller, id, { passwordHash, ...c
 
   await updateMember(db, member);
   if (hasNewEmail || !member.active) await dropPasswordLinks(db, id);
+  // Their phones sign out unheard, and must stay silent if the member is enabled again.
+  if (!member.active) await forgetDevicesOf(db, id);
   // A former operator may have kept links that they made for others.
   if (stepsDown) await dropCompanyLinks(db, company.id);
   if (passwordHash) await setPassword(transaction, id, passwordHash, caller.signInId);

@@ -177,6 +177,9 @@ const WAYS_TO_LOSE_A_PHONE = {
   'they turn notifications off': ({ sam }) => sam.delete('/push-token'),
   'they are disabled': ({ operator, sam }) =>
     operator.patch(`/members/${sam.id}`, { active: false }),
+  async 'they are disabled and then enabled'({ operator, sam }) {
+    for (const active of [false, true]) await operator.patch(`/members/${sam.id}`, { active });
+  },
 };
 
 for (const [way, lose] of Object.entries(WAYS_TO_LOSE_A_PHONE)) {
