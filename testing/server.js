@@ -18,7 +18,7 @@ export async function startServer({ environment, place, port = 0, logStream, pre
   const app = await buildApp({ database, settings, now, logStream, prepare });
   const url = await app.listen({ host: '127.0.0.1', port });
   const newSetupToken = async () =>
-    (await createLink(database.db, null, now() + HANDED_LINK_MS)).token;
+    (await createLink(database.db, null, now(), HANDED_LINK_MS)).token;
 
   return {
     url,

@@ -8,8 +8,9 @@ export const HANDED_LINK_MS = 7 * DAY;
 
 const expired = () => refuse('invalid', 'errors.linkExpired');
 
-export async function createLink(db, memberId, expiry) {
-  const link = { token: randomToken(), expiresAt: toInstant(expiry) };
+export async function createLink(db, memberId, now, lifetimeMs) {
+  const link = { token: randomToken(), expiresAt: toInstant(now + lifetimeMs) };
+  await db.deleteFrom('links').where('expiresAt', '<=', toInstant(now)).execute();
   await db
     .insertInto('links')
     .values({ tokenHash: hashToken(link.token), memberId, expiresAt: link.expiresAt })

@@ -34,7 +34,7 @@ export default async function passwordRoutes(app, { db, log, mail, linkTo, isRig
   async function mailResetLink(email, { t }) {
     const login = await findLogin(db, email);
     if (!login?.active) return;
-    const { path } = await createLink(db, login.id, now() + EMAILED_LINK_MS);
+    const { path } = await createLink(db, login.id, now(), EMAILED_LINK_MS);
     await mail.send({
       to: email,
       subject: t('mail.reset.subject'),

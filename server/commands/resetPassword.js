@@ -14,7 +14,7 @@ export async function resetPassword(options, settings) {
         `No active member signs in as ${email} in ${placeFor(options, settings).name}.`,
       );
     }
-    return createLink(db, login.id, Date.now() + HANDED_LINK_MS);
+    return createLink(db, login.id, Date.now(), HANDED_LINK_MS);
   });
   console.log(
     new URL(path, settings.PUBLIC_URL || `http://${DEFAULT_ADDRESS.host}:${DEFAULT_ADDRESS.port}`)

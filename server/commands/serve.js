@@ -42,7 +42,7 @@ export async function serve(options, settings) {
   const app = await buildApp({ database, settings });
   const setupLink =
     !(await hasCompany(database.db)) &&
-    (await createLink(database.db, null, Date.now() + HANDED_LINK_MS));
+    (await createLink(database.db, null, Date.now(), HANDED_LINK_MS));
 
   closeBeforeExit(app, database);
   const address = await app

@@ -48,6 +48,6 @@ export default async function teamRoutes(app, { db, log, contacts, now }) {
 
   app.post('/members/:id/link', needs('manageTeam'), async (request, reply) => {
     const { id } = await requestedMember(request);
-    return reply.code(201).send(await createLink(db, id, now() + HANDED_LINK_MS));
+    return reply.code(201).send(await createLink(db, id, now(), HANDED_LINK_MS));
   });
 }

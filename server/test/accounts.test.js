@@ -103,6 +103,16 @@ test('an access token lasts 15 minutes, and a refresh token 90 days from its las
   }
 });
 
+test('links that have run out don’t pile up', async () => {
+  const { operator } = await server.addFirm();
+  await operator.post(`/members/${operator.id}/link`);
+  server.advanceClock(8 * DAY);
+  const { post } = await signIn(server.url, operator.email);
+  await post(`/members/${operator.id}/link`);
+  await post(`/members/${operator.id}/link`);
+  assert.equal((await contentsOf(server.db)).links.length, 2);
+});
+
 test('wrong guesses lock one email at one address, and not the office or its owner', async () => {
   const { operator, dispatcher, sam } = await staffedFirm(server);
   const guesses = await Promise.all(Array.from({ length: 15 }, () => login(sam.email, 'a guess')));
