@@ -41,10 +41,12 @@ async function hasOneRide({ db, company }, customer) {
   return rides.length === 1;
 }
 
-/** Copies from the ride each detail that the profile lacks, or has as it was `mistyped`. */
+/** Copies from the ride each new detail that the profile lacks, or has as it was `mistyped`. */
 function complete(transaction, customer, contact, mistyped = {}) {
   const changes = FIELDS.filter(
-    (name) => customer[name] !== contact[name] && ['', mistyped[name]].includes(customer[name]),
+    (name) =>
+      ![customer[name], mistyped[name]].includes(contact[name]) &&
+      ['', mistyped[name]].includes(customer[name]),
   ).map((name) => [name, contact[name]]);
   if (changes.length === 0) return customer;
   return updateCustomer(transaction, { ...customer, ...Object.fromEntries(changes) });

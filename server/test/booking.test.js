@@ -126,6 +126,15 @@ test('a visitor’s email gets no news of the office’s rides for that number, 
   assert.equal(await recipient(), customerEmail);
 });
 
+test('tidying up an online request doesn’t make the visitor’s email the customer’s', async () => {
+  const { operator, book, rides } = await openFirm();
+  const phone = '646 555 0177';
+  const customer = await operator.post('/customers', { name: 'Ben Ito', phone });
+  await book({ customerName: 'ben', customerPhone: phone, customerEmail: 'else@example.com' });
+  await operator.edit((await rides())[0], { customerName: 'Ben Ito' });
+  assert.deepEqual(await operator.get(`/customers/${customer.id}`), customer);
+});
+
 test('one visitor can book 20 rides an hour', async () => {
   const { book, rides } = await openFirm();
   await Promise.all(Array.from({ length: 20 }, () => book()));
