@@ -30,9 +30,13 @@ async function fillInBooking() {
 test('a dispatcher whose phone is in Tokyo books in New York time, and follows the driver', async () => {
   const { dispatcher, sam, hire } = await openFirm();
   const dana = await hire('driver', 'Dana Cole');
+  const customerEmail = 'desk@northgate.example';
+  await dispatcher.post('/customers', { name: 'Northgate Capital', email: customerEmail });
   await launchAs(dispatcher);
   await shown('No rides on this date');
   await press('Schedule a ride');
+  await type('Customer name', 'north');
+  await press(/Northgate Capital/, 'menuitem');
   await fillInBooking();
   await press(/Teterboro Airport/, 'menuitem');
   await press(/^Pickup date/);
@@ -46,7 +50,7 @@ test('a dispatcher whose phone is in Tokyo books in New York time, and follows t
 
   const { reservations } = await dispatcher.get('/reservations?date=2040-06-20');
   expect(reservations).toMatchObject([
-    { pickupAt: '2040-06-21T03:30:00.000Z', status: 'assigned', driverId: sam.id },
+    { pickupAt: '2040-06-21T03:30:00.000Z', status: 'assigned', driverId: sam.id, customerEmail },
   ]);
 
   await sam.setStatus(reservations[0], 'on_the_way');

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import ErrorMessage from '../../components/ErrorMessage';
 import Loading from '../../components/Loading';
 import { itemsOf } from '../../services/pagedQuery';
+import Inset from './Inset';
 
 /** A `pagedQuery`'s items, each drawn by `Item`, with the next page fetched as the end comes near. */
 export default function PagedList({ query, Item, header, empty }) {
@@ -16,7 +17,13 @@ export default function PagedList({ query, Item, header, empty }) {
       onEndReached={() => hasNextPage && fetchNextPage()}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? empty : <Loading error={error} onRetry={refetch} />}
-      ListFooterComponent={items && <ErrorMessage error={error} />}
+      ListFooterComponent={
+        items && (
+          <Inset>
+            <ErrorMessage error={error} />
+          </Inset>
+        )
+      }
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

@@ -3,7 +3,12 @@ import { forAnyone, forOffice, forOwnOffice } from '../outcomes.js';
 
 async function draft({ operator }) {
   const customer = await operator.post('/customers', { name: 'Ines Duarte' });
-  const lines = [{ description: 'Tolls', amount: 1250, reservationId: null }];
+  const ride = await operator.book({
+    customerId: customer.id,
+    customerName: customer.name,
+    customerPhone: '',
+  });
+  const lines = [{ description: 'Transfer', amount: 1250, reservationId: ride.id }];
   return { id: randomUUID(), customerId: customer.id, taxPercent: 8.875, lines };
 }
 
