@@ -15,6 +15,8 @@ import {
 
 const FIELDS = ['name', 'phone', 'email'];
 
+const rideNumber = field.wholeNumber(1, 2 ** 31 - 1);
+
 const contactOf = (ride) => ({
   name: ride.customerName,
   phone: ride.customerPhone,
@@ -52,21 +54,26 @@ function complete(transaction, customer, contact, mistyped = {}) {
   return updateCustomer(transaction, { ...customer, ...Object.fromEntries(changes) });
 }
 
-/** The phone number decides; failing that, a suggestion that was picked in the form. */
-async function namedCustomer({ db, company }, contact, pickedId) {
-  const owner = await customerWithPhone(db, company, contact.phone);
-  if (owner || !v.is(field.uuid, pickedId)) return owner;
-  const picked = await findCustomer(db, company.id, pickedId);
-  return picked && fold(picked.name) === fold(contact.name) ? picked : undefined;
+/** The suggestion that was picked in the form, or the customer of the ride that it was copied from. */
+function pickedCustomer({ db, company }, { customerId, copiedFrom }) {
+  if (v.is(field.uuid, customerId)) return findCustomer(db, company.id, customerId);
+  const { success, output: number } = v.safeParse(rideNumber, copiedFrom);
+  return success ? customerOfRide(db, { companyId: company.id, number }) : undefined;
 }
 
-async function customerFor(transaction, before, ride, pickedId) {
+/** The phone number decides; failing that, the customer who was picked. */
+async function namedCustomer({ db, company }, contact, picked) {
+  const owner = await customerWithPhone(db, company, contact.phone);
+  return owner ?? (picked && fold(picked.name) === fold(contact.name) ? picked : undefined);
+}
+
+async function customerFor(transaction, before, ride, picked) {
   const contact = contactOf(ride);
   const current = before && (await customerOfRide(transaction.db, before));
   const isKept = (name) => current && contactOf(before)[name] === contact[name];
-  if (!pickedId && FIELDS.every(isKept)) return current;
+  if (!picked && FIELDS.every(isKept)) return current;
 
-  const named = await namedCustomer(transaction, contact, pickedId);
+  const named = await namedCustomer(transaction, contact, picked);
   const isCorrection = (isKept('name') || isKept('phone')) && (!named || named.id === current.id);
   if (isCorrection && (await hasOneRide(transaction, current))) {
     return complete(transaction, current, contact, contactOf(before));
@@ -93,6 +100,7 @@ async function customerFor(transaction, before, ride, pickedId) {
 /** Finds or creates the customer of a ride saved from `input`. `before` is null for a new ride. */
 export async function fileUnderCustomer(transaction, before, ride, input) {
   const { companyId, number, pickupAt } = ride;
-  const { id: customerId } = await customerFor(transaction, before, ride, input.customerId);
+  const picked = await pickedCustomer(transaction, input);
+  const { id: customerId } = await customerFor(transaction, before, ride, picked);
   await storeFiling(transaction.db, { companyId, number, customerId, pickupAt });
 }

@@ -32,7 +32,7 @@ test('one phone number is one customer however it is typed, also when saved at o
   assert.equal(second.next, null);
 });
 
-test('a blank number matches nobody, unless the customer was picked from the suggestions', async () => {
+test('a blank number matches nobody, unless the customer was picked, or their ride copied', async () => {
   const office = await newOffice();
   const contact = { customerName: 'John Smith', customerPhone: '' };
   const first = await customerOf(await office.book(contact));
@@ -42,6 +42,10 @@ test('a blank number matches nobody, unless the customer was picked from the sug
   const picked = { ...contact, customerId: first.id };
   assert.deepEqual(await customerOf(await office.book(picked)), first);
   assert.deepEqual(await customerOf(await office.edit(stray, picked)), first);
+  assert.deepEqual(
+    await customerOf(await office.book({ ...contact, copiedFrom: stray.number })),
+    first,
+  );
   const typedOver = await office.book({ ...picked, customerName: 'Mary Jones' });
   assert.equal((await customerOf(typedOver)).name, 'Mary Jones');
   const elsewhere = await (await newOffice()).book(picked);

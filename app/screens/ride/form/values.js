@@ -43,20 +43,20 @@ export const copyValuesOf = (ride, company) => ({
   ...valuesOf(ride, company),
   pickupDay: '',
   driverId: '',
+  copiedFrom: ride.number,
 });
 
 /** The way back, at a time and with a driver yet to be chosen. */
 export function returnValuesOf(ride, company, today) {
   const outward = valuesOf(ride, company);
   return {
-    ...outward,
+    ...copyValuesOf(ride, company),
     pickupDay: outward.pickupDay > today ? outward.pickupDay : today,
     pickupClock: '',
     pickup: outward.dropoff,
     stops: [...outward.stops].reverse(),
     dropoff: outward.pickup,
     flightNumber: '',
-    driverId: '',
   };
 }
 
@@ -86,7 +86,8 @@ function pickupFaults({ pickupDay, pickupClock }, pickupAt, fault) {
 
 function checkOfficeForm(input, context) {
   const { value, refusal } = checkReservation(input, context);
-  return refusal ? { refusal } : { value: { ...value, customerId: input.customerId } };
+  const { customerId, copiedFrom } = input;
+  return refusal ? { refusal } : { value: { ...value, customerId, copiedFrom } };
 }
 
 /** The form as the server takes it, or a refusal that names the form's own fields. */
