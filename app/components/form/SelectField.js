@@ -20,6 +20,7 @@ const renderOption = (option) => <Option accessible role="menuitem" option={opti
 export default function SelectField({ options, value, onChange, ...frame }) {
   const { t } = useTranslation();
   const dropdown = useRef(null);
+  const search = useRef(null);
   const minWidth = Math.min(LIST_WIDTH, useWindowDimensions().width - 2 * space.page);
   // The dropdown writes an index onto each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -43,8 +44,14 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           // Without this handler it forgets the search whenever `data` changes.
           onChangeText={() => {}}
           renderInputSearch={(onSearch) => (
-            <View style={styles.search}>
-              <TextField autoFocus icon="magnify" label={t('common.search')} onChange={onSearch} />
+            // `autoFocus` comes too soon: a dialog underneath still holds the focus then.
+            <View style={styles.search} onLayout={() => search.current?.focus()}>
+              <TextField
+                ref={search}
+                icon="magnify"
+                label={t('common.search')}
+                onChange={onSearch}
+              />
             </View>
           )}
           renderItem={renderOption}

@@ -1,14 +1,14 @@
-import { useEffect, useId, useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import Fill from '../Fill';
 import Icon from '../Icon';
 import Touch from '../Touch';
+import useTypingPause from '../useTypingPause';
 import Option from './Option';
 import TextField from './TextField';
 
-const TYPING_PAUSE_MS = 150;
 // Closing moves everything below the list, so it waits for the click that took the focus to land.
 const CLOSE_AFTER_BLUR_MS = 300;
 const ARROWS = { ArrowDown: 1, ArrowUp: -1 };
@@ -23,27 +23,22 @@ const keepFocus = (event) => event.preventDefault();
 export default function SuggestField({ suggestions, onSearch, onPick, onChange, ...field }) {
   const { t } = useTranslation();
   const listId = useId();
-  const timer = useRef(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const closing = useRef(null);
+  // Empty while the list is closed.
+  const [query, setQuery] = useState('');
   const [active, setActive] = useState(NONE);
-  const listed = isOpen ? suggestions : [];
-  useEffect(() => () => clearTimeout(timer.current), []);
-
-  function after(milliseconds, task) {
-    clearTimeout(timer.current);
-    timer.current = setTimeout(task, milliseconds);
-  }
+  const listed = query ? suggestions : [];
+  const close = () => setQuery('');
+  useTypingPause(query, () => query && onSearch(query));
 
   function type(text) {
-    const query = text.trim();
     onChange(text);
-    setIsOpen(query !== '');
+    setQuery(text.trim());
     setActive(NONE);
-    after(TYPING_PAUSE_MS, () => onSearch(query));
   }
 
   function pick(suggestion) {
-    setIsOpen(false);
+    close();
     onPick(suggestion);
   }
 
@@ -52,7 +47,7 @@ export default function SuggestField({ suggestions, onSearch, onPick, onChange, 
     if (listed.length === 0) return;
     if (ARROWS[key]) setActive(Math.max(NONE, Math.min(listed.length - 1, active + ARROWS[key])));
     else if (key === 'Enter' && listed[active]) pick(listed[active]);
-    else if (key === 'Escape') setIsOpen(false);
+    else if (key === 'Escape') close();
     else return;
     event.preventDefault();
   }
@@ -65,7 +60,8 @@ export default function SuggestField({ suggestions, onSearch, onPick, onChange, 
         aria-activedescendant={listed[active] && listId + active}
         onChange={type}
         onKeyPress={onKeyPress}
-        onBlur={() => after(CLOSE_AFTER_BLUR_MS, () => setIsOpen(false))}
+        onFocus={() => clearTimeout(closing.current)}
+        onBlur={() => (closing.current = setTimeout(close, CLOSE_AFTER_BLUR_MS))}
       />
       {listed.length > 0 && (
         <View

@@ -1,10 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../rules/limits';
 import TextField from '../../../components/form/TextField';
 import IconButton from '../../../components/IconButton';
-
-const TYPING_PAUSE_MS = 200;
+import useTypingPause from '../../../components/useTypingPause';
 
 /** Searches at each pause in typing. With `onClose` it can be closed even when it is empty. */
 export default function SearchBox({ inputRef, view: { query, search }, autoFocus, onClose }) {
@@ -20,16 +19,11 @@ export default function SearchBox({ inputRef, view: { query, search }, autoFocus
     if (query !== sent) setText(query);
   }
 
-  const wanted = text.trim();
-  const send = useEffectEvent(() => {
+  useTypingPause(text.trim(), (wanted) => {
     if (wanted === query) return;
     setSent(wanted);
     search(wanted);
   });
-  useEffect(() => {
-    const timer = setTimeout(() => send(), wanted ? TYPING_PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [wanted]);
 
   function close() {
     setText('');

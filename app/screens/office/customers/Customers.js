@@ -9,7 +9,7 @@ import EmptyState from '../../../components/EmptyState';
 import TextField from '../../../components/form/TextField';
 import Screen from '../../../components/Screen';
 import ScreenTitle from '../../../components/ScreenTitle';
-import useSettled from '../../../components/useSettled';
+import useTypingPause from '../../../components/useTypingPause';
 import { useCustomersInfiniteQuery } from '../../../services/customers.service';
 import Inset from '../Inset';
 import PagedList from '../PagedList';
@@ -32,7 +32,8 @@ export default function Customers({ navigation }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const q = useSettled(typed.trim());
+  const [q, setQ] = useState('');
+  useTypingPause(typed.trim(), setQ);
   const query = useCustomersInfiniteQuery(q, useWhileShown());
   const nobody = (
     <EmptyState

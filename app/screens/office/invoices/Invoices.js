@@ -5,7 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import TextField from '../../../components/form/TextField';
 import Screen from '../../../components/Screen';
 import ScreenTitle from '../../../components/ScreenTitle';
-import useSettled from '../../../components/useSettled';
+import useTypingPause from '../../../components/useTypingPause';
 import Inset from '../Inset';
 import InvoiceList from './InvoiceList';
 
@@ -15,7 +15,8 @@ export default function Invoices() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [shown, setShown] = useState('unpaid');
-  const q = useSettled(typed.trim());
+  const [q, setQ] = useState('');
+  useTypingPause(typed.trim(), setQ);
   const lists = [
     { value: 'unpaid', label: t('invoices.state.unpaid') },
     { value: 'all', label: t('invoices.all') },
