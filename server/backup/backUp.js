@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { toInstant } from '../../rules/time.js';
+import { hasCompany } from '../company/companies.js';
 import { readSnapshot } from '../db/index.js';
 import { appliedMigrations } from '../db/migrate.js';
 import { tablesMadeBy } from '../db/tables.js';
@@ -20,6 +22,10 @@ export const backUp = (place, file) =>
   readSnapshot(place, async (snapshot) => {
     const migrations = await appliedMigrations(snapshot.db);
     if (migrations.length === 0) throw new Error('It holds no Limo Dispatch data.');
+    // Any command that is run with the wrong folder leaves an empty database there.
+    if (existsSync(file) && !(await hasCompany(snapshot.db))) {
+      throw new Error('It holds no company, so that file was left as it is.');
+    }
     const header = { madeAt: toInstant(Date.now()), migrations };
     await writeBackup(file, header, everyBatch(snapshot, await tablesMadeBy(migrations)));
   });

@@ -175,3 +175,11 @@ test('backup writes over an earlier backup and nothing else, and needs a databas
   await assert.rejects(backUp(original, sqliteFileIn(original.dataDirectory)), /not a backup/);
   await assert.rejects(backUp(await installation(t), BACKUP), /There is none|holds no/);
 });
+
+test('the empty database that a command leaves in a wrong folder replaces no backup', async (t) => {
+  const place = await installation(t);
+  const before = await readFile(BACKUP);
+  await runCommand(place, ['reset-password', '--email', 'jo@example.com']);
+  await assert.rejects(backUp(place, BACKUP), /holds no company/);
+  assert.deepEqual(await readFile(BACKUP), before);
+});
