@@ -136,5 +136,5 @@ export const invoiceEmailInput = v.object({ to: field.email });
 export const invoiceListInput = v.object({
   ...searchPageInput.entries,
   unpaid: v.optional(field.choice(['true'])),
-  customerId: v.optional(field.id),
+  customerId: v.optional(v.pipe(field.id, v.toLowerCase())),
 });

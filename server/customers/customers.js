@@ -25,7 +25,9 @@ function finder(build) {
     (await select(db, { companyId, value })).map(customerFrom)[0];
 }
 
-export const findCustomer = finder((customers, id) => customers.where('id', '=', id));
+const findById = finder((customers, id) => customers.where('id', '=', id));
+
+export const findCustomer = (db, companyId, id) => findById(db, companyId, id.toLowerCase());
 
 const findByPhoneKey = finder((customers, key) => customers.where('phoneKey', '=', key));
 

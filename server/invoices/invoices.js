@@ -12,7 +12,8 @@ async function findWhere(db, columns) {
   return row ? { ...JSON.parse(row.data), lines: JSON.parse(row.lines) } : refuse('not_found');
 }
 
-export const findInvoice = (db, companyId, id) => findWhere(db, { companyId, id });
+export const findInvoice = (db, companyId, id) =>
+  findWhere(db, { companyId, id: id.toLowerCase() });
 
 export const pagePathOf = (token) => `/invoice/${token}`;
 

@@ -61,7 +61,7 @@ export default async function invoiceRoutes(app, { db, log, mail, settings, link
   );
 
   app.post('/invoices/:id/payments/:paymentId/reverse', forOffice, (request) =>
-    change(request, reversePayment, request.params.paymentId),
+    change(request, reversePayment, request.params.paymentId.toLowerCase()),
   );
 
   app.post('/invoices/:id/email', forOffice, async (request) => {

@@ -115,6 +115,16 @@ test('payments can be partial, can’t overpay, count once and can be reversed',
   assert.deepEqual(await numbers('unpaid=true'), [1]);
 });
 
+test('an id that was given in capitals finds its customer, invoice or payment again', async () => {
+  const { operator, issue, act, numbers } = await firmWithRide();
+  const id = randomUUID().toUpperCase();
+  await operator.post('/customers', { id, name: 'Ben Ito' });
+  await issue([TOLLS], { id, customerId: id, taxPercent: 0 });
+  assert.deepEqual(await numbers(`customerId=${id}`), [1]);
+  await act({ id }, 'payments', { id, amount: 250, method: 'cash' });
+  assert.equal((await act({ id }, `payments/${id}/reverse`)).body.balance, TOLLS.amount);
+});
+
 test('the printable page keeps users’ text as text, and can load and run nothing', async () => {
   const markup = `"'><img src=x onerror=alert(1)>`;
   const { operator, issue } = await firmWithRide({ customerName: markup }, { name: markup });
