@@ -1,4 +1,5 @@
 // Reads the search index to find where matching rides can be. The rides' own rows have the last word.
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { prepared, preparedForList } from '../db/prepared.js';
 
@@ -9,6 +10,9 @@ const INDEX_ROWS_PER_RIDE = 25;
 const RIDES_PER_BATCH = 200;
 // A day with more candidates than this fills a page sooner when it is read in pickup order.
 const CROWDED_DAY = 1000;
+
+/** SQLite answers without leaving the event loop, so a long search would hold up every tap. */
+export const letOthersIn = () => setImmediate();
 
 const nearestDay = (comparison, order) =>
   prepared((db, $) =>
@@ -62,6 +66,7 @@ async function candidatesOn(db, companyId, days, terms) {
     const daysLeft = candidates ? [...candidates.keys()] : days;
     if (count * INDEX_ROWS_PER_RIDE <= term.rowsPerDay * daysLeft.length) break;
 
+    await letOthersIn();
     const range = { companyId, first: term.text, last: term.text + LAST_CHARACTER };
     const remaining = new Map();
     count = term.rowsPerDay = 0;

@@ -4,7 +4,7 @@ import { refuseField } from '../../rules/refusal.js';
 import { termsOf } from '../../rules/search.js';
 import { isFinished } from '../../rules/status.js';
 import { DAY, endOfDay, startOfDay, toInstant } from '../../rules/time.js';
-import { candidateBatches } from './candidates.js';
+import { candidateBatches, letOthersIn } from './candidates.js';
 import { rideFrom, selectRides } from './rides.js';
 import { hasTerm, indexDayOf } from './words.js';
 
@@ -106,6 +106,7 @@ export async function listRides(db, { member, company }, filters) {
     rows.push(...(await query.execute()));
     if (rows.length > limit)
       return { rows: rows.slice(0, limit), next: pageMarkOf(rideFrom(rows[limit - 1])) };
+    await letOthersIn();
   }
   return { rows, next: null };
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { matchesTerms, rideWordsOf, termsOf } from '../../rules/search.js';
 import { dayOf, HOUR, toInstant } from '../../rules/time.js';
+import { listRides } from '../reservations/list.js';
 import { serverForFile, staffedFirm } from './fixture.js';
 
 const server = await serverForFile();
@@ -94,6 +95,17 @@ test('a driver finds only their own rides, and nobody another company’s', asyn
 
   await dispatcher.edit(own, { driverId: dana.id });
   assert.deepEqual(await search(sam, 'okafor'), []);
+});
+
+test('a search of the whole history lets other work in, whether or not it finds anything', async () => {
+  const { operator } = await server.addFirm();
+  await operator.book();
+  for (const q of ['okafor', 'nobody']) {
+    let hasOtherWorkRun = false;
+    setImmediate(() => (hasOtherWorkRun = true));
+    await listRides(server.db, operator, { q, order: 'asc', limit: 10 });
+    assert.ok(hasOtherWorkRun);
+  }
 });
 
 test('pages run in pickup order across a day crowded with matches', async () => {
