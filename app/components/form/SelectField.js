@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
@@ -11,16 +11,37 @@ import TextField from './TextField';
 
 const SEARCH_FROM = 9;
 const LIST_WIDTH = 330;
+const OPENING_MS = 150;
 
 const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
 
 const renderOption = (option) => <Option accessible role="menuitem" option={option} />;
 
+function OptionSearch({ onSearch }) {
+  const { t } = useTranslation();
+  const input = useRef(null);
+  // While the list is opening, a dialog under it takes the focus back.
+  useEffect(() => {
+    const timer = setTimeout(() => input.current?.focus(), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={styles.search}>
+      <TextField
+        ref={input}
+        autoFocus
+        icon="magnify"
+        label={t('common.search')}
+        onChange={onSearch}
+      />
+    </View>
+  );
+}
+
 /** One of `options`, each `{value, label, hint}`. A long list can be searched. */
 export default function SelectField({ options, value, onChange, ...frame }) {
   const { t } = useTranslation();
   const dropdown = useRef(null);
-  const search = useRef(null);
   const minWidth = Math.min(LIST_WIDTH, useWindowDimensions().width - 2 * space.page);
   // The dropdown writes an index onto each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -43,17 +64,7 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           searchQuery={matches}
           // Without this handler it forgets the search whenever `data` changes.
           onChangeText={() => {}}
-          renderInputSearch={(onSearch) => (
-            // `autoFocus` comes too soon: a dialog underneath still holds the focus then.
-            <View style={styles.search} onLayout={() => search.current?.focus()}>
-              <TextField
-                ref={search}
-                icon="magnify"
-                label={t('common.search')}
-                onChange={onSearch}
-              />
-            </View>
-          )}
+          renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
           renderItem={renderOption}
           flatListProps={{ role: 'menu' }}
           activeColor={colors.teal}
