@@ -1,9 +1,11 @@
 import { burstText } from '../../../locales/noticeText';
-import { paceNotices } from '../../../rules/notices';
+import { isRoutine, paceNotices } from '../../../rules/notices';
 import { i18n } from '../language';
 import { changeShown } from './shownNotices';
 
 const MOST_REMEMBERED = 1000;
+// A big fleet's status notices come many times a second, and each round goes to storage.
+const ROUTINE_EVERY_MS = 500;
 
 /**
  * Calls `onNotice` once for each notice, however many ways it arrives and in however many tabs,
@@ -11,8 +13,19 @@ const MOST_REMEMBERED = 1000;
  */
 export function createInbox(memberId, onNotice) {
   const summaryTimers = new Map();
+  const waiting = [];
+  let nextRound = null;
 
-  async function receive(notices) {
+  function receive(notices) {
+    waiting.push(...notices);
+    if (notices.every(isRoutine)) nextRound ??= setTimeout(takeWaiting, ROUTINE_EVERY_MS);
+    else return takeWaiting();
+  }
+
+  async function takeWaiting() {
+    const notices = waiting.splice(0);
+    clearTimeout(nextRound);
+    nextRound = null;
     let paced;
     await changeShown((record) => {
       const { ids = [], burst } = record?.memberId === memberId ? record : {};
@@ -34,5 +47,8 @@ export function createInbox(memberId, onNotice) {
     summaryTimers.set(summary.id, timer);
   }
 
-  return { receive, stop: () => summaryTimers.forEach((timer) => clearTimeout(timer)) };
+  return {
+    receive,
+    stop: () => [nextRound, ...summaryTimers.values()].forEach((timer) => clearTimeout(timer)),
+  };
 }
