@@ -33,6 +33,9 @@ export const findSignIn = (db, refreshToken, now) =>
     .where('lastUsedAt', '>=', lapsedBefore(now))
     .executeTakeFirst();
 
+export const hasEnded = async (db, signInId) =>
+  !(await db.selectFrom('signIns').select('id').where('id', '=', signInId).executeTakeFirst());
+
 export const extendSignIn = ({ db, now }, id) =>
   db.updateTable('signIns').set({ lastUsedAt: now }).where('id', '=', id).execute();
 

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import * as field from '../../rules/input/fields.js';
 import { LIMITS } from '../../rules/limits.js';
+import { refuse } from '../../rules/refusal.js';
 import { toInstant } from '../../rules/time.js';
+import { hasEnded } from '../auth/signIns.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
-import { parse } from '../http/refusals.js';
+import { accepted, parse } from '../http/refusals.js';
 import { forgetDevice, listDevices, storeDevice } from './devices.js';
 import { PUSHED_PLATFORMS } from './gorush.js';
 import { createPushChannel, PUSH } from './pushChannel.js';
@@ -26,11 +28,13 @@ export default async function pushRoutes(app, services) {
     const device = parse(deviceInput, request.body);
     device.language ||= localeOf(request).tag;
     const reachesClosedApp = hasGateway && PUSHED_PLATFORMS.includes(device.platform);
-    await log.write(company.id, async (transaction) => {
+    const result = await log.write(company.id, async (transaction) => {
+      if (await hasEnded(transaction.db, signInId)) return refuse('unauthorized');
       await storeDevice(transaction.db, { ...device, signInId, companyId: company.id });
       if (reachesClosedApp) await startReading(transaction.db, PUSH, company.id);
+      return { reachesClosedApp };
     });
-    return { reachesClosedApp };
+    return accepted(result);
   });
 
   app.delete('/push-token', needs('useOwnAccount'), async ({ caller: { company, signInId } }) => {

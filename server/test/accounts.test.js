@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../rules/time.js';
 import { firmDetails, newEmail, PASSWORD, signIn } from '../../testing/firm.js';
+import { startServer } from '../../testing/server.js';
 import { openLive } from '../../testing/socket.js';
 import { assertRefused, contentsOf, serverForFile, staffedFirm } from './fixture.js';
 
@@ -49,6 +50,19 @@ test('logout ends that sign-in and no other', async () => {
     visitor.post('/auth/logout', { refreshToken: phone.refreshToken }),
   );
   assert.equal((await refresh(operator)).body.refreshToken, operator.refreshToken);
+});
+
+test('a push token that a logout overtakes is refused', async (t) => {
+  const overtaken = await startServer({
+    prepare: (app) =>
+      app.addHook('preHandler', async ({ url }) => {
+        if (url === '/push-token') await operator.post('/auth/logout', operator);
+      }),
+  });
+  t.after(() => overtaken.stop());
+  const { operator } = await overtaken.addFirm();
+  const answer = await operator.call('PUT', '/push-token', { token: 'a-phone', platform: 'ios' });
+  assertRefused(answer, 401, 'unauthorized');
 });
 
 test('a password change needs the present password, and ends the other sign-ins', async () => {
