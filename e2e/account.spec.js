@@ -1,17 +1,10 @@
 import { PASSWORD } from '../testing/firm.js';
-import { startMailbox } from '../testing/mailbox.js';
 import { button, expect, PHONE, shown, signIn, test } from './fixtures.js';
 import { fill, stored, tab } from './steps.js';
 
 const PUBLIC_URL = 'https://dispatch.example';
 
 const testWithMail = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
-  async mailbox({}, use) {
-    const mailbox = await startMailbox();
-    await use(mailbox);
-    await mailbox.stop();
-  },
   environment: ({ mailbox }, use) => use({ PUBLIC_URL, SMTP_URL: mailbox.url }),
 });
 

@@ -2,23 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { clockOf, dayOf } from '../rules/time.js';
 import { RATES } from '../testing/billing.js';
 import { inHours } from '../testing/firm.js';
-import { startMailbox } from '../testing/mailbox.js';
-import { startSmsGateway } from '../testing/smsGateway.js';
 import { test as base, button, DESKTOP, expect, PHONE, shown } from './fixtures.js';
 import { choose, driveTrip, fill, row, tab } from './steps.js';
 
-const standIn =
-  (start) =>
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
-  async ({}, use) => {
-    const service = await start();
-    await use(service);
-    await service.stop();
-  };
-
 const test = base.extend({
-  mailbox: standIn(startMailbox),
-  gateway: standIn(startSmsGateway),
   environment: ({ mailbox, gateway }, use) =>
     use({
       SMTP_URL: mailbox.url,

@@ -1,22 +1,23 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { button, expect, shown, signIn, test } from './fixtures.js';
+import { button, expect, shown, signIn, standIn, test } from './fixtures.js';
 
 const hasSentry = (page) => page.evaluate(() => '__SENTRY__' in window);
 
+async function startSentry() {
+  const reports = [];
+  const collector = createServer(async (request, response) => {
+    reports.push(await text(request));
+    response.writeHead(200, { 'access-control-allow-origin': '*' }).end();
+  });
+  await once(collector.listen(0, '127.0.0.1'), 'listening');
+  const dsn = `http://key@127.0.0.1:${collector.address().port}/1`;
+  return { reports, dsn, stop: () => collector.close() };
+}
+
 const reporting = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
-  async sentry({}, use) {
-    const reports = [];
-    const collector = createServer(async (request, response) => {
-      reports.push(await text(request));
-      response.writeHead(200, { 'access-control-allow-origin': '*' }).end();
-    });
-    await once(collector.listen(0, '127.0.0.1'), 'listening');
-    await use({ reports, dsn: `http://key@127.0.0.1:${collector.address().port}/1` });
-    collector.close();
-  },
+  sentry: standIn(startSentry),
   environment: ({ sentry }, use) => use({ SENTRY_WEB_DSN: sentry.dsn }),
 });
 

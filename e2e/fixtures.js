@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../testing/firm.js';
+import { startMailbox } from '../testing/mailbox.js';
 import { startServer } from '../testing/server.js';
+import { startSmsGateway } from '../testing/smsGateway.js';
 
 export { expect };
 
@@ -27,9 +29,20 @@ export async function signIn(page, { email }, password = PASSWORD) {
   await button(page, 'Sign In').click();
 }
 
-export const test = base.extend({
+/** A fixture for an outside program, which runs for the tests that name it. */
+export const standIn =
+  (start) =>
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
-  environment: async ({}, use) => use({}),
+  async ({}, use) => {
+    const service = await start();
+    await use(service);
+    await service.stop();
+  };
+
+export const test = base.extend({
+  environment: [{}, { option: true }],
+  mailbox: standIn(startMailbox),
+  gateway: standIn(startSmsGateway),
 
   /** A server of this test's own, with `environment` as its settings. */
   async server({ environment }, use) {

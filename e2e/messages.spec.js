@@ -1,13 +1,7 @@
-import { startSmsGateway } from '../testing/smsGateway.js';
 import { button, expect, shown, test as base } from './fixtures.js';
 
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern.
-  async environment({}, use) {
-    const gateway = await startSmsGateway();
-    await use({ SMS_GATEWAY_URL: gateway.url });
-    await gateway.stop();
-  },
+  environment: ({ gateway }, use) => use({ SMS_GATEWAY_URL: gateway.url }),
 });
 
 test('the operator turns a text on, and the open ride’s history shows it go out', async ({

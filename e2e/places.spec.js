@@ -1,9 +1,8 @@
 import { button, DESKTOP, expect, PHONE, test } from './fixtures.js';
+import { field } from './steps.js';
 
 const PLAZA = { text: '768 5th Ave, New York', lat: 40.7644, lng: -73.9745 };
 const UNPLACED = { lat: null, lng: null };
-
-const field = (page, label) => page.getByLabel(label, { exact: true });
 
 async function save(page, firm, ride) {
   await button(page, 'Save').click();

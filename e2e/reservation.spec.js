@@ -1,6 +1,6 @@
 import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
+import { field } from './steps.js';
 
-const field = (page, label) => page.getByLabel(label, { exact: true });
 const allRides = async ({ dispatcher }) => (await dispatcher.get('/reservations')).reservations;
 
 async function fillRide(page) {

@@ -3,6 +3,8 @@ import { button } from './fixtures.js';
 
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
+export const field = (page, label) => page.getByLabel(label, { exact: true });
+
 /** A card or row, by some of its text. */
 export const row = (page, name) => page.getByRole('button', { name });
 
@@ -12,7 +14,7 @@ export const stored = (page) => page.evaluate(() => JSON.stringify(localStorage)
 /** Types each value into the last visible field of that label. */
 export async function fill(page, values) {
   for (const [label, value] of Object.entries(values))
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
+    await field(page, label).filter({ visible: true }).last().fill(value);
 }
 
 export async function choose(page, label, option) {
