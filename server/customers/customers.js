@@ -41,8 +41,39 @@ const findByRideNumber = finder((customers, number) =>
 // Null equals nothing, so a blank number matches nobody.
 const keyOf = (phone, { country }) => phoneKey(phone, country) || null;
 
-export const customerWithPhone = (db, company, phone) =>
-  findByPhoneKey(db, company.id, keyOf(phone, company));
+const storeIfNewCountry = prepared((db, $) =>
+  db
+    .insertInto('customerCountries')
+    .values({ companyId: $.id, country: $.country })
+    .onConflict((conflict) =>
+      conflict
+        .column('companyId')
+        .doUpdateSet({ country: $.country })
+        .where('customerCountries.country', '!=', $.country),
+    )
+    .returning('country'),
+);
+
+/** Where two numbers turn out to be one, it goes to the customer who has opted out, if either has. */
+async function rereadPhones(db, company) {
+  const rows = await selectCustomers(db, company.id).orderBy('optedOut', 'desc').execute();
+  await db
+    .updateTable('customers')
+    .set({ phoneKey: null })
+    .where('companyId', '=', company.id)
+    .execute();
+  for (const row of rows) {
+    if (!(await findByPhoneKey(db, company.id, keyOf(row.phone, company))))
+      await updateCustomer({ db, company }, row);
+  }
+}
+
+/** Runs inside `log.write`, since the first call after a change of country reads every number anew. */
+export async function customerWithPhone(db, company, phone) {
+  const [isNewCountry] = await storeIfNewCountry(db, company);
+  if (isNewCountry) await rereadPhones(db, company);
+  return findByPhoneKey(db, company.id, keyOf(phone, company));
+}
 
 /** A customer who has `optedOut` wants no emails or texts. */
 export const customerOfRide = (db, { companyId, number }) =>

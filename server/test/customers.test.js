@@ -32,6 +32,21 @@ test('one phone number is one customer however it is typed, also when saved at o
   assert.equal(second.next, null);
 });
 
+test('customers are still known, opt-outs included, after the company’s country is corrected', async () => {
+  const office = await newOffice();
+  const abroad = await office.book({ customerPhone: '+44 20 7946 0958' });
+  const { id } = await office.post('/customers', {
+    name: 'Eve Marsh',
+    phone: '020 7946 0958',
+    optedOut: true,
+  });
+  await office.patch('/company', { country: 'GB' });
+
+  for (const customerPhone of ['(020) 7946-0958', '+442079460958'])
+    assert.equal((await customerOf(await office.book({ customerPhone }))).id, id);
+  assert.equal((await customerOf(await office.edit(abroad, { customerName: 'Eve' }))).id, id);
+});
+
 test('a blank number matches nobody, unless the customer was picked, or their ride copied', async () => {
   const office = await newOffice();
   const contact = { customerName: 'John Smith', customerPhone: '' };

@@ -21,6 +21,12 @@ export async function up({ schema }, { text, keyedOnly }) {
       .addUniqueConstraint('customersByPhone', ['companyId', 'phoneKey'])
       .modifyEnd(keyedOnly),
 
+    // The country in which a company's `phoneKey`s were read.
+    schema
+      .createTable('customerCountries')
+      .addColumn('companyId', text, (column) => column.notNull().primaryKey())
+      .addColumn('country', text, required),
+
     schema
       .createTable('customerRides')
       .addColumn('companyId', text, required)
