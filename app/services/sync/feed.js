@@ -22,7 +22,6 @@ export function createFeed({
   const retry = createRetry(clock, connect);
   const stopPolling = every(clock, POLL_MS, () => (isLive && !isOffline()) || poll());
   let cursor = null;
-  let generation = 0;
   let attempts = 0;
   let closeLink = null;
   let isLive = false;
@@ -38,17 +37,17 @@ export function createFeed({
     const startsOver = !cursor || frame.type === 'reset';
     cursor = frame.cursor;
     if (!startsOver) return onFrame(frame);
-    generation += 1;
     onNewLog();
     connect();
   }
 
   async function poll() {
-    const askedIn = generation;
+    const since = cursor;
     const frame = await authorization
-      .request({ url: '/changes', params: { since: cursor } })
+      .request({ url: '/changes', params: { since } })
       .catch(() => null);
-    if (!frame || askedIn !== generation || isStopped) return;
+    // An answer that another frame has overtaken would bring back what that one replaced.
+    if (!frame || since !== cursor || isStopped) return;
     apply(frame);
     if (frame.more) await poll();
   }
@@ -93,8 +92,6 @@ export function createFeed({
 
   return {
     connect,
-    /** Rises with each new log. A reply that was asked for in an earlier one is thrown away. */
-    generation: () => generation,
     /** Catches up now: after a sleep or a change of network the socket may be dead unawares. */
     wake() {
       if (cursor) poll();

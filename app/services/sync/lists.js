@@ -20,6 +20,7 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
   // Nothing loads before the feed has its cursor, or a change could fall between the two.
   let isRunning = false;
   let isReloading = false;
+  let generation = 0;
 
   async function fetchPage(query, after) {
     if (query.id)
@@ -119,6 +120,7 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
     reload({ newLog }) {
       isRunning ||= newLog;
       isReloading = true;
+      generation += 1;
       dispatch(ridesDoubted({ newLog }));
       for (const list of lists.values()) {
         if (list.watchers === 0) forget(list);
@@ -127,6 +129,8 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
       loadWatched();
     },
 
+    /** Rises with each reload. A ride that was asked for before one can't be trusted after it. */
+    generation: () => generation,
     wake: loadWatched,
     stop() {
       isRunning = false;

@@ -74,7 +74,7 @@ export function createMemberSync({
     ...device,
     memberId,
     onChange: (change) => dispatch(queueChanged(change)),
-    // Sending again is harmless, and gets a copy of the ride from the log that is now current.
+    // Sending again is harmless, and gets a current copy of the ride.
     request: async function sendQueued(config) {
       if (!(await changeRide(config)).isCurrent) await sendQueued(config);
     },
@@ -101,9 +101,9 @@ export function createMemberSync({
   }
 
   async function changeRide(config) {
-    const askedIn = feed.generation();
+    const askedIn = lists.generation();
     const ride = await request(config);
-    const isCurrent = askedIn === feed.generation();
+    const isCurrent = askedIn === lists.generation();
     if (isCurrent) await receive(ride.removed ? { removed: [ride] } : { reservations: [ride] });
     return { ride, isCurrent };
   }
