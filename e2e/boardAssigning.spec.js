@@ -31,6 +31,10 @@ test('the driver picker shows who is busy, and an overlap warns but can be overr
 
   await row(page, 'Priya Raman').click();
   await button(page, 'Reassign').click();
+  await dispatcher.edit(ride, { driverId: null });
+  await expect(dialog).toContainText('Scheduled');
+  await button(dialog, 'Sam Whitaker').click();
+  await expect(dialog).toContainText('This ride was changed by someone else');
   await button(dialog, 'Sam Whitaker').click();
   await expect(dialog).toHaveCount(0);
   expect((await dispatcher.ride(ride)).driverId).toBe(sam.id);

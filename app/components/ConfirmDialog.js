@@ -14,6 +14,7 @@ export default function ConfirmDialog({
   disabled,
   onConfirm,
   onClose,
+  children,
 }) {
   const { t } = useTranslation();
   const confirm = useAttempt(async () => {
@@ -41,6 +42,7 @@ export default function ConfirmDialog({
         </>
       }
     >
+      {children}
       <AppText tone="muted">{message}</AppText>
       <ErrorMessage error={confirm.error} />
     </Dialog>

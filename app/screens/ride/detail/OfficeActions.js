@@ -6,13 +6,14 @@ import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import Row from '../../../components/Row';
 import { space } from '../../../constants/theme';
-import { useRideCalls } from '../../../services/rides.service';
 import ReassignDialog from './ReassignDialog';
 import SetStatusDialog from './SetStatusDialog';
+import Standing from './Standing';
+import useRideAsOpened from './useRideAsOpened';
 
 function CancelDialog({ ride, onClose }) {
   const { t } = useTranslation();
-  const { setStatus } = useRideCalls();
+  const { setStatus } = useRideAsOpened(ride);
   return (
     <ConfirmDialog
       title={t('detail.cancel.title', { number: ride.number })}
@@ -23,9 +24,11 @@ function CancelDialog({ ride, onClose }) {
       }
       confirmLabel={t('detail.cancel.confirm')}
       declineLabel={t('detail.cancel.decline')}
-      onConfirm={() => setStatus(ride, 'cancelled')}
+      onConfirm={() => setStatus('cancelled')}
       onClose={onClose}
-    />
+    >
+      <Standing ride={ride} />
+    </ConfirmDialog>
   );
 }
 

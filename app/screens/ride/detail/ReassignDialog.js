@@ -8,11 +8,12 @@ import ErrorMessage from '../../../components/ErrorMessage';
 import Fill from '../../../components/Fill';
 import useAttempt from '../../../components/useAttempt';
 import { useFormats } from '../../../services/language';
-import { useRideCalls } from '../../../services/rides.service';
 import BusyCheck from '../BusyCheck';
 import DriverList from '../DriverList';
 import HandoverDialog, { needsHandover } from '../HandoverDialog';
 import useDriverOptions from '../useDriverOptions';
+import Standing from './Standing';
+import useRideAsOpened from './useRideAsOpened';
 
 /** Free drivers come first. The order is settled once, so that no name moves from under a finger. */
 function useFreeFirst(options, isReady) {
@@ -28,10 +29,10 @@ function useFreeFirst(options, isReady) {
 export default function ReassignDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { edit } = useRideCalls();
+  const { edit } = useRideAsOpened(ride);
   const [handover, setHandover] = useState(null);
   const [busyChoice, setBusyChoice] = useState(null);
-  const save = (changes) => edit(ride, changes).then(onClose);
+  const save = (changes) => edit(changes).then(onClose);
   const assign = useAttempt(save);
   const { options, check } = useDriverOptions(ride);
   const others = useFreeFirst(
@@ -75,6 +76,7 @@ export default function ReassignDialog({ ride, onClose }) {
       >
         <AppText tone="amber">{busyChoice.hint}</AppText>
         <AppText tone="muted">{t('board.picker.overlap')}</AppText>
+        {assign.error && <Standing ride={ride} />}
         <ErrorMessage error={assign.error} />
       </Dialog>
     );
@@ -100,6 +102,7 @@ export default function ReassignDialog({ ride, onClose }) {
           ride.vehicleType,
         )}
       </AppText>
+      <Standing ride={ride} />
       <DriverList options={others} disabled={assign.isRunning} onChoose={choose} />
       <ErrorMessage error={assign.error} />
     </Dialog>

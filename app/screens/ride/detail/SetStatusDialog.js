@@ -10,7 +10,8 @@ import MomentField from '../../../components/form/MomentField';
 import useForm from '../../../components/form/useForm';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
-import { useRideCalls } from '../../../services/rides.service';
+import Standing from './Standing';
+import useRideAsOpened from './useRideAsOpened';
 
 function readChoice({ status, day, clock }, timezone) {
   if (!clock) return { value: { status } };
@@ -24,11 +25,11 @@ function readChoice({ status, day, clock }, timezone) {
 export default function SetStatusDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useCompany();
-  const { setStatus } = useRideCalls();
+  const { setStatus } = useRideAsOpened(ride);
   const form = useForm({
     initialValues: { status: ride.status, day: useToday(), clock: '' },
     read: (values) => readChoice(values, timezone),
-    onSubmit: ({ status, at }) => setStatus(ride, status, at).then(onClose),
+    onSubmit: ({ status, at }) => setStatus(status, at).then(onClose),
   });
   const { status } = form.values;
   const options = STATUSES.filter((value) => value !== 'assigned' || ride.driverId).map(
@@ -38,6 +39,7 @@ export default function SetStatusDialog({ ride, onClose }) {
 
   return (
     <FormDialog title={t('detail.setStatus.open')} form={form} onClose={onClose}>
+      <Standing ride={ride} />
       <Choices label={t('common.status')} options={options} {...form.field('status')} />
       <FieldRow least={150}>
         <MomentField mode="date" label={t('detail.setStatus.date')} {...form.field('day')} />
