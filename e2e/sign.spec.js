@@ -178,7 +178,7 @@ test('the sign text follows the passenger’s name until it is edited, and a ver
   firm,
   open,
 }) => {
-  const ride = await firm.dispatcher.book();
+  const ride = await firm.dispatcher.book({ customerName: 'Pablo Ruis', passengerName: '' });
   const page = await open(firm.dispatcher, PHONE, `reservation/${ride.id}`);
   const [name, sign] = ['Passenger name', 'Sign text'].map((label) =>
     page.getByLabel(label, { exact: true }),
@@ -189,6 +189,8 @@ test('the sign text follows the passenger’s name until it is edited, and a ver
     return (await firm.dispatcher.ride(ride)).signText;
   };
 
+  await page.getByLabel('Customer name').fill('Pablo Ruiz');
+  expect(await savedSign()).toBe('Pablo Ruiz');
   await name.fill('Pablo Diego José Francisco de Paula Juan Nepomuceno María de los Remedios Ruiz');
   expect(await savedSign()).toBe('Pablo Diego José Francisco de Paula Juan Nepomuceno María de');
   await sign.fill('Sr. Ruiz');

@@ -35,6 +35,8 @@ export const valuesOf = (ride, { timezone }) => ({
   pickup: ride.pickup,
   stops: ride.stops,
   dropoff: ride.dropoff ?? BLANK_ADDRESS,
+  // Left blank it follows the customer's name, so that a corrected spelling reaches the sign.
+  passengerName: ride.passengerName === ride.customerName ? '' : ride.passengerName,
   signText: ride.signText === signTextFor(ride.passengerName) ? null : ride.signText,
 });
 
