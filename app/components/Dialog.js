@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,9 +25,11 @@ function useMayPresent() {
  */
 export default function Dialog({ title, actions, onClose, scrolls = true, children }) {
   const { top, bottom } = useSafeAreaInsets();
+  // A browser's Back or a tapped notification changes the screen under an open dialog.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={useMayPresent()}
+      visible={useMayPresent() && isFocused}
       transparent
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
