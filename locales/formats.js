@@ -8,8 +8,19 @@ moment.locale('en');
 
 const VALUE_LENGTH = 80;
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** Fences Hebrew or Arabic with left-to-right marks, or it would reorder what stands beside it. */
+export const inPlace = (text) => (RIGHT_TO_LEFT.test(text) ? `\u200e${text}\u200e` : text);
+
+const joinedBy =
+  (separator) =>
+  (...parts) =>
+    parts.filter(Boolean).map(inPlace).join(separator);
+
 /** The parts that aren't empty, as one line. */
-export const line = (...parts) => parts.filter(Boolean).join(' · ');
+export const line = joinedBy(' · ');
+export const fromTo = joinedBy(' → ');
 
 /** Times and ride values in words, for one reader, in the company's zone. */
 export function createFormats({ t, language, hour12, timezone }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { inPlace } from '../../locales/formats';
 import { useFormats } from '../services/language';
 import AppText from './AppText';
 
@@ -11,7 +12,7 @@ export default function ChangedField({ field, from, to }) {
     <>
       {t(`ride.field.${field}`)}{' '}
       <AppText variant="small" tone="muted" style={styles.old}>
-        {formats.value(field, from, to)}
+        {inPlace(formats.value(field, from, to))}
       </AppText>
       {' → '}
       {formats.value(field, to, from)}

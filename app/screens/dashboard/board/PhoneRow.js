@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { fromTo } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
@@ -40,7 +41,7 @@ export default function PhoneRow({ ride, facts, clash, leavesCorner, touch }) {
         {warning ? (
           <IconLine icon="alert-circle-outline" tone="danger" bold text={warning} />
         ) : (
-          <IconLine icon="map-marker-outline" text={`${from} → ${to}`} />
+          <IconLine icon="map-marker-outline" text={fromTo(from, to)} />
         )}
       </View>
     </Card>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { line } from '../../../../locales/formats';
+import { inPlace, line } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import StatusBadge from '../../../components/StatusBadge';
@@ -25,7 +25,7 @@ export default function TripHeadline({ ride }) {
         <StatusBadge status={ride.status} />
       </Row>
       <AppText bold>
-        {ride.passengerName}
+        {inPlace(ride.passengerName)}
         <AppText variant="small" tone="muted">
           {' · '}
           {line(t('ride.passengers', { count: ride.passengerCount }), ride.flightNumber)}

@@ -1,3 +1,5 @@
+import { fromTo } from '../../../../locales/formats';
+
 export default function routeText({ pickup, dropoff }) {
-  return dropoff ? `${pickup.text} → ${dropoff.text}` : pickup.text;
+  return fromTo(pickup.text, dropoff?.text);
 }
