@@ -81,8 +81,9 @@ export function slotOf(values, company, saved) {
 }
 
 function pickupFaults({ pickupDay, pickupClock }, pickupAt, fault) {
-  if (!isDay(pickupDay)) return { pickupDay: { key: 'form.needsDate' } };
-  if (!pickupClock) return { pickupClock: { key: 'input.required' } };
+  const noClock = !pickupClock && { pickupClock: { key: 'input.required' } };
+  if (!isDay(pickupDay)) return { pickupDay: { key: 'form.needsDate' }, ...noClock };
+  if (noClock) return noClock;
   return pickupAt ? { pickupDay: fault } : { pickupClock: { key: 'form.skippedTime' } };
 }
 
