@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import { colors, space } from '../../../constants/theme';
 import { useFormats } from '../../../services/language';
 
-const STEP_WIDTH = 64;
+const STEP_WIDTH = 62;
 const FIVE_STEPS_FROM = 360;
 
 function stepsOf({ status, statusTimes }) {
@@ -18,7 +18,7 @@ export default function Timeline({ ride }) {
   const formats = useFormats();
   const { width, fontScale } = useWindowDimensions();
   // Where five don't fit, three to a row look better than four and one.
-  const flexBasis = STEP_WIDTH * fontScale * (width < FIVE_STEPS_FROM * fontScale ? 1.3 : 1);
+  const flexBasis = STEP_WIDTH * fontScale * (width < FIVE_STEPS_FROM * fontScale ? 1.35 : 1);
   return (
     <View role="list" aria-label={t('detail.timeline')} style={styles.timeline}>
       {stepsOf(ride).map((step) => {
