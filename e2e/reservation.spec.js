@@ -61,9 +61,15 @@ test('saving again after a lost reply makes one ride, with what was typed since'
   expect(await allRides(firm)).toHaveLength(1);
 });
 
-test('a time that daylight saving skips is pointed out', async ({ firm, open }) => {
+test('at a desk, the last picker opens whole, and a time that daylight saving skips is pointed out', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.dispatcher, DESKTOP, 'reservation');
   await fillRide(page);
+  await button(page, 'Vehicle type: Sedan').click();
+  await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 0.9 });
+  await page.getByRole('menuitem').last().click();
   await field(page, 'Pickup date').fill('2090-03-12');
   await field(page, 'Pickup time').fill('02:30');
   await button(page, 'Save').click();

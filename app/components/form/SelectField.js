@@ -10,7 +10,7 @@ import PickerValue from './PickerValue';
 import TextField from './TextField';
 
 const SEARCH_FROM = 9;
-const LIST_WIDTH = 330;
+const LIST_MARGIN = 0.1;
 const OPENING_MS = 150;
 
 const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
@@ -38,11 +38,22 @@ function OptionSearch({ onSearch }) {
   );
 }
 
+/** Mid-screen: on a tablet or desktop the library would squeeze the list in under its field. */
+function useListFrame(count) {
+  const screen = useWindowDimensions();
+  const width = Math.min(size.dialog, screen.width - 2 * space.page);
+  const margin = screen.height * LIST_MARGIN;
+  // A list that is searched starts high, clear of the keyboard.
+  const top =
+    count >= SEARCH_FROM ? margin : Math.max(margin, (screen.height - count * size.touch) / 2);
+  return { top, left: (screen.width - width) / 2, width, maxHeight: screen.height - top - margin };
+}
+
 /** One of `options`, each `{value, label, hint}`. A long list can be searched. */
 export default function SelectField({ options, value, onChange, ...frame }) {
   const { t } = useTranslation();
   const dropdown = useRef(null);
-  const minWidth = Math.min(LIST_WIDTH, useWindowDimensions().width - 2 * space.page);
+  const listFrame = useListFrame(options.length);
   // The dropdown writes an index onto each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
 
@@ -52,7 +63,8 @@ export default function SelectField({ options, value, onChange, ...frame }) {
       <View aria-hidden style={styles.anchor}>
         <Dropdown
           ref={dropdown}
-          mode="modal"
+          mode="auto"
+          dropdownPosition="bottom"
           data={items}
           value={value}
           labelField="label"
@@ -69,7 +81,7 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           flatListProps={{ role: 'menu' }}
           activeColor={colors.teal}
           backgroundColor={colors.backdrop}
-          containerStyle={[styles.list, { minWidth }]}
+          containerStyle={[styles.list, listFrame]}
         />
       </View>
       <PickerValue
@@ -88,8 +100,7 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }),
   },
   list: {
-    maxWidth: size.dialog,
-    maxHeight: '70%',
+    position: 'absolute',
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
