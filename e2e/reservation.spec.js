@@ -66,6 +66,7 @@ test('at a desk, the last picker opens whole, and a time that daylight saving sk
   open,
 }) => {
   const page = await open(firm.dispatcher, DESKTOP, 'reservation');
+  await expect(field(page, 'Customer name')).toBeFocused();
   await fillRide(page);
   await button(page, 'Vehicle type: Sedan').click();
   await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 0.9 });

@@ -4,6 +4,7 @@ import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import SuggestField from '../../../components/form/SuggestField';
 import TextField from '../../../components/form/TextField';
+import useIsWide from '../../../components/useIsWide';
 import { useLazyCustomerSuggestionsQuery } from '../../../services/customers.service';
 
 const suggestionOf = ({ id, name, phone, email }) => ({
@@ -29,6 +30,7 @@ function KnownCustomerField({ form, name, ...input }) {
 
 export default function CustomerFields({ form, onLayout }) {
   const { t } = useTranslation();
+  const hasKeyboard = useIsWide();
   return (
     <FormSection title={t('common.customer')} onLayout={onLayout}>
       <KnownCustomerField
@@ -37,6 +39,7 @@ export default function CustomerFields({ form, onLayout }) {
         label={t('form.customerName')}
         icon="account-outline"
         kind="name"
+        autoFocus={hasKeyboard && !form.values.customerName}
       />
       <FieldRow>
         <KnownCustomerField
