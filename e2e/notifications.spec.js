@@ -93,6 +93,8 @@ test('acceptance check 9: a new pickup time notifies the driver and shows in the
   await expect(phone.getByRole('alert')).toHaveCount(0);
   await phone.goBack();
   await expect(phone.getByRole('alert')).toContainText('Trip changed: sign now Lindqvist');
+  await button(phone, 'Back').click();
+  await expect(phone.getByRole('alert')).toBeVisible();
   expect(tray.raised()).toEqual([TRIP_CHANGED]);
 });
 

@@ -22,7 +22,7 @@ import useIsWide from './useIsWide';
 const shownFor = (notice) => (isRoutine(notice) ? 5 : 12) * SECOND;
 
 /** Notices that the system can't show, one at a time. It floats, so no list moves for it. */
-export default function InAppAlert({ onOpen }) {
+export default function InAppAlert({ sparesBack, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isWide = useIsWide();
@@ -45,8 +45,9 @@ export default function InAppAlert({ onOpen }) {
     onOpen(notice);
   }
   const count = inApp.length - 1;
+  const alongTop = { top, right: 0, left: sparesBack ? size.touch : 0 };
   return (
-    <View role="alert" style={[styles.alert, isWide ? styles.corner : { top, right: 0 }]}>
+    <View role="alert" style={[styles.alert, isWide ? styles.corner : alongTop]}>
       <Row style={styles.row}>
         <Touch onPress={open} style={styles.notice}>
           <Icon name="bell-ring-outline" />

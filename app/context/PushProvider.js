@@ -9,8 +9,9 @@ import PushService from '../services/push/PushService';
 import { selectPreferences } from '../store/preferences';
 import { selectMember } from '../store/session';
 
-const showsSign = (navigation) =>
-  navigation.isReady() && navigation.getCurrentRoute()?.name === 'PickupSign';
+const SIGN = 'PickupSign';
+
+const screenOf = (navigation) => navigation.isReady() && navigation.getCurrentRoute()?.name;
 
 function openNotice(navigation, { reservationId: id, number }) {
   if (id) navigation.navigate('TripDetail', { id, number });
@@ -24,16 +25,16 @@ export default function PushProvider({ children }) {
   const memberId = useSelector((state) => selectMember(state)?.id);
   const { language, notifications } = useSelector(selectPreferences);
   const push = useRef(null);
-  const isSignShowing = useSyncExternalStore(
+  const screen = useSyncExternalStore(
     useCallback((onChange) => navigation.addListener('state', onChange), [navigation]),
-    () => showsSign(navigation),
+    () => screenOf(navigation),
   );
 
   useEffect(() => {
     if (!memberId) return undefined;
     const service = new PushService(client, memberId);
     push.current = service;
-    service.onReceive((notice) => present(client.store, notice, showsSign(navigation)));
+    service.onReceive((notice) => present(client.store, notice, screenOf(navigation) === SIGN));
     const stopOpening = service.onOpen((notice) => openNotice(navigation, notice));
     // Signing in to a dispatch app is when the question makes most sense.
     if (selectPreferences(client.store.getState()).notifications) service.register();
@@ -51,7 +52,12 @@ export default function PushProvider({ children }) {
   return (
     <PushContext value={push}>
       {children}
-      {!isSignShowing && <InAppAlert onOpen={(notice) => openNotice(navigation, notice)} />}
+      {screen !== SIGN && (
+        <InAppAlert
+          sparesBack={screen === 'TripDetail'}
+          onOpen={(notice) => openNotice(navigation, notice)}
+        />
+      )}
     </PushContext>
   );
 }
