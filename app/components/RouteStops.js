@@ -1,6 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { line } from '../../locales/formats';
 import { colors, radius, size, space } from '../constants/theme';
 import { openDirections } from '../services/links';
 import AppText from './AppText';
@@ -11,31 +12,46 @@ import useAttempt from './useAttempt';
 
 const DISC = 32;
 
-/** A ride's addresses in order. Each opens the map app for directions. */
-export default function RouteStops({ ride: { pickup, stops, dropoff } }) {
+/**
+ * A ride's addresses in order. Each opens the map app for directions. `isBrief` keeps what follows
+ * in sight: it cuts long addresses, and folds several stops into one row until that is pressed.
+ */
+export default function RouteStops({ ride: { pickup, stops, dropoff }, isBrief }) {
   const { t } = useTranslation();
   const directions = useAttempt(openDirections);
-  const places = [
-    { address: pickup, icon: 'navigation-variant', label: t('common.pickup') },
-    ...stops.map((address, index) => ({
-      address,
-      icon: 'circle-medium',
-      label: t('common.stop', { number: index + 1 }),
-    })),
-    { address: dropoff, icon: 'map-marker', label: t('common.dropoff') },
-  ].filter(({ address }) => address);
+  const [isFolded, setIsFolded] = useState(isBrief);
+
+  const place = (address, icon, label) => ({
+    icon,
+    label,
+    text: address.text,
+    action: 'directions',
+    role: 'link',
+    'aria-label': t('trips.directions', { label, address: address.text }),
+    onPress: () => directions.run(address),
+  });
+  const fold = {
+    icon: 'dots-vertical',
+    label: t('board.stops', { count: stops.length }),
+    text: line(...stops.map(({ text }) => text)),
+    action: 'chevron-down',
+    'aria-expanded': false,
+    onPress: () => setIsFolded(false),
+  };
+  const stop = (address, index) =>
+    place(address, 'circle-medium', t('common.stop', { number: index + 1 }));
+  const rows = [
+    place(pickup, 'navigation-variant', t('common.pickup')),
+    ...(isFolded && stops.length > 1 ? [fold] : stops.map(stop)),
+    dropoff && place(dropoff, 'map-marker', t('common.dropoff')),
+  ].filter(Boolean);
 
   return (
     <View>
-      {places.map(({ address, icon, label }, index) => (
+      {rows.map(({ icon, label, text, action, ...touch }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.joint} />}
-          <Touch
-            role="link"
-            aria-label={t('trips.directions', { label, address: address.text })}
-            onPress={() => directions.run(address)}
-            style={styles.place}
-          >
+          <Touch {...touch} style={styles.place}>
             <View style={styles.disc}>
               <Icon name={icon} tone="text" size={18} />
             </View>
@@ -43,9 +59,9 @@ export default function RouteStops({ ride: { pickup, stops, dropoff } }) {
               <AppText variant="label" tone="muted">
                 {label}
               </AppText>
-              <AppText>{address.text}</AppText>
+              <AppText numberOfLines={isBrief ? 2 : undefined}>{text}</AppText>
             </Fill>
-            <Icon name="directions" />
+            <Icon name={action} />
           </Touch>
         </Fragment>
       ))}

@@ -41,7 +41,7 @@ export default function ActiveTrip({ ride }) {
         <OfficeNews ride={ride} />
         {ride.report && <OpenReport ride={ride} />}
       </Touch>
-      <RouteStops ride={ride} />
+      <RouteStops key={ride.id} ride={ride} isBrief />
       <Row wrap>
         <Button
           kind="outline"
