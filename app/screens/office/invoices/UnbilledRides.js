@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { inPlace } from '../../../../locales/formats';
 import { LIMITS } from '../../../../rules/limits';
 import { shorten } from '../../../../rules/text';
 import AppText from '../../../components/AppText';
@@ -19,7 +20,7 @@ import useWhileShown from '../useWhileShown';
 
 const SHOWN_AT_ONCE = 20;
 
-const describe = (ride) => `${ride.passengerName}: ${routeText(ride)}`;
+const describe = (ride) => `${inPlace(ride.passengerName)}: ${routeText(ride)}`;
 
 /** The customer's rides that are on no invoice and not among `lines`. Pressing one makes it a line. */
 export default function UnbilledRides({ customerId, lines, formats, onAdd }) {
