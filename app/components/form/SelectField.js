@@ -17,7 +17,8 @@ const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
 
 const renderOption = (option) => <Option accessible role="menuitem" option={option} />;
 
-function OptionSearch({ onSearch }) {
+/** Enter picks the only match. */
+function OptionSearch({ options, onSearch, onPick }) {
   const { t } = useTranslation();
   const input = useRef(null);
   // While the list is opening, a dialog under it takes the focus back.
@@ -25,6 +26,13 @@ function OptionSearch({ onSearch }) {
     const timer = setTimeout(() => input.current?.focus(), OPENING_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  function pickOnlyMatch({ nativeEvent: { text } }) {
+    const found = options.filter(({ label }) => matches(text, label));
+    if (found.length !== 1) return;
+    onSearch('');
+    onPick(found[0]);
+  }
   return (
     <View style={styles.search}>
       <TextField
@@ -33,6 +41,8 @@ function OptionSearch({ onSearch }) {
         icon="magnify"
         label={t('common.search')}
         onChange={onSearch}
+        onSubmitEditing={pickOnlyMatch}
+        blurOnSubmit={false}
       />
     </View>
   );
@@ -57,6 +67,11 @@ export default function SelectField({ options, value, onChange, ...frame }) {
   // The dropdown writes an index onto each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
 
+  function pick(option) {
+    onChange(option.value);
+    dropdown.current.close();
+  }
+
   return (
     <FieldFrame {...frame}>
       {/* The dropdown's own button can't be given a role, so it only anchors the list. */}
@@ -70,13 +85,15 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           labelField="label"
           valueField="value"
           accessibilityLabel={frame.label}
-          onChange={(option) => onChange(option.value)}
+          onChange={pick}
           autoScroll={false}
           search={options.length >= SEARCH_FROM}
           searchQuery={matches}
           // Without this handler it forgets the search whenever `data` changes.
           onChangeText={() => {}}
-          renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
+          renderInputSearch={(onSearch) => (
+            <OptionSearch options={options} onSearch={onSearch} onPick={pick} />
+          )}
           renderItem={renderOption}
           flatListProps={{ role: 'menu' }}
           activeColor={colors.teal}
