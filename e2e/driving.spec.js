@@ -8,8 +8,13 @@ test('acceptance check 5: a new trip appears in My Trips without a refresh', asy
 }) => {
   const phone = await open(firm.sam, PHONE);
   await expect(shown(phone, 'No trips assigned')).toBeVisible();
-  await firm.dispatcher.book({ driverId: firm.sam.id });
+  const stops = Array.from({ length: 25 }, (_, index) => `${index + 1} Museum Mile`);
+  await firm.dispatcher.book({ driverId: firm.sam.id, stops });
   await expect(shown(phone, 'Amara Okafor')).toBeVisible();
+
+  await expect(button(phone, 'Mark On The Way')).toBeInViewport();
+  await phone.getByRole('button', { name: '25 stops' }).click();
+  await expect(phone.getByRole('link', { name: '25 Museum Mile' })).toBeVisible();
 });
 
 test('acceptance check 6: the driver’s tap shows on the dispatcher’s list within 5 seconds', async ({
