@@ -21,7 +21,7 @@ const renderOption = (option) => <Option accessible role="menuitem" option={opti
 function OptionSearch({ options, onSearch, onPick }) {
   const { t } = useTranslation();
   const input = useRef(null);
-  // While the list is opening, a dialog under it takes the focus back.
+  // With `autoFocus`, a dialog underneath takes the focus back, and closing loses it altogether.
   useEffect(() => {
     const timer = setTimeout(() => input.current?.focus(), OPENING_MS);
     return () => clearTimeout(timer);
@@ -37,7 +37,6 @@ function OptionSearch({ options, onSearch, onPick }) {
     <View style={styles.search}>
       <TextField
         ref={input}
-        autoFocus
         icon="magnify"
         label={t('common.search')}
         onChange={onSearch}
