@@ -4,6 +4,7 @@ import { refuse } from '../rules/refusal.js';
 import { createCallers } from './auth/callers.js';
 import { createPasswordChecker } from './auth/guesses.js';
 import passwordRoutes from './auth/passwordRoutes.js';
+import { createRecall } from './auth/recall.js';
 import authRoutes from './auth/routes.js';
 import bookingRoutes from './booking/publicRoutes.js';
 import rateRoutes from './booking/rateRoutes.js';
@@ -90,7 +91,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
   app.decorateRequest('caller', null);
   readRequests(app);
   drainOnClose(app);
-  app.addHook('onRequest', createGuard(services));
+  app.addHook('onRequest', createGuard(services, createRecall(services, database)));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     sendRefusal(request, reply, refuse('not_found').refusal),

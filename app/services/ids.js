@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-// Browsers offer randomUUID only over HTTPS, and an office may start on a plain LAN address.
-export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
+// Ids that start with their time are stored side by side, which spares the server disk writes.
+export const newId = () => v7({ random: getRandomValues(new Uint8Array(16)) });

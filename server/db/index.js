@@ -6,7 +6,8 @@ import { openInUse } from './sqliteLock.js';
 
 /**
  * Opens and migrates the database. Beside Kysely's `db` it gives `announce(companyId)` and
- * `onAnnouncement(handler)`, by which servers that share a database wake each other.
+ * `onAnnouncement(handler)`, by which servers that share a database wake each other, and
+ * `outsideVersion()`, which stays the same until another process writes.
  */
 export async function openDatabase({ databaseUrl, dataDirectory }) {
   const database = databaseUrl ? openPostgres(databaseUrl) : openInUse(dataDirectory);

@@ -51,6 +51,8 @@ export function openPostgres(connectionString) {
     transaction: (work) => db.transaction().execute(work),
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
+    // Equal to nothing, since another server may write at any time.
+    outsideVersion: () => NaN,
     announce: (companyId) =>
       pool.query('select pg_notify($1, $2)', [CHANNEL, companyId]).catch(ignore),
     onAnnouncement,

@@ -1,5 +1,6 @@
 import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -72,8 +73,8 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('fullfsync = ON');
   // A day's rides are written again and again, so rarer checkpoints copy far fewer pages in all.
   sqlite.pragma('wal_autocheckpoint = 10000');
-  // In kB. The system caches the file too, so a larger cache here costs memory and gains little.
-  sqlite.pragma('cache_size = -4000');
+  // In kB: room for a large fleet's day.
+  sqlite.pragma('cache_size = -12000');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
   const database = {
@@ -99,6 +100,13 @@ export function openSqlite(dataDirectory) {
     sqlite.inTransaction ? null : run(text, parameters),
   );
 
+  // Read once for all the requests that have arrived by one turn of the event loop.
+  let version = null;
+  function outsideVersion() {
+    if (version === null) setImmediate(() => (version = null));
+    return (version ??= run('pragma data_version', [])[0].data_version);
+  }
+
   return {
     db,
     transaction: (work) =>
@@ -107,6 +115,7 @@ export function openSqlite(dataDirectory) {
         return work(transaction);
       }),
     schemaWords,
+    outsideVersion,
     announce() {},
     onAnnouncement() {},
     close: () => db.destroy(),

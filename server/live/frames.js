@@ -80,15 +80,20 @@ export const resetFrame = ({ member, head }) => ({
 });
 
 const COMMA = Buffer.from(',');
-const FRAME_END = Buffer.from(']}');
+const RIDES_START = Buffer.from('{"reservations":[');
+const RIDES_END = Buffer.from('],');
 
 /** A frame as encoded JSON, put together from the bytes that its rides already have. */
-export function frameBytes({ reservations, ...frame }) {
-  const json = JSON.stringify(frame);
-  if (!reservations) return Buffer.from(json);
-  const start = Buffer.from(`${json.slice(0, -1)},"reservations":[`);
-  const rides = reservations.flatMap((ride) => [COMMA, rideBytes(ride)]).slice(1);
-  return Buffer.concat([start, ...rides, FRAME_END]);
+export function frameBytes(frame) {
+  const rest = Buffer.from(JSON.stringify({ ...frame, reservations: undefined }));
+  if (!frame.reservations) return rest;
+  const parts = [RIDES_START];
+  for (const ride of frame.reservations) {
+    if (parts.length > 1) parts.push(COMMA);
+    parts.push(rideBytes(ride));
+  }
+  parts.push(RIDES_END, rest.subarray(1));
+  return Buffer.concat(parts);
 }
 
 /** The reader's next frame after a cursor, and the `seq` that it reaches. */

@@ -34,7 +34,9 @@ export async function findRide(db, companyId, id) {
   return row && rideFrom(row);
 }
 
-const INDEXED_COLUMNS = ['pickupAt', 'driverId', 'open', 'cancelled'];
+const PLACES = ['pickupAt', 'driverId'];
+const FLAGS = ['open', 'cancelled'];
+const INDEXED_COLUMNS = [...PLACES, ...FLAGS];
 
 const insertRow = prepared((db) =>
   db
@@ -55,6 +57,7 @@ const updateOf = (...columns) =>
 
 // SQLite rewrites the index entries of every column that is set, changed or not.
 const updateInPlace = updateOf('status', 'data');
+const updateWithFlags = updateOf('status', 'data', ...FLAGS);
 const updateWithIndexes = updateOf('status', 'data', ...INDEXED_COLUMNS);
 const updateWithWords = updateOf('status', 'data', 'words', ...INDEXED_COLUMNS);
 
@@ -69,9 +72,9 @@ function statementFor(before, columns) {
   if (!before) return insertRow;
   if (columns.words) return updateWithWords;
   const previous = columnsOf(before);
-  return INDEXED_COLUMNS.every((name) => previous[name] === columns[name])
-    ? updateInPlace
-    : updateWithIndexes;
+  const hasChanged = (name) => previous[name] !== columns[name];
+  if (PLACES.some(hasChanged)) return updateWithIndexes;
+  return FLAGS.some(hasChanged) ? updateWithFlags : updateInPlace;
 }
 
 /**

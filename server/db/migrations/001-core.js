@@ -125,7 +125,8 @@ export async function up(db, { text, keyedOnly }) {
       .addColumn('id', text, required)
       .addColumn('reservationId', text, required)
       .addColumn('refusal', text)
-      .addPrimaryKeyConstraint('outcomesKey', ['memberId', 'id'])
+      // The app's ids start with their time, so the taps of one commit share a page.
+      .addPrimaryKeyConstraint('outcomesKey', ['id', 'memberId'])
       .modifyEnd(keyedOnly),
   ];
   for (const step of steps) await step.execute();
