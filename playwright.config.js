@@ -9,5 +9,11 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { launchOptions: { executablePath: findChromium() }, actionTimeout: 15_000 },
+  use: {
+    // Emulating a GPU would take a large share of a small machine.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // Storing the whole app takes each browser a while, so the tests that need it ask for it.
+    serviceWorkers: 'block',
+    actionTimeout: 15_000,
+  },
 });

@@ -48,6 +48,8 @@ test('a live change never moves the row under the mouse, takes the focus or clos
   await expect(search).toBeFocused();
   await expect(search).toHaveValue('sa');
   await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('This ride was changed by someone else');
+  await search.press('Enter');
   await expect(pane(page)).toContainText('Sam Whitaker');
 });
 

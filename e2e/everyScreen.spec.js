@@ -78,7 +78,7 @@ test('opening the board for the first time loads under 800 kB of script, as Brot
   firm,
   open,
 }) => {
-  const page = await open(null, { ...DESKTOP, serviceWorkers: 'block' });
+  const page = await open(null, DESKTOP);
   await signIn(page, firm.dispatcher);
   await expect(page.getByText('No rides on this date')).toBeVisible();
   const bytes = await page.evaluate(() =>

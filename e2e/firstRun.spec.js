@@ -42,6 +42,8 @@ async function bookRide(page, driver) {
   await expect(page.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('from the printed link to a first completed ride, with the board following', async ({
   server,
   open,

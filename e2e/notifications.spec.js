@@ -45,6 +45,8 @@ async function trayOf(page) {
   };
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance check 4: an assignment notifies the driver within 10 seconds, and their tap the office', async ({
   firm,
   open,

@@ -8,6 +8,8 @@ const tapsOn = async ({ dispatcher, sam }, { id }) =>
     ({ byMemberId }) => byMemberId === sam.id,
   );
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance check 8: taps made offline are queued, and the server keeps their own times', async ({
   firm,
   open,

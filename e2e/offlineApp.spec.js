@@ -33,6 +33,8 @@ const test = base.extend({
   },
 });
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the web app is installable, opens any screen offline, and takes up a new release', async ({
   server,
   firm,

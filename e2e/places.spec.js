@@ -90,11 +90,7 @@ test.describe('with a Google Maps key', () => {
     server,
   }) => {
     const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
-    const page = await open(
-      firm.dispatcher,
-      { ...PHONE, serviceWorkers: 'block' },
-      `trip/${ride.id}`,
-    );
+    const page = await open(firm.dispatcher, PHONE, `trip/${ride.id}`);
     const map = page.getByRole('img', { name: 'Map' }).first();
     const asked = [];
     await page.route('https://maps.googleapis.com/**', (route) => {

@@ -12,6 +12,8 @@ async function report(phone, kind, note = '') {
   await button(phone, 'Send report').click();
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('a driver’s reports are each answered in one tap, and the driver is told', async ({
   firm,
   open,
