@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -13,6 +14,40 @@ const mustNotImport = (files, ...folders) => ({
     ],
   },
 });
+
+// A folder imports only from those before it. docs/architecture.md draws both orders.
+const APP_ORDER = ['constants', 'device', 'store', 'services', 'components', 'context', 'screens'];
+const SERVER_ORDER = [
+  'db',
+  'rows',
+  'http',
+  'log',
+  'auth',
+  'outbox',
+  'live',
+  'push',
+  'team',
+  'company',
+  'customers',
+  'reservations',
+  'messages',
+  'places',
+  'booking',
+  'invoices',
+  'backup',
+  'commands',
+];
+
+function inOrder(side, order, otherSide) {
+  const folders = readdirSync(new URL(side, import.meta.url), { withFileTypes: true }).filter(
+    (entry) => entry.isDirectory(),
+  );
+  return folders.map(({ name }) => {
+    const allowed = order.slice(0, order.indexOf(name) + 1);
+    const barred = folders.map((folder) => folder.name).filter((other) => !allowed.includes(other));
+    return mustNotImport([`${side}/${name}/**`], otherSide, ...barred);
+  });
+}
 
 // Node and browsers have all of these, so no test here would notice that a phone doesn't.
 const message = 'React Native 0.86 and its Hermes engine lack this.';
@@ -61,7 +96,6 @@ export default defineConfig([
   mustNotImport(['rules/**'], 'app', 'server', 'locales'),
   mustNotImport(['server/**'], 'app'),
   mustNotImport(['app/**'], 'server'),
-  mustNotImport(['app/{components,context}/**'], 'server', 'screens'),
-  mustNotImport(['app/services/**'], 'server', 'screens', 'components', 'context'),
-  mustNotImport(['app/store/**'], 'server', 'screens', 'components', 'context', 'services'),
+  inOrder('server', SERVER_ORDER, 'app'),
+  inOrder('app', APP_ORDER, 'server'),
 ]);

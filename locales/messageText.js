@@ -1,4 +1,5 @@
-import { fieldsForCustomer } from '../rules/messages.js';
+import { CUSTOMER } from '../rules/ride/fields.js';
+import { newsFor } from '../rules/ride/readers.js';
 
 const LISTED_FIELDS = [
   'passengerName',
@@ -14,7 +15,7 @@ const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 /** Which of a kind's wordings fits the ride, and the changed fields that it names. */
 function variantOf(kind, entry, ride) {
   if (kind !== 'unseen') {
-    return { context: ride.driverName && 'named', fields: fieldsForCustomer(entry, ride) };
+    return { context: ride.driverName && 'named', fields: newsFor(CUSTOMER, entry.changes, ride) };
   }
   const fields = Object.keys(ride.unseenChanges);
   const context = fields.length > 0 ? 'changed' : undefined;

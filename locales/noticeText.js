@@ -1,4 +1,5 @@
-import { fieldsForDriver } from '../rules/ride/seen.js';
+import { DRIVER } from '../rules/ride/fields.js';
+import { newsFor } from '../rules/ride/readers.js';
 import { line } from './formats.js';
 
 const phrasesByTranslator = new WeakMap();
@@ -13,7 +14,7 @@ const tripLabel = ({ trip }, t) =>
   line(phrase(t, 'ride.trip').replace('{{number}}', trip.number), trip.passengerName);
 
 function changed(entry, t, formats) {
-  const news = fieldsForDriver(entry.changes).map((field) => {
+  const news = newsFor(DRIVER, entry.changes).map((field) => {
     const { from, to } = entry.changes[field];
     return t('notices.fieldNow', {
       field: t(`ride.field.${field}`),

@@ -19,7 +19,7 @@ function periodOf(days, { now, timezone }) {
 }
 
 /**
- * The rides of a survey that a board lists, with a count for each filter. Those that need
+ * The rides of a board index that a board lists, with a count for each filter. Those that need
  * attention come from every date.
  */
 export function boardOf({ entries, facts }, { days, filter, driverId }) {

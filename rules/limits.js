@@ -1,6 +1,8 @@
 export const LIMITS = {
   passengers: 60,
+  bags: 200,
   signText: 60,
+  reference: 60,
   name: 200,
   email: 254,
   phone: 40,

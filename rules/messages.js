@@ -1,31 +1,14 @@
 // Email and text notices: which a log entry calls for, and whether one is still worth sending.
 // `history` is always the ride's log entries, oldest first.
 import { keepsChange, noticesFor } from './notices.js';
+import { CUSTOMER } from './ride/fields.js';
+import { newsFor } from './ride/readers.js';
 import { isFinished, rankOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
 export const MESSAGE_CHANNELS = ['email', 'text'];
 
 const REMIND_AFTER_MS = 5 * MINUTE;
-
-const FIELDS_FOR_CUSTOMER = [
-  'pickupAt',
-  'pickup',
-  'stops',
-  'dropoff',
-  'flightNumber',
-  'passengerName',
-  'passengerCount',
-  'serviceType',
-  'vehicleType',
-];
-
-/** Those of an entry's changes that the customer is told of. Only hourly hire books a duration. */
-export const fieldsForCustomer = ({ changes = {} }, { serviceType }) =>
-  Object.keys(changes).filter(
-    (name) =>
-      FIELDS_FOR_CUSTOMER.includes(name) || (name === 'durationMin' && serviceType === 'hourly'),
-  );
 
 const isAhead = ({ ride, now }) => !isFinished(ride) && Date.parse(ride.pickupAt) > now - HOUR;
 
@@ -60,11 +43,11 @@ const KINDS = {
     },
   },
   changed: {
-    follows: (entry, ride) => fieldsForCustomer(entry, ride).length > 0,
+    follows: (entry, ride) => newsFor(CUSTOMER, entry.changes, ride).length > 0,
     holds: (facts) =>
       wasConfirmedBefore(facts) &&
       isAhead(facts) &&
-      keepsChange(facts.ride, facts.entry, fieldsForCustomer(facts.entry, facts.ride)),
+      keepsChange(facts.ride, facts.entry, newsFor(CUSTOMER, facts.entry.changes, facts.ride)),
   },
   cancelled: {
     follows: ({ changes }) => changes?.status?.to === 'cancelled',

@@ -1,10 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { isOffice } from './access.js';
-import { fieldsForDriver } from './ride/seen.js';
+import { DRIVER, OFFICE } from './ride/fields.js';
+import { newsFor } from './ride/readers.js';
 import { isFinished } from './status.js';
 import { MINUTE } from './time.js';
-
-export const OFFICE = 'office';
 
 function driverNotices({ driverBefore, driverAfter, changes = {}, answer, trip }) {
   const lost = { to: driverBefore, kind: 'unassigned' };
@@ -16,7 +15,7 @@ function driverNotices({ driverBefore, driverAfter, changes = {}, answer, trip }
   if (handedOver) return [lost, gained];
   if (changes.status?.from === 'cancelled' && trip.status === 'assigned') return [gained];
   if (changes.status?.to === 'cancelled') return [{ to: driverAfter, kind: 'cancelled' }];
-  return answer || fieldsForDriver(changes).length > 0
+  return answer || newsFor(DRIVER, changes).length > 0
     ? [{ to: driverAfter, kind: 'changed' }]
     : [];
 }
@@ -49,7 +48,7 @@ const STILL_HOLDS = {
   changed: (entry, ride) =>
     entry.answer
       ? entry.answer === ride.answer?.kind
-      : keepsChange(ride, entry, fieldsForDriver(entry.changes)),
+      : keepsChange(ride, entry, newsFor(DRIVER, entry.changes)),
   status: ({ status }, ride) => status === ride.status,
   report: ({ report }, ride) => report.id === ride.report?.id,
 };
@@ -64,8 +63,8 @@ export const ALERT_CHANNELS = ['trips', 'progress'];
 
 export const alertChannelOf = (notice) => (isRoutine(notice) ? 'progress' : 'trips');
 
-/** On a device, a notification takes the place of an earlier one in its slot. */
-export const slotOf = ({ id, kind }) => (kind === 'burst' ? kind : id);
+/** On a device, a notification takes the place of an earlier one with its tag. */
+export const notificationTagOf = ({ id, kind }) => (kind === 'burst' ? kind : id);
 
 const BURST_MS = MINUTE;
 const STATUSES_BEFORE_A_BURST = 5;

@@ -1,5 +1,4 @@
 import { digitsOf, readPhone } from './phone.js';
-import { addressesOf } from './places.js';
 import { fold } from './text.js';
 
 const WORD = /[\p{L}\p{N}]{1,40}/gu;
@@ -32,26 +31,22 @@ export function phoneWordsOf(text, country) {
   );
 }
 
-function flightWordsOf(text) {
+export function flightWordsOf(text) {
   const joined = piecesOf(fold(text)).join('');
   // An airline's code is two characters, which may include a digit ("B6 123"), or three letters.
   const parts = [joined.slice(2), ...(joined.match(/\d+$/) ?? [])];
   return [...wordsOf(text), joined, ...parts].filter(Boolean);
 }
 
-export function rideWordsOf(ride, country) {
-  const texts = [
-    ride.customerName,
-    ride.passengerName,
-    ...addressesOf(ride).map(({ text }) => text),
-  ];
-  return unique([
-    String(ride.number),
-    ...texts.flatMap(wordsOf),
-    ...[ride.customerPhone, ride.passengerPhone].flatMap((phone) => phoneWordsOf(phone, country)),
-    ...flightWordsOf(ride.flightNumber),
-  ]);
+/** "PO4471/B" is found however it is punctuated, and by its number alone. */
+export function referenceWordsOf(text) {
+  const joined = piecesOf(fold(text)).join('');
+  return [...wordsOf(text), ...piecesOf(joined), ...(joined.match(/[1-9]\d{0,39}/g) ?? [])];
 }
+
+/** For one address or a list of them. */
+export const addressWordsOf = (addresses) =>
+  [addresses].flat().flatMap(({ text }) => wordsOf(text));
 
 /** What a query asks for. Each term must be the start of some word. */
 export function termsOf(query, country) {

@@ -4,7 +4,7 @@ import { refuse } from '../rules/refusal.js';
 import { createCallers } from './auth/callers.js';
 import { createPasswordChecker } from './auth/guesses.js';
 import passwordRoutes from './auth/passwordRoutes.js';
-import { createRecall } from './auth/recall.js';
+import { createCallerCache } from './auth/callerCache.js';
 import authRoutes from './auth/routes.js';
 import bookingRoutes from './booking/publicRoutes.js';
 import rateRoutes from './booking/rateRoutes.js';
@@ -24,11 +24,11 @@ import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
 import placeRoutes from './places/routes.js';
 import messageRoutes from './messages/routes.js';
-import { createOutbox } from './notices/outbox.js';
-import pushRoutes from './notices/routes.js';
+import { createOutbox } from './outbox/outbox.js';
+import pushRoutes from './push/routes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
-import { createContacts } from './team/contacts.js';
+import { createLastContact } from './team/lastContact.js';
 import teamRoutes from './team/routes.js';
 
 const SUBJECTS = [
@@ -70,7 +70,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
     now,
     log: createLog({ database, now }),
     callers: await createCallers({ db, now }),
-    contacts: createContacts({ db, now, logger: app.log }),
+    lastContact: createLastContact({ db, now, logger: app.log }),
     isRightPassword: createPasswordChecker(),
     mail: createMail(settings),
     // Never from a request's Host header, which whoever sends the request can choose.
@@ -79,7 +79,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
   services.outbox = createOutbox({ ...services, logger: app.log });
   app.addHook('onReady', () => services.outbox.start());
   app.addHook('onClose', () => services.outbox.stop());
-  app.addHook('onClose', () => services.contacts.close());
+  app.addHook('onClose', () => services.lastContact.close());
 
   if (settings.CORS_ORIGIN) {
     await app.register(cors, {
@@ -91,7 +91,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
   app.decorateRequest('caller', null);
   readRequests(app);
   drainOnClose(app);
-  app.addHook('onRequest', createGuard(services, createRecall(services, database)));
+  app.addHook('onRequest', createGuard(services, createCallerCache(services, database)));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     sendRefusal(request, reply, refuse('not_found').refusal),

@@ -6,6 +6,7 @@ import { selectLostTrips } from '../app/store/rides.js';
 import { selectMember } from '../app/store/session.js';
 import { selectRides } from '../app/store/shownRides.js';
 import { isOffice, mayReadRide } from '../rules/access.js';
+import { readerOf, rideFor } from '../rules/ride/readers.js';
 import { isFinished, isOpen } from '../rules/status.js';
 import { addDays, dayOf } from '../rules/time.js';
 
@@ -83,7 +84,10 @@ function* views({ member, apps, now }, { rides, company: { timezone } }) {
     for (const ride of rides) {
       const shown = app.select(selectRides).get(ride.id);
       if (!shown && mustShow(member, ride, today, timezone)) yield `view lacks #${ride.number}`;
-      if (shown && !(mayReadRide(member, ride) && isDeepStrictEqual(shown, ride)))
+      if (
+        shown &&
+        !(mayReadRide(member, ride) && isDeepStrictEqual(shown, rideFor(readerOf(member), ride)))
+      )
         yield `view differs on #${ride.number}: seq ${shown.seq}, not ${ride.seq}`;
     }
   }

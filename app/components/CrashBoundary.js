@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors } from '../constants/theme';
-import { reportCrash } from '../services/crashes';
+import { reportCrash } from '../device/crashes';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import OfflineBanner from './OfflineBanner';

@@ -8,7 +8,7 @@ import { isRoutine } from '../../rules/notices';
 import { SECOND } from '../../rules/time';
 import { colors, radius, size, space } from '../constants/theme';
 import { useNotifications } from '../services/push.service';
-import { isInFront, onAppState } from '../services/foreground';
+import { isInFront, onAppState } from '../device/foreground';
 import { inAppAlertsClosed, selectAlerts } from '../store/alerts';
 import AppText from './AppText';
 import Button from './Button';

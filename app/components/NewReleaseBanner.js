@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useNewRelease } from '../services/releases';
+import { useNewRelease } from '../device/releases';
 import Banner from './Banner';
 import Button from './Button';
 

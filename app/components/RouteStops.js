@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { line } from '../../locales/formats';
 import { colors, radius, size, space } from '../constants/theme';
-import { openDirections } from '../services/links';
+import { openDirections } from '../device/links';
 import AppText from './AppText';
 import Fill from './Fill';
 import Icon from './Icon';

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { ClientContext, createDeviceClient } from '../services/client';
 import { i18n, languageFor } from '../services/language';
-import { onWakeup } from '../services/wakeups';
+import { onWakeup } from '../device/wakeups';
+import { concernsOtherTabs } from '../services/sync/records';
 import { selectPreferences } from '../store/preferences';
 
 function followLanguage(store) {
@@ -22,7 +23,11 @@ export default function ClientProvider({ children }) {
   const [client] = useState(createDeviceClient);
 
   useEffect(() => {
-    const stops = [followLanguage(client.store), onWakeup(client.wake), client.stop];
+    const stops = [
+      followLanguage(client.store),
+      onWakeup(client.wake, concernsOtherTabs),
+      client.stop,
+    ];
     client.start();
     return () => stops.forEach((stop) => stop());
   }, [client]);

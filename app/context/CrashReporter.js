@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { SENTRY_DSN } from '../constants/config';
 import { useFeaturesQuery } from '../services/account.service';
-import { startCrashReports, tagCrashReports } from '../services/crashes';
+import { startCrashReports, tagCrashReports } from '../device/crashes';
 import { selectSession } from '../store/session';
 
 /** Turns crash reports on where there is a DSN, and tags them with whoever is signed in. */

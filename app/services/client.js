@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { SERVER_URL } from '../constants/config';
-import { newId } from './ids';
+import { newId } from '../device/ids';
 import { languageTagFor } from './language';
-import { locate } from './location';
+import { locate } from '../device/location';
 import { createClient } from './sync/client';
 import { systemClock } from './sync/timing';
-import { tokens } from './tokens';
+import { tokens } from '../device/tokens';
 
 export const createDeviceClient = () =>
   createClient({

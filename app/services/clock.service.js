@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { dayOf, SECOND } from '../../rules/time';
 import { useCompany } from './account.service';
-import { onAppState } from './foreground';
+import { onAppState } from '../device/foreground';
 
 const TICK_MS = 10 * SECOND;
 
@@ -36,6 +35,3 @@ export function useToday() {
   const { timezone } = useCompany();
   return useSyncExternalStore(onTick, () => dayOf(currentTick(), timezone));
 }
-
-export const useIsInForeground = () =>
-  useSyncExternalStore(onAppState, () => AppState.currentState === 'active');

@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { createFormats } from '../../locales/formats';
 import { i18nOptions, languageTag, pickLanguage } from '../../locales/index';
 import { selectCompany } from '../store/session';
-import { hour12 } from './hourCycle';
+import { hour12 } from '../device/hourCycle';
 
 const deviceLanguage = pickLanguage(getLocales().map((locale) => locale.languageTag));
 

@@ -5,7 +5,7 @@ import { selectAlerts } from '../store/alerts';
 import { api } from '../store/api';
 import { selectPreferences } from '../store/preferences';
 import { useClient } from './client';
-import { notifier } from './push/notifier';
+import { notifier } from '../device/notifier';
 
 /** A ref to the signed-in member's PushService. */
 export const PushContext = createContext(null);

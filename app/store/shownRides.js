@@ -1,18 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { openReport } from '../../rules/ride/reports.js';
-import { markSeen } from '../../rules/ride/seen.js';
-import { applyTap } from '../../rules/ride/taps.js';
+import { QUEUED_KINDS } from '../../rules/ride/queued.js';
 import { selectWaiting } from './queue.js';
 import { selectServerRides } from './rides.js';
 
-const RULES = {
-  status: (ride, tap, context) => applyTap(ride, { ...tap, status: tap.newStatus }, context),
-  report: openReport,
-  seen: markSeen,
-};
-
 function withItem(ride, item) {
-  const result = RULES[item.type](ride, item, { by: { id: item.memberId }, now: item.at });
+  const { rule, bodyOf } = QUEUED_KINDS[item.type];
+  const result = rule(ride, bodyOf(item), { by: { id: item.memberId }, now: item.at });
   // `version` stays the server's, since "seen" sends it back.
   return {
     ...(result.ride ?? ride),

@@ -1,4 +1,4 @@
-import { locate } from '../services/location';
+import { locate } from '../device/location';
 import { setAppState } from './device/appState';
 import { gps } from './device/location';
 

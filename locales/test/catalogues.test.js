@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { ROLES } from '../../rules/access.js';
-import { SERVICE_TYPES } from '../../rules/input/reservation.js';
+import { SERVICE_TYPES } from '../../rules/ride/fields.js';
 import { REPORT_KINDS } from '../../rules/ride/reports.js';
 import { STATUSES } from '../../rules/status.js';
 import { CATALOGUES, LANGUAGES } from '../index.js';

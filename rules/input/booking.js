@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
 import { refuseFields } from '../refusal.js';
+import { fieldsWhere, VISITOR } from '../ride/fields.js';
 import { HOUR } from '../time.js';
 import { check } from './check.js';
 import * as field from './fields.js';
 import { checkReservation, entries } from './reservation.js';
+
+const VISITOR_FIELDS = fieldsWhere(({ setBy }) => setBy?.includes(VISITOR));
 
 const route = field.optionalText(LIMITS.name);
 
@@ -30,7 +33,8 @@ const asTyped = (address) => address && { ...address, lat: null, lng: null };
 export function checkBooking(input, { minNoticeHours }, now) {
   const visitor = check(visitorInput, input);
   if (visitor.refusal && !visitor.refusal.fields) return visitor;
-  const { value: form, refusal } = checkReservation({ ...input, driverId: null }, { now });
+  const allowed = Object.fromEntries(VISITOR_FIELDS.map((name) => [name, input[name]]));
+  const { value: form, refusal } = checkReservation(allowed, { now });
   const faults = { ...refusal?.fields, ...visitor.refusal?.fields };
 
   const pickup = v.safeParse(field.instant, input.pickupAt);

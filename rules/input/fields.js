@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
+import { charactersOf } from '../text.js';
 import { isDay, parseInstant } from '../time.js';
 
 // NUL and half a surrogate pair: neither database, nor UTF-8, can hold them.
@@ -24,6 +25,28 @@ export const text = (limit) =>
 export const requiredText = (limit) => v.pipe(text(limit), v.nonEmpty('input.required'));
 
 export const optionalText = (limit) => v.nullish(text(limit), '');
+
+// The sign's limit counts characters as people do, and one of those can be many code units.
+const SIGN_CODE_UNITS = LIMITS.signText * 16;
+
+export const signText = v.pipe(
+  v.string(),
+  v.trim(),
+  v.maxLength(SIGN_CODE_UNITS, 'input.signText'),
+  v.check((value) => charactersOf(value).length <= LIMITS.signText, 'input.signText'),
+  text(SIGN_CODE_UNITS),
+);
+
+/** A value that is null when it is missing, or its form field is empty. */
+export const orBlank = (schema) =>
+  v.nullish(
+    v.pipe(
+      v.unknown(),
+      v.transform((value) => (typeof value === 'string' && !value.trim() ? null : value)),
+      v.nullable(schema),
+    ),
+    null,
+  );
 
 export const id = requiredText(LIMITS.id);
 

@@ -1,17 +1,12 @@
 // What the office does to a ride. Each function takes `{by, now}` and returns the ride as it
 // becomes with the log entry that says so, or a refusal.
 import { dequal } from 'dequal/lite';
-import { FORM_FIELDS, signTextFor } from '../input/reservation.js';
+import { signTextFor } from '../input/reservation.js';
 import { refuseField } from '../refusal.js';
 import { isFinished } from '../status.js';
+import { LOGGED_FIELDS, withBlanks } from './fields.js';
 import { withUnseenChanges } from './seen.js';
 import { movedByOffice, restarted, revised } from './steps.js';
-
-const LOGGED_FIELDS = [
-  ...FORM_FIELDS.filter((name) => name !== 'driverId'),
-  'driverName',
-  'status',
-];
 
 function changesBetween(before, after) {
   const changed = LOGGED_FIELDS.filter((name) => !dequal(before[name], after[name]));
@@ -35,20 +30,16 @@ export function officeChange(before, after, entry, context) {
 /** `identity` holds what the server gives a new ride: `id`, `companyId`, `number` and the like. */
 export function bookRide(form, identity, { by, now }) {
   const ride = restarted(
-    {
+    withBlanks({
       ...identity,
       ...form,
-      statusTimes: {},
       version: 1,
       changedVersion: 1,
       seenAt: form.driverId && form.driverId === by.id ? now : null,
-      unseenChanges: {},
-      report: null,
-      answer: null,
       updatedAt: now,
       updatedBy: by.id,
       createdBy: by.id,
-    },
+    }),
     now,
   );
   return { ride, entry: { kind: 'booked', status: ride.status, online: ride.bookedOnline } };

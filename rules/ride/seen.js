@@ -2,12 +2,8 @@ import { dequal } from 'dequal/lite';
 import { isDriverOf } from '../access.js';
 import { refuse } from '../refusal.js';
 import { isFinished } from '../status.js';
-
-const OFFICE_ONLY_FIELDS = ['customerEmail', 'driverName'];
-
-/** Those of a log entry's changed fields that a driver acts on. */
-export const fieldsForDriver = (changes) =>
-  Object.keys(changes).filter((name) => !OFFICE_ONLY_FIELDS.includes(name));
+import { DRIVER } from './fields.js';
+import { newsFor } from './readers.js';
 
 /** The ride after an office change, holding each changed field's value as its driver last saw it. */
 export function withUnseenChanges(before, after, changes, { by, now }) {
@@ -18,7 +14,7 @@ export function withUnseenChanges(before, after, changes, { by, now }) {
     return { ...changed, seenAt: byItsDriver ? now : null, unseenChanges: {} };
   }
 
-  const fields = fieldsForDriver(changes);
+  const fields = newsFor(DRIVER, changes);
   const hasNews = fields.length > 0 || (after.answer && after.answer !== before.answer);
   if (!after.driverId || !hasNews || (byItsDriver && before.seenAt)) return after;
 

@@ -3,14 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { boardOf, daysFrom, FILTERS } from '../board.js';
 import { STATUSES } from '../status.js';
-import { createSurvey } from '../survey.js';
+import { createBoardIndex } from '../boardIndex.js';
 import { addDays, MINUTE } from '../time.js';
 import { anyRides, FACTS, holds, rideIn } from './boardRides.js';
 
 const TODAY = '2030-06-20';
 
 const boardFor = (rides, view) =>
-  boardOf(createSurvey()(rides, FACTS), { days: [TODAY], filter: 'all', ...view });
+  boardOf(createBoardIndex()(rides, FACTS), { days: [TODAY], filter: 'all', ...view });
 
 const numbersOn = (rides, view) => boardFor(rides, view).listed.map(({ number }) => number);
 
@@ -56,7 +56,7 @@ test('the same rides need attention whatever date is shown', () => {
   });
 });
 
-test('a survey that is kept up says the same as a new one, whatever changes', () => {
+test('a board index that is kept up says the same as a new one, whatever changes', () => {
   const anyChange = fc.record({
     copies: anyRides,
     changed: fc.array(fc.nat(12), { maxLength: 3 }),
@@ -64,7 +64,7 @@ test('a survey that is kept up says the same as a new one, whatever changes', ()
     minutes: fc.constantFrom(0, 0, 45),
   });
   holds(anyRides, fc.array(anyChange), (first, changes) => {
-    const survey = createSurvey();
+    const indexRides = createBoardIndex();
     const known = new Map(first.map((ride) => [ride.number, ride]));
     let facts = FACTS;
     for (const { copies, changed, dropped, minutes } of changes) {
@@ -72,7 +72,7 @@ test('a survey that is kept up says the same as a new one, whatever changes', ()
       known.delete(dropped);
       if (minutes) facts = { ...facts, now: facts.now + minutes * MINUTE };
       const rides = [...known.values()];
-      assert.deepEqual(survey(rides, facts), createSurvey()(rides, facts));
+      assert.deepEqual(indexRides(rides, facts), createBoardIndex()(rides, facts));
     }
   });
 });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import input from '../../locales/en/input.js';
-import { checkReservation, FORM_FIELDS } from '../input/reservation.js';
+import { checkReservation } from '../input/reservation.js';
+import { FORM_FIELDS } from '../ride/fields.js';
 import { FORM, minute, NOON } from './rides.js';
 
 const read = (fields, saved) => checkReservation({ ...FORM, ...fields }, { now: NOON, saved });

@@ -1,9 +1,9 @@
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { refuse } from '../../rules/refusal.js';
-import { companyFrom } from '../company/companies.js';
+import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
-import { MEMBER_COLUMNS, memberFrom } from '../team/members.js';
+import { MEMBER_COLUMNS, memberFrom } from '../rows/members.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 

@@ -12,7 +12,7 @@ import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
-import { findLogin, hasNewPassword } from '../team/members.js';
+import { findLogin, hasNewPassword } from '../rows/members.js';
 import { createLink, EMAILED_LINK_MS, findPasswordLink, spendLink } from './links.js';
 import { hashPassword } from './passwords.js';
 import { setPassword } from './signIns.js';

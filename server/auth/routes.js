@@ -4,7 +4,7 @@ import { refuse } from '../../rules/refusal.js';
 import { toInstant } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
-import { findLogin, hasNewPassword } from '../team/members.js';
+import { findLogin, hasNewPassword } from '../rows/members.js';
 import { endSignIn, extendSignIn, findSignIn, startSignIn } from './signIns.js';
 
 const wrongSignIn = () => refuse('unauthorized', 'errors.wrongSignIn');

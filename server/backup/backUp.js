@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { toInstant } from '../../rules/time.js';
-import { hasCompany } from '../company/companies.js';
+import { hasCompany } from '../rows/companies.js';
 import { readSnapshot } from '../db/index.js';
 import { appliedMigrations } from '../db/migrate.js';
 import { tablesMadeBy } from '../db/tables.js';

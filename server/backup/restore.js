@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { renewEpochs } from '../company/companies.js';
+import { renewEpochs } from '../rows/companies.js';
 import { replaceDatabase } from '../db/index.js';
 import { migrate, refuseIfNewer } from '../db/migrate.js';
 import { tablesMadeBy } from '../db/tables.js';

@@ -4,12 +4,12 @@ import { nameKey, quoteFor, vehicleOf } from '../../rules/billing/quote.js';
 import { checkBooking, quoteInput } from '../../rules/input/booking.js';
 import { newRideInput } from '../../rules/input/rideActions.js';
 import { refuse, refuseField } from '../../rules/refusal.js';
-import { findCompany } from '../company/companies.js';
+import { findCompany } from '../rows/companies.js';
 import { needs } from '../http/guard.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { createRide } from '../reservations/forms.js';
-import { findRide } from '../reservations/rides.js';
+import { findRide } from '../rows/rides.js';
 import { storePrice } from './prices.js';
 import { ratesOf } from './rates.js';
 

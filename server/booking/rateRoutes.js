@@ -2,7 +2,7 @@ import { priceInput, ratesInput } from '../../rules/input/billing.js';
 import { refuse } from '../../rules/refusal.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
-import { findRide } from '../reservations/rides.js';
+import { findRide } from '../rows/rides.js';
 import { findPriceRow, priceFrom, storePrice } from './prices.js';
 import { changeRates, ratesOf } from './rates.js';
 

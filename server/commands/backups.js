@@ -1,6 +1,6 @@
 import { backUp } from '../backup/backUp.js';
 import { restore } from '../backup/restore.js';
-import { failedTo } from '../troubles.js';
+import { failedTo } from '../systemErrors.js';
 import { placeFor } from './database.js';
 
 export async function backUpTo(options, settings, file) {

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { openDatabase } from '../db/index.js';
-import { failedTo } from '../troubles.js';
+import { failedTo } from '../systemErrors.js';
 
 /** Which database a command is for, and a `name` for it that gives away no password. */
 export const placeFor = (options, { DATABASE_URL }) => ({

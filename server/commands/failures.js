@@ -1,7 +1,7 @@
 import { translateFields } from '../../locales/index.js';
 import { localeFor } from '../http/locale.js';
 import { Refused } from '../http/refusals.js';
-import { troubleOf } from '../troubles.js';
+import { plainCauseOf } from '../systemErrors.js';
 
 function explainRefusal({ key, params, fields }) {
   const { t } = localeFor('en');
@@ -14,5 +14,5 @@ function explainRefusal({ key, params, fields }) {
 /** Why a command failed, for the person who ran it. */
 export function explain(error) {
   if (error instanceof Refused) return explainRefusal(error.refusal);
-  return troubleOf(error) ?? error.message;
+  return plainCauseOf(error) ?? error.message;
 }

@@ -1,7 +1,7 @@
 import { forgotInput } from '../../rules/input/account.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
 import { parse } from '../http/refusals.js';
-import { findLogin } from '../team/members.js';
+import { findLogin } from '../rows/members.js';
 import { placeFor, withDatabase } from './database.js';
 import { DEFAULT_ADDRESS } from './serve.js';
 

@@ -2,8 +2,8 @@ import { networkInterfaces } from 'node:os';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from '../app.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
-import { hasCompany } from '../company/companies.js';
-import { failedTo } from '../troubles.js';
+import { hasCompany } from '../rows/companies.js';
+import { failedTo } from '../systemErrors.js';
 import { openFor } from './database.js';
 
 export const DEFAULT_ADDRESS = { host: '127.0.0.1', port: 4000 };

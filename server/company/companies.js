@@ -1,31 +1,12 @@
 import { COMPANY_DEFAULTS } from '../../rules/input/company.js';
-import { refuse } from '../../rules/refusal.js';
 import { dropSetupLinks } from '../auth/links.js';
 import { madeBy } from '../log/entries.js';
+import { companyFrom, newEpoch } from '../rows/companies.js';
 import { randomToken } from '../secrets.js';
-import { claimEmail, emailTaken, insertMember } from '../team/members.js';
+import { claimEmail, emailTaken, insertMember } from '../rows/members.js';
 
 // Short, because every word of the search index is stored beside it.
 const newCompanyId = () => randomToken(9);
-
-const newEpoch = () => randomToken(9);
-
-/** Makes every device of every company drop its rides and load them again. */
-export async function renewEpochs(db) {
-  for (const { id } of await db.selectFrom('companies').select('id').execute()) {
-    await db.updateTable('companies').set({ epoch: newEpoch() }).where('id', '=', id).execute();
-  }
-}
-
-export const companyFrom = ({ id, data }) => ({ id, ...JSON.parse(data) });
-
-export async function findCompany(db, id) {
-  const row = await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst();
-  return row ? { company: companyFrom(row) } : refuse('not_found');
-}
-
-export const hasCompany = async (db) =>
-  Boolean(await db.selectFrom('companies').select('id').limit(1).executeTakeFirst());
 
 /** A company and its operator. `db` is a transaction. */
 export async function insertCompany(

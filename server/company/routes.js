@@ -6,7 +6,7 @@ import { hashPassword } from '../auth/passwords.js';
 import { startSignIn } from '../auth/signIns.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
-import { lockLogins } from '../team/members.js';
+import { lockLogins } from '../rows/members.js';
 import { changeCompany, insertCompany } from './companies.js';
 
 export default async function companyRoutes(app, { db, log, callers, now }) {

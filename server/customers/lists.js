@@ -1,5 +1,5 @@
 import { termsOf } from '../../rules/search.js';
-import { hasTerm } from '../reservations/words.js';
+import { hasTerm } from '../rows/searchWords.js';
 
 /** The condition that a row's `words` answer a query. One of nothing but punctuation finds nothing. */
 export const matching = (q, country) => (eb) => {

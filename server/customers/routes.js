@@ -9,7 +9,7 @@ import { refuse, refuseField } from '../../rules/refusal.js';
 import { pageOf } from '../db/pageOf.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
-import { rideFrom } from '../reservations/rides.js';
+import { rideFrom } from '../rows/rides.js';
 import {
   customerFrom,
   customerWithPhone,

@@ -1,5 +1,5 @@
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
-import { IN_USE } from '../troubles.js';
+import { IN_USE } from '../systemErrors.js';
 import { appliedMigrations } from './migrate.js';
 import { IN_USE_LOCK, openPostgres } from './postgres.js';
 import { tablesMadeBy } from './tables.js';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { moveIntoPlace } from '../files.js';
-import { DAMAGED, troubleOf } from '../troubles.js';
+import { DAMAGED, plainCauseOf } from '../systemErrors.js';
 import { appliedMigrations } from './migrate.js';
 import { openSqlite, sqliteFileIn } from './sqlite.js';
 import { lockAlone, lockShared } from './sqliteLock.js';
@@ -41,7 +41,7 @@ async function checkReplaceable(file) {
   try {
     if (existsSync(file)) await readFile(file, ({ db }) => appliedMigrations(db));
   } catch (error) {
-    if (troubleOf(error) !== DAMAGED) throw error;
+    if (plainCauseOf(error) !== DAMAGED) throw error;
   }
 }
 

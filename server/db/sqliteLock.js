@@ -3,7 +3,7 @@
 import { chmodSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { IN_USE } from '../troubles.js';
+import { IN_USE } from '../systemErrors.js';
 import { openSqlite } from './sqlite.js';
 
 const lockWith = (statements, whenTaken) => (dataDirectory) => {

@@ -9,7 +9,7 @@ const BEARER = /^bearer +(\S+)$/i;
 export const needs = (action, options) => ({ ...options, config: { action } });
 
 /** The hook that stands before every route. One that names no known action is refused. */
-export function createGuard({ callers, contacts }, recall) {
+export function createGuard({ callers, lastContact }, identifyCached) {
   const memberCalls = createRateLimit({ count: 60_000, minutes: 1 });
 
   return async function guard(request) {
@@ -18,11 +18,11 @@ export function createGuard({ callers, contacts }, recall) {
 
     const token = BEARER.exec(request.headers.authorization)?.[1];
     // Taps are most of the calls, and no POST reads the caller's place in the log.
-    const identify = request.method === 'POST' ? recall : callers.identify;
+    const identify = request.method === 'POST' ? identifyCached : callers.identify;
     const caller = accepted(await identify(token));
     await memberCalls.spend(caller.member.id);
     if (!may(caller.member, action)) throw new Refused(refuse('forbidden'));
-    contacts.note(caller.member);
+    lastContact.note(caller.member);
     request.caller = caller;
   };
 }

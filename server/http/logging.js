@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../../rules/time.js';
-import { troubleOf } from '../troubles.js';
+import { plainCauseOf } from '../systemErrors.js';
 
 const framesOf = ({ stack, message }) =>
   stack
@@ -12,7 +12,7 @@ const framesOf = ({ stack, message }) =>
 const serializers = {
   req: ({ method, routeOptions }) => ({ method, route: routeOptions?.url }),
   err(error) {
-    const reason = troubleOf(error);
+    const reason = plainCauseOf(error);
     return {
       type: error.name,
       code: error.code,
@@ -22,17 +22,17 @@ const serializers = {
 };
 
 export function loggerOptions(level, stream) {
-  const recentTroubles = new LRUCache({ max: 100, ttl: MINUTE });
+  const recentCauses = new LRUCache({ max: 100, ttl: MINUTE });
 
   function logMethod([details, message, ...values], write) {
     const error = details instanceof Error ? details : details?.err;
     if (!error) return write.call(this, details, message, ...values);
 
     // A full disk or a lost database fails every call, and once a minute is enough to say so.
-    const trouble = troubleOf(error);
-    if (trouble) {
-      if (recentTroubles.has(message + trouble)) return;
-      recentTroubles.set(message + trouble, true);
+    const cause = plainCauseOf(error);
+    if (cause) {
+      if (recentCauses.has(message + cause)) return;
+      recentCauses.set(message + cause, true);
     }
     // Given no message, the logger would use the error's own.
     write.call(this, details, message ?? 'Unexpected error', ...values);

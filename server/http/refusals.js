@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { translateFields } from '../../locales/index.js';
 import { check } from '../../rules/input/check.js';
 import { refuse } from '../../rules/refusal.js';
-import { DISK_FULL, troubleOf } from '../troubles.js';
+import { DISK_FULL, plainCauseOf } from '../systemErrors.js';
 import { localeFor, localeOf } from './locale.js';
 
 const HTTP_STATUS = {
@@ -57,7 +57,7 @@ export function refuseConnection(socket, { refusal: { code, key } }) {
 
 function refusalFor(error) {
   const { statusCode } = error;
-  if (troubleOf(error) === DISK_FULL) return refuse('server_error', 'errors.diskFull');
+  if (plainCauseOf(error) === DISK_FULL) return refuse('server_error', 'errors.diskFull');
   if (statusCode === 413) return refuse('too_large');
   if (statusCode === 403 || statusCode === 404 || statusCode === 414) return refuse('not_found');
   if (statusCode >= 400 && statusCode < 500) return refuse('invalid', 'errors.unreadable');

@@ -3,7 +3,7 @@ import { totalsOf, tripTimesOf } from '../../rules/billing/invoice.js';
 import { refuseField, refuseFields } from '../../rules/refusal.js';
 import { ratesOf } from '../booking/rates.js';
 import { customerOfRide, findCustomer } from '../customers/customers.js';
-import { findRide } from '../reservations/rides.js';
+import { findRide } from '../rows/rides.js';
 import { randomToken } from '../secrets.js';
 import { findBilling, markBilled, releaseRides } from './billedRides.js';
 import {

@@ -3,7 +3,7 @@ import { PRICE_COLUMNS, priceFrom } from '../booking/prices.js';
 import { ratesOf } from '../booking/rates.js';
 import { sameRideIn, selectRidesOf } from '../customers/lists.js';
 import { pageOf } from '../db/pageOf.js';
-import { rideFrom } from '../reservations/rides.js';
+import { rideFrom } from '../rows/rides.js';
 
 const rideNumbersOn = ({ lines }) => lines.flatMap(({ trip }) => trip?.number ?? []);
 

@@ -1,5 +1,5 @@
 import { isOffice } from '../../rules/access.js';
-import { OFFICE } from '../../rules/notices.js';
+import { OFFICE } from '../../rules/ride/fields.js';
 
 // Past this, loading the lists again is quicker than reading the log.
 const MOST_ENTRIES_BEHIND = 100_000;

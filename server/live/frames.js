@@ -2,7 +2,7 @@ import { createFormats } from '../../locales/formats.js';
 import { noticeText } from '../../locales/noticeText.js';
 import { isOffice, mayReadRide } from '../../rules/access.js';
 import { isNoticeFor, noticesFor } from '../../rules/notices.js';
-import { rideBytes } from '../reservations/rides.js';
+import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
@@ -64,7 +64,9 @@ export function frameOf(page, after, reader) {
     type: 'reservation-changed',
     cursor: cursorFor(member, { epoch: head.epoch, seq: page.seq }),
     more: page.more,
-    reservations: rides.filter((ride) => mayReadRide(member, ride)),
+    reservations: rides
+      .filter((ride) => mayReadRide(member, ride))
+      .map((ride) => rideFor(readerOf(member), ride)),
     removed: rides.filter((ride) => !mayReadRide(member, ride)).map(({ id, seq }) => ({ id, seq })),
     notices,
     refetch: refetch.size > 0 ? [...refetch] : undefined,
@@ -78,6 +80,14 @@ export const resetFrame = ({ member, head }) => ({
   type: 'reset',
   cursor: cursorFor(member, head),
 });
+
+const bytesByRide = new WeakMap();
+
+/** A ride as encoded JSON, made once however many frames carry it. */
+function rideBytes(ride) {
+  if (!bytesByRide.has(ride)) bytesByRide.set(ride, Buffer.from(JSON.stringify(ride)));
+  return bytesByRide.get(ride);
+}
 
 const COMMA = Buffer.from(',');
 const RIDES_START = Buffer.from('{"reservations":[');

@@ -1,6 +1,6 @@
-import { OFFICE } from '../../rules/notices.js';
+import { OFFICE } from '../../rules/ride/fields.js';
 import { SECOND } from '../../rules/time.js';
-import { companyFrom } from '../company/companies.js';
+import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
 import { readPage } from '../log/pages.js';
 import { audienceOf } from './cursor.js';

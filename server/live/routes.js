@@ -28,7 +28,7 @@ const socketMessage = v.pipe(
   ]),
 );
 
-export default async function liveRoutes(app, { db, log, callers, contacts, now }) {
+export default async function liveRoutes(app, { db, log, callers, lastContact, now }) {
   await app.register(websocket, {
     options: { maxPayload: MOST_MESSAGE_BYTES, closeTimeout: 2 * SECOND },
     errorHandler: (_, socket) => socket.close(CLOSE.badMessage),
@@ -71,7 +71,7 @@ export default async function liveRoutes(app, { db, log, callers, contacts, now 
       greeting ??= greet(socket, message);
       const member = await greeting;
       if (!member) return;
-      contacts.note(member);
+      lastContact.note(member);
       if (message?.type === 'ping') sendOrDrop(socket, PONG);
     }
 

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../rules/time.js';
 import { prepared } from '../db/prepared.js';
-import { rideFrom } from '../reservations/rides.js';
+import { rideFrom } from '../rows/rides.js';
 import { entryFrom } from './entries.js';
 
 const PAGE_SIZE = 500;

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import { toInstant } from '../../rules/time.js';
-import { companyFrom } from '../company/companies.js';
+import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
 import { insertEntry } from './entries.js';
 

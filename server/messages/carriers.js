@@ -2,7 +2,7 @@
 // message waits at a gateway.
 import { readPhone } from '../../rules/phone.js';
 import { MINUTE } from '../../rules/time.js';
-import { createGatewayCall, GATEWAY_LEASE_MS } from '../notices/gateway.js';
+import { createGatewayCall, GATEWAY_LEASE_MS } from '../outbox/gateway.js';
 
 export const createEmailCarrier = (mail) => ({
   name: 'email',

@@ -7,12 +7,15 @@ import {
   messagesFor,
   unseenSince,
 } from '../../rules/messages.js';
-import { findCompany } from '../company/companies.js';
+import { CUSTOMER, DRIVER } from '../../rules/ride/fields.js';
+import { rideFor } from '../../rules/ride/readers.js';
+import { findCompany } from '../rows/companies.js';
 import { customerOfRide } from '../customers/customers.js';
 import { localeFor } from '../http/locale.js';
 import { entriesOfRide } from '../log/entries.js';
-import { findRide, recordChange } from '../reservations/rides.js';
-import { findMember } from '../team/members.js';
+import { recordChange } from '../log/rideChanges.js';
+import { findRide } from '../rows/rides.js';
+import { findMember } from '../rows/members.js';
 import { companiesUsing, findSettings } from './settings.js';
 
 const NOBODY = { id: null, displayName: null };
@@ -71,7 +74,8 @@ export function createMessageChannel({ db, now }, carrier) {
 
     const locale = localeFor(`${settings.language}-${company.country}`);
     const formats = createFormats({ timezone: company.timezone, ...locale });
-    const message = messageText(kind, { entry, ride, company }, locale.t, formats);
+    const shown = rideFor(isForDriver(kind) ? DRIVER : CUSTOMER, ride);
+    const message = messageText(kind, { entry, ride: shown, company }, locale.t, formats);
     return { ...(await carrier.send(to, message, item, company)), to };
   }
 

@@ -2,7 +2,7 @@ import { refuseField } from '../../rules/refusal.js';
 import { MESSAGE_CHANNELS } from '../../rules/messages.js';
 import { needs } from '../http/guard.js';
 import { parse, Refused } from '../http/refusals.js';
-import { startReading, stopReading } from '../notices/reader.js';
+import { startReading, stopReading } from '../outbox/reader.js';
 import { createEmailCarrier, createTextCarrier } from './carriers.js';
 import { createMessageChannel } from './channel.js';
 import { findSettings, settingsInput, storeSettings } from './settings.js';

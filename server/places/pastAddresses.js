@@ -2,7 +2,7 @@
 import { addressesOf, hasPosition } from '../../rules/places.js';
 import { matchesTerms, wordsOf } from '../../rules/search.js';
 import { listRides } from '../reservations/list.js';
-import { rideFrom } from '../reservations/rides.js';
+import { rideFrom } from '../rows/rides.js';
 
 const RIDES_TO_SEARCH = 200;
 const RIDES_FOR_AREA = 20;

@@ -8,7 +8,8 @@ import { markSeen } from '../../rules/ride/seen.js';
 import { applyTap, trustedTime } from '../../rules/ride/taps.js';
 import { entriesOfRide } from '../log/entries.js';
 import { onlyOnce } from './outcomes.js';
-import { findRide, recordChange } from './rides.js';
+import { recordChange } from '../log/rideChanges.js';
+import { findRide } from '../rows/rides.js';
 
 async function everDrove(db, member, ride) {
   if (isDriverOf(member, ride)) return true;

@@ -7,9 +7,10 @@ import { refuse, refuseField } from '../../rules/refusal.js';
 import { bookRide, editRide } from '../../rules/ride/office.js';
 import { fileUnderCustomer } from '../customers/filing.js';
 import { prepared } from '../db/prepared.js';
-import { findMember } from '../team/members.js';
-import { findRide, recordChange } from './rides.js';
-import { indexWords } from './words.js';
+import { findMember } from '../rows/members.js';
+import { recordChange } from '../log/rideChanges.js';
+import { findRide } from '../rows/rides.js';
+import { indexWords } from '../rows/searchWords.js';
 
 const FIRST_NUMBER = 1001;
 

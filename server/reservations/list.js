@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { isOffice } from '../../rules/access.js';
 import { refuseField } from '../../rules/refusal.js';
+import { readerOf } from '../../rules/ride/readers.js';
 import { termsOf } from '../../rules/search.js';
 import { isFinished } from '../../rules/status.js';
 import { DAY, endOfDay, startOfDay, toInstant } from '../../rules/time.js';
-import { candidateBatches, letOthersIn } from './candidates.js';
-import { rideFrom, selectRides } from './rides.js';
-import { hasTerm, indexDayOf } from './words.js';
+import { possibleMatchBatches, letOthersIn } from './searchLookup.js';
+import { rideFrom, selectRides } from '../rows/rides.js';
+import { indexDayOf, rideHasTerm } from '../rows/searchWords.js';
 
 const PAGE_MARK = /^(\d{4}-[\dT:.-]{18}Z)_(\d{1,9})$/;
 const ALL_TIME = { from: '0001-01-01T00:00:00.000Z', until: '9999-01-01T00:00:00.000Z' };
@@ -82,7 +83,7 @@ export async function listRides(db, { member, company }, filters) {
   const shortlist = shortlistOf(member, filters);
   const conditions = [
     ...shortlist,
-    ...terms.map(hasTerm),
+    ...terms.map((term) => rideHasTerm(readerOf(member), term)),
     status && ['status', 'in', status],
     shortlist.length === 0 && String(status) === 'cancelled' && isFlagged('cancelled'),
     mark && [isBeyond(mark, order)],
@@ -90,7 +91,7 @@ export async function listRides(db, { member, company }, filters) {
   const days = { firstDay: indexDayOf(period.from), lastDay: indexDayOf(period.until) };
   const batches =
     q && shortlist.length === 0
-      ? candidateBatches(db, { companyId: company.id, terms, order, ...days })
+      ? possibleMatchBatches(db, { companyId: company.id, terms, order, ...days })
       : [{}];
 
   const rows = [];

@@ -1,6 +1,6 @@
 import { refuseField } from '../../rules/refusal.js';
 import { columnSlots, prepared } from '../db/prepared.js';
-import { findRide } from './rides.js';
+import { findRide } from '../rows/rides.js';
 
 const selectOutcome = prepared((db, $) =>
   db

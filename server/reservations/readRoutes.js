@@ -2,11 +2,12 @@ import compress from '@fastify/compress';
 import { isOffice, mayReadRide } from '../../rules/access.js';
 import { rideListInput } from '../../rules/input/rideActions.js';
 import { refuse } from '../../rules/refusal.js';
+import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { entriesOfRide } from '../log/entries.js';
 import { listRides } from './list.js';
-import { findRide, rideJsonFrom } from './rides.js';
+import { findRide, rideFrom } from '../rows/rides.js';
 
 const statusEventOf = (
   { id, seq, status, at, receivedAt, byMemberId, location = null },
@@ -36,13 +37,15 @@ export default async function rideReadRoutes(app, { db }) {
     return ride;
   }
 
-  app.get('/reservations', needs('readRides'), async ({ caller, query }, reply) => {
+  app.get('/reservations', needs('readRides'), async ({ caller, query }) => {
     const { rows, next } = accepted(await listRides(db, caller, parse(rideListInput, query)));
-    reply.type('application/json');
-    return `{"reservations":[${rows.map(rideJsonFrom).join()}],"next":${JSON.stringify(next)}}`;
+    const reader = readerOf(caller.member);
+    return { reservations: rows.map((row) => rideFor(reader, rideFrom(row))), next };
   });
 
-  app.get('/reservations/:id', needs('readRides'), requestedRide);
+  app.get('/reservations/:id', needs('readRides'), async (request) =>
+    rideFor(readerOf(request.caller.member), await requestedRide(request)),
+  );
 
   app.get('/reservations/:id/events', needs('readRides'), async (request) => {
     const entries = await entriesOfRide(db, await requestedRide(request));

@@ -7,11 +7,11 @@ import {
   seenInput,
   statusInput,
 } from '../../rules/input/rideActions.js';
+import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
 import { answerAction, reportAction, seenAction, statusAction } from './actions.js';
 import { createRide, updateRide } from './forms.js';
-import { rideBytes } from './rides.js';
 
 const ACTION_ROUTES = [
   { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
@@ -35,16 +35,11 @@ export default async function rideWriteRoutes(app, { log }) {
   });
 
   for (const { path, access, schema, action } of ACTION_ROUTES) {
-    app.post(
-      `/reservations/:id/${path}`,
-      needs(access),
-      async ({ caller, params, body }, reply) => {
-        const { ride } = await write(caller, action, params.id, parse(schema, body));
-        // A repeated tap can arrive after the ride has gone to someone else.
-        if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
-        reply.type('application/json; charset=utf-8');
-        return rideBytes(ride);
-      },
-    );
+    app.post(`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
+      const { ride } = await write(caller, action, params.id, parse(schema, body));
+      // A repeated tap can arrive after the ride has gone to someone else.
+      if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
+      return rideFor(readerOf(caller.member), ride);
+    });
   }
 }

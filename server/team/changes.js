@@ -3,7 +3,7 @@ import { refuse } from '../../rules/refusal.js';
 import { dropCompanyLinks, dropPasswordLinks } from '../auth/links.js';
 import { setPassword } from '../auth/signIns.js';
 import { madeBy } from '../log/entries.js';
-import { forgetDevicesOf } from '../notices/devices.js';
+import { forgetDevicesOf } from '../push/devices.js';
 import {
   claimEmail,
   emailTaken,
@@ -11,7 +11,7 @@ import {
   insertMember,
   listMembers,
   updateMember,
-} from './members.js';
+} from '../rows/members.js';
 
 export async function addMember({ db, company, append }, by, login) {
   if (!(await claimEmail(db, login.email))) return emailTaken();

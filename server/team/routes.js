@@ -5,14 +5,14 @@ import { hashPassword } from '../auth/passwords.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { addMember, changeMember, removeMember } from './changes.js';
-import { findMember, listMembers } from './members.js';
+import { findMember, listMembers } from '../rows/members.js';
 
 const withHashedPassword = async ({ password, ...login }) => ({
   ...login,
   passwordHash: password ? await hashPassword(password) : null,
 });
 
-export default async function teamRoutes(app, { db, log, contacts, now }) {
+export default async function teamRoutes(app, { db, log, lastContact, now }) {
   async function requestedMember({ caller, params }) {
     const member = await findMember(db, caller.company.id, params.id);
     if (!member) throw new Refused(refuse('not_found'));
@@ -22,11 +22,11 @@ export default async function teamRoutes(app, { db, log, contacts, now }) {
   const write = async (caller, work) => accepted(await log.write(caller.company.id, work)).member;
 
   app.get('/members', needs('readTeam'), async ({ caller }) => ({
-    members: (await listMembers(db, caller.company.id)).map(contacts.withLatest),
+    members: (await listMembers(db, caller.company.id)).map(lastContact.withLatest),
   }));
 
   app.get('/members/:id', needs('readTeam'), async (request) =>
-    contacts.withLatest(await requestedMember(request)),
+    lastContact.withLatest(await requestedMember(request)),
   );
 
   app.post('/members', needs('manageTeam'), async ({ caller, body }, reply) => {

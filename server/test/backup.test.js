@@ -19,9 +19,9 @@ import { createCast, useEveryRoute } from './routeTable.js';
 
 const SQLITE = '';
 
-const [original, shelf] = await Promise.all([scratchDatabase(SQLITE), scratchDatabase(SQLITE)]);
-after(() => Promise.all([original.remove(), shelf.remove()]));
-const onShelf = (name) => join(shelf.dataDirectory, name);
+const [original, folder] = await Promise.all([scratchDatabase(SQLITE), scratchDatabase(SQLITE)]);
+after(() => Promise.all([original.remove(), folder.remove()]));
+const inFolder = (name) => join(folder.dataDirectory, name);
 
 /** A firm that has used every route, so that tables added later get rows too. */
 async function busyFirm() {
@@ -41,7 +41,7 @@ async function busyFirm() {
   return { ride, cursor, driver: cast.driver };
 }
 const firm = await busyFirm();
-const BACKUP = onShelf('firm.backup');
+const BACKUP = inFolder('firm.backup');
 await backUp(original, BACKUP);
 
 const contentsAt = (place) => readSnapshot(place, ({ db }) => contentsOf(db));
@@ -59,7 +59,7 @@ async function restored(t, postgresUrl) {
 
 test('a SQLite backup restores whole on either database, and from there back to SQLite', async (t) => {
   const [there, back] = await Promise.all([installation(t), installation(t, SQLITE)]);
-  const file = onShelf('round-trip.backup');
+  const file = inFolder('round-trip.backup');
   assert.match((await runCommand(there, ['restore', BACKUP])).stdout, /^Restored/);
   assert.match((await runCommand(there, ['backup', file])).stdout, /^Backed up/);
   await restore(back, file);
@@ -92,7 +92,7 @@ test('a backup made while rides pour in is of one moment', async (t) => {
   const place = await installation(t);
   const server = await place.serve();
   const { operator } = await setUpFirm(server.url, server.setupToken);
-  const file = onShelf('live.backup');
+  const file = inFolder('live.backup');
   await operator.book();
   let isDone = false;
   const desks = Array.from({ length: 4 }, async () => {
@@ -140,8 +140,8 @@ test('a damaged, cut-off or newer backup is refused, and nothing is replaced', a
     [edited(/^{"table":"companies".*\n/m, ''), /foreign key/i],
     [edited('"migrations":[', '"migrations":["999-future",'), /backup is from a newer release/],
   ]) {
-    await writeFile(onShelf('bad.backup'), content);
-    await assert.rejects(restore(place, onShelf('bad.backup')), reason);
+    await writeFile(inFolder('bad.backup'), content);
+    await assert.rejects(restore(place, inFolder('bad.backup')), reason);
   }
   assert.deepEqual(await contentsAt(place), before);
 });
@@ -155,9 +155,9 @@ test('an older release’s backup is made without migrating, and restored throug
     readSnapshot(place, ({ db }) => db.selectFrom('secrets').selectAll().execute());
   const before = await secrets();
 
-  await backUp(place, onShelf('old.backup'));
+  await backUp(place, inFolder('old.backup'));
   assert.deepEqual(await migrationsThere(), first);
-  await restore(place, onShelf('old.backup'));
+  await restore(place, inFolder('old.backup'));
   assert.deepEqual((await migrationsThere()).sort(), MIGRATIONS);
   assert.deepEqual(await secrets(), before);
 });

@@ -15,7 +15,7 @@ test('a booking reaches its driver, and the tap reaches the office', async () =>
   const assigned = await phone.next();
   assert.deepEqual(
     [assigned.reservations, titles(assigned)],
-    [[ride], ['New trip: Tue, Jun 20, 5:45 PM']],
+    [[await sam.ride(ride)], ['New trip: Tue, Jun 20, 5:45 PM']],
   );
   assert.deepEqual(titles(await board.next()), []);
 
@@ -127,7 +127,7 @@ test('a new timezone resets open sockets, which then carry on', async () => {
   await operator.patch('/company', { timezone: 'america/los angeles' });
   assert.equal((await phone.next()).type, 'reset');
   const ride = await operator.book({ driverId: sam.id });
-  assert.deepEqual((await phone.next()).reservations, [ride]);
+  assert.deepEqual((await phone.next()).reservations, [await sam.ride(ride)]);
 });
 
 test('a rename tells the office what to fetch again', async () => {

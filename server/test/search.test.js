@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { matchesTerms, rideWordsOf, termsOf } from '../../rules/search.js';
+import { rideWordsOf } from '../../rules/ride/readers.js';
+import { matchesTerms, termsOf } from '../../rules/search.js';
 import { dayOf, HOUR, toInstant } from '../../rules/time.js';
 import { listRides } from '../reservations/list.js';
 import { serverForFile, staffedFirm } from './fixture.js';

@@ -27,7 +27,8 @@ test('changes keep their last seen values until the driver opens the latest one'
   });
   assert.deepEqual([second.seenAt, second.unseenChanges], [null, { pickupAt: ride.pickupAt }]);
 
-  assert.deepEqual(await see(first), second);
+  await see(first);
+  assert.deepEqual(await dispatcher.ride(ride), second);
   const at = inHours(-0.2);
   const seen = await see(second, at);
   assert.deepEqual([seen.seenAt, seen.unseenChanges, seen.version], [at, {}, second.version]);

@@ -49,7 +49,7 @@ test('a driver can’t skip, repeat, go back or cancel', async () => {
   for (const status of ['in_progress', 'on_the_way', 'assigned', 'scheduled', 'cancelled']) {
     assertRefused(await attempt(sam, ride, { status }), 403, 'not_allowed');
   }
-  const after = await operator.ride(ride);
+  const after = await sam.ride(ride);
   assert.deepEqual({ ...after, seq: ride.seq }, ride);
 });
 

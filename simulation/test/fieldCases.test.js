@@ -4,6 +4,8 @@ import { selectConnection } from '../../app/store/connection.js';
 import { selectRefused, selectWaiting } from '../../app/store/queue.js';
 import { selectMember } from '../../app/store/session.js';
 import { selectRides } from '../../app/store/shownRides.js';
+import { DRIVER } from '../../rules/ride/fields.js';
+import { rideFor } from '../../rules/ride/readers.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
 import { FAULTS } from '../faults.js';
 import { FATES } from '../world/network.js';
@@ -61,7 +63,7 @@ for (const [name, path] of Object.entries({ refresh: /refresh/, list: /reservati
     await office.edit(ride, { flightNumber: 'DL 47' });
     await pass(2 * MINUTE);
     assert.equal(app.select(selectMember).id, sam.id);
-    assert.deepEqual(shown(ride), ride);
+    assert.deepEqual(shown(ride), rideFor(DRIVER, ride));
 
     network.fateOf = () => FATES.delivered;
     await pass(MINUTE);

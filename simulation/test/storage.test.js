@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { selectHasUnstored, selectRefused, selectWaiting } from '../../app/store/queue.js';
 import { lossDismissed, selectLostTrips } from '../../app/store/rides.js';
 import { selectMember } from '../../app/store/session.js';
+import { DRIVER } from '../../rules/ride/fields.js';
+import { rideFor } from '../../rules/ride/readers.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
 import { inHours } from '../../testing/firm.js';
 import { pass, samsPhone, until } from './fixture.js';
@@ -100,7 +102,10 @@ test('the cache stays inside a phone’s limits, and keeps the nearest trips', a
   assert.ok(Math.max(...sizes) < 2e6 && sizes.reduce((sum, size) => sum + size) < 6e6, `${sizes}`);
   network.loseSignal();
   await until(app.restart());
-  assert.deepEqual([shown(rides[0]), shown(rides.at(-1))], [undefined, rides.at(-1)]);
+  assert.deepEqual(
+    [shown(rides[0]), shown(rides.at(-1))],
+    [undefined, rideFor(DRIVER, rides.at(-1))],
+  );
 });
 
 test('“no longer yours” outlives a restart, until it is dismissed', async (t) => {
@@ -143,4 +148,17 @@ test('a keychain that is locked for a while signs nobody out', async (t) => {
   await pass(MINUTE);
   assert.equal(app.select(selectMember).id, sam.id);
   assert.deepEqual(await arrived(), [made]);
+});
+
+test('a queued item of an unknown kind holds up no tap, and stays stored', async (t) => {
+  const { app, disk, ride, sam, shown, tap, arrived } = await samsPhone(t);
+  const key = `waiting/${sam.id}/x`;
+  const item = { id: 'x', type: 'signature', memberId: sam.id, reservationId: ride.id, place: 1 };
+  disk.rows.set(key, JSON.stringify(item));
+  await until(app.restart());
+  const made = await tap(ride);
+  await pass(5 * SECOND);
+  assert.deepEqual(await arrived(), [made]);
+  assert.ok(!shown(ride).isUnsent);
+  assert.deepEqual(JSON.parse(disk.rows.get(key)), item);
 });

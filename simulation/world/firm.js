@@ -1,7 +1,7 @@
 import { toInstant } from '../../rules/time.js';
 import { startSignIn } from '../../server/auth/signIns.js';
 import { insertCompany } from '../../server/company/companies.js';
-import { insertMember } from '../../server/team/members.js';
+import { insertMember } from '../../server/rows/members.js';
 import { firmDetails, newEmail, rideForm } from '../../testing/firm.js';
 
 /**

@@ -9,10 +9,12 @@ const VIRTUAL = ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInte
 /**
  * The real server, reached in memory, with this whole process on a virtual clock. Time moves to the
  * next timer only when everything has come to rest, so a run takes the same course each time.
+ * `fill(place)` may put a database there first.
  */
-export async function openStage() {
+export async function openStage(fill) {
   const clock = FakeTimers.install({ toFake: VIRTUAL, shouldClearNativeTimers: true });
   const place = await scratchDatabase('');
+  await fill?.(place);
   let live;
   const server = await startServer({
     place,

@@ -1,4 +1,4 @@
-import { openPage } from '../../services/links';
+import { openPage } from '../../device/links';
 import SettingsRow from '../settings/SettingsRow';
 import Inset from './Inset';
 import Copyable from './team/phones/Copyable';

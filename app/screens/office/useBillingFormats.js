@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createBillingFormats } from '../../../locales/billingFormats';
 import { useCompany } from '../../services/account.service';
-import { hour12 } from '../../services/hourCycle';
+import { hour12 } from '../../device/hourCycle';
 
 /** Money and dates as the member's company writes them, or as `company` does. */
 export default function useBillingFormats(currency, company) {

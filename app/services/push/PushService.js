@@ -1,8 +1,9 @@
 import { selectAlerts } from '../../store/alerts';
 import { selectMember } from '../../store/session';
-import { isInFront, onAppState } from '../foreground';
+import { isInFront, onAppState } from '../../device/foreground';
+import { i18n } from '../language';
 import { createInbox } from './inbox';
-import { notifier } from './notifier';
+import { notifier } from '../../device/notifier';
 import { createRegistration } from './registration';
 
 /**
@@ -44,7 +45,7 @@ export default class PushService {
 
   /** Asks for permission. Resolves with this device's token, or with nothing if it is denied. */
   async register() {
-    await notifier.ask();
+    await notifier.ask((channel) => i18n.t(`notices.channel.${channel}`));
     return this.refresh();
   }
 

@@ -1,7 +1,7 @@
 import { burstText } from '../../../locales/noticeText';
 import { isRoutine, paceNotices } from '../../../rules/notices';
 import { i18n } from '../language';
-import { changeShown } from './shownNotices';
+import { changeShown } from '../../device/shownNotices';
 
 const MOST_REMEMBERED = 1000;
 // A big fleet's status notices come many times a second, and each round goes to storage.

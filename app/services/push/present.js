@@ -2,8 +2,8 @@ import { isRoutine } from '../../../rules/notices';
 import { SECOND } from '../../../rules/time';
 import { inAppAlertAdded, selectAlerts } from '../../store/alerts';
 import { selectPreferences } from '../../store/preferences';
-import { isInFront } from '../foreground';
-import { notifier } from './notifier';
+import { isInFront } from '../../device/foreground';
+import { notifier } from '../../device/notifier';
 
 let nudgedAt = 0;
 

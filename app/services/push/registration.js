@@ -1,11 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { alertingChanged } from '../../store/alerts';
 import { selectPreferences } from '../../store/preferences';
-import { newId } from '../ids';
+import { newId } from '../../device/ids';
 import { languageTagFor } from '../language';
 import { ApiError, isFinalRefusal } from '../sync/http';
 import { createRetry, createTurns, systemClock } from '../sync/timing';
-import { notifier } from './notifier';
+import { notifier } from '../../device/notifier';
 
 /** Keeps the server's record of this device in step with its permission, token and language. */
 export function createRegistration({ store, request }) {

@@ -6,10 +6,10 @@ import { createStore } from '../../store/index.js';
 import { preferencesChanged, selectPreferences } from '../../store/preferences.js';
 import { accountReceived, selectSession, signedOut } from '../../store/session.js';
 import { createAuthorization } from './authorization.js';
-import { createFarewell } from './farewell.js';
+import { createPendingSignOut } from './pendingSignOut.js';
 import { createHttp } from './http.js';
 import { createMemberSync } from './memberSync.js';
-import { carryOn, createRecords } from './records.js';
+import { ignoreFailure, createRecords } from './records.js';
 import { createSavedSignIns } from './savedSignIns.js';
 
 /**
@@ -29,7 +29,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   // An earlier sign-in may be to another server, whose silence doesn't make this app offline.
   const sendUnseen = createHttp({ adapter, languageTag: device.languageTag });
   const noticeHandlers = new Set();
-  const farewells = new Map();
+  const pendingSignOuts = new Map();
   let current = null;
 
   /** As the member who is signed in, or as a visitor. */
@@ -42,8 +42,8 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
 
   function wake() {
     if (current?.isStarted) current.sync.wake();
-    if (current?.isStored) followOtherTabs(current).catch(carryOn);
-    for (const farewell of farewells.values()) farewell.wake();
+    if (current?.isStored) followOtherTabs(current).catch(ignoreFailure);
+    for (const pending of pendingSignOuts.values()) pending.wake();
   }
 
   /** Signing out in one browser tab signs out the rest, with or without a connection. */
@@ -73,11 +73,11 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
 
   function seeOff(signIn) {
     function onDone() {
-      farewells.delete(signIn.id);
-      savedSignIns.remove(signIn.id).catch(carryOn);
+      pendingSignOuts.delete(signIn.id);
+      savedSignIns.remove(signIn.id).catch(ignoreFailure);
     }
     const isBack = () => current?.signIn.memberId === signIn.memberId;
-    const farewell = createFarewell({
+    const pending = createPendingSignOut({
       ...device,
       signIn,
       authorize,
@@ -85,12 +85,12 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       isBack,
       onDone,
     });
-    farewells.set(signIn.id, farewell);
-    farewell.wake();
+    pendingSignOuts.set(signIn.id, pending);
+    pending.wake();
   }
 
   const storeSession = ({ refreshToken, ...signIn }, { member, company }) =>
-    records.write('session', { signIn, member, company }).then(() => true, carryOn);
+    records.write('session', { signIn, member, company }).then(() => true, ignoreFailure);
 
   async function open(signIn, account, isStored = true) {
     const isCurrent = () => current?.signIn === signIn;
@@ -132,9 +132,10 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     store.dispatch(signedOut(endedBecause));
     store.dispatch(api.util.resetApiState());
     // Another browser tab may have signed someone else in since.
-    const stored = await records.read('session').catch(carryOn);
-    if (!stored || stored.signIn.id === signIn.id) await records.remove('session').catch(carryOn);
-    await stopping.then(records.clearCache).catch(carryOn);
+    const stored = await records.read('session').catch(ignoreFailure);
+    if (!stored || stored.signIn.id === signIn.id)
+      await records.remove('session').catch(ignoreFailure);
+    await stopping.then(records.clearCache).catch(ignoreFailure);
     seeOff(signIn);
   }
 
@@ -148,16 +149,16 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
 
     /** Opens the stored sign-in, if there is one, without needing the network. */
     async start() {
-      store.dispatch(preferencesChanged(await records.read('preferences').catch(carryOn)));
-      const session = await records.read('session').catch(carryOn);
+      store.dispatch(preferencesChanged(await records.read('preferences').catch(ignoreFailure)));
+      const session = await records.read('session').catch(ignoreFailure);
       if (session) await open(session.signIn, session);
       else {
         store.dispatch(signedOut());
         // The app may have been killed halfway through signing out.
-        await records.clearCache().catch(carryOn);
+        await records.clearCache().catch(ignoreFailure);
       }
       for (const signIn of await savedSignIns.list().catch(() => [])) {
-        if (signIn.id !== current?.signIn.id && !farewells.has(signIn.id)) seeOff(signIn);
+        if (signIn.id !== current?.signIn.id && !pendingSignOuts.has(signIn.id)) seeOff(signIn);
       }
     },
 
@@ -171,7 +172,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
         serverUrl: preferences().serverUrl,
         refreshToken,
       };
-      await savedSignIns.add(signIn).catch(carryOn);
+      await savedSignIns.add(signIn).catch(ignoreFailure);
       await open(signIn, grant, Boolean(await storeSession(signIn, grant)));
     },
 
@@ -179,7 +180,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       store.dispatch(preferencesChanged(changes));
       // The socket's notices come in the language of its hello.
       if ('language' in changes) current?.sync.reconnect();
-      await records.write('preferences', preferences()).catch(carryOn);
+      await records.write('preferences', preferences()).catch(ignoreFailure);
     },
 
     /** Calls `handler(notices)` with other people's notices, which may repeat. Returns how to stop. */
@@ -191,8 +192,8 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     stop() {
       current?.sync.stop();
       current = null;
-      for (const farewell of farewells.values()) farewell.stop();
-      farewells.clear();
+      for (const pending of pendingSignOuts.values()) pending.stop();
+      pendingSignOuts.clear();
     },
   };
 }

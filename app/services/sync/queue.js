@@ -1,25 +1,14 @@
+import { isKnownKind, QUEUED_KINDS } from '../../../rules/ride/queued.js';
 import { SECOND, toInstant } from '../../../rules/time.js';
 import { isFinalRefusal } from './http.js';
-import { createShelf } from './shelf.js';
+import { createStoredList } from './storedList.js';
 import { createRetry } from './timing.js';
 
 const LOCATION_WAIT_MS = 2 * SECOND;
 
-const BODIES = {
-  status: ({ id, newStatus, at, location }) => ({
-    id,
-    status: newStatus,
-    at,
-    location,
-    asDriver: true,
-  }),
-  report: ({ id, kind, note, at }) => ({ id, kind, note, at }),
-  seen: ({ version, at }) => ({ version, at }),
-};
-
 /**
  * One member's taps, reports and "seen" marks: stored first, then sent one at a time, in order,
- * until the server has accepted or refused each.
+ * until the server has accepted or refused each. An item of an unknown kind is left where it is.
  */
 export function createQueue({
   memberId,
@@ -31,15 +20,16 @@ export function createQueue({
   onChange,
   onEmpty,
 }) {
-  const shelf = (name) =>
-    createShelf({
+  const storedList = (name) =>
+    createStoredList({
       records,
       clock,
       prefix: `${name}/${memberId}/`,
+      isListed: isKnownKind,
       onChange: (items) => onChange?.({ [name]: items }),
     });
-  const waiting = shelf('waiting');
-  const refused = shelf('refused');
+  const waiting = storedList('waiting');
+  const refused = storedList('refused');
   const retry = createRetry(clock, flush);
   let isSending = false;
   let hasNews = false;
@@ -51,7 +41,7 @@ export function createQueue({
       await request({
         method: 'POST',
         url: `/reservations/${reservationId}/${type}`,
-        data: BODIES[type](item),
+        data: QUEUED_KINDS[type].bodyOf(item),
       });
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
@@ -61,8 +51,8 @@ export function createQueue({
     if (!isStopped) await waiting.remove(item.id);
   }
 
-  // Another tab, or this member's earlier sign-in, may be working on the same shelves.
-  const readShelves = () => Promise.all([waiting.list(), refused.list()]);
+  // Another tab, or this member's earlier sign-in, may be working on the same lists.
+  const readLists = () => Promise.all([waiting.list(), refused.list()]);
 
   // The tab that is looking for the position may have been closed, so the wait ends by itself.
   const awaitsLocation = ({ isLocating, at }) =>
@@ -70,7 +60,7 @@ export function createQueue({
 
   async function sendAll() {
     while (!isStopped) {
-      const [[item]] = await readShelves();
+      const [[item]] = await readLists();
       if (!item) return onEmpty?.();
       if (awaitsLocation(item)) return retry.schedule();
       await send(item);
@@ -130,7 +120,7 @@ export function createQueue({
 
     /** Resolves once what is stored is shown, and tries to send it now. */
     async wake() {
-      await readShelves();
+      await readLists();
       flush();
     },
     stop() {

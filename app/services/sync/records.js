@@ -48,4 +48,4 @@ export function createRecords(storage) {
 }
 
 /** For storage calls whose failure the app can carry on without. */
-export const carryOn = () => undefined;
+export const ignoreFailure = () => undefined;

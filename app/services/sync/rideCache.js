@@ -1,7 +1,8 @@
+import { withBlanks } from '../../../rules/ride/fields.js';
 import { isFinished } from '../../../rules/status.js';
 import { DAY, SECOND } from '../../../rules/time.js';
 import { selectLostTrips, selectServerRides } from '../../store/rides.js';
-import { cacheKey, carryOn } from './records.js';
+import { cacheKey, ignoreFailure } from './records.js';
 import { createTurns } from './timing.js';
 
 // Android can't read a row over about 2 MB and holds 6 MB in all; Safari holds 2.6 million
@@ -54,7 +55,7 @@ export function createRideCache({ memberId, records, clock, store }) {
       for (const [index, text] of rows.entries()) {
         if (!isStopped) await records.writeCacheRow(`${prefix}${group}.${index}`, text);
       }
-    }).catch(carryOn);
+    }).catch(ignoreFailure);
 
   const read = async (group) =>
     (await records.readAll(prefix + group).catch(() => [])).flat().filter((ride) => ride?.id);
@@ -69,7 +70,7 @@ export function createRideCache({ memberId, records, clock, store }) {
   return {
     async read() {
       const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
-      return { reservations: [...own, ...others], losses: lost };
+      return { reservations: [...own, ...others].map(withBlanks), losses: lost };
     },
     saveOwn: () => save('own'),
 
@@ -87,7 +88,7 @@ export function createRideCache({ memberId, records, clock, store }) {
       isStopped = true;
       stopWatchingLosses();
       cancelOthers?.();
-      return inTurn(carryOn);
+      return inTurn(ignoreFailure);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { boardOf } from '../../../../rules/board';
-import { createSurvey } from '../../../../rules/survey';
+import { createBoardIndex } from '../../../../rules/boardIndex';
 import { addDays } from '../../../../rules/time';
 import { usePacedRides } from '../../../services/board.service';
 import { useNow } from '../../../services/clock.service';
@@ -25,17 +25,17 @@ function useSearch(q, today) {
   return { ...(reachesPast ? past : coming), ids };
 }
 
-function useSurvey(rides, companyFacts) {
-  const [survey] = useState(createSurvey);
+function useBoardIndex(rides, companyFacts) {
+  const [indexRides] = useState(createBoardIndex);
   const now = useNow();
   const facts = useMemo(() => ({ ...companyFacts, now }), [companyFacts, now]);
-  return useMemo(() => survey([...rides.values()], facts), [survey, rides, facts]);
+  return useMemo(() => indexRides([...rides.values()], facts), [indexRides, rides, facts]);
 }
 
 /** The view's rides as `boardOf` gives them, or a search's, and how far they have loaded. */
 export default function useBoardRides({ today, days, filter, driverId, query }, facts) {
   const rides = usePacedRides();
-  const surveyed = useSurvey(rides, facts);
+  const indexed = useBoardIndex(rides, facts);
   const standing = useRideLists(boardQueries(today));
   const period = useRideLists([
     ...days.map((date) => ({ date })),
@@ -47,8 +47,8 @@ export default function useBoardRides({ today, days, filter, driverId, query }, 
   const search = useSearch(query, today);
 
   const board = useMemo(
-    () => ({ ...boardOf(surveyed, { days, filter, driverId }), clashes: surveyed.clashes }),
-    [surveyed, days, filter, driverId],
+    () => ({ ...boardOf(indexed, { days, filter, driverId }), clashes: indexed.clashes }),
+    [indexed, days, filter, driverId],
   );
   const found = useMemo(
     () => search.ids?.flatMap((id) => rides.get(id) ?? []),

@@ -4,7 +4,7 @@ import { checkBooking, quoteInput } from '../../../../rules/input/booking';
 import { check } from '../../../../rules/input/check';
 import useForm from '../../../components/form/useForm';
 import { useBookMutation, useQuoteQuery } from '../../../services/booking.service';
-import { newId } from '../../../services/ids';
+import { newId } from '../../../device/ids';
 import { readValues } from '../../ride/form/values';
 
 const TEXTS = [

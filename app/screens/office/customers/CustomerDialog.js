@@ -10,7 +10,7 @@ import {
   useAddCustomerMutation,
   useChangeCustomerMutation,
 } from '../../../services/customers.service';
-import { newId } from '../../../services/ids';
+import { newId } from '../../../device/ids';
 
 /** Edits `customer`, or without one adds a customer. */
 export default function CustomerDialog({ customer, onSaved, onClose }) {

@@ -13,7 +13,7 @@ import LeaveGuard from '../../../components/form/LeaveGuard';
 import TextField from '../../../components/form/TextField';
 import useForm from '../../../components/form/useForm';
 import Scroll from '../../../components/Scroll';
-import { newId } from '../../../services/ids';
+import { newId } from '../../../device/ids';
 import { useInvoiceCalls } from '../../../services/invoices.service';
 import useBillingFormats from '../useBillingFormats';
 import useFocusOnFault from '../useFocusOnFault';

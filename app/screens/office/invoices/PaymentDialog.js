@@ -7,7 +7,7 @@ import Choices from '../../../components/Choices';
 import FormDialog from '../../../components/form/FormDialog';
 import TextField from '../../../components/form/TextField';
 import useForm from '../../../components/form/useForm';
-import { newId } from '../../../services/ids';
+import { newId } from '../../../device/ids';
 import { useInvoiceCalls } from '../../../services/invoices.service';
 
 export default function PaymentDialog({ invoice, formats, onClose }) {

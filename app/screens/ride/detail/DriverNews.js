@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ErrorMessage from '../../../components/ErrorMessage';
 import OfficeNews from '../../../components/OfficeNews';
-import { useIsInForeground } from '../../../services/clock.service';
+import { useIsInForeground } from '../../../device/foreground';
 import { useQueue } from '../../../services/rides.service';
 
 /** Tells the office, once for each version, that the driver has this ride in front of them. */

@@ -10,7 +10,7 @@ import Row from '../../../components/Row';
 import { space } from '../../../constants/theme';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
-import { openPosition } from '../../../services/links';
+import { openPosition } from '../../../device/links';
 
 const statusOf = ({ status }, t) => t(`ride.status.${status}`);
 const reportOf = ({ report }, t) => line(t(`ride.report.${report.kind}`), report.note);

@@ -4,7 +4,7 @@ import AppText from '../../../components/AppText';
 import Callout from '../../../components/Callout';
 import Person from './Person';
 
-export default function Passenger({ ride, withContacts }) {
+export default function Passenger({ ride, forOffice }) {
   const { t } = useTranslation();
   const {
     passengerName,
@@ -14,9 +14,11 @@ export default function Passenger({ ride, withContacts }) {
     customerPhone,
     flightNumber,
     signText,
+    reference,
   } = ride;
   const facts = line(
     t('ride.passengers', { count: ride.passengerCount }),
+    ride.bags !== null && t('ride.bags', { count: ride.bags }),
     t(`ride.service.${ride.serviceType}`),
     ride.vehicleType,
     flightNumber && t('detail.flight', { flightNumber }),
@@ -31,22 +33,33 @@ export default function Passenger({ ride, withContacts }) {
     <>
       <Person
         name={passengerName}
-        details={[facts, sign, withContacts ? passengerPhone : forDriver]}
-        phone={withContacts && passengerPhone}
+        details={[facts, sign, forOffice ? passengerPhone : forDriver]}
+        phone={forOffice && passengerPhone}
       />
       {passengerNotes ? (
         <Callout>
           <AppText selectable>{passengerNotes}</AppText>
         </Callout>
       ) : null}
-      {withContacts && (
+      {forOffice && (
         <Person
           label={line(t('common.customer'), ride.bookedOnline && t('common.bookedOnline'))}
           name={customerName}
-          details={[line(customerPhone, ride.customerEmail)]}
+          details={[
+            line(customerPhone, ride.customerEmail),
+            reference && t('ride.reference', { reference }),
+          ]}
           phone={customerPhone}
         />
       )}
+      {forOffice && ride.officeNotes ? (
+        <Callout>
+          <AppText variant="caption" tone="muted">
+            {t('form.officeNotes')}
+          </AppText>
+          <AppText selectable>{ride.officeNotes}</AppText>
+        </Callout>
+      ) : null}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useAttempt from '../../../components/useAttempt';
 import { useCompany } from '../../../services/account.service';
-import { openDialer } from '../../../services/links';
+import { openDialer } from '../../../device/links';
 
 /** `run(phone)` opens the dialer. Where there is none, `error` gives the number to dial by hand. */
 export default function useDialer() {

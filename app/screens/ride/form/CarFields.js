@@ -9,14 +9,14 @@ import { useCompany } from '../../../services/account.service';
 import BusyCheck from '../BusyCheck';
 import NoDriversHint from '../NoDriversHint';
 import useDriverOptions from '../useDriverOptions';
-import { slotOf } from './values';
+import { bookedTimeOf } from './values';
 
 export default function CarFields({ form: { field, values }, ride, onLayout }) {
   const { t } = useTranslation();
   const company = useCompany();
   const { options: drivers, check } = useDriverOptions({
     ...ride,
-    ...slotOf(values, company, ride),
+    ...bookedTimeOf(values, company, ride),
   });
   const chosen = drivers.find(({ value }) => value === values.driverId);
   return (

@@ -35,6 +35,12 @@ export default function PassengerFields({ form: { field, values }, onLayout }) {
           {...field('passengerCount')}
         />
         <TextField
+          label={t('form.bags')}
+          icon="bag-suitcase-outline"
+          kind="number"
+          {...field('bags')}
+        />
+        <TextField
           label={t('form.passengerPhone')}
           icon="phone-outline"
           kind="phone"

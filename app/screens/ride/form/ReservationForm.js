@@ -11,6 +11,7 @@ import { selectIsOffline } from '../../../store/connection';
 import HandoverDialog from '../HandoverDialog';
 import CarFields from './CarFields';
 import CustomerFields from './CustomerFields';
+import OfficeFields from './OfficeFields';
 import PassengerFields from './PassengerFields';
 import RouteFields from './RouteFields';
 import useLeaveOnceSaved from './useLeaveOnceSaved';
@@ -20,10 +21,11 @@ import WhenFields from './WhenFields';
 
 const SECTIONS = [
   { Fields: CustomerFields, names: /^customer/ },
-  { Fields: PassengerFields, names: /^(passenger|sign)/ },
+  { Fields: PassengerFields, names: /^(passenger|sign|bags)/ },
   { Fields: WhenFields, names: /^(pickup(Day|Clock)|duration|service)/ },
   { Fields: RouteFields, names: /^(pickup$|stops|dropoff|flight)/ },
   { Fields: CarFields, names: /^(vehicle|driver)/ },
+  { Fields: OfficeFields, names: /^(reference|office)/ },
 ];
 
 const RIDE_FIELDS = { pickupDay: 'pickupAt', pickupClock: 'pickupAt', driverId: 'driverName' };

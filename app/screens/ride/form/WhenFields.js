@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SERVICE_TYPES } from '../../../../rules/input/reservation';
+import { SERVICE_TYPES } from '../../../../rules/ride/fields';
 import { cityOf } from '../../../../rules/time';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 import { useState } from 'react';
-import { FORM_FIELDS } from '../../../../rules/input/reservation';
+import { FORM_FIELDS } from '../../../../rules/ride/fields';
 import useForm from '../../../components/form/useForm';
 import { useCompany } from '../../../services/account.service';
-import { newId } from '../../../services/ids';
+import { newId } from '../../../device/ids';
 import { useRideCalls } from '../../../services/rides.service';
 import { needsHandover } from '../HandoverDialog';
 import { mergeValues, readValues, valuesOf } from './values';

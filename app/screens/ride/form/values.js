@@ -1,13 +1,9 @@
 // Between a ride and what the form's fields hold, which is text, and the date apart from the time.
 import { dequal } from 'dequal/lite';
-import {
-  checkReservation,
-  DEFAULT_DURATION_MIN,
-  FORM_FIELDS,
-  signTextFor,
-} from '../../../../rules/input/reservation';
+import { checkReservation, signTextFor } from '../../../../rules/input/reservation';
 import { LIMITS } from '../../../../rules/limits';
 import { refuseFields } from '../../../../rules/refusal';
+import { DEFAULT_DURATION_MIN, FORM_FIELDS } from '../../../../rules/ride/fields';
 import { clockOf, dayOf, instantAt, isDay } from '../../../../rules/time';
 import { BLANK_ADDRESS } from '../../../components/form/AddressField';
 
@@ -72,7 +68,7 @@ function pickupTimeOf({ pickupDay, pickupClock }, { timezone }, saved) {
 }
 
 /** When the ride would keep a driver, as far as the form says yet. */
-export function slotOf(values, company, saved) {
+export function bookedTimeOf(values, company, saved) {
   const minutes = Number(values.durationMin);
   return {
     pickupAt: isDay(values.pickupDay) ? pickupTimeOf(values, company, saved) : null,

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { space } from '../../../constants/theme';
-import { useLandscape } from '../../../services/landscape';
-import { useStayAwake } from '../../../services/stayAwake';
+import { useLandscape } from '../../../device/landscape';
+import { useStayAwake } from '../../../device/stayAwake';
 import FittedText from './FittedText';
 
 /** Holds the screen awake and in landscape for as long as it is mounted. */

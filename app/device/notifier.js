@@ -2,8 +2,7 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';
-import { ALERT_CHANNELS, alertChannelOf, slotOf } from '../../../rules/notices';
-import { i18n } from '../language';
+import { ALERT_CHANNELS, alertChannelOf, notificationTagOf } from '../../rules/notices';
 
 const noticeIn = ({ request: { content } }) => ({
   title: content.title,
@@ -17,11 +16,11 @@ export const notifier = {
   permission: async () => (await Notifications.getPermissionsAsync()).status,
 
   /** The system shows its question only while it is still open. */
-  async ask() {
+  async ask(channelNameOf) {
     // Android asks only once a channel exists.
     for (const id of Platform.OS === 'android' ? ALERT_CHANNELS : []) {
       await Notifications.setNotificationChannelAsync(id, {
-        name: i18n.t(`notices.channel.${id}`),
+        name: channelNameOf(id),
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
@@ -39,7 +38,7 @@ export const notifier = {
 
   show: ({ title, body, ...notice }) =>
     Notifications.scheduleNotificationAsync({
-      identifier: slotOf(notice),
+      identifier: notificationTagOf(notice),
       content: { title, body, data: notice, sound: true },
       trigger: { channelId: alertChannelOf(notice) },
     }),

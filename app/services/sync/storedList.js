@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { carryOn } from './records.js';
+import { ignoreFailure } from './records.js';
 import { createTurns } from './timing.js';
 
 const byPlace = (a, b) => a.place - b.place || (a.id < b.id ? -1 : 1);
@@ -8,7 +8,7 @@ const byPlace = (a, b) => a.place - b.place || (a.id < b.id ? -1 : 1);
  * An ordered set of items, each under a storage key of its own, so that two browser tabs never
  * overwrite each other's. What storage won't take is kept while the app runs, marked `isUnstored`.
  */
-export function createShelf({ records, prefix, clock, onChange }) {
+export function createStoredList({ records, prefix, clock, isListed, onChange }) {
   const inTurn = createTurns();
   let items = [];
   // Changes that storage refused: an item, or null for a removal.
@@ -18,12 +18,12 @@ export function createShelf({ records, prefix, clock, onChange }) {
     const changes = new Map();
     for (const [id, item] of unstored) {
       const storing = item ? records.write(prefix + id, item) : records.remove(prefix + id);
-      await storing.then(() => unstored.delete(id), carryOn);
+      await storing.then(() => unstored.delete(id), ignoreFailure);
       changes.set(id, item && unstored.has(id) ? { ...item, isUnstored: true } : item);
     }
     const stored = await records.readAll(prefix).catch(() => items);
     const byId = new Map([...stored.map((item) => [item.id, item]), ...changes]);
-    const current = [...byId.values()].filter(Boolean).sort(byPlace);
+    const current = [...byId.values()].filter((item) => item && isListed(item)).sort(byPlace);
     if (!dequal(current, items)) {
       items = current;
       onChange(items);

@@ -1,14 +1,24 @@
 // The search index: a row for each word of each ride, filed under the day of its pickup. That keeps
 // a booking's rows close together, and lets a search stop at the day on which its page is full.
-import { rideWordsOf } from '../../rules/search.js';
+import { DRIVER, OFFICE } from '../../rules/ride/fields.js';
+import { rideWordsOf } from '../../rules/ride/readers.js';
 import { DAY } from '../../rules/time.js';
 import { prepared, preparedForList } from '../db/prepared.js';
 
 /** Days since 1970 in UTC, so that the index outlives a change of the company's zone. */
 export const indexDayOf = (instant) => Math.floor(Date.parse(instant) / DAY);
 
-/** The condition that one of a ride's words starts with a term, which is only letters and digits. */
-export const hasTerm = (term) => ['words', 'like', `% ${term}%`];
+// In a `words` column a space comes before each word, but this before those of the office's own fields.
+const OFFICE_ONLY = '\t';
+
+/** The condition that one of a row's words starts with a term, which is only letters and digits. */
+export const hasTerm = (term, mark = ' ') => ['words', 'like', `%${mark}${term}%`];
+
+/** The same for a ride, among the words that the reader may know. */
+export const rideHasTerm = (reader, term) =>
+  reader === OFFICE
+    ? [(eb) => eb(...hasTerm(term)).or(...hasTerm(term, OFFICE_ONLY))]
+    : hasTerm(term);
 
 const insertWords = preparedForList((db, { companyId, day, number }, words) =>
   db.insertInto('reservationWords').values(words.map((word) => ({ companyId, day, word, number }))),
@@ -41,7 +51,7 @@ const placeOf = ({ companyId, pickupAt, number }) => ({
 async function dropStale(db, before, ride, words) {
   // As stored, not worked out again: a phone's words depend on the company's country at the time.
   const [row] = await selectWords(db, before);
-  const stored = row.words.trim().split(' ');
+  const stored = row.words.trim().split(/\s/);
   const staysOnItsDay = indexDayOf(before.pickupAt) === indexDayOf(ride.pickupAt);
   const wanted = new Set(staysOnItsDay ? words : []);
   await deleteWords(
@@ -61,5 +71,6 @@ export async function indexWords({ db, company }, before, ride) {
     placeOf(ride),
     words.filter((word) => !kept.has(word)),
   );
-  return ` ${words.join(' ')}`;
+  const forDriver = new Set(rideWordsOf(ride, company.country, DRIVER));
+  return words.map((word) => (forDriver.has(word) ? ' ' : OFFICE_ONLY) + word).join('');
 }

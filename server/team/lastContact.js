@@ -13,7 +13,7 @@ const storeContact = prepared((db, $) =>
 );
 
 /** When each driver's phone was last in touch. Stored in batches, so that a call costs no write. */
-export function createContacts({ db, now, logger }) {
+export function createLastContact({ db, now, logger }) {
   const unstored = new Map();
 
   async function store() {

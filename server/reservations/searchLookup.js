@@ -8,7 +8,7 @@ const MOST_DAYS_AT_ONCE = 64;
 // Reading one ride takes about as long as reading this many rows of the index.
 const INDEX_ROWS_PER_RIDE = 25;
 const RIDES_PER_BATCH = 200;
-// A day with more candidates than this fills a page sooner when it is read in pickup order.
+// A day with more possible matches than this fills a page sooner when it is read in pickup order.
 const CROWDED_DAY = 1000;
 
 /** SQLite answers without leaving the event loop, so a long search would hold up every tap. */
@@ -59,11 +59,11 @@ async function* runsOfDays(db, { companyId, order, firstDay, lastDay }) {
  * The numbers of the rides that may have every term, by day. Terms are read rarest first, going by
  * `rowsPerDay` as the last run left it, until it is quicker to read the rides that remain.
  */
-async function candidatesOn(db, companyId, days, terms) {
-  let candidates;
+async function possibleMatchesOn(db, companyId, days, terms) {
+  let numbersByDay;
   let count = Infinity;
   for (const term of terms.toSorted((a, b) => a.rowsPerDay - b.rowsPerDay)) {
-    const daysLeft = candidates ? [...candidates.keys()] : days;
+    const daysLeft = numbersByDay ? [...numbersByDay.keys()] : days;
     if (count * INDEX_ROWS_PER_RIDE <= term.rowsPerDay * daysLeft.length) break;
 
     await letOthersIn();
@@ -72,34 +72,34 @@ async function candidatesOn(db, companyId, days, terms) {
     count = term.rowsPerDay = 0;
     for (const { day, numbers } of await selectNumbers(db, range, daysLeft)) {
       const found = JSON.parse(`[${numbers}]`);
-      const earlier = candidates?.get(day);
+      const earlier = numbersByDay?.get(day);
       const shared = new Set(earlier ? found.filter((number) => earlier.has(number)) : found);
       if (shared.size > 0) remaining.set(day, shared);
       term.rowsPerDay += found.length / daysLeft.length;
       count += shared.size;
     }
-    candidates = remaining;
+    numbersByDay = remaining;
   }
-  return candidates;
+  return numbersByDay;
 }
 
 /**
  * Yields batches that between them hold every match of a search, each `{numbers}` or a whole
  * `{day}`. No ride of a batch comes, in the order asked for, before one of an earlier batch.
  */
-export async function* candidateBatches(db, search) {
+export async function* possibleMatchBatches(db, search) {
   const terms = search.terms
     .toSorted((a, b) => b.length - a.length)
     .map((text) => ({ text, rowsPerDay: 0 }));
 
   for await (const days of runsOfDays(db, search)) {
-    const candidates = await candidatesOn(db, search.companyId, days, terms);
+    const numbersByDay = await possibleMatchesOn(db, search.companyId, days, terms);
     const numbers = [];
-    for (const day of days.filter((day) => candidates.has(day))) {
-      const isCrowded = candidates.get(day).size > CROWDED_DAY;
+    for (const day of days.filter((day) => numbersByDay.has(day))) {
+      const isCrowded = numbersByDay.get(day).size > CROWDED_DAY;
       if (numbers.length >= (isCrowded ? 1 : RIDES_PER_BATCH)) yield { numbers: numbers.splice(0) };
       if (isCrowded) yield { day };
-      else numbers.push(...candidates.get(day));
+      else numbers.push(...numbersByDay.get(day));
     }
     if (numbers.length > 0) yield { numbers };
   }

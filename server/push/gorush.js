@@ -1,8 +1,8 @@
-import { alertChannelOf, isRoutine, slotOf } from '../../rules/notices.js';
+import { alertChannelOf, isRoutine, notificationTagOf } from '../../rules/notices.js';
 import { shorten } from '../../rules/text.js';
 import { SECOND } from '../../rules/time.js';
-import { createGatewayCall } from './gateway.js';
-import { sendFailure } from './sender.js';
+import { createGatewayCall } from '../outbox/gateway.js';
+import { sendFailure } from '../outbox/sender.js';
 
 // Apple and Google refuse a push of over 4 kB.
 const MOST_CHARACTERS = { title: 150, body: 300 };
@@ -16,7 +16,7 @@ const BY_PLATFORM = {
     topic,
     push_type: 'alert',
     sound: 'default',
-    collapse_id: slotOf(notice),
+    collapse_id: notificationTagOf(notice),
     expiration: Math.ceil(Date.parse(expiresAt) / SECOND),
   }),
   // No `topic` here: on Android it would broadcast the push.
@@ -26,7 +26,7 @@ const BY_PLATFORM = {
       priority: 'high',
       ttl: `${secondsLeft}s`,
       collapse_key: isRoutine(notice) ? 'status' : undefined,
-      notification: { channel_id: alertChannelOf(notice), tag: slotOf(notice) },
+      notification: { channel_id: alertChannelOf(notice), tag: notificationTagOf(notice) },
     },
   }),
 };

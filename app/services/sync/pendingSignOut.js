@@ -4,7 +4,7 @@ import { createQueue } from './queue.js';
  * Finishes a sign-out behind the scenes, whenever there is a connection: first the member's
  * waiting taps, then their logout. If the server has ended the sign-in, the taps stay stored.
  */
-export function createFarewell({ signIn, authorize, send, isBack, onDone, ...device }) {
+export function createPendingSignOut({ signIn, authorize, send, isBack, onDone, ...device }) {
   const authorization = authorize(signIn, { send, onRefused: finish });
   const queue = createQueue({
     ...device,

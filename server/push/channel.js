@@ -4,16 +4,16 @@ import {
   isNoticeFor,
   isRoutine,
   noticesFor,
-  OFFICE,
   paceNotices,
   stillHolds,
 } from '../../rules/notices.js';
+import { OFFICE } from '../../rules/ride/fields.js';
 import { DAY, MINUTE, toInstant } from '../../rules/time.js';
 import { localeFor } from '../http/locale.js';
 import { noticesOf } from '../live/frames.js';
-import { findRide } from '../reservations/rides.js';
+import { findRide } from '../rows/rides.js';
 import { companiesWithDevices, findDevice, forgetToken, listDevices } from './devices.js';
-import { GATEWAY_LEASE_MS } from './gateway.js';
+import { GATEWAY_LEASE_MS } from '../outbox/gateway.js';
 import { createGorush } from './gorush.js';
 
 export const PUSH = 'push';

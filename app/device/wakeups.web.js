@@ -1,7 +1,5 @@
-import { concernsOtherTabs } from './sync/records';
-
 // NetInfo misses `online` and `offline` in Chromium, where it listens to `navigator.connection`.
-export function onWakeup(handler) {
+export function onWakeup(handler, isSharedKey) {
   const listening = new AbortController();
   const listen = (event, isWakeup = () => true) =>
     window.addEventListener(event, (details) => isWakeup(details) && handler(), {
@@ -11,6 +9,6 @@ export function onWakeup(handler) {
   listen('online');
   listen('offline');
   listen('visibilitychange', () => !document.hidden);
-  listen('storage', ({ key }) => concernsOtherTabs(key));
+  listen('storage', ({ key }) => isSharedKey(key));
   return () => listening.abort();
 }

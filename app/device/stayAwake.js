@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { useIsInForeground } from './clock.service';
+import { useIsInForeground } from './foreground';
 import { newId } from './ids';
 
 // Browsers refuse over plain HTTP and on a low battery.

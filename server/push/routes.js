@@ -9,8 +9,8 @@ import { localeOf } from '../http/locale.js';
 import { accepted, parse } from '../http/refusals.js';
 import { forgetDevice, listDevices, storeDevice } from './devices.js';
 import { PUSHED_PLATFORMS } from './gorush.js';
-import { createPushChannel, PUSH } from './pushChannel.js';
-import { startReading } from './reader.js';
+import { createPushChannel, PUSH } from './channel.js';
+import { startReading } from '../outbox/reader.js';
 
 const deviceInput = v.object({
   token: field.token,

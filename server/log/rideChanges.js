@@ -1,38 +1,6 @@
 import { isOpen } from '../../rules/status.js';
 import { columnSlots, prepared } from '../db/prepared.js';
-import { madeBy } from '../log/entries.js';
-
-/** Rides with their driver's name, which is joined in so that a rename reaches every ride. */
-export const selectRides = (db, reservations = 'reservations') =>
-  db
-    .selectFrom(reservations)
-    .leftJoin('members', 'members.id', 'reservations.driverId')
-    .select(['reservations.data as ride', 'members.displayName as driverName']);
-
-export const rideFrom = ({ ride, driverName }) => Object.assign(JSON.parse(ride), { driverName });
-
-/** The same as JSON. Parsing a long list only to write it out again would double its cost. */
-export const rideJsonFrom = ({ ride, driverName }) =>
-  `${ride.slice(0, -1)},"driverName":${JSON.stringify(driverName)}}`;
-
-const bytesByRide = new WeakMap();
-
-/** A ride as encoded JSON, made once however many replies and frames carry it. */
-export function rideBytes(ride) {
-  if (!bytesByRide.has(ride)) bytesByRide.set(ride, Buffer.from(JSON.stringify(ride)));
-  return bytesByRide.get(ride);
-}
-
-const selectRide = prepared((db, $) =>
-  selectRides(db)
-    .where('reservations.companyId', '=', $.companyId)
-    .where('reservations.id', '=', $.id),
-);
-
-export async function findRide(db, companyId, id) {
-  const [row] = await selectRide(db, { companyId, id: id.toLowerCase() });
-  return row && rideFrom(row);
-}
+import { madeBy } from './entries.js';
 
 const PLACES = ['pickupAt', 'driverId'];
 const FLAGS = ['open', 'cancelled'];
@@ -98,7 +66,6 @@ export async function recordChange({ db, append, rides }, by, before, result, wo
   const data = JSON.stringify({ ...ride, driverName: undefined });
   const columns = columnsOf(ride, data, words);
   await statementFor(before, columns)(db, columns);
-  bytesByRide.set(ride, Buffer.from(rideJsonFrom({ ride: data, driverName: ride.driverName })));
   rides.set(id, ride);
   return { refusal: result.refusal, ride };
 }

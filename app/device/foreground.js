@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 export const isInFront = () => AppState.currentState !== 'background';
@@ -7,3 +8,6 @@ export function onAppState(handler) {
   const listening = AppState.addEventListener('change', handler);
   return () => listening.remove();
 }
+
+export const useIsInForeground = () =>
+  useSyncExternalStore(onAppState, () => AppState.currentState === 'active');

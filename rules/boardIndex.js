@@ -11,14 +11,14 @@ function entryOf(ride) {
 }
 
 /**
- * Returns `survey(rides, facts)`, which gives those two with an entry for each ride, in pickup order,
+ * Returns `indexRides(rides, facts)`, which gives those two with an entry for each ride, in pickup order,
  * and the double bookings (`clashes`). `facts` are those of `flagsOf`, with the company's timezone.
  * Few of a fleet's rides change between two calls, so only their drivers' are worked out again.
  */
-export function createSurvey() {
+export function createBoardIndex() {
   let last = { rides: [], entries: [], clashes: new Map() };
 
-  return function survey(rides, facts) {
+  return function indexRides(rides, facts) {
     const gone = new Set(differing(last.rides, rides));
     const redone = differing(rides, last.rides);
     const drivers = new Set([...gone, ...redone].map(({ driverId }) => driverId));

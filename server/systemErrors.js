@@ -3,7 +3,7 @@ export const DAMAGED = 'The database is damaged. Restore a backup.';
 export const IN_USE = 'A running server or command is using it. Stop that first.';
 
 // By the error codes of Node, SQLite, PostgreSQL and Nodemailer.
-const TROUBLES = [
+const PLAIN_CAUSES = [
   [/^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/, DISK_FULL],
   [/^(EIO|EFBIG|SQLITE_IOERR)/, 'The disk failed to read or write. It may be full.'],
   [/^(EACCES|EPERM|EROFS|SQLITE_CANTOPEN|SQLITE_READONLY|42501)/, 'This user lacks permission.'],
@@ -29,9 +29,9 @@ const TROUBLES = [
  * What is wrong around the server, in words for whoever runs it; undefined for any other error.
  * An error's own message can quote a password or a customer, and these never do.
  */
-export const troubleOf = ({ code }) => TROUBLES.find(([codes]) => codes.test(code))?.[1];
+export const plainCauseOf = ({ code }) => PLAIN_CAUSES.find(([codes]) => codes.test(code))?.[1];
 
 /** For `catch`: throws the error again, after saying what could not be done. */
 export const failedTo = (action) => (cause) => {
-  throw new Error(`Could not ${action}. ${troubleOf(cause) ?? cause.message}`, { cause });
+  throw new Error(`Could not ${action}. ${plainCauseOf(cause) ?? cause.message}`, { cause });
 };

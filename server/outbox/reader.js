@@ -2,7 +2,7 @@
 // end of the log, so turning a channel on sends no old news.
 import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../rules/time.js';
-import { companyFrom } from '../company/companies.js';
+import { companyFrom } from '../rows/companies.js';
 import { columnSlots, prepared } from '../db/prepared.js';
 import { readPage } from '../log/pages.js';
 

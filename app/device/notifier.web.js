@@ -1,4 +1,4 @@
-import { slotOf } from '../../../rules/notices';
+import { notificationTagOf } from '../../rules/notices';
 
 const CHIME = { hertz: 880, seconds: 0.6, volume: 0.2 };
 
@@ -43,7 +43,7 @@ export const notifier = {
   onPush: nothingToStop,
 
   async show({ title, body, ...notice }) {
-    const options = { body, tag: slotOf(notice), data: notice };
+    const options = { body, tag: notificationTagOf(notice), data: notice };
     const registration = await serviceWorker?.getRegistration();
     if (registration?.active) await registration.showNotification(title, options);
     else showFromPage(title, options);

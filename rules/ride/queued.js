@@ -1,0 +1,25 @@
+import { openReport } from './reports.js';
+import { markSeen } from './seen.js';
+import { applyTap } from './taps.js';
+
+/**
+ * What a phone's queue can hold, by `type`, which is also the last part of its call's path. `bodyOf`
+ * gives that call's body for a stored item, and `rule` is what the server does with it.
+ */
+export const QUEUED_KINDS = {
+  status: {
+    rule: applyTap,
+    bodyOf: ({ id, newStatus, at, location }) => ({
+      id,
+      status: newStatus,
+      at,
+      location,
+      asDriver: true,
+    }),
+  },
+  report: { rule: openReport, bodyOf: ({ id, kind, note, at }) => ({ id, kind, note, at }) },
+  seen: { rule: markSeen, bodyOf: ({ version, at }) => ({ version, at }) },
+};
+
+/** A later release, in another browser tab or before a rollback, may have stored other kinds. */
+export const isKnownKind = ({ type }) => Object.hasOwn(QUEUED_KINDS, type);

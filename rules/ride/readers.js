@@ -1,0 +1,35 @@
+// What each kind of reader may know of a ride, going by its table of fields.
+import { isOffice } from '../access.js';
+import { CUSTOMER, DRIVER, fieldsWhere, OFFICE, RIDE_FIELDS, VISITOR } from './fields.js';
+
+const READABLE = Object.fromEntries(
+  [OFFICE, DRIVER, CUSTOMER, VISITOR].map((reader) => [
+    reader,
+    fieldsWhere(({ shownTo }) => reader === OFFICE || shownTo?.includes(reader)),
+  ]),
+);
+
+export const readerOf = (member) => (isOffice(member) ? OFFICE : DRIVER);
+
+/** The ride cut for its reader. Whatever leaves the server with a ride in it comes through here. */
+export function rideFor(reader, ride) {
+  if (reader === OFFICE) return ride;
+  const cut = {};
+  for (const name of READABLE[reader]) cut[name] = ride[name];
+  return cut;
+}
+
+/** Those of a log entry's changed fields that a reader is told of. */
+export const newsFor = (reader, changes = {}, ride) =>
+  READABLE[reader].filter(
+    (name) => name in changes && (RIDE_FIELDS[name].isNewsTo?.(reader, ride) ?? true),
+  );
+
+/** The words by which a reader's search finds the ride. */
+export const rideWordsOf = (ride, country, reader = OFFICE) => [
+  ...new Set(
+    READABLE[reader].flatMap(
+      (name) => (ride[name] && RIDE_FIELDS[name].words?.(ride[name], country)) || [],
+    ),
+  ),
+];
