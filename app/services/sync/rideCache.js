@@ -1,7 +1,9 @@
 import { withBlanks } from '../../../rules/ride/fields.js';
+import { readerOf, rideFor } from '../../../rules/ride/readers.js';
 import { isFinished } from '../../../rules/status.js';
 import { DAY, SECOND } from '../../../rules/time.js';
 import { selectLostTrips, selectServerRides } from '../../store/rides.js';
+import { selectMember } from '../../store/session.js';
 import { cacheKey, ignoreFailure } from './records.js';
 import { createTurns } from './timing.js';
 
@@ -69,8 +71,10 @@ export function createRideCache({ memberId, records, clock, store }) {
 
   return {
     async read() {
+      const reader = readerOf(selectMember(store.getState()));
       const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
-      return { reservations: [...own, ...others].map(withBlanks), losses: lost };
+      const reservations = [...own, ...others].map((ride) => rideFor(reader, withBlanks(ride)));
+      return { reservations, losses: lost };
     },
     saveOwn: () => save('own'),
 
