@@ -19,7 +19,7 @@ test('a booking reaches its driver, and the tap reaches the office', async () =>
   );
   assert.deepEqual(titles(await board.next()), []);
 
-  const tapped = await sam.setStatus(ride, 'on_the_way');
+  const tapped = await dispatcher.ride(await sam.setStatus(ride, 'on_the_way'));
   const frame = await board.next();
   assert.deepEqual([frame.reservations, titles(frame)], [[tapped], ['Sam Whitaker: On The Way']]);
 });
