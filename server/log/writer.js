@@ -1,11 +1,12 @@
 import { EventEmitter } from 'node:events';
-import { setImmediate } from 'node:timers/promises';
 import { toInstant } from '../../rules/time.js';
 import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
 import { insertEntry } from './entries.js';
+import { createQueue } from './queue.js';
 
-const MOST_WRITES_PER_COMMIT = 200;
+// How long a commit goes on with writes that aren't urgent, and so about how long a tap waits.
+const TURN_MS = 20;
 
 const lockCounter = prepared((db, $) =>
   db
@@ -19,25 +20,16 @@ const storeCounter = prepared((db, $) =>
   db.updateTable('companies').set({ seq: $.seq }).where('id', '=', $.companyId),
 );
 
-/** Waits for a turn of the event loop that brings no more writes, so that they share one fsync. */
-async function gather(waiting) {
-  let count;
-  do {
-    count = waiting.length;
-    await setImmediate();
-  } while (waiting.length > count && waiting.length < MOST_WRITES_PER_COMMIT);
-}
-
 /**
  * The one way to change a company's data. Each transaction locks the company's counter row before
  * it reads anything, so commit order is `seq` order on any number of servers.
  */
 export function createLog({ database, now }) {
-  const waitingByCompany = new Map();
+  const queues = new Map();
   const commits = new EventEmitter();
   database.onAnnouncement((companyId) => commits.emit('commit', companyId));
 
-  async function runAll(db, companyId, writes) {
+  async function runAll(db, companyId, writes, left) {
     const [companyRow] = await lockCounter(db, { companyId });
     const page = { entries: [], rides: new Map(), seq: companyRow.seq, more: false };
     const transaction = {
@@ -61,16 +53,23 @@ export function createLog({ database, now }) {
       },
     };
     const results = [];
-    for (const { work } of writes) results.push(await work(transaction));
+    const endsAt = performance.now() + TURN_MS;
+    const hasTime = () => performance.now() < endsAt;
+    for (const { work } of writes) {
+      results.push(await work(transaction, hasTime));
+      if (results.length === writes.length && left.length > 0 && hasTime())
+        writes.push(left.shift());
+    }
     await storeCounter(db, { companyId, seq: page.seq });
     return { results, companyRow, page };
   }
 
-  async function commit(companyId, writes) {
+  /** Commits `writes`, and moves to them as many of `left` as there is time for. */
+  async function commit(companyId, writes, left = []) {
     let written;
     try {
       await database.transaction(async (db) => {
-        written = await runAll(db, companyId, writes);
+        written = await runAll(db, companyId, writes, left);
       });
     } catch (error) {
       // A COMMIT that failed may yet have gone through, so only earlier failures are run again.
@@ -84,27 +83,52 @@ export function createLog({ database, now }) {
     process.nextTick(() => commits.emit('commit', companyId, written));
   }
 
-  async function drain(companyId, waiting) {
+  async function drain(companyId, queue) {
     do {
-      await gather(waiting);
-      await commit(companyId, waiting.splice(0, MOST_WRITES_PER_COMMIT));
-    } while (waiting.length > 0);
-    waitingByCompany.delete(companyId);
+      const left = await queue.take();
+      await commit(companyId, left.splice(0, left.findLastIndex(({ urgent }) => urgent) + 2), left);
+      queue.putBack(left);
+    } while (queue.size() > 0);
+    queues.delete(companyId);
   }
+
+  const enqueue = (companyId, work, options) =>
+    new Promise((resolve, reject) => {
+      if (!queues.has(companyId)) {
+        queues.set(companyId, createQueue());
+        drain(companyId, queues.get(companyId));
+      }
+      queues.get(companyId).add({ ...options, work, resolve, reject });
+    });
 
   return {
     /**
      * Runs `work({db, company, now, append})` and resolves with its result once that is on disk.
      * `work` may run twice, so it only touches `db`; it refuses by returning, never by throwing.
+     * A write that is `urgent` goes before those that aren't.
      */
-    write: (companyId, work) =>
-      new Promise((resolve, reject) => {
-        if (!waitingByCompany.has(companyId)) {
-          waitingByCompany.set(companyId, []);
-          drain(companyId, waitingByCompany.get(companyId));
-        }
-        waitingByCompany.get(companyId).push({ work, resolve, reject });
-      }),
+    write: (companyId, work, options) =>
+      enqueue(companyId, (transaction) => work(transaction), options),
+
+    /**
+     * Long work: runs `work(transaction, item, index)` for each item in order, in short commits between
+     * which other writes pass, and resolves with the results. If it fails, earlier commits stay.
+     */
+    async writeEach(companyId, items, work) {
+      const results = [];
+      async function writeSome(transaction, hasTime) {
+        const some = [];
+        do {
+          const index = results.length + some.length;
+          some.push(await work(transaction, items[index], index));
+        } while (results.length + some.length < items.length && hasTime());
+        return some;
+      }
+      while (results.length < items.length) {
+        for (const result of await enqueue(companyId, writeSome)) results.push(result);
+      }
+      return results;
+    },
 
     /**
      * Calls `handler(companyId, {companyRow, page})` after a commit here, with the company as it was

@@ -36,7 +36,9 @@ export default async function rideWriteRoutes(app, { log }) {
 
   for (const { path, access, schema, action } of ACTION_ROUTES) {
     app.post(`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
-      const { ride } = await write(caller, action, params.id, parse(schema, body));
+      const input = parse(schema, body);
+      const work = (transaction) => action(transaction, caller.member, params.id, input);
+      const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true }));
       // A repeated tap can arrive after the ride has gone to someone else.
       if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
       return rideFor(readerOf(caller.member), ride);

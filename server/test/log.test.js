@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/index.js';
 import { readPage } from '../log/pages.js';
@@ -18,6 +18,7 @@ async function openLog() {
 }
 
 const log = await openLog();
+const URGENT = { urgent: true };
 const upTo = (length) => Array.from({ length }, (_, index) => index + 1);
 const note =
   (label) =>
@@ -41,7 +42,8 @@ async function newCompany() {
 test('writes that arrive together share commits, in the order that they came', async () => {
   const { id, commits, stored } = await newCompany();
   const labels = upTo(450);
-  assert.deepEqual(await Promise.all(labels.map((label) => log.write(id, note(label)))), labels);
+  const writes = labels.map((label) => log.write(id, note(label), URGENT));
+  assert.deepEqual(await Promise.all(writes), labels);
   await setImmediate();
   assert.deepEqual(commits, [200, 200, 50]);
   assert.deepEqual(
@@ -53,7 +55,7 @@ test('writes that arrive together share commits, in the order that they came', a
 test('a write is answered only once another connection can read it', async () => {
   const { id, stored } = await newCompany();
   let isAnswered = false;
-  const first = log.write(id, note('first')).then(() => (isAnswered = true));
+  const first = log.write(id, note('first'), URGENT).then(() => (isAnswered = true));
   const meanwhile = await log.write(id, async () => ({ rows: await stored(), isAnswered }));
   assert.deepEqual(meanwhile, { rows: [], isAnswered: false });
   await first;
@@ -98,6 +100,43 @@ for (const [name, fail] of Object.entries(FAILURES)) {
     );
   });
 }
+
+test('writes are never run again after a failed COMMIT, which may have gone through', async () => {
+  const { id, stored } = await newCompany();
+  async function loseTheAnswer(work) {
+    await databases[0].transaction(work);
+    throw new Error('Connection terminated unexpectedly');
+  }
+  const database = { ...databases[0], transaction: loseTheAnswer, onAnnouncement() {} };
+  const unlucky = createLog({ database, now: server.now });
+  const writes = ['a', 'b'].map((label) => unlucky.write(id, note(label), URGENT));
+  await Promise.all(writes.map((write) => assert.rejects(write, /terminated/)));
+  assert.deepEqual(await stored(), [
+    [1, 'a'],
+    [2, 'b'],
+  ]);
+});
+
+/** Work that outlasts a commit's turn. While it does the second item, `meanwhile` is called. */
+const slowly = (meanwhile) => async (transaction, label) => {
+  if (label === 2) meanwhile();
+  await setTimeout(30);
+  return note(label)(transaction);
+};
+
+test('long work lets other writes pass between its commits', async () => {
+  const { id } = await newCompany();
+  const work = slowly(() => log.write(id, note('booking')));
+  assert.deepEqual(await log.writeEach(id, upTo(4), work), [1, 2, 4, 5]);
+  assert.deepEqual(await log.writeEach(id, [], work), []);
+});
+
+test('a tap passes a flood of separate writes', async () => {
+  const { id } = await newCompany();
+  const work = slowly(() => log.write(id, note('tap'), URGENT));
+  const flood = upTo(4).map((label) => log.write(id, (transaction) => work(transaction, label)));
+  assert.deepEqual(await Promise.all(flood), [1, 2, 4, 5]);
+});
 
 test('each company counts for itself', async () => {
   const companies = [await newCompany(), await newCompany()];
