@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
+import { setClockToNoon } from './e2e/clock.js';
 import { findChromium } from './scripts/chromium.js';
+
+setClockToNoon();
 
 export default defineConfig({
   testDir: 'e2e',

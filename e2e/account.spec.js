@@ -8,48 +8,54 @@ const testWithMail = test.extend({
   environment: ({ mailbox }, use) => use({ PUBLIC_URL, SMTP_URL: mailbox.url }),
 });
 
-test('changing a password ends the member’s other sign-ins, and keeps this one', async ({
-  firm,
-  open,
-}) => {
-  const [phone, oldPhone] = await Promise.all([open(firm.sam, PHONE), open(firm.sam, PHONE)]);
-  await tab(phone, 'Settings').click();
-  await button(phone, 'Change password').click();
-  await fill(phone, { 'Current password': PASSWORD, 'New password': 'a better one' });
-  await button(phone, 'Save').click();
-  await expect(shown(phone, 'Your other devices were signed out')).toBeVisible();
-  await expect(oldPhone.getByRole('alert')).toHaveText('Please sign in again');
+test(
+  'changing a password ends the member’s other sign-ins, and keeps this one',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const [phone, oldPhone] = await Promise.all([open(firm.sam, PHONE), open(firm.sam, PHONE)]);
+    await tab(phone, 'Settings').click();
+    await button(phone, 'Change password').click();
+    await fill(phone, { 'Current password': PASSWORD, 'New password': 'a better one' });
+    await button(phone, 'Save').click();
+    await expect(shown(phone, 'Your other devices were signed out')).toBeVisible();
+    await expect(oldPhone.getByRole('alert')).toHaveText('Please sign in again');
 
-  await firm.dispatcher.book({ driverId: firm.sam.id });
-  await tab(phone, 'My Trips').click();
-  await expect(shown(phone, 'Amara Okafor').first()).toBeVisible();
-  await signIn(oldPhone, firm.sam, 'a better one');
-  await expect(shown(oldPhone, 'Amara Okafor')).toBeVisible();
-});
+    await firm.dispatcher.book({ driverId: firm.sam.id });
+    await tab(phone, 'My Trips').click();
+    await expect(shown(phone, 'Amara Okafor').first()).toBeVisible();
+    await signIn(oldPhone, firm.sam, 'a better one');
+    await expect(shown(oldPhone, 'Amara Okafor')).toBeVisible();
+  },
+);
 
-test('a locked-out member’s link works on a phone that still holds their ended sign-in', async ({
-  firm,
-  open,
-}) => {
-  const phone = await open(firm.sam, PHONE);
-  await phone.goto('about:blank');
-  await firm.operator.patch(`/members/${firm.sam.id}`, { password: 'nobody knows this' });
-  const { path } = await firm.operator.post(`/members/${firm.sam.id}/link`);
-  await phone.goto(path);
-  await expect.poll(() => stored(phone)).not.toContain(firm.sam.id);
+test(
+  'a locked-out member’s link works on a phone that still holds their ended sign-in',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const phone = await open(firm.sam, PHONE);
+    await phone.goto('about:blank');
+    await firm.operator.patch(`/members/${firm.sam.id}`, { password: 'nobody knows this' });
+    const { path } = await firm.operator.post(`/members/${firm.sam.id}/link`);
+    await phone.goto(path);
+    await expect.poll(() => stored(phone)).not.toContain(firm.sam.id);
 
-  await fill(phone, { 'New password': 'one of my own' });
-  await button(phone, 'Save and sign in').click();
-  await expect(shown(phone, 'No trips assigned')).toBeVisible();
-});
+    await fill(phone, { 'New password': 'one of my own' });
+    await button(phone, 'Save and sign in').click();
+    await expect(shown(phone, 'No trips assigned')).toBeVisible();
+  },
+);
 
-test('without mail, Forgot password says to ask the operator', async ({ open }) => {
-  const phone = await open(null, PHONE, 'forgot');
-  await expect(shown(phone, 'Ask your company’s operator')).toBeVisible();
-  await expect(button(phone, 'Email me a link')).toHaveCount(0);
-  await button(phone, 'Back to Sign In').click();
-  await expect(button(phone, 'Sign In')).toBeVisible();
-});
+test(
+  'without mail, Forgot password says to ask the operator',
+  { tag: '@detail' },
+  async ({ open }) => {
+    const phone = await open(null, PHONE, 'forgot');
+    await expect(shown(phone, 'Ask your company’s operator')).toBeVisible();
+    await expect(button(phone, 'Email me a link')).toHaveCount(0);
+    await button(phone, 'Back to Sign In').click();
+    await expect(button(phone, 'Sign In')).toBeVisible();
+  },
+);
 
 testWithMail(
   'Forgot password mails a link that sets a new one',

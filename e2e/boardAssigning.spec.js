@@ -3,46 +3,48 @@ import { button, expect, PHONE, shown, test } from './fixtures.js';
 
 const DAY = '2090-06-23';
 
-test('the driver picker shows who is busy, and an overlap warns but can be overridden', async ({
-  firm,
-  open,
-}) => {
-  const { dispatcher, sam } = firm;
-  const ana = await firm.hire('driver', 'Ána Núñez');
-  await dispatcher.book({
-    pickupAt: at('2090-06-20', '09:00'),
-    durationMin: 4 * 24 * 60,
-    driverId: ana.id,
-  });
-  const ride = await dispatcher.book({ customerName: 'Priya Raman', pickupAt: at(DAY, '14:00') });
-  const busy = 'Busy Tue, Jun 20, 9:00 AM – Sat, Jun 24, 9:00 AM · #1001';
-  const page = await open(dispatcher, PHONE, `rides?date=${DAY}`);
-  const dialog = page.getByRole('dialog');
+test(
+  'the driver picker shows who is busy, and an overlap warns but can be overridden',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { dispatcher, sam } = firm;
+    const ana = await firm.hire('driver', 'Ána Núñez');
+    await dispatcher.book({
+      pickupAt: at('2090-06-20', '09:00'),
+      durationMin: 4 * 24 * 60,
+      driverId: ana.id,
+    });
+    const ride = await dispatcher.book({ customerName: 'Priya Raman', pickupAt: at(DAY, '14:00') });
+    const busy = 'Busy Tue, Jun 20, 9:00 AM – Sat, Jun 24, 9:00 AM · #1001';
+    const page = await open(dispatcher, PHONE, `rides?date=${DAY}`);
+    const dialog = page.getByRole('dialog');
 
-  await button(page, 'Pick a driver for #1002').click();
-  await expect(button(dialog, 'Sam Whitaker')).toBeVisible();
-  await dialog.getByLabel('Search drivers').fill('NUNEZ');
-  await expect(button(dialog, 'Sam Whitaker')).toHaveCount(0);
-  await button(dialog, `Ána Núñez ${busy}`).click();
-  await expect(dialog).toContainText('Ána Núñez is busy then');
-  expect((await dispatcher.ride(ride)).driverId).toBe(null);
-  await button(dialog, 'Assign anyway').click();
-  await expect(row(page, 'Priya Raman')).toContainText('Double-booked with #1001');
+    await button(page, 'Pick a driver for #1002').click();
+    await expect(button(dialog, 'Sam Whitaker')).toBeVisible();
+    await dialog.getByLabel('Search drivers').fill('NUNEZ');
+    await expect(button(dialog, 'Sam Whitaker')).toHaveCount(0);
+    await button(dialog, `Ána Núñez ${busy}`).click();
+    await expect(dialog).toContainText('Ána Núñez is busy then');
+    expect((await dispatcher.ride(ride)).driverId).toBe(null);
+    await button(dialog, 'Assign anyway').click();
+    await expect(row(page, 'Priya Raman')).toContainText('Double-booked with #1001');
 
-  await row(page, 'Priya Raman').click();
-  await button(page, 'Reassign').click();
-  await dispatcher.edit(ride, { driverId: null });
-  await expect(dialog).toContainText('Scheduled');
-  await button(dialog, 'Sam Whitaker').click();
-  await expect(dialog).toContainText('This ride was changed by someone else');
-  await button(dialog, 'Sam Whitaker').click();
-  await expect(dialog).toHaveCount(0);
-  expect((await dispatcher.ride(ride)).driverId).toBe(sam.id);
+    await row(page, 'Priya Raman').click();
+    await button(page, 'Reassign').click();
+    await expect(button(dialog, 'Sam Whitaker')).toBeVisible();
+    await dispatcher.edit(ride, { driverId: null });
+    await expect(dialog).toContainText('Scheduled');
+    await button(dialog, 'Sam Whitaker').click();
+    await expect(dialog).toContainText('This ride was changed by someone else');
+    await button(dialog, 'Sam Whitaker').click();
+    await expect(dialog).toHaveCount(0);
+    expect((await dispatcher.ride(ride)).driverId).toBe(sam.id);
 
-  await button(page, 'Edit').click();
-  await button(page, 'Driver: Sam Whitaker').click();
-  await page.getByRole('menuitem', { name: busy }).click();
-  await expect(shown(page, 'The two trips overlap')).toBeVisible();
-  await page.getByLabel('Pickup date').fill('2090-06-24');
-  await expect(shown(page, 'The two trips overlap')).toHaveCount(0);
-});
+    await button(page, 'Edit').click();
+    await button(page, 'Driver: Sam Whitaker').click();
+    await page.getByRole('menuitem', { name: busy }).click();
+    await expect(shown(page, 'The two trips overlap')).toBeVisible();
+    await page.getByLabel('Pickup date').fill('2090-06-24');
+    await expect(shown(page, 'The two trips overlap')).toHaveCount(0);
+  },
+);

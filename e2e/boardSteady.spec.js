@@ -1,5 +1,5 @@
 import { at, chip, listed, pane, row } from './board.js';
-import { button, DESKTOP, expect, PHONE, test } from './fixtures.js';
+import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
 
 const DAY = '2090-06-23';
 
@@ -11,93 +11,101 @@ const bookAt = ({ dispatcher }, hour) =>
     pickupAt: at(DAY, `${String(hour).padStart(2, '0')}:30`),
   });
 
-const topOf = async (element) => (await element.boundingBox()).y;
+/** Where a row has come to rest: a list places its rows over several frames. */
+async function topOf(element) {
+  await (await element.elementHandle()).waitForElementState('stable');
+  return (await element.boundingBox()).y;
+}
 
-test('a live change never moves the row under the mouse, takes the focus or closes what is open', async ({
-  firm,
-  open,
-}) => {
-  const { dispatcher, sam } = firm;
-  const rides = await Promise.all(Array.from({ length: 24 }, (_, hour) => bookAt(firm, hour)));
-  const page = await open(dispatcher, DESKTOP, `rides?date=${DAY}`);
-  const aimedAt = row(page, guest(10));
-  await aimedAt.hover();
-  await page.mouse.wheel(0, 200);
-  await expect(row(page, guest(0))).not.toBeInViewport();
-  await aimedAt.click();
-  const top = await topOf(aimedAt);
+test(
+  'a live change never moves the row under the mouse, takes the focus or closes what is open',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { dispatcher, sam } = firm;
+    const rides = await Promise.all(Array.from({ length: 24 }, (_, hour) => bookAt(firm, hour)));
+    const page = await open(dispatcher, DESKTOP, `rides?date=${DAY}`);
+    const aimedAt = row(page, guest(10));
+    await aimedAt.hover();
+    await page.mouse.wheel(0, 200);
+    await expect(row(page, guest(0))).not.toBeInViewport();
+    await aimedAt.click();
+    const top = await topOf(aimedAt);
 
-  await dispatcher.book({ pickupAt: at(DAY, '00:00') });
-  await dispatcher.book({ customerName: 'Priya Raman', pickupAt: at(DAY, '10:00') });
-  await dispatcher.edit(rides[20], { pickupAt: at(DAY, '09:45') });
-  await dispatcher.edit(rides[9], { driverId: sam.id });
-  await sam.post(`/reservations/${rides[9].id}/report`, { kind: 'late' });
-  await expect(row(page, guest(9))).toContainText('Report: Running late');
-  expect(await topOf(aimedAt)).toBe(top);
-  await expect(row(page, guest(20))).toBeInViewport();
-  await expect(row(page, 'Priya Raman')).toBeInViewport();
-  expect(await topOf(aimedAt)).toBe(top);
-  await expect(aimedAt).toBeFocused();
+    await dispatcher.book({ pickupAt: at(DAY, '00:00') });
+    await dispatcher.book({ customerName: 'Priya Raman', pickupAt: at(DAY, '10:00') });
+    await dispatcher.edit(rides[20], { pickupAt: at(DAY, '09:45') });
+    await dispatcher.edit(rides[9], { driverId: sam.id });
+    await sam.post(`/reservations/${rides[9].id}/report`, { kind: 'late' });
+    await expect(row(page, guest(9))).toContainText('Report: Running late');
+    expect(await topOf(aimedAt)).toBe(top);
+    await expect(row(page, guest(20))).toBeInViewport();
+    await expect(row(page, 'Priya Raman')).toBeInViewport();
+    expect(await topOf(aimedAt)).toBe(top);
+    await expect(aimedAt).toBeFocused();
 
-  await button(pane(page), 'Assign driver').click();
-  const search = page.getByLabel('Search drivers');
-  await search.fill('sa');
-  await dispatcher.edit(rides[10], { pickupAt: at('2090-06-25', '10:00') });
-  await expect(page.getByRole('dialog')).toContainText('Jun 25');
-  await expect.poll(() => listed(page)).not.toContain(rides[10].number);
-  await expect(search).toBeFocused();
-  await expect(search).toHaveValue('sa');
-  await page.keyboard.press('Enter');
-  await expect(page.getByRole('dialog')).toContainText('This ride was changed by someone else');
-  await search.press('Enter');
-  await expect(pane(page)).toContainText('Sam Whitaker');
-});
+    await button(pane(page), 'Assign driver').click();
+    const search = page.getByLabel('Search drivers');
+    await search.fill('sa');
+    await dispatcher.edit(rides[10], { pickupAt: at('2090-06-25', '10:00') });
+    await expect(page.getByRole('dialog')).toContainText('Jun 25');
+    await expect.poll(() => listed(page)).not.toContain(rides[10].number);
+    await expect(search).toBeFocused();
+    await expect(search).toHaveValue('sa');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('dialog')).toContainText('This ride was changed by someone else');
+    await search.press('Enter');
+    await expect(pane(page)).toContainText('Sam Whitaker');
+  },
+);
 
-test('cards keep their places while a finger is on them, and catch up once it lifts', async ({
-  firm,
-  open,
-}) => {
-  const [first] = await Promise.all([bookAt(firm, 8), bookAt(firm, 9)]);
-  const page = await open(firm.dispatcher, PHONE, `rides?date=${DAY}&filter=scheduled`);
-  const top = await topOf(row(page, guest(9)));
-  const screen = await page.context().newCDPSession(page);
-  await screen.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 8, y: top + 40 }],
-  });
+test(
+  'cards keep their places while a finger is on them, and catch up once it lifts',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const [first] = await Promise.all([bookAt(firm, 8), bookAt(firm, 9)]);
+    const page = await open(firm.dispatcher, PHONE, `rides?date=${DAY}&filter=scheduled`);
+    await expect(shown(page, 'Live', { exact: true })).toBeVisible();
+    const top = await topOf(row(page, guest(9)));
+    const screen = await page.context().newCDPSession(page);
+    await screen.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: 8, y: top + 40 }],
+    });
 
-  await firm.dispatcher.edit(first, { driverId: firm.sam.id });
-  await expect(chip(page, 'Scheduled 1')).toBeVisible();
-  await expect(row(page, guest(8))).toContainText('Sam Whitaker');
-  expect(await topOf(row(page, guest(9)))).toBe(top);
+    await firm.dispatcher.edit(first, { driverId: firm.sam.id });
+    await expect(chip(page, 'Scheduled 1')).toBeVisible();
+    await expect(row(page, guest(8))).toContainText('Sam Whitaker');
+    expect(await topOf(row(page, guest(9)))).toBe(top);
 
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
-  await expect(row(page, guest(8))).toHaveCount(0);
-});
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+    await expect(row(page, guest(8))).toHaveCount(0);
+  },
+);
 
-test('Now and a link each find their ride in a long day, and the list keeps its place', async ({
-  firm,
-  open,
-}) => {
-  const hours = [...Array(110).fill(1), 15, ...Array(20).fill(22)];
-  const rides = await Promise.all(hours.map((hour) => bookAt(firm, hour)));
-  const page = await open(firm.dispatcher, DESKTOP);
-  await page.clock.install({ time: at(DAY, '15:00') });
-  const laterPage = new Promise((resolve) => page.route(/after=/, resolve));
-  await page.goto('rides?date=2090-07-04');
+test(
+  'Now and a link each find their ride in a long day, and the list keeps its place',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const hours = [...Array(110).fill(1), 15, ...Array(20).fill(22)];
+    const rides = await Promise.all(hours.map((hour) => bookAt(firm, hour)));
+    const page = await open(firm.dispatcher, DESKTOP);
+    await page.clock.install({ time: at(DAY, '15:00') });
+    const laterPage = new Promise((resolve) => page.route(/after=/, resolve));
+    await page.goto('rides?date=2090-07-04');
 
-  await button(page, 'Jump to now').click();
-  await expect(chip(page, 'All 100')).toBeVisible();
-  await (await laterPage).continue();
-  await expect(row(page, guest(15))).toBeInViewport();
+    await button(page, 'Jump to now').click();
+    await expect(chip(page, 'All 100')).toBeVisible();
+    await (await laterPage).continue();
+    await expect(row(page, guest(15))).toBeInViewport();
 
-  const top = await topOf(row(page, guest(15)));
-  await button(page, 'New ride').click();
-  await button(page, 'Cancel').click();
-  await expect.poll(() => topOf(row(page, guest(15)))).toBe(top);
+    const top = await topOf(row(page, guest(15)));
+    await button(page, 'New ride').click();
+    await button(page, 'Cancel').click();
+    await expect.poll(() => topOf(row(page, guest(15)))).toBe(top);
 
-  await page.unrouteAll();
-  await page.goto(`rides?ride=${rides[hours.indexOf(15)].id}`);
-  await expect(chip(page, `All ${hours.length}`)).toBeVisible();
-  await expect(row(page, guest(15))).toBeInViewport();
-});
+    await page.unrouteAll();
+    await page.goto(`rides?ride=${rides[hours.indexOf(15)].id}`);
+    await expect(chip(page, `All ${hours.length}`)).toBeVisible();
+    await expect(row(page, guest(15))).toBeInViewport();
+  },
+);

@@ -129,54 +129,55 @@ test('the whole business: quote, booking, dispatch, notices, invoice and payment
   });
 });
 
-test('a dispatcher books a known customer, prices the ride, and undoes a wrong payment and invoice', async ({
-  firm,
-  open,
-}) => {
-  await firm.operator.put('/rates', { ...RATES, currency: 'JPY', taxPercent: 10 });
-  const ines = await firm.operator.post('/customers', {
-    name: 'Inés Duarte',
-    email: 'ines@example.com',
-  });
-  const page = await open(firm.dispatcher, PHONE, 'reservation');
+test(
+  'a dispatcher books a known customer, prices the ride, and undoes a wrong payment and invoice',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    await firm.operator.put('/rates', { ...RATES, currency: 'JPY', taxPercent: 10 });
+    const ines = await firm.operator.post('/customers', {
+      name: 'Inés Duarte',
+      email: 'ines@example.com',
+    });
+    const page = await open(firm.dispatcher, PHONE, 'reservation');
 
-  await fill(page, {
-    'Pickup date': '2090-06-20',
-    'Pickup time': '14:30',
-    'Pickup address': '200 West St',
-    'Drop-off address': '768 5th Ave',
-    'Customer name': 'ines',
-  });
-  await page.getByRole('menuitem', { name: 'Inés Duarte' }).click();
-  await expect(page.getByLabel('Customer email')).toHaveValue('ines@example.com');
-  await button(page, 'Save').click();
-  await button(page, 'Set price').click();
-  await saveDialog(page, { 'Price (JPY)': '12,000' });
+    await fill(page, {
+      'Pickup date': '2090-06-20',
+      'Pickup time': '14:30',
+      'Pickup address': '200 West St',
+      'Drop-off address': '768 5th Ave',
+      'Customer name': 'ines',
+    });
+    await page.getByRole('menuitem', { name: 'Inés Duarte' }).click();
+    await expect(page.getByLabel('Customer email')).toHaveValue('ines@example.com');
+    await button(page, 'Save').click();
+    await button(page, 'Set price').click();
+    await saveDialog(page, { 'Price (JPY)': '12,000' });
 
-  await page.goto(`customers/${ines.id}`);
-  await button(page, 'Edit').click();
-  await page.getByRole('checkbox', { name: 'Opted out of notices' }).click();
-  await saveDialog(page, { 'Notes for the office': 'Pays by transfer' });
-  expect(await firm.operator.get(`/customers/${ines.id}`)).toEqual({
-    ...ines,
-    notes: 'Pays by transfer',
-    optedOut: true,
-  });
+    await page.goto(`customers/${ines.id}`);
+    await button(page, 'Edit').click();
+    await page.getByRole('checkbox', { name: 'Opted out of notices' }).click();
+    await saveDialog(page, { 'Notes for the office': 'Pays by transfer' });
+    expect(await firm.operator.get(`/customers/${ines.id}`)).toEqual({
+      ...ines,
+      notes: 'Pays by transfer',
+      optedOut: true,
+    });
 
-  await button(page, 'New invoice').click();
-  await press(page, /Trip #1001/);
-  await button(page, 'Issue invoice').click();
-  await button(page, 'Record payment').click();
-  await saveDialog(page, { 'Amount (JPY)': '5000' });
+    await button(page, 'New invoice').click();
+    await press(page, /Trip #1001/);
+    await button(page, 'Issue invoice').click();
+    await button(page, 'Record payment').click();
+    await saveDialog(page, { 'Amount (JPY)': '5000' });
 
-  await page.goto('invoices');
-  await press(page, '¥8,200 left of ¥13,200');
-  for (const action of ['Reverse', 'Void invoice']) {
-    await button(page, action).click();
-    await button(page.getByRole('dialog'), action).click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  }
-  await expect(shown(page, 'Voided by Kim Reyes')).toBeVisible();
-  await button(page, 'Back').click();
-  await expect(shown(page, 'No unpaid invoices')).toBeVisible();
-});
+    await page.goto('invoices');
+    await press(page, '¥8,200 left of ¥13,200');
+    for (const action of ['Reverse', 'Void invoice']) {
+      await button(page, action).click();
+      await button(page.getByRole('dialog'), action).click();
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    }
+    await expect(shown(page, 'Voided by Kim Reyes')).toBeVisible();
+    await button(page, 'Back').click();
+    await expect(shown(page, 'No unpaid invoices')).toBeVisible();
+  },
+);

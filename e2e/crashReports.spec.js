@@ -21,12 +21,13 @@ const reporting = test.extend({
   environment: ({ sentry }, use) => use({ SENTRY_WEB_DSN: sentry.dsn }),
 });
 
-test('Sentry is not loaded without a DSN', async ({ firm, open }) => {
+test('Sentry is not loaded without a DSN', { tag: '@detail' }, async ({ firm, open }) => {
   expect(await hasSentry(await open(firm.dispatcher))).toBe(false);
 });
 
 reporting(
   'a crash while booking is reported with no personal data',
+  { tag: '@detail' },
   async ({ page, server, firm, sentry }) => {
     await page.goto(`${server.url}/app/`);
     await signIn(page, firm.dispatcher);

@@ -54,7 +54,7 @@ const TOURS = {
 };
 
 for (const [name, tourOf] of Object.entries(TOURS)) {
-  test(`axe finds nothing serious in ${name}`, async ({ server, open }) => {
+  test(`axe finds nothing serious in ${name}`, { tag: '@detail' }, async ({ server, open }) => {
     test.slow();
     const [person, device, visits] = tourOf(await stageBusyDay(server));
     const page = await open(person, device);
@@ -74,19 +74,20 @@ for (const [name, tourOf] of Object.entries(TOURS)) {
   });
 }
 
-test('opening the board for the first time loads under 800 kB of script, as Brotli', async ({
-  firm,
-  open,
-}) => {
-  const page = await open(null, DESKTOP);
-  await signIn(page, firm.dispatcher);
-  await expect(page.getByText('No rides on this date')).toBeVisible();
-  const bytes = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .filter(({ name }) => name.endsWith('.js'))
-      .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
-  );
-  expect(bytes).toBeGreaterThan(0);
-  expect(bytes).toBeLessThan(800_000);
-});
+test(
+  'opening the board for the first time loads under 800 kB of script, as Brotli',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(null, DESKTOP);
+    await signIn(page, firm.dispatcher);
+    await expect(page.getByText('No rides on this date')).toBeVisible();
+    const bytes = await page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.js'))
+        .reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0),
+    );
+    expect(bytes).toBeGreaterThan(0);
+    expect(bytes).toBeLessThan(800_000);
+  },
+);

@@ -2,6 +2,7 @@ import { clockOf, dayOf } from '../rules/time.js';
 import { scratchDatabase } from '../testing/database.js';
 import { inHours, PASSWORD } from '../testing/firm.js';
 import { spawnServer } from '../testing/serverProcess.js';
+import { CLOCK_SCRIPT } from './clock.js';
 import { test as base, button, DESKTOP, expect, PHONE, shown, signIn } from './fixtures.js';
 import { choose, driveTrip, fill, row, tab } from './steps.js';
 
@@ -12,7 +13,10 @@ const test = base.extend({
   /** The command itself, on an empty database. */
   async server({ environment }, use) {
     const place = await scratchDatabase();
-    const server = await spawnServer('server/cli.js', place, { environment });
+    const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(CLOCK_SCRIPT)}`;
+    const server = await spawnServer('server/cli.js', place, {
+      environment: { ...environment, NODE_OPTIONS },
+    });
     await use(server);
     await server.stop();
     await place.remove();
@@ -82,21 +86,25 @@ test('from the printed link to a first completed ride, with the board following'
   await expect(row(office, 'Sam Whitaker')).toContainText(/Signed in .* ago/);
 });
 
-test('an owner who also drives runs a one-car firm from one login', async ({ server, open }) => {
-  const phone = await open(null, PHONE, server.setupLink);
-  await fillCompany(phone);
-  await phone.getByRole('checkbox', { name: 'I also drive' }).check();
-  await button(phone, 'Create company').click();
-  await bookRide(phone, 'Jo Brandt');
-  await button(phone, 'Back').click();
+test(
+  'an owner who also drives runs a one-car firm from one login',
+  { tag: '@detail' },
+  async ({ server, open }) => {
+    const phone = await open(null, PHONE, server.setupLink);
+    await fillCompany(phone);
+    await phone.getByRole('checkbox', { name: 'I also drive' }).check();
+    await button(phone, 'Create company').click();
+    await bookRide(phone, 'Jo Brandt');
+    await button(phone, 'Back').click();
 
-  await phone.setViewportSize({ width: 320, height: 640 });
-  await tab(phone, 'My Trips').click();
-  for (const each of await phone.getByRole('tablist').last().getByRole('tab').all()) {
-    await expect(each).toBeInViewport({ ratio: 0.99 });
-    expect((await each.boundingBox()).width).toBeGreaterThanOrEqual(48);
-  }
-  await button(phone, 'Mark On The Way').click();
-  await tab(phone, 'Rides').click();
-  await expect(row(phone, 'Northgate Capital').first()).toContainText('On The Way');
-});
+    await phone.setViewportSize({ width: 320, height: 640 });
+    await tab(phone, 'My Trips').click();
+    for (const each of await phone.getByRole('tablist').last().getByRole('tab').all()) {
+      await expect(each).toBeInViewport({ ratio: 0.99 });
+      await expect.poll(async () => (await each.boundingBox()).width).toBeGreaterThanOrEqual(48);
+    }
+    await button(phone, 'Mark On The Way').click();
+    await tab(phone, 'Rides').click();
+    await expect(row(phone, 'Northgate Capital').first()).toContainText('On The Way');
+  },
+);

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
-import { PASSWORD } from '../testing/firm.js';
+import { caller, PASSWORD } from '../testing/firm.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startServer } from '../testing/server.js';
 import { startSmsGateway } from '../testing/smsGateway.js';
+import { CLOCK_SCRIPT } from './clock.js';
 
 export { expect };
 
@@ -12,10 +14,21 @@ export const DESKTOP = { viewport: { width: 1440, height: 860 } };
 // Far from the company's New York, so that a time shown in the device's zone is caught.
 const DEVICE = { locale: 'en-US', timezoneId: 'Asia/Tokyo' };
 
-// An alert repeats words that tests look for. A device with `storageState: undefined` has them on.
-const withAlertsOff = (origin) => ({
-  origins: [{ origin, localStorage: [{ name: 'preferences', value: '{"notifications":false}' }] }],
-});
+/** What a browser holds once `person` has signed in, which spares each test a page load and a form. */
+async function storedSignIn(server, { email }) {
+  const grant = await caller(server.url).post('/auth/login', { email, password: PASSWORD });
+  const { member, company, refreshToken } = grant;
+  const signIn = { id: randomUUID(), memberId: member.id };
+  return { session: { signIn, member, company }, signIns: [{ ...signIn, refreshToken }] };
+}
+
+function storageWith(address, records) {
+  const localStorage = Object.entries(records).map(([name, record]) => ({
+    name,
+    value: JSON.stringify(record),
+  }));
+  return { origins: [{ origin: new URL(address).origin, localStorage }] };
+}
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -61,26 +74,26 @@ export const test = base.extend({
     await use({ ...firm, dispatcher, sam });
   },
 
-  /** `open(person, device, path)`: a browser of its own, signed in unless `person` is null. */
+  /**
+   * `open(person, device, path)`: a browser of its own, signed in unless `person` is null. An alert
+   * repeats words that tests look for, so they are off unless the device has `alerts: true`.
+   */
   async open({ browser, server }, use) {
     const contexts = [];
     const crashes = [];
     await use(async (person, device = DESKTOP, path = '') => {
-      const context = await browser.newContext({
-        ...DEVICE,
-        baseURL: `${server.url}/app/`,
-        storageState: withAlertsOff(server.url),
-        ...device,
+      const { alerts, baseURL = `${server.url}/app/`, ...options } = device;
+      const storageState = storageWith(baseURL, {
+        ...(!alerts && { preferences: { notifications: false } }),
+        ...(person && (await storedSignIn(server, person))),
       });
+      const context = await browser.newContext({ ...DEVICE, baseURL, storageState, ...options });
       contexts.push(context);
       context.on('weberror', (crash) => crashes.push(crash.error().stack));
+      await context.addInitScript(CLOCK_SCRIPT);
       const page = await context.newPage();
-      if (person) {
-        await page.goto('');
-        await signIn(page, person);
-        await expect(shown(page, 'Live', { exact: true })).toBeVisible();
-      }
-      if (path || !person) await page.goto(path);
+      await page.goto(path);
+      if (person && !path) await expect(shown(page, 'Live', { exact: true })).toBeVisible();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -2,11 +2,14 @@ import { MINUTE, toInstant } from '../rules/time.js';
 import { inHours } from '../testing/firm.js';
 import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
 import { loseSignal, regainSignal } from './garage.js';
+import { stored } from './steps.js';
 
 const tapsOn = async ({ dispatcher, sam }, { id }) =>
   (await dispatcher.get(`/reservations/${id}/events`)).events.filter(
     ({ byMemberId }) => byMemberId === sam.id,
   );
+
+const tripIsSaved = (page) => expect.poll(() => stored(page)).toContain('Amara Okafor');
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -16,7 +19,7 @@ test('acceptance check 8: taps made offline are queued, and the server keeps the
 }) => {
   const ride = await firm.dispatcher.book({ driverId: firm.sam.id, pickupAt: inHours(-1) });
   const phone = await open(firm.sam, { ...PHONE, permissions: ['geolocation'] });
-  await expect(button(phone, 'Mark On The Way')).toBeVisible();
+  await tripIsSaved(phone);
   await loseSignal(phone);
 
   const made = [];
@@ -54,7 +57,7 @@ test('a trip that was never opened, and its sign, open with no network', async (
   });
   const phone = await open(firm.sam, PHONE);
   const upcoming = phone.getByRole('tab', { name: 'Upcoming, with trips you haven’t opened' });
-  await expect(upcoming).toBeVisible();
+  await tripIsSaved(phone);
   await loseSignal(phone);
   await phone.reload();
 
@@ -68,73 +71,76 @@ test('a trip that was never opened, and its sign, open with no network', async (
   await expect(phone.getByRole('button', { name: /Northgate/ })).toBeVisible();
 });
 
-test('two tabs share one queue, which outlasts a full store and a garbled cache', async ({
-  firm,
-  open,
-}) => {
-  const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
-  const first = await open(firm.sam, PHONE);
-  await expect(button(first, 'Mark On The Way')).toBeVisible();
-  await loseSignal(first);
-  await button(first, 'Mark On The Way').click();
-  const second = await first.context().newPage();
-  await second.goto('');
-  await button(second, 'Mark Waiting At Pickup').click();
-  await expect(button(first, 'Mark In Progress')).toBeVisible();
-  await second.close();
+test(
+  'two tabs share one queue, which outlasts a full store and a garbled cache',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
+    const first = await open(firm.sam, PHONE);
+    await tripIsSaved(first);
+    await loseSignal(first);
+    await button(first, 'Mark On The Way').click();
+    const second = await first.context().newPage();
+    await second.goto('');
+    await button(second, 'Mark Waiting At Pickup').click();
+    await expect(button(first, 'Mark In Progress')).toBeVisible();
+    await second.close();
 
-  await first.evaluate(() => {
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
-      } catch {
-        // Half as much may still fit.
+    await first.evaluate(() => {
+      for (let size = 2 ** 23; size >= 1; size /= 2) {
+        try {
+          localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+        } catch {
+          // Half as much may still fit.
+        }
       }
-    }
-  });
-  await button(first, 'Mark In Progress').click();
-  await expect(shown(first, '3 updates will be sent')).toBeVisible();
-  await first.evaluate((id) => (localStorage[`cache/${id}/own.0`] = '[{"id'), firm.sam.id);
-  await first.reload();
-  await expect(shown(first, '3 updates will be sent')).toBeVisible();
+    });
+    await button(first, 'Mark In Progress').click();
+    await expect(shown(first, '3 updates will be sent')).toBeVisible();
+    await first.evaluate((id) => (localStorage[`cache/${id}/own.0`] = '[{"id'), firm.sam.id);
+    await first.reload();
+    await expect(shown(first, '3 updates will be sent')).toBeVisible();
 
-  await regainSignal(first);
-  await expect(button(first, 'Mark Completed')).toBeVisible();
-  await expect
-    .poll(async () => (await tapsOn(firm, ride)).map(({ status }) => status))
-    .toEqual(['on_the_way', 'waiting_at_pickup', 'in_progress']);
-});
+    await regainSignal(first);
+    await expect(button(first, 'Mark Completed')).toBeVisible();
+    await expect
+      .poll(async () => (await tapsOn(firm, ride)).map(({ status }) => status))
+      .toEqual(['on_the_way', 'waiting_at_pickup', 'in_progress']);
+  },
+);
 
-test('the office is told Live, Reconnecting or Offline truthfully, and its form keeps its text', async ({
-  firm,
-  open,
-}) => {
-  const page = await open(firm.dispatcher, DESKTOP);
-  let blocksSockets = true;
-  await page.routeWebSocket(/live/, (socket) =>
-    blocksSockets ? socket.close() : socket.connectToServer(),
-  );
-  await page.clock.install();
-  await page.reload();
-  await expect(shown(page, 'No rides on this date')).toBeVisible();
-  await firm.dispatcher.book();
-  await page.clock.fastForward('00:15');
-  await expect(shown(page, 'Northgate Capital').first()).toBeVisible();
-  await expect(shown(page, 'Reconnecting')).toBeVisible();
-  blocksSockets = false;
-  await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect(shown(page, 'Live', { exact: true })).toBeVisible();
+test(
+  'the office is told Live, Reconnecting or Offline truthfully, and its form keeps its text',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, DESKTOP);
+    let blocksSockets = true;
+    await page.routeWebSocket(/live/, (socket) =>
+      blocksSockets ? socket.close() : socket.connectToServer(),
+    );
+    await page.clock.install();
+    await page.reload();
+    await expect(shown(page, 'No rides on this date')).toBeVisible();
+    await expect(shown(page, 'Reconnecting')).toBeVisible();
+    await firm.dispatcher.book();
+    await page.clock.fastForward('00:15');
+    await expect(shown(page, 'Northgate Capital').first()).toBeVisible();
+    await expect(shown(page, 'Reconnecting')).toBeVisible();
+    blocksSockets = false;
+    await page.evaluate(() => dispatchEvent(new Event('online')));
+    await expect(shown(page, 'Live', { exact: true })).toBeVisible();
 
-  await loseSignal(page);
-  await expect(shown(page, 'Live', { exact: true })).toHaveCount(0);
-  await shown(page, 'Northgate Capital').first().click();
-  await button(page, 'Edit').click();
-  await page.getByLabel('Notes for the driver').fill('Three large bags');
-  await expect(shown(page, /can’t be saved while you are offline/)).toBeVisible();
-  await expect(button(page, 'Save')).toBeDisabled();
-  await regainSignal(page);
-  await button(page, 'Save').click();
-  await expect
-    .poll(() => firm.dispatcher.get('/reservations'))
-    .toMatchObject({ reservations: [{ passengerNotes: 'Three large bags' }] });
-});
+    await loseSignal(page);
+    await expect(shown(page, 'Live', { exact: true })).toHaveCount(0);
+    await shown(page, 'Northgate Capital').first().click();
+    await button(page, 'Edit').click();
+    await page.getByLabel('Notes for the driver').fill('Three large bags');
+    await expect(shown(page, /can’t be saved while you are offline/)).toBeVisible();
+    await expect(button(page, 'Save')).toBeDisabled();
+    await regainSignal(page);
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => firm.dispatcher.get('/reservations'))
+      .toMatchObject({ reservations: [{ passengerNotes: 'Three large bags' }] });
+  },
+);

@@ -71,15 +71,15 @@ test('the web app is installable, opens any screen offline, and takes up a new r
   await expect(button(page, 'Reload')).toHaveCount(0);
 });
 
-test('a browser that has the app takes up a setting that changes its security policy', async ({
-  server,
-  firm,
-  open,
-}) => {
-  const page = await open(firm.sam, DESKTOP);
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  server.addHeader('content-security-policy', "connect-src 'self' https://sentry.example.com");
-  await expect
-    .poll(async () => (await page.reload()).headers()['content-security-policy'])
-    .toContain('sentry.example.com');
-});
+test(
+  'a browser that has the app takes up a setting that changes its security policy',
+  { tag: '@detail' },
+  async ({ server, firm, open }) => {
+    const page = await open(firm.sam, DESKTOP);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    server.addHeader('content-security-policy', "connect-src 'self' https://sentry.example.com");
+    await expect
+      .poll(async () => (await page.reload()).headers()['content-security-policy'])
+      .toContain('sentry.example.com');
+  },
+);

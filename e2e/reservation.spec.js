@@ -24,60 +24,63 @@ test('acceptance check 3: 0 passengers shows an error on the field and saves not
   expect(await allRides(firm)).toEqual([]);
 });
 
-test('a double tap on Save books one ride, at the company’s time, and shows its Trip Detail', async ({
-  firm,
-  open,
-}) => {
-  const page = await open(firm.dispatcher, PHONE, 'reservation');
-  await fillRide(page);
-  await field(page, 'Passenger name').fill('Amara Okafor');
-  await expect(field(page, 'Sign text')).toHaveValue('Amara Okafor');
-  await button(page, 'Driver: Unassigned').click();
-  await page.getByRole('menuitem', { name: 'Sam Whitaker' }).click();
-  await button(page, 'Save').dblclick();
+test(
+  'a double tap on Save books one ride, at the company’s time, and shows its Trip Detail',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, PHONE, 'reservation');
+    await fillRide(page);
+    await field(page, 'Passenger name').fill('Amara Okafor');
+    await expect(field(page, 'Sign text')).toHaveValue('Amara Okafor');
+    await button(page, 'Driver: Unassigned').click();
+    await page.getByRole('menuitem', { name: 'Sam Whitaker' }).click();
+    await button(page, 'Save').dblclick();
 
-  await expect(page.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
-  await expect(shown(page, '2:30 PM', { exact: true })).toBeVisible();
-  expect(await allRides(firm)).toMatchObject([
-    { pickupAt: '2090-06-20T18:30:00.000Z', status: 'assigned', version: 1 },
-  ]);
-});
+    await expect(page.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
+    await expect(shown(page, '2:30 PM', { exact: true })).toBeVisible();
+    expect(await allRides(firm)).toMatchObject([
+      { pickupAt: '2090-06-20T18:30:00.000Z', status: 'assigned', version: 1 },
+    ]);
+  },
+);
 
-test('saving again after a lost reply makes one ride, with what was typed since', async ({
-  firm,
-  open,
-}) => {
-  const page = await open(firm.dispatcher, PHONE, 'reservation');
-  await fillRide(page);
-  await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await button(page, 'Save').click();
-  await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+test(
+  'saving again after a lost reply makes one ride, with what was typed since',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, PHONE, 'reservation');
+    await fillRide(page);
+    await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await button(page, 'Save').click();
+    await expect(shown(page, 'Can’t reach the server')).toBeVisible();
 
-  await field(page, 'Passenger count').fill('4');
-  await button(page, 'Save').click();
-  await expect(shown(page, '4 passengers')).toBeVisible();
-  expect(await allRides(firm)).toHaveLength(1);
-});
+    await field(page, 'Passenger count').fill('4');
+    await button(page, 'Save').click();
+    await expect(shown(page, '4 passengers')).toBeVisible();
+    expect(await allRides(firm)).toHaveLength(1);
+  },
+);
 
-test('at a desk, the last picker opens whole, and a time that daylight saving skips is pointed out', async ({
-  firm,
-  open,
-}) => {
-  const page = await open(firm.dispatcher, DESKTOP, 'reservation');
-  await expect(field(page, 'Customer name')).toBeFocused();
-  await fillRide(page);
-  await button(page, 'Vehicle type: Sedan').click();
-  await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 0.9 });
-  await page.getByRole('menuitem').last().click();
-  await field(page, 'Pickup date').fill('2090-03-12');
-  await field(page, 'Pickup time').fill('02:30');
-  await button(page, 'Save').click();
-  await expect(shown(page, 'The clocks skip this time')).toBeVisible();
-});
+test(
+  'at a desk, the last picker opens whole, and a time that daylight saving skips is pointed out',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, DESKTOP, 'reservation');
+    await expect(field(page, 'Customer name')).toBeFocused();
+    await fillRide(page);
+    await button(page, 'Vehicle type: Sedan').click();
+    await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 0.9 });
+    await page.getByRole('menuitem').last().click();
+    await field(page, 'Pickup date').fill('2090-03-12');
+    await field(page, 'Pickup time').fill('02:30');
+    await button(page, 'Save').click();
+    await expect(shown(page, 'The clocks skip this time')).toBeVisible();
+  },
+);
 
-test('leaving the form with changes asks first', async ({ firm, open }) => {
+test('leaving the form with changes asks first', { tag: '@detail' }, async ({ firm, open }) => {
   const page = await open(firm.dispatcher, PHONE);
   await button(page, 'Schedule a ride').click();
   await field(page, 'Customer name').fill('Northgate');

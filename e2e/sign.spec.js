@@ -76,6 +76,7 @@ async function expectToFill(page, text) {
   const { width, height } = page.viewportSize();
   await expect(sign).toHaveAccessibleName(`${text}. Close the sign`);
   await expect(sign.locator('[aria-hidden]')).toBeEmpty();
+  await (await sign.elementHandle()).waitForElementState('stable');
   const layout = await layoutOf(sign);
 
   // Each line is a run of whole pieces.
@@ -91,22 +92,23 @@ async function expectToFill(page, text) {
   );
   expect(share, `${text} fits`).toBeLessThanOrEqual(1);
   expect(share * 1.1, `${text} would not fit 10% larger`).toBeGreaterThan(1);
-  expect(await inkMarginOf(page), `${text} is whole`).toBeGreaterThan(0);
+  await expect.poll(() => inkMarginOf(page), `${text} is whole`).toBeGreaterThan(0);
 }
 
 for (const [name, device] of Object.entries({ phone: PHONE, tablet: TABLET, desktop: DESKTOP })) {
-  test(`on a ${name} the sign follows the office’s edits, each as large as fits`, async ({
-    firm,
-    open,
-  }) => {
-    const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
-    const page = await open(firm.sam, device);
-    await button(page, 'Show Sign').click();
-    for (const signText of TEXTS) {
-      await firm.dispatcher.edit(ride, { signText });
-      await expectToFill(page, signText);
-    }
-  });
+  test(
+    `on a ${name} the sign follows the office’s edits, each as large as fits`,
+    { tag: '@detail' },
+    async ({ firm, open }) => {
+      const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
+      const page = await open(firm.sam, device);
+      await button(page, 'Show Sign').click();
+      for (const signText of TEXTS) {
+        await firm.dispatcher.edit(ride, { signText });
+        await expectToFill(page, signText);
+      }
+    },
+  );
 }
 
 /** Keeps the browser's real wake locks where the test can look at them. */
@@ -156,44 +158,48 @@ test('acceptance check 7: Show Sign fills a landscape screen with the name and k
   }
 });
 
-test('offline, the sign shows with no banner over it, and a double tap that closes it adds no step', async ({
-  firm,
-  open,
-}) => {
-  const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
-  const page = await open(firm.sam, PHONE, `trip/${ride.id}`);
-  await expect(button(page, 'Mark On The Way')).toBeEnabled();
-  await page.context().setOffline(true);
-  await expect(shown(page, /^Offline/).first()).toBeVisible();
-  const { x, y } = await button(page, 'Mark On The Way').boundingBox();
+test(
+  'offline, the sign shows with no banner over it, and a double tap that closes it adds no step',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
+    const page = await open(firm.sam, PHONE, `trip/${ride.id}`);
+    await expect(button(page, 'Mark On The Way')).toBeEnabled();
+    await page.context().setOffline(true);
+    await expect(shown(page, /^Offline/).first()).toBeVisible();
+    const { x, y } = await button(page, 'Mark On The Way').boundingBox();
 
-  await button(page, 'Show Sign').click();
-  await expectToFill(page, 'Amara Okafor');
-  await expect(shown(page, /^Offline/)).toHaveCount(0);
-  await page.mouse.dblclick(x + 20, y + 20);
-  await expect(button(page, 'Mark On The Way')).toBeEnabled();
-});
+    await button(page, 'Show Sign').click();
+    await expectToFill(page, 'Amara Okafor');
+    await expect(shown(page, /^Offline/)).toHaveCount(0);
+    await page.mouse.dblclick(x + 20, y + 20);
+    await expect(button(page, 'Mark On The Way')).toBeEnabled();
+  },
+);
 
-test('the sign text follows the passenger’s name until it is edited, and a very long name still books', async ({
-  firm,
-  open,
-}) => {
-  const ride = await firm.dispatcher.book({ customerName: 'Pablo Ruis', passengerName: '' });
-  const page = await open(firm.dispatcher, PHONE, `reservation/${ride.id}`);
-  const [name, sign] = ['Passenger name', 'Sign text'].map((label) =>
-    page.getByLabel(label, { exact: true }),
-  );
-  const savedSign = async () => {
-    await button(page, 'Save').click();
-    await button(page, 'Edit').click();
-    return (await firm.dispatcher.ride(ride)).signText;
-  };
+test(
+  'the sign text follows the passenger’s name until it is edited, and a very long name still books',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const ride = await firm.dispatcher.book({ customerName: 'Pablo Ruis', passengerName: '' });
+    const page = await open(firm.dispatcher, PHONE, `reservation/${ride.id}`);
+    const [name, sign] = ['Passenger name', 'Sign text'].map((label) =>
+      page.getByLabel(label, { exact: true }),
+    );
+    const savedSign = async () => {
+      await button(page, 'Save').click();
+      await button(page, 'Edit').click();
+      return (await firm.dispatcher.ride(ride)).signText;
+    };
 
-  await page.getByLabel('Customer name').fill('Pablo Ruiz');
-  expect(await savedSign()).toBe('Pablo Ruiz');
-  await name.fill('Pablo Diego José Francisco de Paula Juan Nepomuceno María de los Remedios Ruiz');
-  expect(await savedSign()).toBe('Pablo Diego José Francisco de Paula Juan Nepomuceno María de');
-  await sign.fill('Sr. Ruiz');
-  await name.fill('Pablo Ruiz');
-  expect(await savedSign()).toBe('Sr. Ruiz');
-});
+    await page.getByLabel('Customer name').fill('Pablo Ruiz');
+    expect(await savedSign()).toBe('Pablo Ruiz');
+    await name.fill(
+      'Pablo Diego José Francisco de Paula Juan Nepomuceno María de los Remedios Ruiz',
+    );
+    expect(await savedSign()).toBe('Pablo Diego José Francisco de Paula Juan Nepomuceno María de');
+    await sign.fill('Sr. Ruiz');
+    await name.fill('Pablo Ruiz');
+    expect(await savedSign()).toBe('Sr. Ruiz');
+  },
+);

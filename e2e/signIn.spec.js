@@ -36,14 +36,15 @@ test('signing in says when the password is wrong or the server is out of reach, 
   await expect(page.getByRole('heading', { name: 'Rides' })).toBeVisible();
 });
 
-test('a link to a trip, opened while signed out, leads there after signing in', async ({
-  firm,
-  open,
-}) => {
-  const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
-  const phone = await open(null, PHONE, `trip/${ride.id}`);
-  await signIn(phone, firm.sam);
-  await expect(phone.getByRole('heading', { name: `Trip #${ride.number}` })).toBeVisible();
-  await button(phone, 'Back').click();
-  await expect(phone.getByRole('heading', { name: 'My Trips' })).toBeVisible();
-});
+test(
+  'a link to a trip, opened while signed out, leads there after signing in',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const ride = await firm.dispatcher.book({ driverId: firm.sam.id });
+    const phone = await open(null, PHONE, `trip/${ride.id}`);
+    await signIn(phone, firm.sam);
+    await expect(phone.getByRole('heading', { name: `Trip #${ride.number}` })).toBeVisible();
+    await button(phone, 'Back').click();
+    await expect(phone.getByRole('heading', { name: 'My Trips' })).toBeVisible();
+  },
+);

@@ -43,121 +43,126 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
   await fill(office, { 'New pickup address': 'Van Wyck Expy, exit 4' });
   await button(office, 'Reassign').click();
   await expect(shown(office, 'unfinished ride')).toHaveCount(0);
-  expect(await Promise.all(rides.map(dispatcher.ride))).toMatchObject([
-    { driverId: dana.id, pickup: { text: 'Van Wyck Expy, exit 4' } },
-    { driverId: dana.id },
-    { driverId: dana.id },
-  ]);
+  await expect
+    .poll(() => Promise.all(rides.map(dispatcher.ride)))
+    .toMatchObject([
+      { driverId: dana.id, pickup: { text: 'Van Wyck Expy, exit 4' } },
+      { driverId: dana.id },
+      { driverId: dana.id },
+    ]);
 });
 
-test('a new role redraws the member’s controls at once, and a new password signs them out', async ({
-  firm,
-  open,
-}) => {
-  const tomas = await firm.hire('driver', 'Tomás Lindqvist', { phone: '(212) 555-0177' });
-  await firm.dispatcher.book({ driverId: tomas.id });
-  await firm.dispatcher.book({ customerName: 'Halden Partners' });
-  const [office, phone] = await Promise.all([
-    open(firm.operator, PHONE, 'team'),
-    open(tomas, PHONE),
-  ]);
-  await fill(office, { 'Search by name, email or phone': 'TOMAS 212.555.0177' });
-  await expect(office.getByRole('radio', { name: 'All 1' })).toBeVisible();
-  await row(office, 'Tomás Lindqvist').click();
+test(
+  'a new role redraws the member’s controls at once, and a new password signs them out',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const tomas = await firm.hire('driver', 'Tomás Lindqvist', { phone: '(212) 555-0177' });
+    await firm.dispatcher.book({ driverId: tomas.id });
+    await firm.dispatcher.book({ customerName: 'Halden Partners' });
+    const [office, phone] = await Promise.all([
+      open(firm.operator, PHONE, 'team'),
+      open(tomas, PHONE),
+    ]);
+    await fill(office, { 'Search by name, email or phone': 'TOMAS 212.555.0177' });
+    await expect(office.getByRole('radio', { name: 'All 1' })).toBeVisible();
+    await row(office, 'Tomás Lindqvist').click();
 
-  await button(office, 'Edit details and role').click();
-  await office.getByRole('radio', { name: 'Dispatcher' }).click();
-  await fill(office, { Email: firm.sam.email });
-  await button(office, 'Save').click();
-  await expect(shown(office, 'This email already has a login')).toBeVisible();
-  await fill(office, { Email: tomas.email });
-  await button(office, 'Save').click();
-  await expect(shown(office, 'Nobody will drive this ride until you move it')).toBeVisible();
-  await expect(row(phone, 'Halden Partners').first()).toBeVisible();
-  await expect(tab(phone, 'My Trips')).toHaveCount(0);
-  await expect(tab(phone, 'Team')).toHaveCount(0);
-  await expect.poll(() => stored(phone)).toContain('Halden Partners');
+    await button(office, 'Edit details and role').click();
+    await office.getByRole('radio', { name: 'Dispatcher' }).click();
+    await fill(office, { Email: firm.sam.email });
+    await button(office, 'Save').click();
+    await expect(shown(office, 'This email already has a login')).toBeVisible();
+    await fill(office, { Email: tomas.email });
+    await button(office, 'Save').click();
+    await expect(shown(office, 'Nobody will drive this ride until you move it')).toBeVisible();
+    await expect(row(phone, 'Halden Partners').first()).toBeVisible();
+    await expect(tab(phone, 'My Trips')).toHaveCount(0);
+    await expect(tab(phone, 'Team')).toHaveCount(0);
+    await expect.poll(() => stored(phone)).toContain('Halden Partners');
 
-  await firm.operator.patch(`/members/${tomas.id}`, { role: 'driver' });
-  await expect(button(phone, 'Mark On The Way')).toBeVisible();
-  await expect(tab(phone, 'Rides')).toHaveCount(0);
-  await expect.poll(() => stored(phone)).not.toContain('Halden Partners');
+    await firm.operator.patch(`/members/${tomas.id}`, { role: 'driver' });
+    await expect(button(phone, 'Mark On The Way')).toBeVisible();
+    await expect(tab(phone, 'Rides')).toHaveCount(0);
+    await expect.poll(() => stored(phone)).not.toContain('Halden Partners');
 
-  await button(office, 'Set a password').click();
-  await fill(office, { 'New password': 'handed over' });
-  await button(office, 'Save').click();
-  await expect(phone.getByRole('alert')).toHaveText('Please sign in again');
-  await signIn(phone, tomas, 'handed over');
-  await expect(button(phone, 'Mark On The Way')).toBeVisible();
-});
+    await button(office, 'Set a password').click();
+    await fill(office, { 'New password': 'handed over' });
+    await button(office, 'Save').click();
+    await expect(phone.getByRole('alert')).toHaveText('Please sign in again');
+    await signIn(phone, tomas, 'handed over');
+    await expect(button(phone, 'Mark On The Way')).toBeVisible();
+  },
+);
 
-test('company settings reach a driver’s open trip: Call Dispatch, and times in the new zone', async ({
-  firm,
-  open,
-}) => {
-  const ride = await firm.dispatcher.book({
-    driverId: firm.sam.id,
-    pickupAt: '2090-06-20T18:30:00Z',
-  });
-  const [office, phone] = await Promise.all([
-    open(firm.operator, DESKTOP, 'settings'),
-    open(firm.sam, PHONE, `trip/${ride.id}`),
-  ]);
-  await expect(shown(phone, '2:30 PM', { exact: true })).toBeVisible();
-  await expect(button(phone, 'Call Dispatch')).toHaveCount(0);
+test(
+  'company settings reach a driver’s open trip: Call Dispatch, and times in the new zone',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const ride = await firm.dispatcher.book({
+      driverId: firm.sam.id,
+      pickupAt: '2090-06-20T18:30:00Z',
+    });
+    const [office, phone] = await Promise.all([
+      open(firm.operator, DESKTOP, 'settings'),
+      open(firm.sam, PHONE, `trip/${ride.id}`),
+    ]);
+    await expect(shown(phone, '2:30 PM', { exact: true })).toBeVisible();
+    await expect(button(phone, 'Call Dispatch')).toHaveCount(0);
 
-  await row(office, 'Company settings').click();
-  await searchAndChoose(office, 'Timezone', 'Winnipeg');
-  await searchAndChoose(office, 'Country, for phone numbers', 'Canada');
-  await button(office, 'Remove vehicle type 4').click();
-  await button(office, 'Add vehicle type').click();
-  await fill(office, {
-    'Vehicle type 5': 'Party bus',
-    'Dispatch phone': '204 555 0100',
-    'Lead time in minutes': 'soon',
-  });
-  await button(office, 'Save').click();
-  await expect(shown(office, 'Enter a whole number')).toBeVisible();
-  await firm.operator.patch('/company', { name: 'Renamed Meanwhile' });
-  await fill(office, { 'Lead time in minutes': '45' });
-  await button(office, 'Save').click();
+    await row(office, 'Company settings').click();
+    await searchAndChoose(office, 'Timezone', 'Winnipeg');
+    await searchAndChoose(office, 'Country, for phone numbers', 'Canada');
+    await button(office, 'Remove vehicle type 4').click();
+    await button(office, 'Add vehicle type').click();
+    await fill(office, {
+      'Vehicle type 5': 'Party bus',
+      'Dispatch phone': '204 555 0100',
+      'Lead time in minutes': 'soon',
+    });
+    await button(office, 'Save').click();
+    await expect(shown(office, 'Enter a whole number')).toBeVisible();
+    await firm.operator.patch('/company', { name: 'Renamed Meanwhile' });
+    await fill(office, { 'Lead time in minutes': '45' });
+    await button(office, 'Save').click();
 
-  await expect(shown(office, 'Operator · Renamed Meanwhile')).toBeVisible();
-  await expect(button(phone, 'Call Dispatch')).toBeVisible();
-  await expect(shown(phone, '1:30 PM', { exact: true })).toBeVisible();
-  expect((await firm.operator.get('/me')).company).toMatchObject({
-    name: 'Renamed Meanwhile',
-    country: 'CA',
-    leadMinutes: 45,
-    vehicleTypes: ['Sedan', 'SUV', 'Van', 'Minicoach', 'Party bus'],
-  });
-});
+    await expect(shown(office, 'Operator · Renamed Meanwhile')).toBeVisible();
+    await expect(button(phone, 'Call Dispatch')).toBeVisible();
+    await expect(shown(phone, '1:30 PM', { exact: true })).toBeVisible();
+    expect((await firm.operator.get('/me')).company).toMatchObject({
+      name: 'Renamed Meanwhile',
+      country: 'CA',
+      leadMinutes: 45,
+      vehicleTypes: ['Sedan', 'SUV', 'Van', 'Minicoach', 'Party bus'],
+    });
+  },
+);
 
-test('with a public address, Team hands that out; an owner left without drivers can drive', async ({
-  firm,
-  open,
-}) => {
-  await firm.operator.delete(`/members/${firm.sam.id}`);
-  const office = await open(firm.operator, DESKTOP, 'team');
-  await button(office, 'Get the app on a phone').click();
-  await expect(shown(office, 'https://dispatch.example/app/', { exact: true })).toBeVisible();
-  await button(office, 'Done').click();
-  await expect(shown(office, 'no HTTPS address')).toHaveCount(0);
-
-  async function showLink() {
-    await button(office, 'Show a sign-in link').click();
-    const link = await shown(office, 'https://dispatch.example/app/reset?token=').textContent();
+test(
+  'with a public address, Team hands that out; an owner left without drivers can drive',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    await firm.operator.delete(`/members/${firm.sam.id}`);
+    const office = await open(firm.operator, DESKTOP, 'team');
+    await button(office, 'Get the app on a phone').click();
+    await expect(shown(office, 'https://dispatch.example/app/', { exact: true })).toBeVisible();
     await button(office, 'Done').click();
-    return link;
-  }
-  await row(office, 'Kim Reyes').click();
-  expect(await showLink()).not.toBe(await showLink());
+    await expect(shown(office, 'no HTTPS address')).toHaveCount(0);
 
-  await button(office, 'I also drive').click();
-  await expect(tab(office, 'My Trips')).toBeVisible();
-  await row(office, 'Operator · Also drives').click();
-  await button(office, 'Edit details and role').click();
-  await office.getByRole('radio', { name: 'Driver', exact: true }).click();
-  await button(office, 'Save').click();
-  await expect(shown(office, 'A company needs at least one active operator')).toBeVisible();
-});
+    async function showLink() {
+      await button(office, 'Show a sign-in link').click();
+      const link = await shown(office, 'https://dispatch.example/app/reset?token=').textContent();
+      await button(office, 'Done').click();
+      return link;
+    }
+    await row(office, 'Kim Reyes').click();
+    expect(await showLink()).not.toBe(await showLink());
+
+    await button(office, 'I also drive').click();
+    await expect(tab(office, 'My Trips')).toBeVisible();
+    await row(office, 'Operator · Also drives').click();
+    await button(office, 'Edit details and role').click();
+    await office.getByRole('radio', { name: 'Driver', exact: true }).click();
+    await button(office, 'Save').click();
+    await expect(shown(office, 'A company needs at least one active operator')).toBeVisible();
+  },
+);

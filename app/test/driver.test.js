@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { setAppState } from './device/appState';
@@ -17,11 +16,10 @@ import {
   press,
   shown,
   signIn,
+  stored,
+  storedText,
   type,
 } from './phone';
-
-const storedText = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 test('a trip is driven to its end, whatever location does', async () => {
   const { dispatcher, sam } = await openFirm();
@@ -66,7 +64,7 @@ test('acceptance check 8: a tap made offline outlives the app and keeps its time
   const ride = await dispatcher.book({ driverId: sam.id });
   await dispatcher.setStatus(ride, 'waiting_at_pickup');
   await launchAs(sam);
-  await shown('Mark In Progress');
+  await stored('Amara Okafor');
 
   network.cut();
   const beforeTap = Date.now();
@@ -136,7 +134,7 @@ test('a build without an address asks for one once, and a disabled driver’s ph
   await shown(/Amara Okafor/);
 
   const [{ refreshToken }] = JSON.parse(keychain.get('signIns'));
-  await eventually(async () => expect(await storedText()).toContain('Amara Okafor'));
+  await stored('Amara Okafor');
   expect(await storedText()).not.toContain(refreshToken);
 
   kill();

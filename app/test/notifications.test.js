@@ -111,7 +111,7 @@ test('field case 4: after an offline sign-out, the next driver gets none of thos
   await press('Sign Out');
   await shown('Sign In');
   await waitFor(() => expect(unregisterForNotificationsAsync).toHaveBeenCalled());
-  expect(tray.showing.size).toBe(0);
+  await waitFor(() => expect(tray.showing.size).toBe(0));
   await dispatcher.edit(ride, { pickupAt: QUARTER_PAST });
   const pushForSam = await nextPush();
 
@@ -135,7 +135,7 @@ test('Settings follows the permission, the toggle and what the build can do', as
   await shown(/permission is denied/);
   await dispatcher.book({ driverId: sam.id, pickupAt: EVENING });
   await shown(NEW_TRIP);
-  expect(Vibration.vibrate).toHaveBeenCalled();
+  await waitFor(() => expect(Vibration.vibrate).toHaveBeenCalled());
 
   await press(/Notifications/, 'switch');
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
@@ -148,5 +148,5 @@ test('Settings follows the permission, the toggle and what the build can do', as
 
   await press(/Notifications/, 'switch');
   await waitFor(async () => expect(await dispatcher.get('/push-reach')).toEqual({ memberIds: [] }));
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
 });

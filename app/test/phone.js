@@ -72,6 +72,12 @@ export const shown = (text) => find('Text', text);
 
 export const gone = (text) => eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
 
+export const storedText = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+/** Waits until some text would outlast the app. */
+export const stored = (text) => eventually(async () => expect(await storedText()).toContain(text));
+
 /** Waits until a control can be pressed, and presses it. */
 export const press = async (name, role = 'button') =>
   fireEvent.press(await find('Role', role, { name, disabled: false }));

@@ -3,7 +3,17 @@ import { Platform, StatusBar } from 'react-native';
 import { setAppState } from './device/appState';
 import { turnDevice, wakeLocks } from './device/display';
 import { network } from './device/network';
-import { gone, kill, launch, launchAs, openFirm, press, pressAndroidBack, shown } from './phone';
+import {
+  gone,
+  kill,
+  launch,
+  launchAs,
+  openFirm,
+  press,
+  pressAndroidBack,
+  shown,
+  stored,
+} from './phone';
 
 const propsOf = (type) =>
   screen.UNSAFE_root.findAll((node) => node.type === type).map(({ props }) => ({ ...props }));
@@ -71,7 +81,7 @@ test('the sign opens offline after a restart, and turns itself on a tablet that 
   const { dispatcher, sam } = await openFirm();
   await dispatcher.book({ driverId: sam.id });
   await launchAs(sam);
-  await shown(/Amara Okafor/);
+  await stored('Amara Okafor');
   kill();
   network.cut();
   launch();

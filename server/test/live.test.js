@@ -146,8 +146,10 @@ test('a ping gets a pong, and a bad token a closed socket', async () => {
 });
 
 test('a socket closes when its token runs out', async (t) => {
+  // Stopped, so that the token is still good at the hello however slow this machine is.
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
   const { operator } = await server.addFirm();
-  const nearlyAll = 15 * MINUTE - 3000;
+  const nearlyAll = 15 * MINUTE - 1100;
   server.advanceClock(nearlyAll);
   t.after(() => server.advanceClock(-nearlyAll));
   const board = await openLive(operator);
