@@ -9,13 +9,19 @@ export const SPAN_DAYS = { day: 1, week: 7 };
 export const daysFrom = (first, count) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
-/** Today reaches beyond its own date, as it does on My Trips. */
+/** When the days begin and end, in milliseconds. */
+export const spanOfDays = (days, timezone) => ({
+  start: Date.parse(startOfDay(days[0], timezone)),
+  end: Date.parse(endOfDay(days.at(-1), timezone)),
+});
+
+/** A day has the rides that run into it too. Today reaches beyond its date, as it does on My Trips. */
 function periodOf(days, { now, timezone }) {
-  const [from, until] = [startOfDay(days[0], timezone), endOfDay(days.at(-1), timezone)].map(
-    Date.parse,
-  );
+  const period = spanOfDays(days, timezone);
   const isToday = days.includes(dayOf(now, timezone)) && periodsAt(now, timezone).today;
-  return ({ start, ride }) => (start >= from && start < until) || (isToday && isToday(ride));
+  return ({ start, end, status, ride }) =>
+    (start < period.end && (status === 'cancelled' ? start >= period.start : end > period.start)) ||
+    (isToday && isToday(ride));
 }
 
 /**

@@ -7,7 +7,7 @@ const differing = (rides, others) => rides.filter((ride, index) => ride !== othe
 
 function entryOf(ride) {
   const { number, driverId, status } = ride;
-  return { ride, number, driverId, status, start: spanOf(ride).start, needsAttention: null };
+  return { ride, number, driverId, status, ...spanOf(ride), needsAttention: null };
 }
 
 /**

@@ -1,5 +1,17 @@
 /** How a suggested airport is written. */
-export const airportText = (name, code) => `${name} (${code})`;
+export const airportText = (name, terminal, code) =>
+  `${[name, terminal].filter(Boolean).join(', ')} (${code})`;
+
+const TERMINAL =
+  /\b(?:(?:term(?:inal|ina|in|i)?|concourse|gate|door)\b\.?(?:\s+(?:[a-z]?\d{1,3}[a-z]?|[a-z])\b)?|t\d[a-z]?\b|(?:arrival|departure|llegada|salida)s?\b)/gi;
+
+/** "jfk terminal 4 arrivals" is the `airport` "jfk" and the `terminal` "Terminal 4, Arrivals". */
+export const splitOffTerminal = (text) => ({
+  airport: text.replace(TERMINAL, ' '),
+  terminal: (text.match(TERMINAL) ?? [])
+    .join(', ')
+    .replace(/\b[a-z]/g, (letter) => letter.toUpperCase()),
+});
 
 export const isAirport = ({ text }) => /\([A-Z0-9]{3,4}\)$/.test(text);
 

@@ -6,6 +6,7 @@ import { listsSlice } from './lists.js';
 import { preferencesSlice } from './preferences.js';
 import { queueSlice } from './queue.js';
 import { ridesSlice } from './rides.js';
+import { savedListsSlice } from './savedLists.js';
 import { sessionSlice, signedOut } from './session.js';
 
 const slices = combineSlices(
@@ -14,6 +15,7 @@ const slices = combineSlices(
   connectionSlice,
   ridesSlice,
   listsSlice,
+  savedListsSlice,
   queueSlice,
   alertsSlice,
   api,

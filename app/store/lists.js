@@ -19,8 +19,9 @@ export const listsSlice = createSlice({
   },
   selectors: {
     selectList: (lists, key) => lists[key] ?? UNLOADED,
+    selectLoadedKeys: (lists) => Object.keys(lists).filter((key) => lists[key].isLoaded),
   },
 });
 
 export const { listChanged, listForgotten } = listsSlice.actions;
-export const { selectList } = listsSlice.selectors;
+export const { selectList, selectLoadedKeys } = listsSlice.selectors;

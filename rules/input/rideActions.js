@@ -42,6 +42,7 @@ export const rideListInput = v.object({
     ),
   ),
   open: v.optional(field.choice(['true'])),
+  overlapping: v.optional(field.choice(['true'])),
   driverId: v.optional(field.id),
   q: field.optionalText(LIMITS.query),
   order: v.optional(field.choice(['asc', 'desc']), 'asc'),

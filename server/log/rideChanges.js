@@ -1,8 +1,10 @@
+import { spanOf } from '../../rules/overlap.js';
 import { isOpen } from '../../rules/status.js';
+import { toInstant } from '../../rules/time.js';
 import { columnSlots, prepared } from '../db/prepared.js';
 import { madeBy } from './entries.js';
 
-const PLACES = ['pickupAt', 'driverId'];
+const PLACES = ['pickupAt', 'endsAt', 'driverId'];
 const FLAGS = ['open', 'cancelled'];
 const INDEXED_COLUMNS = [...PLACES, ...FLAGS];
 
@@ -33,7 +35,20 @@ function columnsOf(ride, data, words) {
   const { companyId, id, number, status, pickupAt, driverId } = ride;
   const open = Number(isOpen(ride));
   const cancelled = Number(status === 'cancelled');
-  return { companyId, id, number, status, pickupAt, driverId, open, cancelled, data, words };
+  const endsAt = toInstant(spanOf(ride).end);
+  return {
+    companyId,
+    id,
+    number,
+    status,
+    pickupAt,
+    endsAt,
+    driverId,
+    open,
+    cancelled,
+    data,
+    words,
+  };
 }
 
 function statementFor(before, columns) {

@@ -1,5 +1,5 @@
 import { searchInput } from '../../rules/input/search.js';
-import { termsOf } from '../../rules/search.js';
+import { spelledTermsOf } from '../../rules/spellings.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { parse } from '../http/refusals.js';
@@ -24,12 +24,12 @@ export default async function placeRoutes(app, { db, settings }) {
   app.get('/places/suggest', needs('manageRides'), async (request) => {
     const { caller } = request;
     const { q } = parse(searchInput, request.query);
-    const terms = termsOf(q, caller.company.country);
+    const terms = spelledTermsOf(q, caller.company.country);
     if (terms.length === 0) return { places: [] };
 
     const [past, airports, geocoded] = await Promise.all([
       findPastAddresses(db, caller, q, terms),
-      findAirports(terms, caller.company.country),
+      findAirports(q, caller.company.country),
       geocode(request, q),
     ]);
     const places = [...past.slice(0, MOST_PAST_ADDRESSES), ...airports, ...geocoded];

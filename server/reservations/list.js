@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { isOffice } from '../../rules/access.js';
+import { LIMITS } from '../../rules/limits.js';
 import { refuseField } from '../../rules/refusal.js';
 import { readerOf } from '../../rules/ride/readers.js';
-import { termsOf } from '../../rules/search.js';
+import { spelledTermsOf } from '../../rules/spellings.js';
 import { isFinished } from '../../rules/status.js';
-import { DAY, endOfDay, startOfDay, toInstant } from '../../rules/time.js';
+import { DAY, endOfDay, MINUTE, startOfDay, toInstant } from '../../rules/time.js';
 import { possibleMatchBatches, letOthersIn } from './searchLookup.js';
 import { rideFrom, selectRides } from '../rows/rides.js';
 import { indexDayOf, rideHasTerm } from '../rows/searchWords.js';
@@ -67,6 +68,31 @@ function ridesOfBatch(db, companyId, period, { numbers, day }) {
     .where('pickupAt', '<', until);
 }
 
+/** The numbers of the rides that begin before an instant and are booked to end after it. */
+async function numbersRunningAt(db, companyId, instant) {
+  const rows = await db
+    .selectFrom('reservations')
+    .select('number')
+    .where('companyId', '=', companyId)
+    .where('endsAt', '>', instant)
+    .where('endsAt', '<', toInstant(Date.parse(instant) + LIMITS.durationMin * MINUTE))
+    .where('pickupAt', '<', instant)
+    .execute();
+  return rows.map(({ number }) => number);
+}
+
+/** A batch of the rides that run into the days asked for, with a `period` of its own; or none. */
+async function runningInto(db, { id, timezone }, filters, mark) {
+  const { from, until } = periodOf(filters, null, timezone);
+  const numbers = from < until ? await numbersRunningAt(db, id, from) : [];
+  const period = periodOf({ order: filters.order }, mark, timezone);
+  return numbers.length > 0 ? [{ numbers, period }] : [];
+}
+
+async function* inTurn(...lists) {
+  for (const list of lists) yield* list;
+}
+
 const isBeyond = (mark, order) => (eb) =>
   eb('pickupAt', '!=', mark.pickupAt).or('number', order === 'asc' ? '>' : '<', mark.number);
 
@@ -75,7 +101,7 @@ export async function listRides(db, { member, company }, filters) {
   const { q, status, order, limit, after } = filters;
   const mark = after && readPageMark(after);
   if (after && !mark) return refuseField('after', 'input.page');
-  const terms = termsOf(q, company.country);
+  const terms = spelledTermsOf(q, company.country);
   // A query of nothing but punctuation starts no word.
   if (q && terms.length === 0) return { rows: [], next: null };
 
@@ -89,17 +115,19 @@ export async function listRides(db, { member, company }, filters) {
     mark && [isBeyond(mark, order)],
   ].filter(Boolean);
   const days = { firstDay: indexDayOf(period.from), lastDay: indexDayOf(period.until) };
-  const batches =
+  const earlier = filters.overlapping ? await runningInto(db, company, filters, mark) : [];
+  const within =
     q && shortlist.length === 0
       ? possibleMatchBatches(db, { companyId: company.id, terms, order, ...days })
       : [{}];
+  const batches = order === 'asc' ? inTurn(earlier, within) : inTurn(within, earlier);
 
   const rows = [];
   for await (const batch of batches) {
     const query = conditions
       .reduce(
         (rides, condition) => rides.where(...condition),
-        ridesOfBatch(db, company.id, period, batch),
+        ridesOfBatch(db, company.id, batch.period ?? period, batch),
       )
       .orderBy('pickupAt', order)
       .orderBy('number', order)

@@ -55,6 +55,22 @@ async function* runsOfDays(db, { companyId, order, firstDay, lastDay }) {
   }
 }
 
+/** The stretch of the index that holds a spelling's first word. A space sorts before any letter. */
+const rangeOf = ([{ text, isWhole }]) => ({
+  first: text,
+  last: text + (isWhole ? ' ' : LAST_CHARACTER),
+});
+
+/** For each day, the numbers of the rides with a word in any of the ranges. */
+async function numbersIn(db, companyId, days, ranges) {
+  const numbersByDay = new Map();
+  for (const range of ranges) {
+    for (const { day, numbers } of await selectNumbers(db, { companyId, ...range }, days))
+      numbersByDay.set(day, JSON.parse(`[${numbers}]`).concat(numbersByDay.get(day) ?? []));
+  }
+  return numbersByDay;
+}
+
 /**
  * The numbers of the rides that may have every term, by day. Terms are read rarest first, going by
  * `rowsPerDay` as the last run left it, until it is quicker to read the rides that remain.
@@ -67,11 +83,9 @@ async function possibleMatchesOn(db, companyId, days, terms) {
     if (count * INDEX_ROWS_PER_RIDE <= term.rowsPerDay * daysLeft.length) break;
 
     await letOthersIn();
-    const range = { companyId, first: term.text, last: term.text + LAST_CHARACTER };
     const remaining = new Map();
     count = term.rowsPerDay = 0;
-    for (const { day, numbers } of await selectNumbers(db, range, daysLeft)) {
-      const found = JSON.parse(`[${numbers}]`);
+    for (const [day, found] of await numbersIn(db, companyId, daysLeft, term.ranges)) {
       const earlier = numbersByDay?.get(day);
       const shared = new Set(earlier ? found.filter((number) => earlier.has(number)) : found);
       if (shared.size > 0) remaining.set(day, shared);
@@ -89,8 +103,8 @@ async function possibleMatchesOn(db, companyId, days, terms) {
  */
 export async function* possibleMatchBatches(db, search) {
   const terms = search.terms
-    .toSorted((a, b) => b.length - a.length)
-    .map((text) => ({ text, rowsPerDay: 0 }));
+    .map((spellings) => ({ ranges: spellings.map(rangeOf), rowsPerDay: 0 }))
+    .sort((a, b) => b.ranges[0].first.length - a.ranges[0].first.length);
 
   for await (const days of runsOfDays(db, search)) {
     const numbersByDay = await possibleMatchesOn(db, search.companyId, days, terms);

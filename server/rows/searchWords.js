@@ -1,5 +1,6 @@
 // The search index: a row for each word of each ride, filed under the day of its pickup. That keeps
 // a booking's rows close together, and lets a search stop at the day on which its page is full.
+import { sql } from 'kysely';
 import { DRIVER, OFFICE } from '../../rules/ride/fields.js';
 import { rideWordsOf } from '../../rules/ride/readers.js';
 import { DAY } from '../../rules/time.js';
@@ -12,13 +13,16 @@ export const indexDayOf = (instant) => Math.floor(Date.parse(instant) / DAY);
 const OFFICE_ONLY = '\t';
 
 /** The condition that one of a row's words starts with a term, which is only letters and digits. */
-export const hasTerm = (term, mark = ' ') => ['words', 'like', `%${mark}${term}%`];
+export const hasTerm = (term) => ['words', 'like', `% ${term}%`];
 
-/** The same for a ride, among the words that the reader may know. */
-export const rideHasTerm = (reader, term) =>
-  reader === OFFICE
-    ? [(eb) => eb(...hasTerm(term)).or(...hasTerm(term, OFFICE_ONLY))]
-    : hasTerm(term);
+/** The same for a ride and a term's spellings, among the words that the reader may know. */
+export function rideHasTerm(reader, spellings) {
+  // A space then ends every word, and starts only those that this reader can find.
+  const mark = reader === OFFICE ? ' ' : ` ${OFFICE_ONLY}`;
+  const words = sql`(replace(words, ${OFFICE_ONLY}, ${mark}) || ' ')`;
+  const has = ({ text, isWhole }) => sql`${words} like ${`% ${text}${isWhole ? ' ' : ''}%`}`;
+  return [(eb) => eb.or(spellings.map((spelling) => eb.and(spelling.map(has))))];
+}
 
 const insertWords = preparedForList((db, { companyId, day, number }, words) =>
   db.insertInto('reservationWords').values(words.map((word) => ({ companyId, day, word, number }))),

@@ -93,9 +93,20 @@ test('airports are found by either code, by name and by city', async () => {
     ['ohare', 'ORD'],
     ['newark airport', 'EWR'],
     ['zürich', 'ZRH'],
+    ['LaGuardia', 'LGA'],
+    ['la guardia airport', 'LGA'],
+    ['Heathrow T5', 'LHR'],
   ])
     assert.ok((await textsFor(operator, q))[0].endsWith(`(${code})`), q);
   assert.deepEqual(await textsFor(operator, '%'), []);
+});
+
+test('an airport is suggested with the terminal that was typed', async () => {
+  const { operator } = await server.addFirm();
+  for (const q of ['JFK terminal 4', 'Terminal 4, jfk'])
+    assert.match((await textsFor(operator, q))[0], /Kennedy .* Airport, Terminal 4 \(JFK\)$/);
+  assert.match((await textsFor(operator, 'lga term b arrivals'))[0], /Term B, Arrivals \(LGA\)$/);
+  assert.deepEqual(await textsFor(operator, 'terminal 4'), []);
 });
 
 test('a geocoder that fails, talks nonsense or hangs leaves the other suggestions', async () => {

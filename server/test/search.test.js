@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { spanOf } from '../../rules/overlap.js';
 import { rideWordsOf } from '../../rules/ride/readers.js';
-import { matchesTerms, termsOf } from '../../rules/search.js';
+import { matchesSpelledTerms, spelledTermsOf } from '../../rules/spellings.js';
 import { dayOf, HOUR, toInstant } from '../../rules/time.js';
 import { listRides } from '../reservations/list.js';
 import { serverForFile, staffedFirm } from './fixture.js';
+import { releasedFirm } from './releasedFirm.js';
 
 const server = await serverForFile();
 const START = Date.parse('2090-06-20T00:00:00Z');
@@ -62,6 +64,78 @@ test('a ride is found however its details are typed', async (t) => {
     for (const q of ['uller', '%', 'j_se', '%ose', 'jose okafor', '646 555 0148'])
       assert.deepEqual(await search(operator, q), [], q);
   });
+});
+
+test('each usual spelling of a flight, street or airport finds all the others, and no more', async () => {
+  const { operator } = await server.addFirm();
+  const alike = [
+    ['flightNumber', 'BA178', 'BA0178', 'BA 178', 'ba 0178'],
+    ['flightNumber', 'DL 47', 'DL047', 'DL-0047'],
+    ['flightNumber', 'B6 23', 'B60023'],
+    ['pickup', '5th Ave', '5th Avenue', 'Fifth Av.'],
+    ['pickup', 'E 76th St', 'east 76th street', 'E. 76 St.'],
+    ['pickup', 'Sunset Blvd', 'Sunset Boulevard'],
+    ['pickup', 'LaGuardia', 'la guardia', 'LGA', 'La Guardia Airport'],
+    ['pickup', 'JFK T8', 'Kennedy Airport, Terminal 8'],
+    ['pickup', 'DeKalb Rd', 'De Kalb Road'],
+  ];
+  const plain = { customerPhone: '', pickup: 'Home', dropoff: 'Work', pickupAt: hoursOn(1) };
+  const expected = new Map();
+  for (const [field, ...spellings] of alike) {
+    const numbers = [];
+    for (const spelling of spellings) {
+      numbers.push((await operator.book({ ...plain, [field]: spelling })).number);
+      expected.set(spelling, numbers);
+    }
+  }
+  for (const [q, numbers] of expected) assert.deepEqual(await search(operator, q), numbers, q);
+  assert.deepEqual(await search(operator, 'east 76th stre'), expected.get('E 76th St'));
+  for (const q of ['BA1780', 'DL470', 'west 76th', 'south'])
+    assert.deepEqual(await search(operator, q), [], q);
+});
+
+test('rides of the first release are found by other spellings, and have their ends', async (t) => {
+  const { operator, rides, server: upgraded } = await releasedFirm(t);
+  for (const [typed, stored] of [
+    ['BA178', 'BA0178'],
+    ['DL047', 'DL 47'],
+    ['5th Avenue', '5th Ave'],
+    ['east 76th', 'E 76th St'],
+    ['la guardia', 'LaGuardia'],
+  ]) {
+    const having = rides.filter((ride) => JSON.stringify(ride).includes(stored)).sort(byPickup);
+    assert.notEqual(having.length, 0);
+    assert.deepEqual(await search(operator, typed), numbersOf(having), typed);
+  }
+  const rows = await upgraded.db.selectFrom('reservations').select(['id', 'endsAt']).execute();
+  for (const ride of rides)
+    assert.equal(rows.find(({ id }) => id === ride.id).endsAt, toInstant(spanOf(ride).end));
+});
+
+test('with `overlapping`, a day also lists the rides that run into it', async () => {
+  const { operator } = await server.addFirm();
+  const book = async (hour, hours, passengerName = 'Ana') =>
+    (await operator.book({ pickupAt: hoursOn(hour), durationMin: hours * 60, passengerName }))
+      .number;
+  // New York's 21 June begins at hour 28.
+  const [hire, , late, own] = [
+    await book(14, 72),
+    await book(27, 1),
+    await book(27, 2, 'Bo'),
+    await book(30, 1),
+  ];
+  const day = { date: '2090-06-21', limit: 1 };
+  const overlapping = { ...day, overlapping: true };
+  assert.deepEqual(await search(operator, '', day), [own]);
+  assert.deepEqual(await search(operator, '', overlapping), [hire, late, own]);
+  assert.deepEqual(await search(operator, '', { ...overlapping, order: 'desc' }), [
+    own,
+    late,
+    hire,
+  ]);
+  assert.deepEqual(await search(operator, 'ana', overlapping), [hire, own]);
+  assert.deepEqual(await search(operator, '', { ...overlapping, date: '2090-06-23' }), [hire]);
+  assert.deepEqual(await search(operator, '', { ...overlapping, date: '2090-06-24' }), []);
 });
 
 test('an edit takes a ride’s old words away, and a new date keeps the rest', async () => {
@@ -141,6 +215,10 @@ test('any search gives what a scan of every ride gives', async () => {
     '10',
     '1012',
     '李',
+    'E',
+    'East',
+    'La Guardia',
+    'LaGuardia',
   );
   const phrase = fc.array(word, { minLength: 1, maxLength: 2 }).map((words) => words.join(' '));
   const pickupAt = fc.oneof(fc.nat(72), fc.nat(24 * 900)).map(hoursOn);
@@ -177,7 +255,7 @@ test('any search gives what a scan of every ride gives', async () => {
   const property = fc.asyncProperty(query, filters, async (q, { order, limit, narrowing }) => {
     const { from = '0', to = '9', ...equal } = narrowing;
     const scanned = rides
-      .filter((ride) => matchesTerms(rideWordsOf(ride, 'US'), termsOf(q, 'US')))
+      .filter((ride) => matchesSpelledTerms(rideWordsOf(ride, 'US'), spelledTermsOf(q, 'US')))
       .filter((ride) => dayOfRide(ride) >= from && dayOfRide(ride) <= to)
       .filter((ride) => Object.entries(equal).every(([name, value]) => ride[name] === value))
       .sort(byPickup);

@@ -2,8 +2,10 @@ import { withBlanks } from '../../../rules/ride/fields.js';
 import { readerOf, rideFor } from '../../../rules/ride/readers.js';
 import { isFinished } from '../../../rules/status.js';
 import { DAY, SECOND } from '../../../rules/time.js';
+import { selectLoadedKeys } from '../../store/lists.js';
 import { selectLostTrips, selectServerRides } from '../../store/rides.js';
 import { selectMember } from '../../store/session.js';
+import { savedListsRead } from '../../store/savedLists.js';
 import { cacheKey, ignoreFailure } from './records.js';
 import { createTurns } from './timing.js';
 
@@ -15,7 +17,7 @@ const ROWS = { own: 4, others: 2, lost: 1 };
 // A busy board changes many times a second, and is only a convenience to have offline.
 const OTHERS_EVERY_MS = 5 * SECOND;
 
-/** JSON arrays holding as many of the rides, from the first, as fit. */
+/** `rows` are JSON arrays holding as many of the rides, from the first, as fit. */
 function packRows(rides, rowCount) {
   const rows = Array.from({ length: rowCount }, () => []);
   let row = 0;
@@ -27,7 +29,16 @@ function packRows(rides, rowCount) {
     if (row === rowCount) break;
     rows[row].push(text);
   }
-  return rows.map((texts) => `[${texts.join(',')}]`);
+  return {
+    rows: rows.map((texts) => `[${texts.join(',')}]`),
+    firstLeftOut: rides[rows.flat().length],
+  };
+}
+
+/** A ride's distance from now, except that those finished over a day ago come after all others. */
+function rankOf(ride, now) {
+  const start = Date.parse(ride.pickupAt);
+  return Math.abs(start - now) + (isFinished(ride) && start < now - DAY ? now : 0);
 }
 
 /**
@@ -42,20 +53,29 @@ export function createRideCache({ memberId, records, clock, store }) {
 
   function mostNeededFirst(group) {
     const now = clock.now();
-    const distance = (ride) => Math.abs(Date.parse(ride.pickupAt) - now);
-    const isHistory = (ride) => isFinished(ride) && Date.parse(ride.pickupAt) < now - DAY;
     return [...selectServerRides(store.getState()).values()]
       .filter(({ driverId }) => (driverId === memberId) === (group === 'own'))
-      .map((ride) => ({ ride, rank: distance(ride) + (isHistory(ride) ? now : 0) }))
+      .map((ride) => ({ ride, rank: rankOf(ride, now) }))
       .sort((a, b) => a.rank - b.rank)
       .map(({ ride }) => ride);
   }
 
+  /** So that a board which starts offline can say what it lacks. */
+  function savedLists(firstLeftOut) {
+    const now = clock.now();
+    const keys = selectLoadedKeys(store.getState());
+    if (!firstLeftOut) return { keys, from: 0, until: Number.MAX_VALUE };
+    const reach = rankOf(firstLeftOut, now);
+    return { keys, from: now - Math.min(reach, DAY), until: now + reach };
+  }
+
   const save = (group, contents = () => mostNeededFirst(group)) =>
     inTurn(async () => {
-      const rows = packRows(contents(), ROWS[group]);
-      for (const [index, text] of rows.entries()) {
-        if (!isStopped) await records.writeCacheRow(`${prefix}${group}.${index}`, text);
+      const { rows, firstLeftOut } = packRows(contents(), ROWS[group]);
+      const texts = rows.map((text, index) => [`${group}.${index}`, text]);
+      if (group === 'others') texts.push(['lists', JSON.stringify(savedLists(firstLeftOut))]);
+      for (const [name, text] of texts) {
+        if (!isStopped) await records.writeCacheRow(prefix + name, text);
       }
     }).catch(ignoreFailure);
 
@@ -71,6 +91,8 @@ export function createRideCache({ memberId, records, clock, store }) {
 
   return {
     async read() {
+      const lists = await records.read(`${prefix}lists`).catch(ignoreFailure);
+      if (!isStopped) store.dispatch(savedListsRead(lists));
       const reader = readerOf(selectMember(store.getState()));
       const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
       const reservations = [...own, ...others].map((ride) => rideFor(reader, withBlanks(ride)));

@@ -7,11 +7,14 @@ export const tripQueries = (driverId, today) => [
   { driverId, from: addDays(today, -1) },
 ];
 
+/** A day's rides, with those that run into it. */
+export const dayQuery = (date) => ({ date, overlapping: true });
+
 /** What the office must always know of, whichever day its board shows. */
 export const boardQueries = (today) => [
-  { date: today },
+  dayQuery(today),
   { open: true, to: addDays(today, -1) },
-  { date: addDays(today, 1) },
+  dayQuery(addDays(today, 1)),
 ];
 
 /** The queries that stay loaded, and so cached, whatever is on the screen. */

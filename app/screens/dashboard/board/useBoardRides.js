@@ -5,7 +5,7 @@ import { addDays } from '../../../../rules/time';
 import { usePacedRides } from '../../../services/board.service';
 import { useNow } from '../../../services/clock.service';
 import { useRideLists } from '../../../services/rides.service';
-import { boardQueries } from '../../../services/sync/standingLists';
+import { boardQueries, dayQuery } from '../../../services/sync/standingLists';
 
 const SEARCH_PAGE = 50;
 
@@ -38,7 +38,7 @@ export default function useBoardRides({ today, days, filter, driverId, query }, 
   const indexed = useBoardIndex(rides, facts);
   const standing = useRideLists(boardQueries(today));
   const period = useRideLists([
-    ...days.map((date) => ({ date })),
+    ...days.map(dayQuery),
     ...(days.includes(today) ? boardQueries(today) : []),
   ]);
   useRideLists(
