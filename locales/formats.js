@@ -49,6 +49,7 @@ export function createFormats({ t, language, hour12, timezone }) {
     pickupAt: timeBeside,
     pickup: ({ text }) => text,
     dropoff: ({ text }) => text,
+    handoverAddress: ({ text }) => text,
     stops: (stops) => stops.map(({ text }) => text).join('; '),
     durationMin: duration,
     serviceType: (type) => t(`ride.service.${type}`),

@@ -17,8 +17,17 @@ export const isFinished = ({ status }) => status === 'completed' || status === '
 
 export const isUnderWay = (ride) => DRIVER_STEPS.includes(ride.status) && !isFinished(ride);
 
+/** Whether a late tap or cost flags its ride: it could change a bill, or send a car for nothing. */
+export const needsDecision = ({ status, cost }) =>
+  Boolean(cost) || rankOf(status) >= rankOf('waiting_at_pickup');
+
+/** The first late tap or cost that flags the ride. A driver's copy has none. */
+export const lateFlagOf = ({ lateTaps, lateExtras }) =>
+  lateTaps?.find(needsDecision) ?? lateExtras?.find(needsDecision);
+
 /** Whether the office still has to watch this ride, however old it is. */
-export const isOpen = (ride) => !isFinished(ride) || ride.report !== null;
+export const isOpen = (ride) =>
+  !isFinished(ride) || ride.report !== null || Boolean(lateFlagOf(ride));
 
 /** The one status that the driver may tap next, or null. */
 export function nextStep({ status }) {

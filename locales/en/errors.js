@@ -21,6 +21,8 @@ export default {
     not_yours: 'This trip is not assigned to you',
     cancelled: 'The office cancelled this trip',
     completed: 'This trip is already completed',
+    stop_gone: 'The office took that stop off the trip',
+    costs_closed: 'Costs can be added for a day after a trip',
     wrong_step: 'That is not this trip’s next step',
   },
 };

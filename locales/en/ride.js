@@ -44,6 +44,7 @@ export default {
     customerEmail: 'customer email',
     reference: 'reference',
     officeNotes: 'office notes',
+    handoverAddress: 'meeting place',
     driverName: 'driver',
     status: 'status',
   },

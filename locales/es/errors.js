@@ -21,6 +21,8 @@ export default {
     not_yours: 'Este viaje no está asignado a ti',
     cancelled: 'La oficina canceló este viaje',
     completed: 'Este viaje ya está completado',
+    stop_gone: 'La oficina quitó esa parada del viaje',
+    costs_closed: 'Los gastos se pueden añadir hasta un día después del viaje',
     wrong_step: 'Ese no es el siguiente paso de este viaje',
   },
 };

@@ -44,6 +44,7 @@ export default {
     customerEmail: 'correo del cliente',
     reference: 'referencia',
     officeNotes: 'notas de la oficina',
+    handoverAddress: 'punto de encuentro',
     driverName: 'conductor',
     status: 'estado',
   },

@@ -1,8 +1,9 @@
 // An issued invoice's lines and total never change. Each action here takes `{by, now}` and returns
 // the invoice as it becomes, or a refusal; doing one a second time changes nothing.
 import { refuse, refuseField } from '../refusal.js';
+import { firstTimeOf } from '../ride/legs.js';
 import { MINUTE } from '../time.js';
-import { waitOf } from '../wait.js';
+import { waitMinOf } from '../wait.js';
 import { shareOf, sumOf } from './money.js';
 
 export const PAYMENT_METHODS = ['card', 'cash', 'transfer'];
@@ -19,16 +20,15 @@ export function totalsOf(lines, taxPercent) {
 /** What an invoice says of a ride: as booked, as driven, and the wait. Null where unknown. */
 export function tripTimesOf(ride) {
   const { number, pickupAt, durationMin, statusTimes } = ride;
-  const { in_progress: startedAt = null, completed: endedAt } = statusTimes;
-  const driven = Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE);
-  const wait = waitOf(ride, Date.parse(pickupAt));
+  const startedAt = firstTimeOf(ride, 'in_progress') ?? null;
+  const driven = Math.round((Date.parse(statusTimes.completed) - Date.parse(startedAt)) / MINUTE);
   return {
     number,
     pickupAt,
     durationMin,
     startedAt,
     drivenMin: driven >= 0 ? driven : null,
-    waitMin: wait && !wait.running ? wait.minutes : null,
+    waitMin: waitMinOf(ride),
   };
 }
 

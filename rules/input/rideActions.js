@@ -8,7 +8,10 @@ const status = field.choice(STATUSES);
 
 export const newRideInput = v.object({ id: v.nullish(field.uuid) });
 
-export const editInput = v.object({ version: field.version });
+export const editInput = v.object({
+  version: field.version,
+  handoverAddress: v.nullish(field.address),
+});
 
 export const statusInput = v.object({
   status,

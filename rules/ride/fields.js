@@ -88,6 +88,12 @@ export const RIDE_FIELDS = {
   status: { shownTo: [DRIVER], logged: true },
   statusTimes: { blank: {}, shownTo: [DRIVER] },
   officeSteps: { blank: {}, shownTo: [DRIVER] },
+  legs: { blank: [], shownTo: [DRIVER] },
+  handoverAddress: { blank: null, shownTo: [DRIVER], logged: true, personal: true },
+  stopTimes: { blank: [], shownTo: [DRIVER] },
+  costs: { blank: [], shownTo: [DRIVER] },
+  lateTaps: { blank: [] },
+  lateExtras: { blank: [], personal: true },
   lastDriverLocation: { blank: null, shownTo: [DRIVER], personal: true },
 
   changedVersion: { shownTo: [DRIVER] },

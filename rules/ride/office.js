@@ -5,8 +5,11 @@ import { signTextFor } from '../input/reservation.js';
 import { refuseField } from '../refusal.js';
 import { isFinished } from '../status.js';
 import { LOGGED_FIELDS, withBlanks } from './fields.js';
+import { hasLeftPickup } from './legs.js';
 import { withUnseenChanges } from './seen.js';
-import { movedByOffice, restarted, revised } from './steps.js';
+import { movedByOffice, restarted, revised, timedByOffice } from './steps.js';
+import { stopTimesFor } from './stops.js';
+import { refuseIfOutOfOrder } from './times.js';
 
 function changesBetween(before, after) {
   const changed = LOGGED_FIELDS.filter((name) => !dequal(before[name], after[name]));
@@ -45,18 +48,21 @@ export function bookRide(form, identity, { by, now }) {
   return { ride, entry: { kind: 'booked', status: ride.status, online: ride.bookedOnline } };
 }
 
-export function editRide(ride, form, context) {
+/** `handoverAddress` counts only where an earlier driver has the passenger, and stays if left out. */
+export function editRide(ride, { handoverAddress = ride.handoverAddress, ...form }, context) {
   const signFollows =
     form.signText === ride.signText && ride.signText === signTextFor(ride.passengerName);
   const edited = {
     ...ride,
     ...form,
     ...(signFollows && { signText: signTextFor(form.passengerName) }),
+    stopTimes: stopTimesFor(form.stops, ride),
   };
   const startsOver = form.driverId !== ride.driverId && !isFinished(ride);
+  const after = startsOver ? restarted(edited, context.now, ride) : edited;
   return officeChange(
     ride,
-    startsOver ? restarted(edited, context.now) : edited,
+    { ...after, handoverAddress: hasLeftPickup(after) ? handoverAddress : null },
     { kind: 'edited' },
     context,
   );
@@ -68,11 +74,13 @@ export function setStatus(ride, { status, at }, context) {
   if (status === 'assigned' && !ride.driverId) return refuseField('driverId', 'input.pickDriver');
   if (status === ride.status && !at) return { ride };
 
-  const when = at ?? now;
   const moved =
     status === 'scheduled' && ride.driverId
-      ? restarted({ ...ride, driverId: null, driverName: null }, when)
-      : movedByOffice(ride, status, { at: when, now });
-  const after = { ...moved, answer: null, report: status === 'cancelled' ? null : ride.report };
-  return officeChange(ride, after, { kind: 'status_set', status, at: when }, context);
+      ? restarted({ ...ride, driverId: null, driverName: null }, now, ride)
+      : movedByOffice(ride, status, { now });
+  const timed = at ? timedByOffice(moved, status, { at, now }) : moved;
+  const refusal = at && refuseIfOutOfOrder(timed, status, 'at');
+  if (refusal) return refusal;
+  const after = { ...timed, answer: null, report: status === 'cancelled' ? null : ride.report };
+  return officeChange(ride, after, { kind: 'status_set', status, at: at ?? now }, context);
 }

@@ -1,5 +1,7 @@
+import { addCost } from './costs.js';
 import { openReport } from './reports.js';
 import { markSeen } from './seen.js';
+import { tickStop } from './stops.js';
 import { applyTap } from './taps.js';
 
 /**
@@ -18,6 +20,21 @@ export const QUEUED_KINDS = {
     }),
   },
   report: { rule: openReport, bodyOf: ({ id, kind, note, at }) => ({ id, kind, note, at }) },
+  stops: {
+    rule: tickStop,
+    bodyOf: ({ id, at, index, text, reached }) => ({ id, at, index, text, reached }),
+  },
+  costs: {
+    rule: addCost,
+    bodyOf: ({ id, at, kind, amount, currency, note }) => ({
+      id,
+      at,
+      kind,
+      amount,
+      currency,
+      note,
+    }),
+  },
   seen: { rule: markSeen, bodyOf: ({ version, at }) => ({ version, at }) },
 };
 

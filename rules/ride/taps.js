@@ -1,14 +1,11 @@
 import { isDriverOf } from '../access.js';
 import { refuse } from '../refusal.js';
 import { isFinished, nextStep } from '../status.js';
-import { MINUTE } from '../time.js';
 import { revised } from './steps.js';
-
-const CLOCK_TOLERANCE = 2 * MINUTE;
+import { isInFuture } from './times.js';
 
 /** A device's own time stands, unless its clock is plainly ahead. */
-export const trustedTime = (at, now) =>
-  at && Date.parse(at) - Date.parse(now) <= CLOCK_TOLERANCE ? at : now;
+export const trustedTime = (at, now) => (at && !isInFuture(at, now) ? at : now);
 
 /** Why this member can't act on the ride as its driver at all; null if they can. */
 export function obstacleFor(member, ride) {
@@ -46,6 +43,9 @@ export function applyTap(ride, { id, status, at, location }, context) {
   const { [status]: setByOfficeAt, ...officeSteps } = ride.officeSteps;
   if (setByOfficeAt && at < setByOfficeAt) {
     return { ride: { ...timed, officeSteps }, entry: { kind: 'tapped_earlier', ...tap } };
+  }
+  if (setByOfficeAt && status === ride.status) {
+    return { ride, entry: { kind: 'tapped_after', id, at, location, attempt: { status } } };
   }
   return refuseDriver(ride, 'wrong_step', tap);
 }

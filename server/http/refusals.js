@@ -34,12 +34,15 @@ export function accepted(result) {
 
 export const parse = (schema, input) => accepted(check(schema, input)).value;
 
-export function sendRefusal(request, reply, { code, key, params, fields }) {
+export function sendRefusal(request, reply, { code, key, params, fields, passedOn }) {
   const { t } = localeOf(request);
   if (params?.retryAfter) reply.header('retry-after', params.retryAfter);
-  return reply
-    .code(HTTP_STATUS[code])
-    .send({ code, message: t(key, params), fields: fields && translateFields(fields, t) });
+  return reply.code(HTTP_STATUS[code]).send({
+    code,
+    message: t(key, params),
+    fields: fields && translateFields(fields, t),
+    passedOn,
+  });
 }
 
 /** Answers what could not even be read as HTTP. */

@@ -2,9 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { isDriverOf, may } from '../../rules/access.js';
 import { refuse } from '../../rules/refusal.js';
+import { correctTimes } from '../../rules/ride/corrections.js';
+import { addCost, correctCost, removeCost } from '../../rules/ride/costs.js';
+import { decideLateRecord } from '../../rules/ride/lateDecision.js';
+import { keepIfLate } from '../../rules/ride/lateRecords.js';
 import { setStatus } from '../../rules/ride/office.js';
 import { answerReport, openReport } from '../../rules/ride/reports.js';
 import { markSeen } from '../../rules/ride/seen.js';
+import { tickStop } from '../../rules/ride/stops.js';
 import { applyTap, trustedTime } from '../../rules/ride/taps.js';
 import { entriesOfRide } from '../log/entries.js';
 import { onlyOnce } from './outcomes.js';
@@ -22,10 +27,11 @@ const actionFrom = (rule) =>
     const ride = await findRide(db, company.id, reservationId);
     if (!ride) return refuse('not_found');
 
-    const result = rule(ride, input, { by, now });
+    const context = { by, now, company };
+    const result = rule(ride, input, context);
     // A stranger to the ride can't write in its history.
     if (result.refusal && !(await everDrove(db, by, ride))) return { refusal: result.refusal };
-    return recordChange(transaction, by, ride, result);
+    return recordChange(transaction, by, ride, keepIfLate(result, context));
   };
 
 const fromDevice = (rule) => (ride, input, context) =>
@@ -35,16 +41,30 @@ const fromDevice = (rule) => (ride, input, context) =>
     context,
   );
 
+const unlessStale = (rule) => (ride, input, context) =>
+  (input.version ?? ride.version) === ride.version
+    ? rule(ride, input, context)
+    : refuse('stale_version');
+
 const tap = fromDevice(applyTap);
+const setByOffice = unlessStale(setStatus);
 
 function changeStatus(ride, input, context) {
   const { status, at, asDriver, version } = input;
   if (asDriver || !may(context.by, 'manageRides')) return tap(ride, input, context);
-  if (version !== null && version !== ride.version) return refuse('stale_version');
-  return setStatus(ride, { status, at: at && trustedTime(at, context.now) }, context);
+  return setByOffice(ride, { status, version, at: at && trustedTime(at, context.now) }, context);
 }
+
+const addInCurrency = (ride, cost, context) =>
+  addCost(ride, { ...cost, currency: cost.currency ?? context.company.currency }, context);
 
 export const statusAction = onlyOnce(actionFrom(changeStatus));
 export const reportAction = onlyOnce(actionFrom(fromDevice(openReport)));
 export const seenAction = actionFrom(fromDevice(markSeen));
 export const answerAction = actionFrom(answerReport);
+export const timesAction = actionFrom(unlessStale(correctTimes));
+export const lateTapsAction = actionFrom(unlessStale(decideLateRecord));
+export const stopAction = onlyOnce(actionFrom(fromDevice(tickStop)));
+export const costAction = onlyOnce(actionFrom(fromDevice(addInCurrency)));
+export const costChangeAction = actionFrom(correctCost);
+export const costRemovalAction = actionFrom(removeCost);

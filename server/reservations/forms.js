@@ -67,5 +67,7 @@ export async function updateRide(transaction, by, id, input) {
 
   const { form, refusal } = await readForm(transaction, input, ride);
   if (refusal) return { refusal };
-  return recordForm(transaction, by, ride, editRide(ride, form, { by, now }), input);
+  const { handoverAddress } = edit.value;
+  const change = editRide(ride, { ...form, handoverAddress }, { by, now });
+  return recordForm(transaction, by, ride, change, input);
 }

@@ -7,10 +7,28 @@ import {
   seenInput,
   statusInput,
 } from '../../rules/input/rideActions.js';
+import {
+  costChangeInput,
+  costInput,
+  lateTapsInput,
+  stopInput,
+  timesInput,
+} from '../../rules/input/rideRecord.js';
 import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
-import { answerAction, reportAction, seenAction, statusAction } from './actions.js';
+import {
+  answerAction,
+  costAction,
+  costChangeAction,
+  costRemovalAction,
+  lateTapsAction,
+  reportAction,
+  seenAction,
+  statusAction,
+  stopAction,
+  timesAction,
+} from './actions.js';
 import { createRide, updateRide } from './forms.js';
 
 const ACTION_ROUTES = [
@@ -18,6 +36,18 @@ const ACTION_ROUTES = [
   { path: 'seen', access: 'drive', schema: seenInput, action: seenAction },
   { path: 'report', access: 'drive', schema: reportInput, action: reportAction },
   { path: 'answer', access: 'manageRides', schema: answerInput, action: answerAction },
+  { path: 'stops', access: 'drive', schema: stopInput, action: stopAction },
+  { path: 'costs', access: 'changeStatus', schema: costInput, action: costAction },
+  { path: 'late-taps', access: 'manageRides', schema: lateTapsInput, action: lateTapsAction },
+  { method: 'put', path: 'times', access: 'manageRides', schema: timesInput, action: timesAction },
+  {
+    method: 'patch',
+    path: 'costs/:costId',
+    access: 'manageRides',
+    schema: costChangeInput,
+    action: costChangeAction,
+  },
+  { method: 'delete', path: 'costs/:costId', access: 'manageRides', action: costRemovalAction },
 ];
 
 export default async function rideWriteRoutes(app, { log }) {
@@ -34,10 +64,11 @@ export default async function rideWriteRoutes(app, { log }) {
     return (await write(caller, updateRide, params.id, body)).ride;
   });
 
-  for (const { path, access, schema, action } of ACTION_ROUTES) {
-    app.post(`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
-      const input = parse(schema, body);
-      const work = (transaction) => action(transaction, caller.member, params.id, input);
+  for (const { method = 'post', path, access, schema, action } of ACTION_ROUTES) {
+    app[method](`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
+      const { id, ...named } = params;
+      const input = { ...(schema && parse(schema, body)), ...named };
+      const work = (transaction) => action(transaction, caller.member, id, input);
       const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true }));
       // A repeated tap can arrive after the ride has gone to someone else.
       if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };

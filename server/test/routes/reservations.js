@@ -25,6 +25,22 @@ const fullForm = ({ driver }) =>
 
 const report = () => ({ id: randomUUID(), kind: 'late', note: 'Tunnel closed', at: inHours(0) });
 
+const cost = () => ({
+  id: randomUUID(),
+  at: inHours(0),
+  kind: 'toll',
+  amount: 1119,
+  currency: 'USD',
+  note: 'Midtown Tunnel',
+});
+
+const onNewCost =
+  (body) =>
+  async ({ newRide, driver }) => {
+    const { id, costs } = await driver.post(`/reservations/${(await newRide()).id}/costs`, cost());
+    return { params: { id, costId: costs[0].id }, body };
+  };
+
 export default {
   'GET /reservations': {
     outcomes: forMembers(200),
@@ -62,6 +78,30 @@ export default {
     sample: onNewRide(({ version }) => ({ version, at: inHours(0) })),
   },
   'POST /reservations/:id/report': { outcomes: forItsDriver, sample: onNewRide(report) },
+  'PUT /reservations/:id/times': {
+    outcomes: forItsOffice,
+    sample: onNewRide(({ version }) => ({ version, statusTimes: { assigned: inHours(-1) } })),
+  },
+  'POST /reservations/:id/late-taps': {
+    outcomes: forItsOffice,
+    sample: onNewRide(async ({ id, version }, { driver }) => {
+      await driver.call('POST', `/reservations/${id}/status`, { status: 'in_progress' });
+      return { use: true, memberId: driver.id, version };
+    }),
+  },
+  'POST /reservations/:id/stops': {
+    outcomes: forItsDriver,
+    sample: onNewRide(async (ride, { operator }) => {
+      await operator.edit(ride, { stops: ['1 Wall St'] });
+      return { id: randomUUID(), at: inHours(0), index: 0, text: '1 Wall St', reached: true };
+    }),
+  },
+  'POST /reservations/:id/costs': { outcomes: forItsOfficeAndDriver, sample: onNewRide(cost) },
+  'PATCH /reservations/:id/costs/:costId': {
+    outcomes: forItsOffice,
+    sample: onNewCost({ kind: 'parking', amount: 1200, note: 'Garage' }),
+  },
+  'DELETE /reservations/:id/costs/:costId': { outcomes: forItsOffice, sample: onNewCost() },
   'POST /reservations/:id/answer': {
     outcomes: forItsOffice,
     sample: onNewRide(async ({ id }, { driver }) => ({

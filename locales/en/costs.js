@@ -1,0 +1,22 @@
+export default {
+  title: 'Costs',
+  kind: { toll: 'Toll', parking: 'Parking', other: 'Other cost' },
+  add: 'Add a toll, parking or other cost',
+  addTitle: 'Add a cost',
+  correctTitle: 'Correct this cost',
+  correct: 'Correct: {{what}}',
+  kindLabel: 'Kind of cost',
+  amount: 'Amount ({{currency}})',
+  badAmount: 'Enter an amount, like {{example}}',
+  tooLarge: 'That is too much for one cost',
+  note: 'Note (optional)',
+  submit: 'Add cost',
+  remove: 'Remove cost',
+  gone: 'That cost has been removed',
+  tooMany: 'A ride holds at most {{limit}} costs',
+  history: {
+    cost_added: 'Cost added: {{what}}',
+    cost_corrected: 'Cost corrected: {{what}}',
+    cost_removed: 'Cost removed: {{what}}',
+  },
+};

@@ -1,0 +1,22 @@
+export default {
+  title: 'Gastos',
+  kind: { toll: 'Peaje', parking: 'Estacionamiento', other: 'Otro gasto' },
+  add: 'Añadir peaje, estacionamiento u otro gasto',
+  addTitle: 'Añadir un gasto',
+  correctTitle: 'Corregir este gasto',
+  correct: 'Corregir: {{what}}',
+  kindLabel: 'Tipo de gasto',
+  amount: 'Importe ({{currency}})',
+  badAmount: 'Escribe un importe, como {{example}}',
+  tooLarge: 'Es demasiado para un solo gasto',
+  note: 'Nota (opcional)',
+  submit: 'Añadir gasto',
+  remove: 'Quitar gasto',
+  gone: 'Ese gasto ya se quitó',
+  tooMany: 'Un viaje admite como máximo {{limit}} gastos',
+  history: {
+    cost_added: 'Gasto añadido: {{what}}',
+    cost_corrected: 'Gasto corregido: {{what}}',
+    cost_removed: 'Gasto quitado: {{what}}',
+  },
+};
