@@ -23,6 +23,7 @@ import liveRoutes from './live/routes.js';
 import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
 import placeRoutes from './places/routes.js';
+import resetEmailRoutes from './messages/resetEmails.js';
 import messageRoutes from './messages/routes.js';
 import { createOutbox } from './outbox/outbox.js';
 import pushRoutes from './push/routes.js';
@@ -42,6 +43,7 @@ const SUBJECTS = [
   liveRoutes,
   pushRoutes,
   messageRoutes,
+  resetEmailRoutes,
   customerRoutes,
   rateRoutes,
   bookingRoutes,

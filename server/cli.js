@@ -14,6 +14,12 @@ function portNumber(text) {
   return Number(text);
 }
 
+function webAddress(text) {
+  if (!/^https?:/i.test(text) || !URL.canParse(text))
+    throw new InvalidArgumentError('Use an address like https://dispatch.example.com.');
+  return text;
+}
+
 /** Each command is called with its options, the settings, and its arguments. */
 const command = (usage, description, run) =>
   program
@@ -36,13 +42,14 @@ command('add-company', 'create a company and its operator; asks for the password
   .requiredOption('--timezone <zone>', 'such as America/New_York')
   .requiredOption('--operator <name>', 'the operator’s name')
   .requiredOption('--email <email>', 'the operator’s login')
-  .option('--country <code>', 'the country of phone numbers typed without a code (default: US)');
+  .option(
+    '--country <code>',
+    'the country of phone numbers typed without a code (default: the timezone’s)',
+  );
 
-command(
-  'reset-password',
-  'print a link where a member chooses a new password',
-  resetPassword,
-).requiredOption('--email <email>', 'the member’s login');
+command('reset-password', 'print a link where a member chooses a new password', resetPassword)
+  .requiredOption('--email <email>', 'the member’s login')
+  .option('--url <address>', 'the address that people open (default: PUBLIC_URL)', webAddress);
 
 command(
   'backup',

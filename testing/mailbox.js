@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 
 /**
  * A real SMTP server on loopback. `url` is its SMTP_URL, `next()` resolves with each email, and
- * `received` has them all. It refuses mail to unknown@.
+ * `received` has them all. It refuses mail to unknown@, and every connection while `isDown` is set.
  */
 export async function startMailbox() {
   const password = 'mail-secret';
@@ -15,6 +15,7 @@ export async function startMailbox() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     allowInsecureAuth: true,
+    onConnect: (_, done) => done(mailbox.isDown ? new Error('Down for now') : null),
     onAuth: (login, _, done) =>
       done(login.password === password ? null : new Error('Wrong password'), { user: 'dispatch' }),
     onRcptTo: ({ address }, _, done) =>
@@ -29,10 +30,12 @@ export async function startMailbox() {
   const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
-  return {
+  const mailbox = {
+    isDown: false,
     url: `smtp://dispatch:${password}@127.0.0.1:${listener.address().port}`,
     received,
     next: async () => (await emails.next()).value[0],
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
+  return mailbox;
 }

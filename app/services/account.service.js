@@ -1,6 +1,8 @@
 import { useSelector } from 'react-redux';
 import { may } from '../../rules/access';
+import { MOST_DEVICE_TOKENS } from '../../rules/input/account';
 import { api } from '../store/api';
+import { selectPreferences } from '../store/preferences';
 import { selectCompany, selectMember } from '../store/session';
 import { useClient } from './client';
 
@@ -17,10 +19,17 @@ function usePost(url) {
   return (data) => request({ method: 'POST', url, data });
 }
 
+/** The device keeps a token for each member who has signed in on it, and shows them all next time. */
 function useGrantFrom(url) {
-  const { signIn } = useClient();
+  const { signIn, setPreferences } = useClient();
+  const { deviceTokens = [] } = useSelector(selectPreferences);
   const post = usePost(url);
-  return (data) => post(data).then(signIn);
+  return async (data) => {
+    const grant = await post({ ...data, deviceTokens });
+    const latestFirst = new Set([grant.deviceToken, ...deviceTokens].filter(Boolean));
+    await setPreferences({ deviceTokens: [...latestFirst].slice(0, MOST_DEVICE_TOKENS) });
+    await signIn(grant);
+  };
 }
 
 export const useSignIn = () => useGrantFrom('/auth/login');
@@ -41,15 +50,14 @@ export function useChoosePassword() {
   };
 }
 
-export const { useFeaturesQuery, usePasswordLinkQuery, useChangeCompanyMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      features: build.query({ query: () => ({ url: '/features' }) }),
-      passwordLink: build.query({
-        query: (token) => ({ method: 'POST', url: '/auth/link', data: { token } }),
-      }),
-      changeCompany: build.mutation({
-        query: (data) => ({ method: 'PATCH', url: '/company', data }),
-      }),
+export const { useFeaturesQuery, useLinkQuery, useChangeCompanyMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    features: build.query({ query: () => ({ url: '/features' }) }),
+    link: build.query({
+      query: ({ url, token }) => ({ method: 'POST', url, data: { token } }),
     }),
-  });
+    changeCompany: build.mutation({
+      query: (data) => ({ method: 'PATCH', url: '/company', data }),
+    }),
+  }),
+});

@@ -3,21 +3,27 @@ import { may } from '../../rules/access';
 import { api } from '../store/api';
 import { useClient } from './client';
 
-export const { useMembersQuery, useMemberQuery, useNewLinkQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    members: build.query({
-      query: () => ({ url: '/members' }),
-      transformResponse: ({ members }) => members,
-      providesTags: ['team'],
+export const { useMembersQuery, useMemberQuery, useNewLinkQuery, useLinksMadeByQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      members: build.query({
+        query: () => ({ url: '/members' }),
+        transformResponse: ({ members }) => members,
+        providesTags: ['team'],
+      }),
+      member: build.query({ query: (id) => ({ url: `/members/${id}` }), providesTags: ['team'] }),
+      // Dropped as soon as it is off the screen, so that each showing gets an unused link.
+      newLink: build.query({
+        query: (id) => ({ method: 'POST', url: `/members/${id}/link`, data: {} }),
+        keepUnusedDataFor: 0,
+      }),
+      linksMadeBy: build.query({
+        query: (id) => ({ url: `/members/${id}/links-made` }),
+        transformResponse: ({ links }) => links,
+        keepUnusedDataFor: 0,
+      }),
     }),
-    member: build.query({ query: (id) => ({ url: `/members/${id}` }), providesTags: ['team'] }),
-    // Dropped as soon as it is off the screen, so that each showing gets an unused link.
-    newLink: build.query({
-      query: (id) => ({ method: 'POST', url: `/members/${id}/link`, data: {} }),
-      keepUnusedDataFor: 0,
-    }),
-  }),
-});
+  });
 
 /** The members who can be given a ride; undefined until they have loaded. */
 export function useDrivers() {

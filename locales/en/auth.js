@@ -20,7 +20,8 @@ export default {
   setup: {
     title: 'Create your company',
     hint: 'You will be its operator, and can add drivers next.',
-    needsLink: 'Open the one-time link that the server printed when it started.',
+    expiredHint:
+      'If your company has been created, sign in. Otherwise start the server again, and open the link that it prints.',
     yourName: 'Your name',
     drives: 'I also drive',
     drivesHint: 'Book rides and drive them from this one login.',
@@ -35,7 +36,10 @@ export default {
     sent: 'If {{email}} has a login, a link is on its way. It works once, for an hour. If none arrives, ask your company’s operator.',
     askOperator:
       'This server doesn’t send email. Ask your company’s operator, who can give you a new password or a sign-in link.',
-    ifOperator: 'If you are the operator, run this on the server to get a link:',
+    ifOperator:
+      'If you are the operator, run this with your email to get a link. It needs the server’s DATABASE_URL, if that is set.',
+    ifOperatorElsewhere:
+      'If you are the operator, run this on the server with your email and its data folder to get a link. The server prints the exact command when it starts.',
   },
   choose: {
     title: 'Choose your password',

@@ -50,7 +50,8 @@ export default {
   access: {
     enable: {
       title: 'Enable {{name}}?',
-      message: 'They will be able to sign in again.',
+      message:
+        'They will be able to sign in again with their password. Devices that were signed in stay signed out.',
       confirm: 'Enable',
     },
     disable: {
@@ -90,7 +91,13 @@ export default {
     hint: 'Let them scan the code with their phone’s camera, or send them the link. They choose a password and are signed in.',
     onlyHere:
       'This link opens only on this computer, so don’t send it to a phone. They can choose their password here.',
-    expires: 'It works once, until {{time}}. Whoever has it can take this login.',
+    expires:
+      'It works once, until {{time}}. Whoever has it can take this login. Earlier links no longer work.',
+    ending_one:
+      'The unused sign-in link for {{names}} will stop working, since this operator may have a copy. Show them a new one.',
+    ending_other:
+      'The unused sign-in links for {{names}} will stop working, since this operator may have copies. Show them new ones.',
+    mayEnd: 'Any unused sign-in link that this operator made will stop working.',
   },
   app: {
     title: 'Get the app on a phone',

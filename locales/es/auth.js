@@ -21,7 +21,8 @@ export default {
   setup: {
     title: 'Crea tu empresa',
     hint: 'Serás su operador y después podrás añadir conductores.',
-    needsLink: 'Abre el enlace de un solo uso que mostró el servidor al arrancar.',
+    expiredHint:
+      'Si tu empresa ya está creada, inicia sesión. Si no, vuelve a arrancar el servidor y abre el enlace que muestre.',
     yourName: 'Tu nombre',
     drives: 'Yo también conduzco',
     drivesHint: 'Reserva viajes y hazlos tú con esta misma cuenta.',
@@ -36,7 +37,10 @@ export default {
     sent: 'Si {{email}} tiene una cuenta, el enlace va en camino. Sirve una sola vez, durante una hora. Si no llega, habla con el operador de tu empresa.',
     askOperator:
       'Este servidor no envía correos. Pide al operador de tu empresa una contraseña nueva o un enlace de acceso.',
-    ifOperator: 'Si eres el operador, ejecuta esto en el servidor para obtener un enlace:',
+    ifOperator:
+      'Si eres el operador, ejecuta esto con tu correo para obtener un enlace. Necesita el DATABASE_URL del servidor, si lo tiene.',
+    ifOperatorElsewhere:
+      'Si eres el operador, ejecuta esto en el servidor con tu correo y su carpeta de datos para obtener un enlace. El servidor muestra el comando exacto al arrancar.',
   },
   choose: {
     title: 'Elige tu contraseña',

@@ -50,7 +50,8 @@ export default {
   access: {
     enable: {
       title: '¿Activar la cuenta de {{name}}?',
-      message: 'Podrá volver a iniciar sesión.',
+      message:
+        'Podrá volver a iniciar sesión con su contraseña. Sus sesiones anteriores siguen cerradas.',
       confirm: 'Activar',
     },
     disable: {
@@ -92,7 +93,12 @@ export default {
     onlyHere:
       'Este enlace solo se abre en esta computadora, así que no lo envíes a un teléfono. Puede elegir su contraseña aquí.',
     expires:
-      'Sirve una sola vez, hasta el {{time}}. Quien lo tenga puede quedarse con esta cuenta.',
+      'Sirve una sola vez, hasta el {{time}}. Quien lo tenga puede quedarse con esta cuenta. Los enlaces anteriores ya no sirven.',
+    ending_one:
+      'El enlace de acceso sin usar de {{names}} dejará de servir, porque este operador puede tener una copia. Muéstrale uno nuevo.',
+    ending_other:
+      'Los enlaces de acceso sin usar de {{names}} dejarán de servir, porque este operador puede tener copias. Muéstrales otros nuevos.',
+    mayEnd: 'Los enlaces de acceso sin usar que creó este operador dejarán de servir.',
   },
   app: {
     title: 'Instalar la app en un teléfono',

@@ -4,7 +4,13 @@ import * as field from './fields.js';
 // Looser than a new login's email, so that a mistyped one is just a wrong sign-in.
 const email = v.pipe(field.typedEmail, v.nonEmpty('input.required'));
 
-export const signInInput = v.object({ email, password: field.password });
+export const MOST_DEVICE_TOKENS = 100;
+
+export const signInInput = v.object({
+  email,
+  password: field.password,
+  deviceTokens: v.nullish(field.list(field.token, MOST_DEVICE_TOKENS), []),
+});
 
 export const refreshInput = v.object({ refreshToken: field.token });
 

@@ -36,7 +36,7 @@ export const companyChangeInput = v.partial(v.object(entries));
 export const newCompanyInput = v.object({
   name: entries.name,
   timezone: entries.timezone,
-  country: v.optional(entries.country, COMPANY_DEFAULTS.country),
+  country: v.optional(entries.country),
   operator: field.requiredText(LIMITS.name),
   email: field.email,
   password: field.newPassword,

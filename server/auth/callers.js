@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { refuse } from '../../rules/refusal.js';
@@ -53,7 +54,13 @@ export async function createCallers({ db, now }) {
     }
   }
 
+  /** Shows that a device has signed in as this member before. It gives no access. */
+  const deviceTokenFor = (memberId) =>
+    createHmac('sha256', key).update(`device ${memberId}`).digest('base64url');
+
   return {
+    deviceTokenFor,
+
     async identify(token) {
       const claims = claimsOf(token);
       if (!claims) return refuse('unauthorized');
@@ -72,7 +79,8 @@ export async function createCallers({ db, now }) {
         iat: issuedAt,
         exp: issuedAt + ACCESS_TOKEN_SECONDS,
       };
-      return { accessToken: sign(claims), refreshToken, member, company };
+      const deviceToken = deviceTokenFor(memberId);
+      return { accessToken: sign(claims), refreshToken, deviceToken, member, company };
     },
   };
 }

@@ -1,5 +1,9 @@
+import pLimit from 'p-limit';
 import { createRateLimit } from '../http/rateLimit.js';
 import { passwordMatches } from './passwords.js';
+
+// Node has four threads to hash on.
+const CHECKS_AT_ONCE = 4;
 
 /**
  * Checks passwords while limiting wrong guesses. Only wrong ones count, and they count for each
@@ -9,23 +13,28 @@ export function createPasswordChecker() {
   const fromOneAddress = createRateLimit({ count: 10, minutes: 15 });
   const fromAnywhere = createRateLimit({ count: 100, minutes: 15 });
   const acrossEmails = createRateLimit({ count: 1000, minutes: 15 });
+  // Guesses sent side by side take turns, so those past a limit are refused without a hash.
+  const inTurn = pLimit(CHECKS_AT_ONCE);
 
-  return async function isRightPassword({ email, passwordHash }, password, address) {
+  return function isRightPassword({ email, passwordHash }, password, { address, isOwnDevice }) {
     // A new password starts a new count, which is how the operator lets a locked-out member in.
-    const login = `${email} ${passwordHash}`;
+    // The member's own devices are counted apart, so a stranger's guesses can't lock them out.
+    const login = `${email} ${passwordHash} ${isOwnDevice}`;
     const limits = [
       [fromOneAddress, `${login} ${address}`],
       [fromAnywhere, login],
-      [acrossEmails, address],
+      ...(isOwnDevice ? [] : [[acrossEmails, address]]),
     ];
     const requireAll = () => Promise.all(limits.map(([limit, key]) => limit.require(key)));
 
-    await requireAll();
-    const matches = await passwordMatches(passwordHash, password);
-    // Guesses sent side by side all pass the first check.
-    await requireAll();
-    if (matches) await fromOneAddress.clear(`${login} ${address}`);
-    else await Promise.all(limits.map(([limit, key]) => limit.spend(key)));
-    return matches;
+    return inTurn(async () => {
+      await requireAll();
+      const matches = await passwordMatches(passwordHash, password);
+      // The checks that ran beside this one may have used up the rest.
+      await requireAll();
+      if (matches) await fromOneAddress.clear(`${login} ${address}`);
+      else await Promise.all(limits.map(([limit, key]) => limit.spend(key)));
+      return matches;
+    });
   };
 }

@@ -11,9 +11,11 @@ const wrongSignIn = () => refuse('unauthorized', 'errors.wrongSignIn');
 
 export default async function authRoutes(app, { db, log, callers, isRightPassword, now }) {
   app.post('/auth/login', needs(PUBLIC), async (request) => {
-    const { email, password } = parse(signInInput, request.body);
+    const { email, password, deviceTokens } = parse(signInInput, request.body);
     const login = (await findLogin(db, email)) ?? { email };
-    if (!(await isRightPassword(login, password, request.ip))) throw new Refused(wrongSignIn());
+    const isOwnDevice = deviceTokens.includes(callers.deviceTokenFor(login.id));
+    if (!(await isRightPassword(login, password, { address: request.ip, isOwnDevice })))
+      throw new Refused(wrongSignIn());
     if (!login.active) throw new Refused(refuse('no_access'));
 
     const signIn = await log.write(login.companyId, async (transaction) => {

@@ -45,14 +45,20 @@ export async function endSignIn({ db, append }, { id, memberId }) {
   await append({ kind: 'signed_out', memberId });
 }
 
-/** Also ends the member's links and their sign-ins, but for the one that made the change. */
-export async function setPassword({ db, append }, memberId, passwordHash, keptSignInId = '') {
-  await db.updateTable('members').set({ passwordHash }).where('id', '=', memberId).execute();
+/** Their push tokens go with them. */
+export async function endSignInsOf({ db, append }, memberId, keptSignInId = '') {
   await db
     .deleteFrom('signIns')
     .where('memberId', '=', memberId)
     .where('id', '!=', keptSignInId)
     .execute();
-  await dropPasswordLinks(db, memberId);
   await append({ kind: 'signed_out', memberId });
+}
+
+/** Also ends the member's links and their sign-ins, but for the one that made the change. */
+export async function setPassword(transaction, memberId, passwordHash, keptSignInId) {
+  const { db } = transaction;
+  await db.updateTable('members').set({ passwordHash }).where('id', '=', memberId).execute();
+  await dropPasswordLinks(db, memberId);
+  await endSignInsOf(transaction, memberId, keptSignInId);
 }

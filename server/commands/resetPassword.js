@@ -16,8 +16,6 @@ export async function resetPassword(options, settings) {
     }
     return createLink(db, login.id, Date.now(), HANDED_LINK_MS);
   });
-  console.log(
-    new URL(path, settings.PUBLIC_URL || `http://${DEFAULT_ADDRESS.host}:${DEFAULT_ADDRESS.port}`)
-      .href,
-  );
+  const { host, port } = DEFAULT_ADDRESS;
+  console.log(new URL(path, options.url || settings.PUBLIC_URL || `http://${host}:${port}`).href);
 }

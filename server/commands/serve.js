@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from '../app.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
@@ -39,7 +40,8 @@ export async function serve(options, settings) {
   }
 
   const database = await openFor(options, settings);
-  const app = await buildApp({ database, settings });
+  const resetCommand = `node "${process.argv[1]}" reset-password --data "${resolve(options.data)}"`;
+  const app = await buildApp({ database, settings: { ...settings, resetCommand } });
   const setupLink =
     !(await hasCompany(database.db)) &&
     (await createLink(database.db, null, Date.now(), HANDED_LINK_MS));
@@ -65,6 +67,9 @@ export async function serve(options, settings) {
   if (setupLink) {
     const link = new URL(setupLink.path, settings.PUBLIC_URL || address);
     greeting.push('', 'Create your company with this one-time link:', link);
+  } else if (!settings.SMTP_URL) {
+    const url = settings.PUBLIC_URL || address;
+    greeting.push(`For a lost password: ${resetCommand} --url ${url} --email EMAIL`);
   }
   console.log(greeting.join('\n'));
 }

@@ -1,3 +1,4 @@
+import { countryOfTimezone } from '../../rules/country.js';
 import { COMPANY_DEFAULTS } from '../../rules/input/company.js';
 import { dropSetupLinks } from '../auth/links.js';
 import { madeBy } from '../log/entries.js';
@@ -15,11 +16,13 @@ export async function insertCompany(
   now,
 ) {
   if (!(await claimEmail(db, email))) return emailTaken();
+  const country =
+    details.country ?? countryOfTimezone(details.timezone) ?? COMPANY_DEFAULTS.country;
   const row = {
     id: newCompanyId(),
     epoch: newEpoch(),
     seq: 0,
-    data: JSON.stringify({ ...COMPANY_DEFAULTS, ...details, createdAt: now }),
+    data: JSON.stringify({ ...COMPANY_DEFAULTS, ...details, country, createdAt: now }),
   };
   await db.insertInto('companies').values(row).execute();
   await dropSetupLinks(db);

@@ -1,4 +1,5 @@
 import { PUBLIC } from '../../rules/access.js';
+import { linkInput } from '../../rules/input/account.js';
 import { companyChangeInput, setupInput } from '../../rules/input/company.js';
 import { toInstant } from '../../rules/time.js';
 import { findSetupLink, spendLink } from '../auth/links.js';
@@ -10,6 +11,12 @@ import { lockLogins } from '../rows/members.js';
 import { changeCompany, insertCompany } from './companies.js';
 
 export default async function companyRoutes(app, { db, log, callers, now }) {
+  // Whether a link still works, without spending it.
+  app.post('/setup/link', needs(PUBLIC), async ({ body }) => {
+    accepted(await findSetupLink(db, parse(linkInput, body).token, toInstant(now())));
+    return {};
+  });
+
   app.post('/setup', needs(PUBLIC), async (request, reply) => {
     const { token, password, ...details } = parse(setupInput, request.body);
     const time = toInstant(now());

@@ -65,20 +65,22 @@ const insertItem = prepared((db) =>
     .onConflict((conflict) => conflict.column('mergeKey').doUpdateSet(columnSlots('data'))),
 );
 
+export const addToOutbox = (db, { channel, companyId }, { data, dueAt, expiresAt, mergeKey }) =>
+  insertItem(db, {
+    id: randomUUID(),
+    channel,
+    companyId,
+    mergeKey: mergeKey ? `${channel} ${mergeKey}` : null,
+    dueAt: toInstant(dueAt),
+    expiresAt: toInstant(expiresAt),
+    data: JSON.stringify(data),
+  });
+
 /** False if another server has read this page first. */
 async function storePlan(db, cursor, { items, memory = null }) {
   const [moved] = await moveCursor(db, { ...cursor, memory: JSON.stringify(memory) });
   if (!moved) return false;
-  for (const { data, dueAt, expiresAt, mergeKey } of items) {
-    await insertItem(db, {
-      ...cursor,
-      id: randomUUID(),
-      mergeKey: mergeKey ? `${cursor.channel} ${mergeKey}` : null,
-      dueAt: toInstant(dueAt),
-      expiresAt: toInstant(expiresAt),
-      data: JSON.stringify(data),
-    });
-  }
+  for (const item of items) await addToOutbox(db, cursor, item);
   return true;
 }
 

@@ -5,12 +5,6 @@ import { PUSHED_PLATFORMS } from './gorush.js';
 export const forgetDevice = (db, signInId) =>
   db.deleteFrom('pushTokens').where('signInId', '=', signInId).execute();
 
-export const forgetDevicesOf = (db, memberId) =>
-  db
-    .deleteFrom('pushTokens')
-    .where('signInId', 'in', db.selectFrom('signIns').select('id').where('memberId', '=', memberId))
-    .execute();
-
 export const forgetToken = (db, token) =>
   db.deleteFrom('pushTokens').where('tokenHash', '=', hashToken(token)).execute();
 

@@ -1,9 +1,8 @@
 import { may } from '../../rules/access.js';
 import { refuse } from '../../rules/refusal.js';
-import { dropCompanyLinks, dropPasswordLinks } from '../auth/links.js';
-import { setPassword } from '../auth/signIns.js';
+import { dropLinksMadeBy, dropPasswordLinks } from '../auth/links.js';
+import { endSignInsOf, setPassword } from '../auth/signIns.js';
 import { madeBy } from '../log/entries.js';
-import { forgetDevicesOf } from '../push/devices.js';
 import {
   claimEmail,
   emailTaken,
@@ -39,10 +38,10 @@ export async function changeMember(transaction, caller, id, { passwordHash, ...c
 
   await updateMember(db, member);
   if (hasNewEmail || !member.active) await dropPasswordLinks(db, id);
-  // Their phones sign out unheard, and must stay silent if the member is enabled again.
-  if (!member.active) await forgetDevicesOf(db, id);
+  // While disabled, their sign-ins are kept only so that each device is told "no access".
+  if (member.active && !before.active) await endSignInsOf(transaction, id);
   // A former operator may have kept links that they made for others.
-  if (stepsDown) await dropCompanyLinks(db, company.id);
+  if (stepsDown) await dropLinksMadeBy(db, before);
   if (passwordHash) await setPassword(transaction, id, passwordHash, caller.signInId);
   const renamed = member.displayName !== before.displayName;
   await append({ kind: 'team', memberId: id, renamed, ...madeBy(caller.member) });

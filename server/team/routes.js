@@ -1,6 +1,8 @@
+import { may } from '../../rules/access.js';
 import { memberChangeInput, newMemberInput } from '../../rules/input/member.js';
 import { refuse } from '../../rules/refusal.js';
-import { createLink, HANDED_LINK_MS } from '../auth/links.js';
+import { toInstant } from '../../rules/time.js';
+import { createLink, HANDED_LINK_MS, listLinksMadeBy } from '../auth/links.js';
 import { hashPassword } from '../auth/passwords.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
@@ -47,7 +49,17 @@ export default async function teamRoutes(app, { db, log, lastContact, now }) {
   });
 
   app.post('/members/:id/link', needs('manageTeam'), async (request, reply) => {
-    const { id } = await requestedMember(request);
-    return reply.code(201).send(await createLink(db, id, now(), HANDED_LINK_MS));
+    const { id, companyId } = await requestedMember(request);
+    const link = await log.write(companyId, async (transaction) => {
+      // A link made just as its maker is demoted must not outlive that.
+      const maker = await findMember(transaction.db, companyId, request.caller.member.id);
+      if (!may(maker, 'manageTeam')) return refuse('forbidden');
+      return createLink(transaction.db, id, now(), HANDED_LINK_MS, maker.id);
+    });
+    return reply.code(201).send(accepted(link));
   });
+
+  app.get('/members/:id/links-made', needs('manageTeam'), async (request) => ({
+    links: await listLinksMadeBy(db, await requestedMember(request), toInstant(now())),
+  }));
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
@@ -50,6 +51,23 @@ test('add-company and reset-password work while the server runs', async (t) => {
   assert.equal(address, 'https://dispatch.example.com/app/reset');
   await caller(url).post('/auth/reset', { token, password: 'a new password' });
   await signIn(url, 'jo@example.com', 'a new password');
+});
+
+test('the command that Forgot password shows on the server’s own computer prints a link that works', async (t) => {
+  const place = await installation(t);
+  const { url, setupToken } = await place.serve();
+  const visitor = caller(url);
+  const { member } = await visitor.post('/setup', firmDetails({ token: setupToken }));
+  const proxied = await visitor.call('GET', '/features', undefined, {
+    'x-forwarded-for': '192.0.2.1',
+  });
+  assert.equal(proxied.body.resetCommand, undefined);
+
+  const { resetCommand } = await visitor.get('/features');
+  const env = { ...process.env, DATABASE_URL: place.databaseUrl };
+  const link = new URL(execSync(`${resetCommand} --url ${url} --email ${member.email}`, { env }));
+  assert.equal(link.origin, url);
+  await visitor.post('/auth/link', { token: link.searchParams.get('token') });
 });
 
 test('a busy port, a bad setting or an unreachable database gets one line and no password', async (t) => {

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { HOUR } from '../../rules/time.js';
 import { newEmail, signIn } from '../../testing/firm.js';
 import { startMailbox } from '../../testing/mailbox.js';
+import { eventually, letTimePass } from '../../testing/outbox.js';
 import { assertRefused, serverForFile, staffedFirm } from './fixture.js';
 
 const mailbox = await startMailbox();
@@ -46,6 +47,31 @@ test('the email is in the asker’s language, and its link runs out after an hou
   assert.match(email.subject, /contraseña/);
   server.advanceClock(HOUR);
   assertRefused(await resetBy(email), 400, 'invalid');
+});
+
+test('a later email’s link replaces an earlier one’s, but not the link that the operator handed out', async () => {
+  const { operator, hire } = await server.addFirm();
+  const sam = await hire('driver', 'Sam Whitaker');
+  const handed = await operator.post(`/members/${sam.id}/link`);
+  await forgot(server, sam.email);
+  const earlier = await mailbox.next();
+  await forgot(server, sam.email);
+  await mailbox.next();
+  assertRefused(await resetBy(earlier), 400, 'invalid');
+  assert.equal((await server.visitor.post('/auth/link', handed)).email, sam.email);
+});
+
+test('with mail down, one email goes once it is back, and its link has its full hour', async () => {
+  const { operator } = await server.addFirm();
+  const lastTry = () => server.db.selectFrom('outbox').select('attempts').executeTakeFirst();
+  mailbox.isDown = true;
+  await forgot(server, operator.email);
+  await eventually(async () => (await lastTry())?.attempts > 0);
+  await letTimePass(server, 2 * HOUR);
+  mailbox.isDown = false;
+  await letTimePass(server, HOUR);
+  assert.equal((await resetBy(await mailbox.next())).status, 200);
+  assert.equal(await lastTry(), undefined);
 });
 
 test('without PUBLIC_URL the link leads to where the server listens', async () => {

@@ -10,7 +10,7 @@ const server = await serverForFile();
 const { visitor } = server;
 const pathOf = ({ id }) => `/members/${id}`;
 
-test('a disabled or removed member loses calls, sign-in and open sockets at once', async () => {
+test('a disabled or removed member loses calls, sign-in and open sockets at once and for good', async () => {
   const { operator, sam, dana } = await staffedFirm(server);
   const phones = await Promise.all([sam, dana].map((driver) => openLive(driver)));
   await operator.patch(pathOf(sam), { active: false });
@@ -28,6 +28,8 @@ test('a disabled or removed member loses calls, sign-in and open sockets at once
   for (const { closed } of phones) assert.equal(await closed, 4401);
 
   await operator.patch(pathOf(sam), { active: true });
+  assertRefused(await sam.call('GET', '/reservations'), 401, 'unauthorized');
+  assertRefused(await sam.call('POST', '/auth/refresh', sam), 401, 'unauthorized');
   await signIn(server.url, sam.email);
   assertRefused(await operator.call('PATCH', pathOf(dana), { active: true }), 404, 'not_found');
 });
@@ -61,16 +63,20 @@ test('the last operator stays, also when two step down at once', async () => {
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 400]);
 });
 
-test('a former operator can’t come back through a link they made for someone else', async () => {
+test('a former operator’s links end, and can be listed first; those of other operators stay', async () => {
   const { operator, hire } = await server.addFirm();
-  const partner = await hire('operator', 'Pat Ellis');
-  const { token } = await partner.post(`${pathOf(operator)}/link`);
-  await operator.delete(pathOf(partner));
-  assertRefused(
-    await visitor.call('POST', '/auth/reset', { token, password: PASSWORD }),
-    400,
-    'invalid',
-  );
+  const [partner, sam] = [
+    await hire('operator', 'Pat Ellis'),
+    await hire('driver', 'Sam Whitaker'),
+  ];
+  const theirs = await partner.post(`${pathOf(operator)}/link`);
+  const anothers = await operator.post(`${pathOf(sam)}/link`);
+  assert.deepEqual((await operator.get(`${pathOf(partner)}/links-made`)).links, [
+    { memberId: operator.id, displayName: 'Jo Brandt' },
+  ]);
+  await operator.patch(pathOf(partner), { role: 'dispatcher' });
+  assertRefused(await visitor.call('POST', '/auth/link', theirs), 400, 'invalid');
+  assert.equal((await visitor.post('/auth/link', anothers)).email, sam.email);
 });
 
 test('a removed member’s email is free for a new login, and their name stays on their rides', async () => {

@@ -13,7 +13,8 @@ const SEARCH_FROM = 9;
 const LIST_MARGIN = 0.1;
 const OPENING_MS = 150;
 
-const matches = (query, label) => matchesTerms(wordsOf(label), termsOf(query));
+const matches = (query, { label, otherNames = [] }) =>
+  [label, ...otherNames].some((name) => matchesTerms(wordsOf(name), termsOf(query)));
 
 const renderOption = (option) => <Option accessible role="menuitem" option={option} />;
 
@@ -28,7 +29,7 @@ function OptionSearch({ options, onSearch, onPick }) {
   }, []);
 
   function pickOnlyMatch({ nativeEvent: { text } }) {
-    const found = options.filter(({ label }) => matches(text, label));
+    const found = options.filter((option) => matches(text, option));
     if (found.length !== 1) return;
     onSearch('');
     onPick(found[0]);
@@ -58,13 +59,13 @@ function useListFrame(count) {
   return { top, left: (screen.width - width) / 2, width, maxHeight: screen.height - top - margin };
 }
 
-/** One of `options`, each `{value, label, hint}`. A long list can be searched. */
+/** One of `options`, each `{value, label, hint}`. A long list can be searched, by `otherNames` too. */
 export default function SelectField({ options, value, onChange, ...frame }) {
   const { t } = useTranslation();
   const dropdown = useRef(null);
   const listFrame = useListFrame(options.length);
   // The dropdown writes an index onto each item.
-  const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  const items = useMemo(() => options.map((option) => ({ ...option, option })), [options]);
 
   function pick(option) {
     onChange(option.value);
@@ -87,6 +88,7 @@ export default function SelectField({ options, value, onChange, ...frame }) {
           onChange={pick}
           autoScroll={false}
           search={options.length >= SEARCH_FROM}
+          searchField="option"
           searchQuery={matches}
           // Without this handler it forgets the search whenever `data` changes.
           onChangeText={() => {}}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resetInput } from '../../../rules/input/account';
 import AppText from '../../components/AppText';
@@ -8,10 +7,8 @@ import ErrorMessage from '../../components/ErrorMessage';
 import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
-import Loading from '../../components/Loading';
-import { useChoosePassword, useMember, usePasswordLinkQuery } from '../../services/account.service';
-import { errorText } from '../../services/language';
-import Welcome from './Welcome';
+import { useChoosePassword, useMember } from '../../services/account.service';
+import OneTimeLink from './OneTimeLink';
 
 function PasswordForm({ token, email }) {
   const { t } = useTranslation();
@@ -52,36 +49,15 @@ function PasswordForm({ token, email }) {
 }
 
 /** Where a link from the operator or from a reset email leads. */
-export default function ChoosePassword({ route, navigation }) {
+export default function ChoosePassword() {
   const { t } = useTranslation();
-  const member = useMember();
-  const token = route.params?.token ?? '';
-  // Kept here, since spending the link can end a sign-in, which empties the store.
-  const [link, setLink] = useState(null);
-  const { data, error, refetch } = usePasswordLinkQuery(token, { skip: link !== null });
-  if (data && !link) setLink(data);
-  const title = t('auth.choose.title');
-
-  if (link) {
-    return (
-      <Welcome title={title} hint={t('auth.choose.hint')}>
-        <PasswordForm token={token} email={link.email} />
-      </Welcome>
-    );
-  }
-  if (error?.code === 'invalid') {
-    return (
-      <Welcome title={t('errors.linkExpired')} hint={t('auth.choose.expiredHint')}>
-        <Button
-          label={t(member ? 'auth.choose.openApp' : 'auth.signIn')}
-          onPress={() => navigation.popTo(member ? 'Tabs' : 'SignIn')}
-        />
-      </Welcome>
-    );
-  }
   return (
-    <Welcome title={title} hint={error && errorText(error)}>
-      {error ? <Button label={t('common.tryAgain')} onPress={() => refetch()} /> : <Loading />}
-    </Welcome>
+    <OneTimeLink
+      url="/auth/link"
+      title={t('auth.choose.title')}
+      hint={t('auth.choose.hint')}
+      expiredHint={t('auth.choose.expiredHint')}
+      Form={PasswordForm}
+    />
   );
 }

@@ -8,8 +8,12 @@ import ErrorMessage from '../../components/ErrorMessage';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
 import Loading from '../../components/Loading';
+import { SERVER_URL } from '../../constants/config';
 import { useFeaturesQuery, useMailResetLink } from '../../services/account.service';
+import { useChosenServer } from '../../services/server.service';
 import Welcome from './Welcome';
+
+const ANY_SERVERS_COMMAND = 'limo-dispatch reset-password --data FOLDER';
 
 function EmailForm({ onSent }) {
   const { t } = useTranslation();
@@ -40,6 +44,7 @@ export default function ForgotPassword({ navigation }) {
   const { t } = useTranslation();
   // The server's address may have been changed on Sign In since its features were fetched.
   const features = useFeaturesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const serverUrl = useChosenServer() ?? SERVER_URL;
   const [email, setEmail] = useState(null);
 
   const page = (hint, content) => (
@@ -60,14 +65,15 @@ export default function ForgotPassword({ navigation }) {
   }
   if (!features.data) return page(null, <Loading />);
   if (features.data.mail) return page(t('auth.forgot.hint'), <EmailForm onSent={setEmail} />);
+  const { resetCommand, publicUrl } = features.data;
   return page(
     t('auth.forgot.askOperator'),
     <Callout>
       <AppText variant="small" tone="muted">
-        {t('auth.forgot.ifOperator')}
+        {t(resetCommand ? 'auth.forgot.ifOperator' : 'auth.forgot.ifOperatorElsewhere')}
       </AppText>
       <AppText variant="small" selectable>
-        node server/cli.js reset-password --email …
+        {`${resetCommand ?? ANY_SERVERS_COMMAND} --url ${publicUrl ?? serverUrl} --email EMAIL`}
       </AppText>
     </Callout>,
   );

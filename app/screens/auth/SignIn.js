@@ -11,6 +11,7 @@ import { useSignIn } from '../../services/account.service';
 import { useChosenServer } from '../../services/server.service';
 import { selectSession } from '../../store/session';
 import ChooseServer from './ChooseServer';
+import LanguageSwitch from './LanguageSwitch';
 import Welcome from './Welcome';
 
 export default function SignIn({ navigation }) {
@@ -62,6 +63,7 @@ export default function SignIn({ navigation }) {
           onPress={() => setIsChoosing(true)}
         />
       ) : null}
+      <LanguageSwitch />
     </Welcome>
   );
 }

@@ -1,8 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { check } from '../../../rules/input/check';
-import { newCompanyInput } from '../../../rules/input/company';
-import { likelyCountry } from '../../../rules/phone';
+import { countryOfTimezone } from '../../../rules/country';
+import { COMPANY_DEFAULTS, newCompanyInput } from '../../../rules/input/company';
 import { findTimezone } from '../../../rules/time';
 import Button from '../../components/Button';
 import ErrorMessage from '../../components/ErrorMessage';
@@ -11,38 +10,41 @@ import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
 import { useSetUpCompany } from '../../services/account.service';
-import Welcome from '../auth/Welcome';
+import OneTimeLink from '../auth/OneTimeLink';
+import CountryField from './company/CountryField';
 import TimezoneField from './TimezoneField';
+
+const deviceZone = findTimezone(getCalendars()[0].timeZone ?? '') ?? '';
 
 const BLANK = {
   name: '',
-  timezone: findTimezone(getCalendars()[0].timeZone ?? '') ?? '',
+  timezone: deviceZone,
+  country: countryOfTimezone(deviceZone) ?? getLocales()[0].regionCode ?? COMPANY_DEFAULTS.country,
   operator: '',
   email: '',
   password: '',
   drives: false,
 };
 
-/** Where the one-time link that the server prints leads. */
-export default function SetUpCompany({ route }) {
+function CompanyForm({ token }) {
   const { t } = useTranslation();
   const setUp = useSetUpCompany();
-  const token = route.params?.token;
   const form = useForm({
     initialValues: BLANK,
-    read: (values) =>
-      check(newCompanyInput, {
-        ...values,
-        country: likelyCountry(values.timezone, getLocales()[0].regionCode),
-      }),
+    schema: newCompanyInput,
     onSubmit: (company) => setUp({ ...company, token }),
   });
 
-  if (!token) return <Welcome title={t('auth.setup.title')} hint={t('auth.setup.needsLink')} />;
+  function chooseTimezone(timezone) {
+    form.setValue('timezone', timezone);
+    form.setValue('country', countryOfTimezone(timezone) ?? form.values.country);
+  }
+
   return (
-    <Welcome title={t('auth.setup.title')} hint={t('auth.setup.hint')}>
+    <>
       <TextField label={t('auth.companyName')} icon="domain" kind="name" {...form.field('name')} />
-      <TimezoneField {...form.field('timezone')} />
+      <TimezoneField {...form.field('timezone')} onChange={chooseTimezone} />
+      <CountryField {...form.field('country')} />
       <TextField
         label={t('auth.setup.yourName')}
         icon="account-outline"
@@ -69,6 +71,20 @@ export default function SetUpCompany({ route }) {
       />
       <ErrorMessage error={form.error} />
       <Button label={t('auth.setup.submit')} busy={form.isSubmitting} onPress={form.submit} />
-    </Welcome>
+    </>
+  );
+}
+
+/** Where the one-time link that the server prints leads. */
+export default function SetUpCompany() {
+  const { t } = useTranslation();
+  return (
+    <OneTimeLink
+      url="/setup/link"
+      title={t('auth.setup.title')}
+      hint={t('auth.setup.hint')}
+      expiredHint={t('auth.setup.expiredHint')}
+      Form={CompanyForm}
+    />
   );
 }

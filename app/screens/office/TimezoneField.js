@@ -1,10 +1,11 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { timezoneNames } from '../../../rules/time';
 import SelectField from '../../components/form/SelectField';
-
-const OPTIONS = timezoneNames().map((name) => ({ value: name, label: name.replaceAll('_', ' ') }));
+import { timezoneOptions } from './timezoneOptions';
 
 export default function TimezoneField(field) {
-  const { t } = useTranslation();
-  return <SelectField label={t('auth.timezone')} icon="earth" options={OPTIONS} {...field} />;
+  const { t, i18n } = useTranslation();
+  const [first] = useState(field.value);
+  const options = useMemo(() => timezoneOptions(i18n.language, first), [i18n.language, first]);
+  return <SelectField label={t('auth.timezone')} icon="earth" options={options} {...field} />;
 }

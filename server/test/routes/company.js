@@ -2,6 +2,10 @@ import { firmDetails } from '../../../testing/firm.js';
 import { forAnyone, forOperators } from '../outcomes.js';
 
 export default {
+  'POST /setup/link': {
+    outcomes: forAnyone(200),
+    sample: async ({ server }) => ({ body: { token: await server.newSetupToken() } }),
+  },
   'POST /setup': {
     outcomes: forAnyone(201),
     sample: async ({ server }) => ({

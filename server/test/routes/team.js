@@ -31,6 +31,10 @@ export default {
     outcomes: { ...forOperators(200), outsider: 'not_found' },
     sample: onNewMember(),
   },
+  'GET /members/:id/links-made': {
+    outcomes: { ...forOperators(200), outsider: 'not_found' },
+    sample: onNewMember(),
+  },
   'POST /members/:id/link': {
     outcomes: { ...forOperators(201), outsider: 'not_found' },
     sample: onNewMember(),

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../../rules/access';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import { useTeamCalls } from '../../../services/team.service';
+import EndingLinks from './EndingLinks';
 import useUnfinishedRides from './rides/useUnfinishedRides';
 
 /** Asks before the `action`, which is enable, disable or remove. */
@@ -17,6 +19,8 @@ export default function AccessDialog({ action, member, onClose }) {
       confirmLabel={t(`team.access.${action}.confirm`)}
       onConfirm={() => (action === 'remove' ? remove(member) : change(member, { active }))}
       onClose={onClose}
-    />
+    >
+      {may(member, 'manageTeam') && <EndingLinks operator={member} />}
+    </ConfirmDialog>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canDrive } from '../../../../rules/access';
+import { canDrive, may } from '../../../../rules/access';
 import { check } from '../../../../rules/input/check';
 import { memberChangeInput } from '../../../../rules/input/member';
 import AppText from '../../../components/AppText';
@@ -9,6 +9,7 @@ import FormDialog from '../../../components/form/FormDialog';
 import useForm from '../../../components/form/useForm';
 import { useMember } from '../../../services/account.service';
 import { useTeamCalls } from '../../../services/team.service';
+import EndingLinks from './EndingLinks';
 import MemberFields from './MemberFields';
 import useUnfinishedRides from './rides/useUnfinishedRides';
 
@@ -35,6 +36,9 @@ export default function EditMemberDialog({ member, onClose }) {
           {warning}
         </AppText>
       ))}
+      {may(member, 'manageTeam') && form.values.role !== 'operator' && (
+        <EndingLinks operator={member} />
+      )}
     </FormDialog>
   );
 }

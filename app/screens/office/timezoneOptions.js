@@ -1,0 +1,44 @@
+import moment from 'moment-timezone';
+import { line } from '../../../locales/formats.js';
+
+const YEAR = new Date().getFullYear();
+const SEASONS = [Date.UTC(YEAR, 0), Date.UTC(YEAR, 6)];
+
+const unique = (items) => [...new Set(items)];
+
+/** As people say it: "Pacific Time". A browser may not know the newest zones. */
+function spokenName(timeZone, language) {
+  try {
+    return new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'longGeneric' })
+      .formatToParts()
+      .find(({ type }) => type === 'timeZoneName').value;
+  } catch {
+    return '';
+  }
+}
+
+function optionOf(zone, language) {
+  const letters = unique(SEASONS.map((time) => zone.abbr(time))).filter((abbr) => /^\w/.test(abbr));
+  const names = unique([language, 'en']).map((tag) => spokenName(zone.name, tag));
+  return {
+    value: zone.name,
+    label: zone.name.replaceAll('_', ' '),
+    hint: line(names[0], letters.join(', ')),
+    otherNames: [...names, ...letters],
+  };
+}
+
+/**
+ * The zones of real places, the most populous first. Names like "EST", which has no summer time, are
+ * left out unless one is `chosen` already.
+ */
+export const timezoneOptions = (language, chosen) =>
+  unique([
+    ...moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)),
+    'UTC',
+    chosen,
+  ])
+    .map((name) => moment.tz.zone(name))
+    .filter(Boolean)
+    .sort((a, b) => b.population - a.population || b.countries().length - a.countries().length)
+    .map((zone) => optionOf(zone, language));

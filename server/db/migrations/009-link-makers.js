@@ -1,0 +1,2 @@
+export const up = ({ schema }, { text }) =>
+  schema.alterTable('links').addColumn('madeBy', text).execute();
