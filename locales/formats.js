@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import 'moment/locale/es.js';
 import { shorten } from '../rules/text.js';
+import { writtenPhone } from '../rules/phoneText.js';
 import { dayOf } from '../rules/time.js';
 
 // Loading a moment locale also selects it.
@@ -22,8 +23,10 @@ const joinedBy =
 export const line = joinedBy(' · ');
 export const fromTo = joinedBy(' → ');
 
+export const vehicleOf = ({ car, vehicleType }) => line(car?.name, vehicleType, car?.plate);
+
 /** Times and ride values in words, for one reader, in the company's zone. */
-export function createFormats({ t, language, hour12, timezone }) {
+export function createFormats({ t, language, hour12, timezone, country }) {
   const zoned = (time, pattern) =>
     moment.tz(new Date(time), timezone).locale(language).format(pattern);
   const calendar = (day, key) => moment.utc(day).locale(language).format(t(key));
@@ -74,6 +77,7 @@ export function createFormats({ t, language, hour12, timezone }) {
     clock: (hoursMinutes) => moment.utc(hoursMinutes, 'HH:mm').format(timePattern),
     longDay: (isoDay) => calendar(isoDay, 'ride.format.longDay'),
     fullDate: (instant) => zoned(instant, 'll'),
+    phone: (text) => writtenPhone(text, country),
     zone: (instant) => zoned(instant, 'z'),
   };
 }

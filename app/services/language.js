@@ -19,8 +19,8 @@ export const languageTagFor = (preferences) =>
 export const i18n = createInstance({ ...i18nOptions, lng: deviceLanguage });
 i18n.use(initReactI18next).init();
 
-const formatsFor = lruMemoize((language, timezone) =>
-  createFormats({ t: i18n.getFixedT(language), language, hour12, timezone }),
+const formatsFor = lruMemoize((language, timezone, country) =>
+  createFormats({ t: i18n.getFixedT(language), language, hour12, timezone, country }),
 );
 
 /** Times and ride values in the member's language, the device's clock and the company's zone. */
@@ -29,6 +29,7 @@ export function useFormats() {
   return formatsFor(
     language,
     useSelector((state) => selectCompany(state)?.timezone),
+    useSelector((state) => selectCompany(state)?.country),
   );
 }
 

@@ -45,7 +45,7 @@ export default function MyTrips({ route, navigation }) {
         getItemType={(row) => typeof row}
         maintainVisibleContentPosition={NO_ANCHOR}
         onEndReached={loadMore}
-        ListHeaderComponent={active && <ActiveTrip ride={active} />}
+        ListHeaderComponent={active && <ActiveTrip key={active.id} ride={active} />}
         ListEmptyComponent={active ? null : nothing}
       />
     </Screen>

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { dayOf } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import NextStatusButton from '../../../components/NextStatusButton';
 import OfficeNews from '../../../components/OfficeNews';
 import RouteStops from '../../../components/RouteStops';
-import Row from '../../../components/Row';
 import Touch from '../../../components/Touch';
 import UnsentMark from '../../../components/UnsentMark';
 import WaitClock from '../../../components/WaitClock';
@@ -16,8 +14,12 @@ import { colors, space } from '../../../constants/theme';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
+import FlightLink from '../../ride/detail/FlightLink';
+import Notes from '../../ride/detail/Notes';
 import OpenReport from '../../ride/detail/OpenReport';
+import TripButtons from './TripButtons';
 import TripHeadline from './TripHeadline';
+import Vehicle from './Vehicle';
 
 /** The pinned card, from which a whole trip can be driven. */
 export default function ActiveTrip({ ride }) {
@@ -26,39 +28,29 @@ export default function ActiveTrip({ ride }) {
   const formats = useFormats();
   const day = dayOf(ride.pickupAt, useCompany().timezone);
   const isToday = day === useToday();
-  const open = (screen) => () => navigation.navigate(screen, { id: ride.id });
+  const open = () => navigation.navigate('TripDetail', { id: ride.id });
 
   return (
     <Card style={styles.card}>
-      <Touch onPress={open('TripDetail')} style={styles.summary}>
+      <Touch onPress={open} style={styles.summary}>
         {!isToday && (
           <AppText variant="label" tone="amber">
             {formats.longDay(day)}
           </AppText>
         )}
         <TripHeadline ride={ride} />
+        <Vehicle ride={ride} />
         <WaitClock ride={ride} />
         <OfficeNews ride={ride} />
         {ride.report && <OpenReport ride={ride} />}
       </Touch>
-      <RouteStops key={ride.id} ride={ride} isBrief />
-      <Row wrap>
-        <Button
-          kind="outline"
-          icon="card-text-outline"
-          label={t('trips.showSign')}
-          onPress={open('PickupSign')}
-          style={styles.action}
-        />
-        <Button
-          kind="outline"
-          icon="text-box-outline"
-          label={t('trips.details')}
-          onPress={open('TripDetail')}
-          style={styles.action}
-        />
-      </Row>
-      <NextStatusButton ride={ride} />
+      <FlightLink ride={ride} />
+      <RouteStops ride={ride} isBrief />
+      <Notes text={ride.passengerNotes} isBrief />
+      <TripButtons ride={ride} />
+      <View style={styles.inSight}>
+        <NextStatusButton ride={ride} />
+      </View>
       <UnsentMark ride={ride} />
     </Card>
   );
@@ -66,6 +58,7 @@ export default function ActiveTrip({ ride }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.medium, borderColor: colors.amber },
-  action: { flexGrow: 1, paddingHorizontal: space.small },
+  // On a small phone the card is taller than the screen.
+  inSight: Platform.select({ web: { position: 'sticky', bottom: space.small }, default: {} }),
   summary: { gap: space.tight },
 });

@@ -28,7 +28,11 @@ export default function TripHeadline({ ride }) {
         {inPlace(ride.passengerName)}
         <AppText variant="small" tone="muted">
           {' · '}
-          {line(t('ride.passengers', { count: ride.passengerCount }), ride.flightNumber)}
+          {line(
+            t('ride.passengers', { count: ride.passengerCount }),
+            ride.bags !== null && t('ride.bags', { count: ride.bags }),
+            ride.flightNumber,
+          )}
         </AppText>
       </AppText>
     </>

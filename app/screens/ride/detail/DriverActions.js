@@ -12,6 +12,7 @@ import { radius, space } from '../../../constants/theme';
 import { useCompany } from '../../../services/account.service';
 import ReportDialog from './ReportDialog';
 import useDialer from './useDialer';
+import usePassengerContact from './usePassengerContact';
 
 export default function DriverActions({ ride }) {
   const { t } = useTranslation();
@@ -19,16 +20,17 @@ export default function DriverActions({ ride }) {
   const { dispatchPhone } = useCompany();
   const dialer = useDialer();
   const [isReporting, setIsReporting] = useState(false);
-  const passengerPhone = ride.passengerPhone || ride.customerPhone;
+  const contact = usePassengerContact(ride);
 
   const actions = [
-    passengerPhone
-      ? {
-          icon: 'phone',
-          label: t('detail.callPassenger'),
-          onPress: () => dialer.run(passengerPhone),
-        }
+    contact.phone
+      ? { icon: 'phone', label: t('detail.callPassenger'), onPress: contact.call }
       : { icon: 'phone-off', label: t('detail.noPassengerPhone') },
+    contact.phone && {
+      icon: 'message-text-outline',
+      label: t('trips.text'),
+      onPress: contact.text,
+    },
     {
       icon: 'card-text-outline',
       label: t('trips.showSign'),
@@ -48,7 +50,7 @@ export default function DriverActions({ ride }) {
 
   return (
     <>
-      <ErrorMessage error={dialer.error} />
+      <ErrorMessage error={contact.error ?? dialer.error} />
       <UnsentMark ride={ride} />
       <View style={styles.actions}>
         {actions.map(({ icon, label, onPress }) => (

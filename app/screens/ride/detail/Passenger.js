@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { line } from '../../../../locales/formats';
-import AppText from '../../../components/AppText';
-import Callout from '../../../components/Callout';
+import { line, vehicleOf } from '../../../../locales/formats';
+import { useFormats } from '../../../services/language';
+import FlightLink from './FlightLink';
+import Notes from './Notes';
 import Person from './Person';
 
 export default function Passenger({ ride, forOffice }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const {
     passengerName,
     passengerPhone,
@@ -20,7 +22,7 @@ export default function Passenger({ ride, forOffice }) {
     t('ride.passengers', { count: ride.passengerCount }),
     ride.bags !== null && t('ride.bags', { count: ride.bags }),
     t(`ride.service.${ride.serviceType}`),
-    ride.vehicleType,
+    vehicleOf(ride),
     flightNumber && t('detail.flight', { flightNumber }),
   );
   const sign = signText !== passengerName && t('detail.sign', { signText });
@@ -33,33 +35,23 @@ export default function Passenger({ ride, forOffice }) {
     <>
       <Person
         name={passengerName}
-        details={[facts, sign, forOffice ? passengerPhone : forDriver]}
+        details={[facts, sign, forOffice ? formats.phone(passengerPhone) : forDriver]}
         phone={forOffice && passengerPhone}
       />
-      {passengerNotes ? (
-        <Callout>
-          <AppText selectable>{passengerNotes}</AppText>
-        </Callout>
-      ) : null}
+      <FlightLink ride={ride} />
+      <Notes text={passengerNotes} />
       {forOffice && (
         <Person
           label={line(t('common.customer'), ride.bookedOnline && t('common.bookedOnline'))}
           name={customerName}
           details={[
-            line(customerPhone, ride.customerEmail),
+            line(formats.phone(customerPhone), ride.customerEmail),
             reference && t('ride.reference', { reference }),
           ]}
           phone={customerPhone}
         />
       )}
-      {forOffice && ride.officeNotes ? (
-        <Callout>
-          <AppText variant="caption" tone="muted">
-            {t('form.officeNotes')}
-          </AppText>
-          <AppText selectable>{ride.officeNotes}</AppText>
-        </Callout>
-      ) : null}
+      {forOffice && <Notes label={t('form.officeNotes')} text={ride.officeNotes} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export default function TripSheet({ ride, flush }) {
         {ride.report && <OpenReport ride={ride} canAnswer={forOffice} />}
         {forOffice && <Warnings ride={ride} />}
         <RouteStops ride={ride} />
-        <Passenger ride={ride} withContacts={forOffice} />
+        <Passenger ride={ride} forOffice={forOffice} />
         <Timeline ride={ride} />
         {forOffice && forDriver && <OfficeActions ride={ride} />}
         {forOffice && <DriverContact ride={ride} />}
