@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import 'moment/locale/es.js';
+import { differenceOf } from '../rules/difference.js';
 import { shorten } from '../rules/text.js';
 import { writtenPhone } from '../rules/phoneText.js';
 import { dayOf } from '../rules/time.js';
@@ -8,6 +9,12 @@ import { dayOf } from '../rules/time.js';
 moment.locale('en');
 
 const VALUE_LENGTH = 80;
+const NEWS_LENGTH = 160;
+
+function brief(text, length = VALUE_LENGTH) {
+  const start = shorten(text, length);
+  return start === text ? text : `${start}…`;
+}
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
@@ -59,11 +66,38 @@ export function createFormats({ t, language, hour12, timezone, country }) {
     status: (status) => t(`ride.status.${status}`),
   };
 
-  /** One side of a changed field, briefly. `other` is the other side. */
-  function value(field, shown, other = shown) {
-    const text = shown === null ? '' : (valueFormats[field] ?? String)(shown, other);
-    const brief = shorten(text, VALUE_LENGTH);
-    return brief === text ? text || t('ride.none') : `${brief}…`;
+  /** One side of a changed field in words. `other` is the other side. */
+  const wholeValue = (field, shown, other = shown) =>
+    (shown !== null && (valueFormats[field] ?? String)(shown, other)) || t('ride.none');
+
+  const value = (field, shown, other) => brief(wholeValue(field, shown, other));
+
+  /** Both sides of a changed field, as `differenceOf` gives them. A short value changes as a whole. */
+  function difference(field, from, to, isWhole) {
+    const sides = [wholeValue(field, from, to), wholeValue(field, to, from)];
+    if (sides.some(({ length }) => length > VALUE_LENGTH)) return differenceOf(...sides, isWhole);
+    const [before, after] = sides.map((text) => [{ text, isChanged: true }]);
+    return { from: before, to: after };
+  }
+
+  /** "drop-off now Terminal 8", for a notice or a message. */
+  function news(field, from, to) {
+    const sides = difference(field, from, to);
+    const textOf = (parts) =>
+      brief(
+        parts
+          .map(({ text }) => text)
+          .join('')
+          .trim(),
+        NEWS_LENGTH,
+      );
+    return t('notices.fieldNow', {
+      // Part of a value says little alone, and nothing where words were only taken out.
+      context: sides.to.some(({ isChanged }) => !isChanged) ? 'part' : undefined,
+      field: t(`ride.field.${field}`),
+      value: textOf(sides.to),
+      old: textOf(sides.from),
+    });
   }
 
   return {
@@ -74,6 +108,8 @@ export function createFormats({ t, language, hour12, timezone, country }) {
     timeBeside,
     duration,
     value,
+    difference,
+    news,
     clock: (hoursMinutes) => moment.utc(hoursMinutes, 'HH:mm').format(timePattern),
     longDay: (isoDay) => calendar(isoDay, 'ride.format.longDay'),
     fullDate: (instant) => zoned(instant, 'll'),

@@ -22,6 +22,10 @@ function variantOf(kind, entry, ride) {
   return { context: ride.status === 'cancelled' ? 'cancelled' : context, fields };
 }
 
+const seriesText = ({ series }, t, formats) =>
+  series &&
+  t('messages.series', { count: series.count, when: formats.dateTime(series.lastPickupAt) });
+
 const detailsOf = (ride, t) =>
   LISTED_FIELDS.flatMap((field) =>
     [ride[field]]
@@ -34,11 +38,12 @@ const detailsOf = (ride, t) =>
 export function messageText(kind, { entry, ride, company }, t, formats) {
   const { context, fields } = variantOf(kind, entry, ride);
   const when = formats.dateTime(ride.pickupAt);
+  const earlier = (field) =>
+    kind === 'unseen' ? ride.unseenChanges[field] : entry.changes[field].from;
   const changes = fields.map((field) =>
-    t('notices.fieldNow', {
-      field: t(`ride.field.${field}`),
-      value: field === 'pickupAt' ? when : formats.value(field, ride[field]),
-    }),
+    field === 'pickupAt'
+      ? t('notices.fieldNow', { field: t('ride.field.pickupAt'), value: when })
+      : formats.news(field, earlier(field), ride[field]),
   );
   const values = {
     context,
@@ -48,7 +53,9 @@ export function messageText(kind, { entry, ride, company }, t, formats) {
     pickup: formats.value('pickup', ride.pickup),
     changes: changes.join('; '),
   };
-  const news = t(`messages.body.${kind}`, values);
+  const news = [t(`messages.body.${kind}`, values), seriesText(entry, t, formats)]
+    .filter(Boolean)
+    .join(' ');
   const contact = company.dispatchPhone && t('messages.contact', { phone: company.dispatchPhone });
   return {
     text: [`${company.name}:`, news, contact].filter(Boolean).join(' '),

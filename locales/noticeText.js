@@ -1,3 +1,4 @@
+import { onlyTripOf } from '../rules/notices.js';
 import { DRIVER } from '../rules/ride/fields.js';
 import { newsFor } from '../rules/ride/readers.js';
 import { line } from './formats.js';
@@ -16,10 +17,7 @@ const tripLabel = ({ trip }, t) =>
 function changed(entry, t, formats) {
   const news = newsFor(DRIVER, entry.changes).map((field) => {
     const { from, to } = entry.changes[field];
-    return t('notices.fieldNow', {
-      field: t(`ride.field.${field}`),
-      value: formats.value(field, to, from),
-    });
+    return formats.news(field, from, to);
   });
   const title = entry.answer
     ? t(`ride.answered.${entry.answer}`)
@@ -32,8 +30,20 @@ const withPickupTime = (key) => (entry, t, formats) => ({
   body: line(tripLabel(entry, t), entry.answer && t(`ride.answered.${entry.answer}`)),
 });
 
+/** "3 new trips, 1 trip cancelled", for the number of trips with each kind of news. */
+export const countsText = (counts, t) =>
+  Object.entries(counts)
+    .map(([kind, count]) => t(`notices.lot.${kind}`, { count }))
+    .join(', ');
+
 const WRITERS = {
   changed,
+  lot: (entry, t, formats) => ({
+    title: countsText(entry.counts, t),
+    body: t(onlyTripOf(entry) ? 'notices.lot.only' : 'notices.lot.first', {
+      when: formats.dateTime(entry.trip.pickupAt),
+    }),
+  }),
   assigned: withPickupTime('notices.assigned'),
   cancelled: withPickupTime('notices.cancelled'),
   booked: withPickupTime('notices.booked'),

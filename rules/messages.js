@@ -83,7 +83,7 @@ export const unseenSince = (history, upTo) =>
 /** The `{kind, dueAt, expiresAt}` of each message that may follow an entry, among `kinds`. */
 export const messagesFor = (entry, ride, kinds) =>
   kinds
-    .filter((kind) => KINDS[kind].follows(entry, ride))
+    .filter((kind) => (isForDriver(kind) || !entry.quiet) && KINDS[kind].follows(entry, ride))
     .map((kind) => {
       const { delayMs = 0, lifetimeMs = DAY, since } = KINDS[kind];
       const dueAt = Date.parse(entry.receivedAt) + delayMs;

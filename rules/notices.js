@@ -5,7 +5,7 @@ import { newsFor } from './ride/readers.js';
 import { isFinished } from './status.js';
 import { MINUTE } from './time.js';
 
-function driverNotices({ driverBefore, driverAfter, changes = {}, answer, trip }) {
+function noticesOfChange({ driverBefore, driverAfter, changes = {}, answer, trip }) {
   const lost = { to: driverBefore, kind: 'unassigned' };
   const gained = { to: driverAfter, kind: 'assigned' };
   const handedOver = driverBefore !== driverAfter;
@@ -20,13 +20,42 @@ function driverNotices({ driverBefore, driverAfter, changes = {}, answer, trip }
     : [];
 }
 
+/** What a log entry means for the ride's driver and former driver, as a list of `{to, kind}`. */
+export const driverNewsOf = (entry) =>
+  entry.reservationId ? noticesOfChange(entry).filter(({ to }) => to) : [];
+
+/**
+ * The entries that close a lot, which is one act on many rides: one for each driver, with the
+ * `counts` of each kind of news and the earliest `trip`.
+ */
+export function summariesOf(entries) {
+  const byDriver = {};
+  for (const entry of entries) {
+    const { reservationId: id, trip, byMemberId } = entry;
+    for (const { to, kind } of driverNewsOf(entry)) {
+      const summary = (byDriver[to] ??= { kind: 'lot', driverAfter: to, byMemberId, counts: {} });
+      summary.counts[kind] = (summary.counts[kind] ?? 0) + 1;
+      if (!summary.trip || trip.pickupAt < summary.trip.pickupAt)
+        summary.trip = { id, number: trip.number, pickupAt: trip.pickupAt };
+    }
+  }
+  return Object.values(byDriver);
+}
+
+/** The id of the trip, where a lot had only one for its driver. */
+export const onlyTripOf = ({ counts, trip }) =>
+  Object.values(counts).reduce((sum, count) => sum + count) === 1 ? trip.id : null;
+
+/** All the entries of a lot share one notice. */
+export const noticeIdOf = ({ lot, seq }, kind, epoch) => lot ?? `${epoch}.${seq}.${kind}`;
+
 /** Who is told of a log entry, and of what: a list of `{to, kind}`, to OFFICE or a driver's id. */
 export function noticesFor(entry) {
-  if (!entry.reservationId) return [];
+  if (entry.lot) return entry.kind === 'lot' ? [{ to: entry.driverAfter, kind: 'lot' }] : [];
   if (entry.kind === 'tapped') return [{ to: OFFICE, kind: 'status' }];
   if (entry.kind === 'reported') return [{ to: OFFICE, kind: 'report' }];
   if (entry.online) return [{ to: OFFICE, kind: 'booked' }];
-  return driverNotices(entry).filter(({ to }) => to);
+  return driverNewsOf(entry);
 }
 
 /**
@@ -35,7 +64,8 @@ export function noticesFor(entry) {
  */
 export function isNoticeFor(member, { to, kind }, ride) {
   if (to === OFFICE) return isOffice(member);
-  return to === member.id && (kind === 'unassigned') === (ride.driverId !== member.id);
+  if (to !== member.id) return false;
+  return kind === 'lot' || (kind === 'unassigned') === (ride.driverId !== member.id);
 }
 
 /** Whether any of these fields still has the value that a log entry gave it. */

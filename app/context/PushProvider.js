@@ -13,9 +13,10 @@ const SIGN = 'PickupSign';
 
 const screenOf = (navigation) => navigation.isReady() && navigation.getCurrentRoute()?.name;
 
-function openNotice(navigation, { reservationId: id, number }) {
+function openNotice(navigation, { reservationId: id, number, kind }) {
   if (id) navigation.navigate('TripDetail', { id, number });
-  else navigation.navigate('Tabs', { screen: 'Rides' }, { pop: true });
+  else
+    navigation.navigate('Tabs', { screen: kind === 'burst' ? 'Rides' : 'MyTrips' }, { pop: true });
 }
 
 /** Runs a PushService for as long as someone is signed in. It goes around the root navigator. */

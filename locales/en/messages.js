@@ -19,6 +19,7 @@ export default {
     unseen_changed: 'Trip #{{number}} has changed: {{changes}}. Please open it in the app.',
     unseen_cancelled: 'Trip #{{number}} on {{when}} is cancelled. Please open it in the app.',
   },
+  series: 'This covers {{count}} rides, the last on {{when}}.',
   contact: 'Questions? Call {{phone}}.',
   title: 'Email and text notices',
   intro:

@@ -19,6 +19,7 @@ export default {
     unseen_changed: 'El viaje #{{number}} ha cambiado: {{changes}}. Ábrelo en la app.',
     unseen_cancelled: 'El viaje #{{number}} del {{when}} fue cancelado. Ábrelo en la app.',
   },
+  series: 'Esto abarca {{count}} viajes; el último es el {{when}}.',
   contact: '¿Dudas? Teléfono: {{phone}}.',
   title: 'Avisos por correo y SMS',
   intro:

@@ -1,7 +1,7 @@
 import { createFormats } from '../../locales/formats.js';
 import { noticeText } from '../../locales/noticeText.js';
 import { isOffice, mayReadRide } from '../../rules/access.js';
-import { isNoticeFor, noticesFor } from '../../rules/notices.js';
+import { isNoticeFor, noticeIdOf, noticesFor, onlyTripOf } from '../../rules/notices.js';
 import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { cursorFor, seqOf } from './cursor.js';
 
@@ -12,9 +12,9 @@ export function noticesOf(entry, ride, { member, company, head, locale }) {
   return noticesFor(entry)
     .filter((notice) => isNoticeFor(member, notice, ride))
     .map(({ kind }) => ({
-      id: `${head.epoch}.${entry.seq}.${kind}`,
+      id: noticeIdOf(entry, kind, head.epoch),
       kind,
-      reservationId: entry.reservationId,
+      reservationId: entry.reservationId ?? onlyTripOf(entry),
       number: entry.trip.number,
       byMemberId: entry.byMemberId,
       at: entry.receivedAt,
@@ -52,6 +52,7 @@ export function frameOf(page, after, reader) {
     if (entry.seq <= after) continue;
     if (!entry.reservationId) {
       for (const subject of refetchesOf(entry, member)) refetch.add(subject);
+      notices.push(...noticesOf(entry, null, reader));
     } else if (concerns(member, entry)) {
       const ride = page.rides.get(entry.reservationId);
       named.add(ride);

@@ -65,7 +65,7 @@ export function createPushChannel({ db, settings, now }) {
     const { signInId, notice, to, entry } = item.data;
     const device = await findDevice(db, signInId, toInstant(now()));
     if (!device || item.isExpired) return;
-    const ride = entry && (await findRide(db, item.companyId, entry.reservationId));
+    const ride = entry?.reservationId && (await findRide(db, item.companyId, entry.reservationId));
     if (!isNoticeFor(memberOf(device), { to, kind: notice.kind }, ride)) return;
     // A retry can land after newer news, which it must not contradict.
     if (item.attempts > 1 && !stillHolds(notice.kind, entry, ride)) return;
