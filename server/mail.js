@@ -1,5 +1,17 @@
 import { unescape } from 'node:querystring';
 import { createTransport } from 'nodemailer';
+import { SECOND } from '../rules/time.js';
+import { within } from './timeLimit.js';
+
+const SILENCE_MS = 10 * SECOND;
+const SEND_WITHIN_MS = 25 * SECOND;
+
+const TIME_LIMITS = {
+  dnsTimeout: SILENCE_MS,
+  connectionTimeout: SILENCE_MS,
+  greetingTimeout: SILENCE_MS,
+  socketTimeout: SILENCE_MS,
+};
 
 /** Most mail providers only send as the address that signed in. */
 function usualSender({ SMTP_URL, PUBLIC_URL }) {
@@ -12,6 +24,6 @@ function usualSender({ SMTP_URL, PUBLIC_URL }) {
 export function createMail(settings) {
   if (!settings.SMTP_URL) return null;
   const from = settings.MAIL_FROM || usualSender(settings);
-  const transport = createTransport(settings.SMTP_URL, { from });
-  return { send: (message) => transport.sendMail(message) };
+  const transport = createTransport({ ...TIME_LIMITS, url: settings.SMTP_URL }, { from });
+  return { send: (message) => within(SEND_WITHIN_MS, transport.sendMail(message)) };
 }

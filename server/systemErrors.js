@@ -17,6 +17,7 @@ const PLAIN_CAUSES = [
   [/^(ENOTFOUND|EAI_AGAIN|EDNS)$/, 'The host name was not found.'],
   [/^(ECONNREFUSED|EHOSTUNREACH|ENETUNREACH|ETIMEDOUT)$/, 'Nothing answers at that address.'],
   [/^(ECONNRESET|EPIPE|ECONNECTION)$/, 'The connection was lost.'],
+  [/^(OUT_OF_TIME|57014|25P03)$/, 'It took too long, and was given up.'],
   [/^57P0[123]$/, 'PostgreSQL is stopping or starting.'],
   [/^(28P01|28000|EAUTH)$/, 'The user name or password was refused.'],
   [/^3D000$/, 'PostgreSQL has no database of that name.'],

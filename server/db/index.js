@@ -1,16 +1,10 @@
 import { appliedMigrations, migrate } from './migrate.js';
-import { openPostgres } from './postgres.js';
+import { LONG_STATEMENT_MS, openPostgres } from './postgres.js';
 import { replacePostgres, snapshotPostgres } from './postgresCopies.js';
 import { replaceSqlite, snapshotSqlite } from './sqliteCopies.js';
 import { openInUse } from './sqliteLock.js';
 
-/**
- * Opens and migrates the database. Beside Kysely's `db` it gives `announce(companyId)` and
- * `onAnnouncement(handler)`, by which servers that share a database wake each other, and
- * `outsideVersion()`, which stays the same until another process writes.
- */
-export async function openDatabase({ databaseUrl, dataDirectory }) {
-  const database = databaseUrl ? openPostgres(databaseUrl) : openInUse(dataDirectory);
+async function migrated(database) {
   try {
     // Refuses a newer release's database before anything is written to it.
     await appliedMigrations(database.db);
@@ -20,6 +14,17 @@ export async function openDatabase({ databaseUrl, dataDirectory }) {
     throw error;
   }
   return database;
+}
+
+/**
+ * Opens and migrates the database. Beside Kysely's `db` it gives `announce(companyId)` and
+ * `onAnnouncement(handler)`, by which servers that share a database wake each other, and
+ * `outsideVersion()`, which stays the same until another process writes.
+ */
+export async function openDatabase({ databaseUrl, dataDirectory }) {
+  if (!databaseUrl) return migrated(openInUse(dataDirectory));
+  await (await migrated(openPostgres(databaseUrl, LONG_STATEMENT_MS))).close();
+  return openPostgres(databaseUrl);
 }
 
 /**

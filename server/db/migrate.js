@@ -3,7 +3,10 @@ import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-export const MIGRATIONS = readdirSync(FOLDER).map((file) => file.replace(/\.js$/, ''));
+// Editors and file managers leave files of their own in any folder.
+export const MIGRATIONS = readdirSync(FOLDER)
+  .flatMap((file) => /^(\d{3}-[\w-]+)\.js$/.exec(file)?.[1] ?? [])
+  .sort();
 
 /** `subject` is the database or backup that these migrations made. */
 export function refuseIfNewer(subject, migrations) {
@@ -35,7 +38,6 @@ export async function migrate({ db, schemaWords, isInTransaction }, names = MIGR
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: () => loadMigrations(names, schemaWords) },
-    allowUnorderedMigrations: true,
     disableTransactions: isInTransaction,
   }).migrateToLatest();
   if (error) throw error;

@@ -1,5 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { HOUR, SECOND } from '../../rules/time.js';
+import { batchingTransactions } from './batches.js';
 
 const CHANNEL = 'limo_dispatch';
 const RELISTEN_MS = 1000;
@@ -7,13 +9,20 @@ const RELISTEN_MS = 1000;
 /** The advisory lock that running servers share, and that a restore needs for itself. */
 export const IN_USE_LOCK = 0x4c494d4f;
 
-const TIME_LIMITS = {
-  connectionTimeoutMillis: 10_000,
+/** How long one statement of a migration, backup or restore may take. */
+export const LONG_STATEMENT_MS = HOUR;
+
+const timeLimits = (statementMs) => ({
+  connectionTimeoutMillis: 10 * SECOND,
   keepAlive: true,
-  keepAliveInitialDelayMillis: 10_000,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  statement_timeout: statementMs,
+  // For a connection that has gone silent. Only in pipeline mode does pg then close it.
+  query_timeout: statementMs + SECOND,
+  pipeline: true,
   // A server that freezes or drops off the network must not keep a company locked for the others.
-  idle_in_transaction_session_timeout: 15_000,
-};
+  idle_in_transaction_session_timeout: statementMs,
+});
 
 // A lost connection also fails the query that was using it, which is where it gets reported.
 // A lost announcement costs at most a second, since every server polls the log as well.
@@ -24,12 +33,13 @@ const types = {
     oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
 };
 
-export function openPostgres(connectionString) {
-  const options = { connectionString, types, ...TIME_LIMITS };
+export function openPostgres(connectionString, statementMs = 10 * SECOND) {
+  const options = { connectionString, types, ...timeLimits(statementMs) };
   const pool = new pg.Pool(options)
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool });
+  const db = new Kysely({ dialect });
   let listener;
   let closed = false;
 
@@ -48,7 +58,7 @@ export function openPostgres(connectionString) {
 
   return {
     db,
-    transaction: (work) => db.transaction().execute(work),
+    transaction: batchingTransactions(db, dialect),
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
     // Equal to nothing, since another server may write at any time.

@@ -1,16 +1,15 @@
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
 import { IN_USE } from '../systemErrors.js';
 import { appliedMigrations } from './migrate.js';
-import { IN_USE_LOCK, openPostgres } from './postgres.js';
+import { IN_USE_LOCK, LONG_STATEMENT_MS, openPostgres } from './postgres.js';
 import { tablesMadeBy } from './tables.js';
 
 // By hand, since Kysely won't migrate inside a transaction of its own. Closing rolls it back.
 async function inLongTransaction(databaseUrl, begin, work) {
-  const database = openPostgres(databaseUrl);
+  const database = openPostgres(databaseUrl, LONG_STATEMENT_MS);
   try {
     return await database.db.connection().execute(async (db) => {
       await begin.execute(db);
-      await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
       const result = await work({ ...database, db, isInTransaction: true });
       await sql`commit`.execute(db);
       return result;

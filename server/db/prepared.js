@@ -9,12 +9,6 @@ class Slot {
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /**
- * Where a `db` has a `run(sql, parameters)` here, prepared queries try that first: Kysely spends a
- * dozen promises on each. It returns the rows, or nothing if the query must wait its turn after all.
- */
-export const directRunners = new WeakMap();
-
-/**
  * A hot query, compiled once, for the kind of database that first runs it. `build(db, slots)` puts
  * `slots.name` where a value goes; the result is `(db, values) => rows`.
  */
@@ -24,8 +18,7 @@ export function prepared(build) {
     compiled ??= build(db, slots).compile();
     const { sql, query, queryId } = compiled;
     const parameters = compiled.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
-    const rows = directRunners.get(db)?.(sql, parameters);
-    return rows ?? (await db.executeQuery({ sql, query, queryId, parameters })).rows;
+    return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }
 

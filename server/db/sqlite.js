@@ -12,7 +12,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { directRunners } from './prepared.js';
+import { batchingTransactions } from './batches.js';
 
 const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
 
@@ -42,21 +42,6 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-/** A statement as `(parameters) => rows`. Rows are put together here, which is quicker than in C++. */
-function runnerOf(statement) {
-  if (!statement.reader) return (parameters) => statement.run(parameters) && [];
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  function rowFrom(values) {
-    const row = {};
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-    return row;
-  }
-  return (parameters) => statement.all(parameters).map(rowFrom);
-}
-
 export const schemaWords = { text: 'text', keyedOnly: sql`without rowid` };
 
 export const sqliteFileIn = (dataDirectory) => join(dataDirectory, 'dispatch.sqlite');
@@ -76,7 +61,11 @@ export function openSqlite(dataDirectory) {
   // In kB: room for a large fleet's day.
   sqlite.pragma('cache_size = -12000');
 
-  const statements = new LRUCache({ max: 500, memoMethod: (text) => sqlite.prepare(text) });
+  const statements = new LRUCache({
+    maxSize: 300_000,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod: (text) => sqlite.prepare(text),
+  });
   const database = {
     prepare: (text) => statements.memo(text),
     close: () => sqlite.close(),
@@ -84,36 +73,24 @@ export function openSqlite(dataDirectory) {
       return sqlite.inTransaction;
     },
   };
-  const db = new Kysely({
-    dialect: {
-      createDriver: () => new ImmediateDriver({ database }),
-      createAdapter: () => new TransactionalAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-      createIntrospector: (kysely) => new SqliteIntrospector(kysely),
-    },
-  });
-
-  const runners = new LRUCache({ max: 500, memoMethod: (text) => runnerOf(sqlite.prepare(text)) });
-  const run = (text, parameters) => runners.memo(text)(parameters);
-  // There is one connection, so a query from outside a transaction waits for that to end.
-  directRunners.set(db, (text, parameters) =>
-    sqlite.inTransaction ? null : run(text, parameters),
-  );
+  const dialect = {
+    createDriver: () => new ImmediateDriver({ database }),
+    createAdapter: () => new TransactionalAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (kysely) => new SqliteIntrospector(kysely),
+  };
+  const db = new Kysely({ dialect });
 
   // Read once for all the requests that have arrived by one turn of the event loop.
   let version = null;
   function outsideVersion() {
     if (version === null) setImmediate(() => (version = null));
-    return (version ??= run('pragma data_version', [])[0].data_version);
+    return (version ??= database.prepare('pragma data_version').get().data_version);
   }
 
   return {
     db,
-    transaction: (work) =>
-      db.transaction().execute((transaction) => {
-        directRunners.set(transaction, run);
-        return work(transaction);
-      }),
+    transaction: batchingTransactions(db, dialect),
     schemaWords,
     outsideVersion,
     announce() {},

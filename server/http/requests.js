@@ -1,4 +1,5 @@
 // How requests are read, before any route sees them.
+import { IncomingMessage } from 'node:http';
 import { parse as parseQuery } from 'node:querystring';
 import { refuse } from '../../rules/refusal.js';
 import { MINUTE } from '../../rules/time.js';
@@ -25,7 +26,25 @@ function clientErrorHandler({ code }, socket) {
   else refuseConnection(socket, refuse('invalid', 'errors.unreadable'));
 }
 
+const LIVE_PATH = /^\/live(\?|$)/;
+
+/**
+ * Node hands the WebSocket library every request with an `Upgrade` header, such as `curl --http2`
+ * sends, and reads no body of theirs. Its `shouldUpgradeCallback` came only after Node 20.
+ */
+class Request extends IncomingMessage {
+  set upgrade(isAsked) {
+    this.asksUpgrade = isAsked;
+  }
+
+  get upgrade() {
+    if (!this.asksUpgrade || this.method !== 'GET') return this.method === 'CONNECT';
+    return LIVE_PATH.test(this.url) && /^websocket$/i.test(this.headers.upgrade);
+  }
+}
+
 export const REQUEST_OPTIONS = {
+  http: { IncomingMessage: Request },
   bodyLimit: MOST_BODY_BYTES,
   requestTimeout: MINUTE,
   routerOptions: { querystringParser },

@@ -1,10 +1,13 @@
-import { columnSlots, prepared } from '../db/prepared.js';
+import { batchedRows } from '../db/batches.js';
+import { prepared } from '../db/prepared.js';
 
 const ENTRY_COLUMNS = ['seq', 'reservationId', 'driverBefore', 'driverAfter', 'data'];
 
-const insert = prepared((db) =>
-  db.insertInto('log').values(columnSlots('companyId', 'previousSeq', ...ENTRY_COLUMNS)),
-);
+const entryRows = batchedRows({
+  table: 'log',
+  keyOf: ({ seq }) => seq,
+  store: (db, rows) => db.insertInto('log').values(rows).execute(),
+});
 
 export function insertEntry(db, companyId, entry) {
   const {
@@ -15,7 +18,7 @@ export function insertEntry(db, companyId, entry) {
     driverAfter = null,
     ...data
   } = entry;
-  return insert(db, {
+  entryRows.put(db, {
     companyId,
     seq,
     previousSeq,

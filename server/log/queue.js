@@ -14,13 +14,20 @@ export function createQueue() {
     putBack: (writes) => others.unshift(...writes),
 
     /** Waits for a turn of the event loop that brings no more writes, so that they share one fsync. */
-    async take() {
+    async gather() {
       let count;
       do {
         count = size();
         await setImmediate();
       } while (size() > count && size() < MOST_WRITES_PER_COMMIT);
-      return [urgent, others].flatMap((writes) => writes.splice(0, MOST_WRITES_PER_COMMIT));
+    },
+
+    /** The next commit's `writes`, and `spare` ones to go on with if it has the time. */
+    take() {
+      const [first, spare] = [urgent, others].map((writes) =>
+        writes.splice(0, MOST_WRITES_PER_COMMIT).filter(({ mayStart }) => mayStart()),
+      );
+      return { writes: first.concat(spare.splice(0, 1)), spare };
     },
   };
 }

@@ -1,111 +1,88 @@
 import { EventEmitter } from 'node:events';
-import { toInstant } from '../../rules/time.js';
-import { companyFrom } from '../rows/companies.js';
-import { prepared } from '../db/prepared.js';
-import { insertEntry } from './entries.js';
+import { SECOND, toInstant } from '../../rules/time.js';
+import { within } from '../timeLimit.js';
 import { createQueue } from './queue.js';
+import { withCompanyLocked } from './transaction.js';
 
 // How long a commit goes on with writes that aren't urgent, and so about how long a tap waits.
-const TURN_MS = 20;
+const TURN_MS = 25;
 
-const lockCounter = prepared((db, $) =>
-  db
-    .updateTable('companies')
-    .set((eb) => ({ seq: eb.ref('seq') }))
-    .where('id', '=', $.companyId)
-    .returningAll(),
-);
+// A write that has waited this long is dropped, so that it can't be stored after it was given up on.
+const START_WITHIN_MS = 25 * SECOND;
+const ANSWER_WITHIN_MS = 28 * SECOND;
 
-const storeCounter = prepared((db, $) =>
-  db.updateTable('companies').set({ seq: $.seq }).where('id', '=', $.companyId),
-);
+const hasTimeFor = (ms) => {
+  const end = performance.now() + ms;
+  return () => performance.now() < end;
+};
 
-/**
- * The one way to change a company's data. Each transaction locks the company's counter row before
- * it reads anything, so commit order is `seq` order on any number of servers.
- */
+/** Writes to a company's data, one commit at a time. Those that wait together share one. */
 export function createLog({ database, now }) {
   const queues = new Map();
-  const commits = new EventEmitter();
-  database.onAnnouncement((companyId) => commits.emit('commit', companyId));
+  const events = new EventEmitter();
+  database.onAnnouncement((companyId) => events.emit('commit', companyId));
 
-  async function runAll(db, companyId, writes, left) {
-    const [companyRow] = await lockCounter(db, { companyId });
-    const page = { entries: [], rides: new Map(), seq: companyRow.seq, more: false };
-    const transaction = {
-      db,
-      company: companyFrom(companyRow),
-      now: toInstant(now()),
-      /** The rides stored so far, by id. */
-      rides: page.rides,
-      /** Adds an entry to the log and returns its `seq`. */
-      async append(details) {
-        page.seq += 1;
-        const entry = {
-          seq: page.seq,
-          at: transaction.now,
-          receivedAt: transaction.now,
-          ...details,
-        };
-        page.entries.push(entry);
-        await insertEntry(db, companyId, entry);
-        return entry.seq;
-      },
-    };
-    const results = [];
-    const endsAt = performance.now() + TURN_MS;
-    const hasTime = () => performance.now() < endsAt;
-    for (const { work } of writes) {
-      results.push(await work(transaction, hasTime));
-      if (results.length === writes.length && left.length > 0 && hasTime())
-        writes.push(left.shift());
+  /** Runs `writes`, and moves to them as many of `spare` as there is time for. */
+  async function runAll(transaction, writes, spare) {
+    const hasTime = hasTimeFor(TURN_MS);
+    for (const { expect } of [...writes, ...spare]) expect?.(transaction);
+    for (const write of writes) {
+      write.result = await write.work(transaction, hasTime);
+      if (write === writes.at(-1) && hasTime()) writes.push(...spare.splice(0, 1));
     }
-    await storeCounter(db, { companyId, seq: page.seq });
-    return { results, companyRow, page };
   }
 
-  /** Commits `writes`, and moves to them as many of `left` as there is time for. */
-  async function commit(companyId, writes, left = []) {
+  async function commit(companyId, writes, spare = []) {
+    const run = (transaction) => runAll(transaction, writes, spare);
+    let reachedCommit = false;
     let written;
     try {
-      await database.transaction(async (db) => {
-        written = await runAll(db, companyId, writes, left);
-      });
+      written = await database.transaction(
+        (db) => withCompanyLocked(db, companyId, toInstant(now()), run),
+        () => (reachedCommit = true),
+      );
     } catch (error) {
+      events.emit('failure', companyId);
       // A COMMIT that failed may yet have gone through, so only earlier failures are run again.
-      if (written || writes.length === 1) for (const { reject } of writes) reject(error);
-      else for (const write of writes) await commit(companyId, [write]);
+      if (reachedCommit || writes.length === 1) for (const { reject } of writes) reject(error);
+      else for (const write of writes) if (write.mayStart()) await commit(companyId, [write]);
       return;
     }
-    writes.forEach(({ resolve }, index) => resolve(written.results[index]));
+    for (const { resolve, result } of writes) resolve(result);
     database.announce(companyId);
     // After the replies, so that their senders can get on while everyone else is told.
-    process.nextTick(() => commits.emit('commit', companyId, written));
+    process.nextTick(() => events.emit('commit', companyId, written));
   }
 
   async function drain(companyId, queue) {
     do {
-      const left = await queue.take();
-      await commit(companyId, left.splice(0, left.findLastIndex(({ urgent }) => urgent) + 2), left);
-      queue.putBack(left);
+      await queue.gather();
+      const { writes, spare } = queue.take();
+      queue.isPrompt = hasTimeFor(SECOND);
+      if (writes.length > 0) await commit(companyId, writes, spare);
+      queue.putBack(spare);
     } while (queue.size() > 0);
     queues.delete(companyId);
   }
 
-  const enqueue = (companyId, work, options) =>
-    new Promise((resolve, reject) => {
-      if (!queues.has(companyId)) {
-        queues.set(companyId, createQueue());
-        drain(companyId, queues.get(companyId));
-      }
-      queues.get(companyId).add({ ...options, work, resolve, reject });
-    });
+  function enqueue(companyId, work, { urgent, expect } = {}) {
+    if (!queues.has(companyId)) {
+      queues.set(companyId, createQueue());
+      drain(companyId, queues.get(companyId));
+    }
+    const mayStart = hasTimeFor(START_WITHIN_MS);
+    const committed = new Promise((resolve, reject) =>
+      queues.get(companyId).add({ work, urgent, expect, mayStart, resolve, reject }),
+    );
+    return within(ANSWER_WITHIN_MS, committed);
+  }
 
   return {
     /**
      * Runs `work({db, company, now, append})` and resolves with its result once that is on disk.
      * `work` may run twice, so it only touches `db`; it refuses by returning, never by throwing.
-     * A write that is `urgent` goes before those that aren't.
+     * Of the options, `urgent` puts it before writes that aren't, and `expect(transaction)` names
+     * the rows that it will read, before any work of its commit runs.
      */
     write: (companyId, work, options) =>
       enqueue(companyId, (transaction) => work(transaction), options),
@@ -134,6 +111,11 @@ export function createLog({ database, now }) {
      * Calls `handler(companyId, {companyRow, page})` after a commit here, with the company as it was
      * before and what was added to its log. One on another server usually calls `handler(companyId)`.
      */
-    onCommit: (handler) => commits.on('commit', handler),
+    onCommit: (handler) => events.on('commit', handler),
+
+    onFailure: (handler) => events.on('failure', handler),
+
+    /** The ids of the companies whose commit has been under way for over a second. */
+    slowCompanies: () => [...queues.keys()].filter((id) => queues.get(id).isPrompt?.() === false),
   };
 }

@@ -6,8 +6,7 @@ import { createGatewayCall, GATEWAY_LEASE_MS } from '../outbox/gateway.js';
 
 export const createEmailCarrier = (mail) => ({
   name: 'email',
-  // Longer than nodemailer waits for a silent mail server.
-  leaseMs: 15 * MINUTE,
+  leaseMs: MINUTE,
   async send(to, { subject, email }) {
     try {
       await mail.send({ to: { address: to }, subject, text: email });

@@ -1,18 +1,22 @@
 import { refuseField } from '../../rules/refusal.js';
-import { columnSlots, prepared } from '../db/prepared.js';
-import { findRide } from '../rows/rides.js';
+import { batchedRows } from '../db/batches.js';
+import { expectRide, findRide } from '../rows/rides.js';
 
-const selectOutcome = prepared((db, $) =>
-  db
-    .selectFrom('outcomes')
-    .select(['reservationId', 'refusal'])
-    .where('memberId', '=', $.memberId)
-    .where('id', '=', $.id),
-);
+const outcomeRows = batchedRows({
+  table: 'outcomes',
+  keyOf: ({ memberId, id }) => memberId + id,
+  select(db, likes) {
+    const ids = likes.map(({ id }) => id);
+    return db.selectFrom('outcomes').selectAll().where('id', 'in', ids).execute();
+  },
+  store: (db, rows) => db.insertInto('outcomes').values(rows).execute(),
+});
 
-const insertOutcome = prepared((db) =>
-  db.insertInto('outcomes').values(columnSlots('memberId', 'id', 'reservationId', 'refusal')),
-);
+/** Has what an action will look for read together with that of the others in its commit. */
+export function expectAction({ db, company }, by, reservationId, { id }) {
+  expectRide(db, company.id, reservationId);
+  if (id) outcomeRows.expect(db, { memberId: by.id, id });
+}
 
 async function repeat({ db, company }, outcome, reservationId) {
   if (outcome.reservationId !== reservationId) return refuseField('id', 'input.idUsed');
@@ -26,11 +30,11 @@ export const onlyOnce = (action) =>
     if (!input.id) return action(transaction, by, reservationId, input);
 
     const key = { memberId: by.id, id: input.id };
-    const [outcome] = await selectOutcome(transaction.db, key);
+    const outcome = await outcomeRows.find(transaction.db, key);
     if (outcome) return repeat(transaction, outcome, reservationId);
 
     const result = await action(transaction, by, reservationId, input);
     const refusal = result.refusal ? JSON.stringify(result.refusal) : null;
-    await insertOutcome(transaction.db, { reservationId, refusal, ...key });
+    outcomeRows.put(transaction.db, { reservationId, refusal, ...key });
     return result;
   };

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { DRIVER, OFFICE } from '../../rules/ride/fields.js';
 import { rideWordsOf } from '../../rules/ride/readers.js';
 import { DAY } from '../../rules/time.js';
+import { batchedRows } from '../db/batches.js';
 import { prepared, preparedForList } from '../db/prepared.js';
 
 /** Days since 1970 in UTC, so that the index outlives a change of the company's zone. */
@@ -24,9 +25,11 @@ export function rideHasTerm(reader, spellings) {
   return [(eb) => eb.or(spellings.map((spelling) => eb.and(spelling.map(has))))];
 }
 
-const insertWords = preparedForList((db, { companyId, day, number }, words) =>
-  db.insertInto('reservationWords').values(words.map((word) => ({ companyId, day, word, number }))),
-);
+const wordRows = batchedRows({
+  table: 'reservationWords',
+  keyOf: (row) => row,
+  store: (db, rows) => db.insertInto('reservationWords').values(rows).execute(),
+});
 
 const deleteWords = preparedForList((db, $, words) =>
   db
@@ -70,11 +73,8 @@ async function dropStale(db, before, ride, words) {
 export async function indexWords({ db, company }, before, ride) {
   const words = rideWordsOf(ride, company.country);
   const kept = new Set(before && (await dropStale(db, before, ride, words)));
-  await insertWords(
-    db,
-    placeOf(ride),
-    words.filter((word) => !kept.has(word)),
-  );
+  const place = placeOf(ride);
+  for (const word of words) if (!kept.has(word)) wordRows.put(db, { ...place, word });
   const forDriver = new Set(rideWordsOf(ride, company.country, DRIVER));
   return words.map((word) => (forDriver.has(word) ? ' ' : OFFICE_ONLY) + word).join('');
 }

@@ -3,8 +3,11 @@ import { after, test } from 'node:test';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { openDatabase } from '../db/index.js';
+import { insertEntry } from '../log/entries.js';
 import { readPage } from '../log/pages.js';
+import { recordChange } from '../log/rideChanges.js';
 import { createLog } from '../log/writer.js';
+import { expectRide, findRide } from '../rows/rides.js';
 import { serverForFile } from './fixture.js';
 
 const databases = [];
@@ -66,8 +69,10 @@ test('a read beside a write never sees what is then undone', async () => {
   const { id } = await newCompany();
   let reading;
   const write = log.write(id, async (transaction) => {
+    const range = { companyId: id, after: 0, upTo: 1 };
     await note('undone')(transaction);
-    reading = readPage(databases[0].db, { companyId: id, after: 0, upTo: 1 });
+    await readPage(transaction.db, range);
+    reading = readPage(databases[0].db, range);
     await setImmediate();
     throw new Error('A fault in the code');
   });
@@ -77,6 +82,7 @@ test('a read beside a write never sees what is then undone', async () => {
 
 const FAILURES = {
   'an SQL error': (db) => db.insertInto('secrets').values({ name: 'signing', value: '' }).execute(),
+  'a row that can’t be stored': (db) => insertEntry(db, null, { seq: 0 }),
   'a thrown error': () => Promise.reject(new Error('A fault in the code')),
 };
 
@@ -103,8 +109,8 @@ for (const [name, fail] of Object.entries(FAILURES)) {
 
 test('writes are never run again after a failed COMMIT, which may have gone through', async () => {
   const { id, stored } = await newCompany();
-  async function loseTheAnswer(work) {
-    await databases[0].transaction(work);
+  async function loseTheAnswer(...steps) {
+    await databases[0].transaction(...steps);
     throw new Error('Connection terminated unexpectedly');
   }
   const database = { ...databases[0], transaction: loseTheAnswer, onAnnouncement() {} };
@@ -136,6 +142,27 @@ test('a tap passes a flood of separate writes', async () => {
   const work = slowly(() => log.write(id, note('tap'), URGENT));
   const flood = upTo(4).map((label) => log.write(id, (transaction) => work(transaction, label)));
   assert.deepEqual(await Promise.all(flood), [1, 2, 4, 5]);
+});
+
+/** A write that adds a letter to a ride's notes. */
+const addLetter = (id, letter) => async (transaction) => {
+  const before = await findRide(transaction.db, transaction.company.id, id);
+  const ride = { ...before, officeNotes: before.officeNotes + letter };
+  await recordChange(transaction, {}, before, { ride, entry: { kind: 'note' } });
+};
+
+test('a write’s own SQL and the rides of its commit see each other’s changes', async () => {
+  const { company, operator } = await server.addFirm();
+  const { id } = await operator.book({ officeNotes: 'Gate-' });
+  const ownSql = ({ db }) =>
+    sql`update reservations set data = replace(data, 'Gate-a', 'Gate-A') where id = ${id}`.execute(
+      db,
+    );
+  const options = { ...URGENT, expect: ({ db }) => expectRide(db, company.id, id) };
+  const works = [addLetter(id, 'a'), addLetter(id, 'b'), ownSql, addLetter(id, 'c')];
+  await Promise.all(works.map((work) => log.write(company.id, work, options)));
+  const { reservations } = await operator.get('/reservations?q=okafor');
+  assert.equal(reservations[0].officeNotes, 'Gate-Abc');
 });
 
 test('each company counts for itself', async () => {
