@@ -4,6 +4,7 @@ import { replaceDatabase } from '../db/index.js';
 import { migrate, refuseIfNewer } from '../db/migrate.js';
 import { tablesMadeBy } from '../db/tables.js';
 import { checkIntact, readBatches, readHeader } from './file.js';
+import { carryNumbersOver, issuedNumbersAt } from './numbers.js';
 
 function compileInsert(db, { table, columns, rows }) {
   const names = sql.join(columns.map((name) => sql.id(name)));
@@ -21,11 +22,16 @@ async function insertBatches(db, batches) {
   }
 }
 
-/** Rebuilds the tables as the backup's release had them, fills them, and migrates from there. */
-export async function restore(place, file) {
+/**
+ * Rebuilds the tables as the backup's release had them, fills them, and migrates from there.
+ * Returns when it was `madeAt`, and the companies whose numbers are `unsure`.
+ */
+export async function restore(place, file, nextNumbers = {}) {
   await checkIntact(file);
   const header = await readHeader(file);
   refuseIfNewer('backup', header.migrations);
+  const issued = await issuedNumbersAt(place);
+  let unsure;
 
   await replaceDatabase(place, async (database) => {
     await migrate(database, header.migrations);
@@ -36,6 +42,7 @@ export async function restore(place, file) {
     await insertBatches(database.db, readBatches(file));
     await migrate(database);
     await renewEpochs(database.db);
+    unsure = await carryNumbersOver(database.db, issued, nextNumbers);
   });
-  return header;
+  return { madeAt: header.madeAt, unsure };
 }

@@ -11,6 +11,15 @@ export async function backUpTo(options, settings, file) {
 
 export async function restoreFrom(options, settings, file) {
   const place = placeFor(options, settings);
-  const { madeAt } = await restore(place, file).catch(failedTo(`restore ${file} to ${place.name}`));
+  const { madeAt, unsure } = await restore(place, file, options).catch(
+    failedTo(`restore ${file} to ${place.name}`),
+  );
   console.log(`Restored ${place.name} to how it was at ${madeAt}.`);
+  for (const { name, lastRide, lastInvoice } of unsure) {
+    console.log(
+      `${name} was in no readable database here, so any numbers that it issued since are unknown. ` +
+        `The last known are ride ${lastRide || 'none'} and invoice ${lastInvoice || 'none'}, and it takes the next. ` +
+        'If later ones went out, restore again with --next-ride and --next-invoice.',
+    );
+  }
 }

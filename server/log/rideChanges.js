@@ -1,3 +1,4 @@
+import { noteRideNumber } from '../rows/numbers.js';
 import { rideRows } from '../rows/rides.js';
 import { madeBy } from './entries.js';
 
@@ -20,6 +21,7 @@ export async function recordChange({ db, append, rides }, by, before, result, wo
   });
   const ride = { ...result.ride, seq };
   rideRows.put(db, words ? { ride, words } : { ride });
+  if (!before) noteRideNumber(db, ride);
   rides.set(id, ride);
   return { refusal: result.refusal, ride };
 }

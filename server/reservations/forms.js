@@ -6,20 +6,13 @@ import { editInput } from '../../rules/input/rideActions.js';
 import { refuse, refuseField } from '../../rules/refusal.js';
 import { bookRide, editRide } from '../../rules/ride/office.js';
 import { fileUnderCustomer } from '../customers/filing.js';
-import { prepared } from '../db/prepared.js';
 import { findMember } from '../rows/members.js';
 import { recordChange } from '../log/rideChanges.js';
+import { lastNumber } from '../rows/numbers.js';
 import { findRide } from '../rows/rides.js';
 import { indexWords } from '../rows/searchWords.js';
 
 const FIRST_NUMBER = 1001;
-
-const selectLastNumber = prepared((db, $) =>
-  db
-    .selectFrom('reservations')
-    .select((eb) => eb.fn.max('number').as('last'))
-    .where('companyId', '=', $.companyId),
-);
 
 async function readForm({ db, company, now }, input, saved) {
   const { value: form, refusal } = checkReservation(input, { now: Date.parse(now), saved });
@@ -47,7 +40,7 @@ export async function createRide(transaction, by, { id, bookedOnline = false }, 
 
   const { form, refusal } = await readForm(transaction, input);
   if (refusal) return { refusal };
-  const [{ last }] = await selectLastNumber(db, { companyId: company.id });
+  const last = await lastNumber(db, company.id, 'reservations');
   const identity = {
     id,
     companyId: company.id,

@@ -30,6 +30,7 @@ import {
   timesAction,
 } from './actions.js';
 import { createRide, updateRide } from './forms.js';
+import { expectAction } from './outcomes.js';
 
 const ACTION_ROUTES = [
   { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
@@ -69,7 +70,8 @@ export default async function rideWriteRoutes(app, { log }) {
       const { id, ...named } = params;
       const input = { ...(schema && parse(schema, body)), ...named };
       const work = (transaction) => action(transaction, caller.member, id, input);
-      const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true }));
+      const expect = (transaction) => expectAction(transaction, caller.member, id, input);
+      const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true, expect }));
       // A repeated tap can arrive after the ride has gone to someone else.
       if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
       return rideFor(readerOf(caller.member), ride);
