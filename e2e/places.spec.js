@@ -53,7 +53,7 @@ test(
   async ({ firm, open }) => {
     const ride = await firm.dispatcher.book({
       driverId: firm.sam.id,
-      pickupAt: '2090-06-20T14:30:00-04:00',
+      pickupAt: '2030-06-20T14:30:00-04:00',
       stops: ['First stop', 'Second stop'],
       dropoff: PLAZA,
       flightNumber: 'DL 47',
@@ -61,7 +61,7 @@ test(
     const page = await open(firm.dispatcher, DESKTOP, `trip/${ride.id}`);
     await expect(page.getByRole('img', { name: 'Map' })).toHaveCount(0);
     await button(page, 'Book again').click();
-    await field(page, 'Pickup date').fill('2090-06-27');
+    await field(page, 'Pickup date').fill('2030-06-27');
     await button(page, 'Save').click();
     await expect(page.getByRole('heading', { name: 'Trip #1002' })).toBeVisible();
     await button(page, 'Return trip').click();
@@ -73,7 +73,7 @@ test(
     expect((await firm.dispatcher.get('/reservations')).reservations).toMatchObject([
       ride,
       {
-        pickupAt: '2090-06-27T18:30:00.000Z',
+        pickupAt: '2030-06-27T18:30:00.000Z',
         pickup,
         stops,
         dropoff: PLAZA,
@@ -81,7 +81,7 @@ test(
         driverId: null,
       },
       {
-        pickupAt: '2090-06-28T01:00:00.000Z',
+        pickupAt: '2030-06-28T01:00:00.000Z',
         pickup: PLAZA,
         stops: stops.toReversed(),
         dropoff: pickup,

@@ -5,7 +5,7 @@ const allRides = async ({ dispatcher }) => (await dispatcher.get('/reservations'
 
 async function fillRide(page) {
   await field(page, 'Customer name').fill('Northgate Capital');
-  await field(page, 'Pickup date').fill('2090-06-20');
+  await field(page, 'Pickup date').fill('2030-06-20');
   await field(page, 'Pickup time').fill('14:30');
   await field(page, 'Pickup address').fill('200 West St');
   await field(page, 'Drop-off address').fill('768 5th Ave');
@@ -39,7 +39,7 @@ test(
     await expect(page.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
     await expect(shown(page, '2:30 PM', { exact: true })).toBeVisible();
     expect(await allRides(firm)).toMatchObject([
-      { pickupAt: '2090-06-20T18:30:00.000Z', status: 'assigned', version: 1 },
+      { pickupAt: '2030-06-20T18:30:00.000Z', status: 'assigned', version: 1 },
     ]);
   },
 );
@@ -54,7 +54,7 @@ test(
       times: 1,
     });
     await button(page, 'Save').click();
-    await expect(shown(page, 'Can’t reach the server')).toBeVisible();
+    await expect(shown(page, 'may have been saved')).toBeVisible();
 
     await field(page, 'Passenger count').fill('4');
     await button(page, 'Save').click();
@@ -73,7 +73,7 @@ test(
     await button(page, 'Vehicle type: Sedan').click();
     await expect(page.getByRole('menuitem').last()).toBeInViewport({ ratio: 0.9 });
     await page.getByRole('menuitem').last().click();
-    await field(page, 'Pickup date').fill('2090-03-12');
+    await field(page, 'Pickup date').fill('2031-03-09');
     await field(page, 'Pickup time').fill('02:30');
     await button(page, 'Save').click();
     await expect(shown(page, 'The clocks skip this time')).toBeVisible();
@@ -113,7 +113,9 @@ test('acceptance check 10: the second of two dispatchers to save gets the stale-
 
   await button(second, 'Save').click();
   await expect(second.getByRole('alert')).toHaveText('This ride was changed by someone else');
-  await expect(shown(second, 'Someone else changed this to: 3')).toBeVisible();
+  await expect(shown(second, 'Kim Reyes')).toBeVisible();
+  await expect(button(second, 'Save')).toBeDisabled();
+  await button(second, 'Keep mine: Passenger count').click();
   await expect(field(second, 'Flight number')).toHaveValue('DL 47');
   await button(second, 'Save').click();
   await expect(shown(second, '5 passengers')).toBeVisible();

@@ -21,9 +21,9 @@ function useMayPresent() {
 /**
  * A centred dialog, open for as long as it is mounted. It is React Native's Modal rather than
  * Paper's, which on web neither holds the keyboard's focus nor closes on Escape. Children scroll,
- * unless they do that themselves (`scrolls={false}`).
+ * unless they do that themselves (`scrolls={false}`). A `notice` stays in sight under them.
  */
-export default function Dialog({ title, actions, onClose, scrolls = true, children }) {
+export default function Dialog({ title, notice, actions, onClose, scrolls = true, children }) {
   const { top, bottom } = useSafeAreaInsets();
   // A browser's Back or a tapped notification changes the screen under an open dialog.
   const isFocused = useIsFocused();
@@ -50,6 +50,7 @@ export default function Dialog({ title, actions, onClose, scrolls = true, childr
           ) : (
             children
           )}
+          {notice}
           <Row wrap style={styles.actions}>
             {actions}
           </Row>

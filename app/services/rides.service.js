@@ -5,6 +5,7 @@ import { selectIsOffline } from '../store/connection';
 import { listKeyOf, selectList } from '../store/lists';
 import { selectRide } from '../store/shownRides';
 import { useClient } from './client';
+import { unlessMissing } from './latest';
 
 const OFFLINE = { code: 'unreachable' };
 
@@ -46,7 +47,7 @@ export function useRideCalls() {
       request({ method, url: `/reservations${path}`, data, returnsRide: true });
     return {
       create: (form) => call('POST', '', form),
-      reload: ({ id }) => call('GET', `/${id}`),
+      find: (id) => call('GET', `/${id}`).catch(unlessMissing),
       edit: (ride, changes) => call('PUT', `/${ride.id}`, { ...ride, ...changes }),
       setStatus: ({ id, version }, status, at) =>
         call('POST', `/${id}/status`, { status, at, version }),

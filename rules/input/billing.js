@@ -103,6 +103,8 @@ export const ratesInput = v.object({
   invoiceNote: v.optional(field.text(LIMITS.notes)),
 });
 
+export const ratesChangeInput = v.partial(ratesInput);
+
 export const priceInput = v.object({ total: v.nullable(amount), currency: v.nullish(currency) });
 
 const line = v.object({
@@ -117,6 +119,7 @@ export const sumsInput = v.object({ taxPercent, lines: v.array(v.pick(line, ['am
 export const invoiceInput = v.object({
   id: v.nullish(field.uuid),
   customerId: field.id,
+  currency: v.nullish(currency),
   taxPercent: v.nullish(taxPercent),
   lines: v.pipe(
     field.list(line, LIMITS.invoiceLines),

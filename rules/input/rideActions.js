@@ -10,6 +10,7 @@ export const newRideInput = v.object({ id: v.nullish(field.uuid) });
 
 export const editInput = v.object({
   version: field.version,
+  keepSign: v.nullish(v.boolean(), false),
   handoverAddress: v.nullish(field.address),
 });
 

@@ -49,9 +49,15 @@ export function bookRide(form, identity, { by, now }) {
 }
 
 /** `handoverAddress` counts only where an earlier driver has the passenger, and stays if left out. */
-export function editRide(ride, { handoverAddress = ride.handoverAddress, ...form }, context) {
+export function editRide(
+  ride,
+  { handoverAddress = ride.handoverAddress, keepSign, ...form },
+  context,
+) {
   const signFollows =
-    form.signText === ride.signText && ride.signText === signTextFor(ride.passengerName);
+    !keepSign &&
+    form.signText === ride.signText &&
+    ride.signText === signTextFor(ride.passengerName);
   const edited = {
     ...ride,
     ...form,

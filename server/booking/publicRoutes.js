@@ -58,7 +58,7 @@ export default async function bookingRoutes(app, { db, log, now }) {
     const id = parse(newRideInput, request.body).id ?? randomUUID();
     // Before the checks, which a request that got through a minute ago may no longer pass.
     const earlier = await findRide(db, companyId, id);
-    if (earlier?.bookedOnline) return { number: earlier.number };
+    if (earlier?.bookedOnline) return { number: earlier.number, repeated: true };
     if (earlier) throw new Refused(refuseField('id', 'input.idUsed'));
 
     const { quoted, ...form } = accepted(checkBooking(request.body, rates, now())).value;
@@ -72,6 +72,6 @@ export default async function bookingRoutes(app, { db, log, now }) {
     const { vehicleType } = vehicleOf(rates, form) ?? form;
     const work = (transaction) => bookOnline(transaction, id, { ...form, vehicleType }, price);
     const { ride, repeated } = accepted(await log.write(companyId, work));
-    return reply.code(repeated ? 200 : 201).send({ number: ride.number });
+    return reply.code(repeated ? 200 : 201).send({ number: ride.number, repeated });
   });
 }

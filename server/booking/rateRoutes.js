@@ -1,4 +1,4 @@
-import { priceInput, ratesInput } from '../../rules/input/billing.js';
+import { priceInput, ratesChangeInput } from '../../rules/input/billing.js';
 import { refuse } from '../../rules/refusal.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
@@ -13,7 +13,7 @@ export default async function rateRoutes(app, { db, log }) {
   app.get('/rates', needs('manageBilling'), ({ caller }) => ratesOf(db, caller.company.id));
 
   app.put('/rates', needs('manageCompany'), async ({ caller, body }) => {
-    const changes = parse(ratesInput, body);
+    const changes = parse(ratesChangeInput, body);
     return log.write(caller.company.id, (transaction) => changeRates(transaction, changes));
   });
 

@@ -1,6 +1,6 @@
 // Each function runs inside `log.write`, and adds nothing to the log, which feeds drivers.
 import { totalsOf, tripTimesOf } from '../../rules/billing/invoice.js';
-import { refuseField, refuseFields } from '../../rules/refusal.js';
+import { refuse, refuseField, refuseFields } from '../../rules/refusal.js';
 import { ratesOf } from '../booking/rates.js';
 import { customerOfRide, findCustomer } from '../customers/customers.js';
 import { findRide } from '../rows/rides.js';
@@ -48,6 +48,8 @@ export async function issueInvoice(transaction, input) {
   if (refusal) return { refusal };
 
   const rates = await ratesOf(db, company.id);
+  if (input.currency && input.currency !== rates.currency)
+    return refuse('stale_version', 'saving.otherCurrency', { currency: rates.currency });
   const totals = totalsOf(lines, input.taxPercent ?? rates.taxPercent);
   const { name, timezone, country, dispatchPhone } = company;
   const invoice = {

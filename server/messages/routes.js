@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+import { check } from '../../rules/input/check.js';
 import { refuseField } from '../../rules/refusal.js';
 import { MESSAGE_CHANNELS } from '../../rules/messages.js';
 import { needs } from '../http/guard.js';
-import { parse, Refused } from '../http/refusals.js';
+import { accepted, parse } from '../http/refusals.js';
 import { startReading, stopReading } from '../outbox/reader.js';
 import { createEmailCarrier, createTextCarrier } from './carriers.js';
 import { createMessageChannel } from './channel.js';
@@ -22,18 +24,34 @@ export default async function messageRoutes(app, services) {
     findSettings(db, caller.company.id),
   );
 
-  app.put('/message-settings', needs('manageCompany'), async ({ caller: { company }, body }) => {
-    const settings = parse(settingsInput, body);
+  async function change({ db, company }, input) {
+    const { value: settings, refusal } = check(settingsInput, input);
+    if (refusal) return { refusal };
     const isOn = (channel) => settings[channel].length > 0;
     const missing = MESSAGE_CHANNELS.find((channel) => isOn(channel) && !carriers[channel]);
-    if (missing) throw new Refused(refuseField(missing, `messages.notSetUp.${missing}`));
+    if (missing) return refuseField(missing, `messages.notSetUp.${missing}`);
 
-    await log.write(company.id, async (transaction) => {
-      await storeSettings(transaction.db, company.id, settings);
-      for (const channel of MESSAGE_CHANNELS) {
-        await (isOn(channel) ? startReading : stopReading)(transaction.db, channel, company.id);
-      }
-    });
+    await storeSettings(db, company.id, settings);
+    for (const channel of MESSAGE_CHANNELS)
+      await (isOn(channel) ? startReading : stopReading)(db, channel, company.id);
     return settings;
-  });
+  }
+
+  /** A channel whose carrier has been taken away since counts as off. */
+  async function changeSome(transaction, changes) {
+    const settings = await findSettings(transaction.db, transaction.company.id);
+    for (const channel of MESSAGE_CHANNELS) if (!carriers[channel]) settings[channel] = [];
+    return change(transaction, { ...settings, ...changes });
+  }
+
+  const write = async ({ company }, work, input) =>
+    accepted(await log.write(company.id, (transaction) => work(transaction, input)));
+
+  app.put('/message-settings', needs('manageCompany'), ({ caller, body }) =>
+    write(caller, change, body),
+  );
+
+  app.patch('/message-settings', needs('manageCompany'), ({ caller, body }) =>
+    write(caller, changeSome, parse(v.looseObject({}), body)),
+  );
 }

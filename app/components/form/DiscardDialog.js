@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../ConfirmDialog';
 
-export default function DiscardDialog({ onConfirm, onClose }) {
+export default function DiscardDialog({ form, onConfirm, onClose }) {
   const { t } = useTranslation();
+  const lastTry = form.isSubmitting ? 'unknown' : form.lastTry;
   return (
     <ConfirmDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
+      title={t(lastTry ? 'saving.leave.title' : 'common.discard.title')}
+      message={t(lastTry ? `saving.leave.${lastTry}` : 'common.discard.message')}
+      confirmLabel={t(lastTry ? 'saving.leave.confirm' : 'common.discard.confirm')}
       declineLabel={t('common.discard.decline')}
       onConfirm={onConfirm}
       onClose={onClose}

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../constants/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import { markFault } from './faults';
 
 /** What every field shares: its label, the filled box with an icon, and its error or hint. */
 export default function FieldFrame({ label, icon, error, hint, isFocused, children }) {
   return (
-    <View style={styles.field}>
+    <View ref={error ? markFault : undefined} collapsable={false} style={styles.field}>
       {label ? (
         <AppText variant="caption" tone="muted">
           {label}

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import AppText from '../AppText';
 
-export default function FormSection({ title, onLayout, children }) {
+export default function FormSection({ title, children }) {
   return (
-    <View onLayout={onLayout} style={styles.section}>
+    <View style={styles.section}>
       <AppText role="heading" aria-level={2} variant="label" tone="amber">
         {title}
       </AppText>

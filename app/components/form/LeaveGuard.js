@@ -6,7 +6,8 @@ import DiscardDialog from './DiscardDialog';
 const askBrowser = (event) => event.preventDefault();
 
 /** Asks before the screen, or the browser's tab, is left with unsaved changes. */
-export default function LeaveGuard({ hasChanges }) {
+export default function LeaveGuard({ form }) {
+  const hasChanges = (form.hasChanges || Boolean(form.lastTry)) && !form.saved;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setLeaving(data.action));
@@ -20,6 +21,7 @@ export default function LeaveGuard({ hasChanges }) {
   if (!leaving) return null;
   return (
     <DiscardDialog
+      form={form}
       onConfirm={() => navigation.dispatch(leaving)}
       onClose={() => setLeaving(null)}
     />

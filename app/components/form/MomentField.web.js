@@ -3,13 +3,14 @@ import { colors, size, space, type } from '../../constants/theme';
 import FieldFrame from './FieldFrame';
 
 /** The browser's own date or time input, which can be typed into and has its own icon. */
-export default function MomentField({ mode, value, onChange, ...frame }) {
+export default function MomentField({ mode, value, onChange, readOnly, ...frame }) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame isFocused={isFocused} {...frame}>
       <input
         type={mode}
         value={value}
+        readOnly={readOnly}
         max={mode === 'date' ? '2399-12-31' : undefined}
         aria-label={frame.label}
         aria-invalid={Boolean(frame.error)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { may } from '../../../rules/access';
 import useIsWide from '../../components/useIsWide';
 import { useMember } from '../../services/account.service';
+import { useReopenDraft } from '../ride/form/drafts';
 import { TABS } from './destinations';
 import { withSteps } from './steps';
 import TabBar from './TabBar';
@@ -14,6 +15,7 @@ export default function RoleTabs() {
   const { t } = useTranslation();
   const member = useMember();
   const isWide = useIsWide();
+  useReopenDraft();
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"

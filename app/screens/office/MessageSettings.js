@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LANGUAGES } from '../../../locales/index';
 import { MESSAGE_CHANNELS, MESSAGE_KINDS } from '../../../rules/messages';
 import AppText from '../../components/AppText';
 import BackBar from '../../components/BackBar';
-import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import Choices from '../../components/Choices';
-import ErrorMessage from '../../components/ErrorMessage';
-import Footer from '../../components/Footer';
 import CheckField from '../../components/form/CheckField';
 import FieldRow from '../../components/form/FieldRow';
+import FormFooter from '../../components/form/FormFooter';
 import FormSection from '../../components/form/FormSection';
-import LeaveGuard from '../../components/form/LeaveGuard';
-import useForm from '../../components/form/useForm';
+import useRecordForm from '../../components/form/useRecordForm';
 import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
@@ -56,19 +52,24 @@ function ChannelKinds({ channel, isSetUp, value: kinds, onChange }) {
 function SettingsForm({ saved, features }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [save, { isSuccess: isSaved }] = useSaveMessageSettingsMutation();
+  const [save] = useSaveMessageSettingsMutation();
   const isSetUp = { email: features.mail, text: features.texts };
-  const kindsOf = (channel) => (isSetUp[channel] ? saved[channel] : []);
-  const form = useForm({
-    initialValues: { ...saved, email: kindsOf('email'), text: kindsOf('text') },
+  const languageName = (lng) => t('settings.languageName', { lng });
+  const form = useRecordForm(saved, {
+    urlOf: () => '/message-settings',
+    valuesOf: (settings) => ({
+      ...settings,
+      email: isSetUp.email ? settings.email : [],
+      text: isSetUp.text ? settings.text : [],
+    }),
+    labelOf: (name) => t(name === 'language' ? 'messages.language' : `messages.channel.${name}`),
+    textOf: (name, value) =>
+      name === 'language'
+        ? languageName(value)
+        : value.map((kind) => t(`messages.kind.${kind}`)).join(', '),
     read: (value) => ({ value }),
-    onSubmit: (settings) => save(settings).unwrap(),
+    onSubmit: (_, { changes }) => save(changes).unwrap(),
   });
-
-  // In an effect, so that the guard on leaving has stood down.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   return (
     <>
@@ -87,19 +88,12 @@ function SettingsForm({ saved, features }) {
         <FormSection title={t('messages.language')}>
           <Choices
             label={t('messages.language')}
-            options={LANGUAGES.map((lng) => ({
-              value: lng,
-              label: t('settings.languageName', { lng }),
-            }))}
+            options={LANGUAGES.map((value) => ({ value, label: languageName(value) }))}
             {...form.field('language')}
           />
         </FormSection>
       </Scroll>
-      <Footer>
-        <ErrorMessage error={form.error} />
-        <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
-      </Footer>
-      <LeaveGuard hasChanges={form.formik.dirty && !isSaved} />
+      <FormFooter form={form} onSaved={() => navigation.goBack()} />
     </>
   );
 }

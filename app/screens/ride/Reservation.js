@@ -39,6 +39,7 @@ export default function Reservation({ route: { params = {} }, navigation }) {
         <ReservationForm
           key={params[start]}
           ride={params.id && ride}
+          outward={params.returnOf && ride}
           initialValues={ride ? STARTS[start](ride, company, today) : blankValues(day, company)}
         />
       )}

@@ -8,6 +8,10 @@ export default {
   'DELETE /push-token': { outcomes: forMembers(200) },
   'GET /push-reach': { outcomes: forOffice(200) },
   'GET /message-settings': { outcomes: forOperators(200) },
+  'PATCH /message-settings': {
+    outcomes: forOperators(200),
+    sample: () => ({ body: { language: 'es' } }),
+  },
   'PUT /message-settings': {
     outcomes: forOperators(200),
     sample: () => ({ body: { email: [], text: [], language: 'es' } }),

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
-import ErrorMessage from '../../../components/ErrorMessage';
 import FormSection from '../../../components/form/FormSection';
+import SaveOutcome from '../../../components/form/SaveOutcome';
 import TextField from '../../../components/form/TextField';
-import useFocusOnFault from '../useFocusOnFault';
 import PickupFields from './PickupFields';
 import Quote from './Quote';
 import TripFields from './TripFields';
@@ -13,7 +12,6 @@ export default function BookingForm({ companyId, offer, onBooked }) {
   const { t } = useTranslation();
   const { form, quote } = useBookingForm(companyId, offer, onBooked);
   const { field } = form;
-  useFocusOnFault(form);
   return (
     <>
       <TripFields form={form} offer={offer} />
@@ -49,7 +47,7 @@ export default function BookingForm({ companyId, offer, onBooked }) {
         />
         <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />
       </FormSection>
-      <ErrorMessage error={form.error} />
+      <SaveOutcome form={form} />
       <Button label={t('booking.submit')} busy={form.isSubmitting} onPress={form.submit} />
     </>
   );

@@ -12,8 +12,8 @@ export default function PickupFields({ form: { field }, company }) {
     <>
       <FormSection title={t('form.when', { city: cityOf(company.timezone) })}>
         <FieldRow least={150}>
-          <MomentField mode="date" label={t('form.pickupDay')} {...field('pickupDay')} />
-          <MomentField mode="time" label={t('form.pickupClock')} {...field('pickupClock')} />
+          <MomentField mode="date" label={t('form.pickupDay')} {...field('pickupAt.day')} />
+          <MomentField mode="time" label={t('form.pickupClock')} {...field('pickupAt.clock')} />
         </FieldRow>
       </FormSection>
       <FormSection title={t('form.route')}>

@@ -1,15 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { checkBooking, quoteInput } from '../../../../rules/input/booking';
 import { check } from '../../../../rules/input/check';
 import useForm from '../../../components/form/useForm';
 import { useBookMutation, useQuoteQuery } from '../../../services/booking.service';
-import { newId } from '../../../device/ids';
 import { readValues } from '../../ride/form/values';
 
 const TEXTS = [
-  'pickupDay',
-  'pickupClock',
   'pickup',
   'dropoff',
   'flightNumber',
@@ -21,8 +18,10 @@ const TEXTS = [
 ];
 
 /** `kind` is "hourly", "other", or the place of a named route in the offer. Null counts as "other". */
-const blankValues = ({ vehicles }) => ({
+const blankValues = ({ vehicles, company }) => ({
   ...Object.fromEntries(TEXTS.map((name) => [name, ''])),
+  timezone: company.timezone,
+  pickupAt: { day: '', clock: '' },
   kind: null,
   vehicleType: vehicles[0]?.vehicleType ?? '',
   passengerCount: '1',
@@ -38,14 +37,17 @@ function asReservation(values, { routes }) {
 /** The visitor's form, and the `quote` query for the trip as it stands. */
 export default function useBookingForm(companyId, offer, onBooked) {
   const [book] = useBookMutation();
-  const [id] = useState(newId);
+  const { t } = useTranslation();
   const checkRequest = (input, { now }) => checkBooking(input, offer, now);
   const form = useForm({
     initialValues: blankValues(offer),
-    read: (values) => readValues(asReservation(values, offer), offer.company, null, checkRequest),
-    async onSubmit(request) {
+    read: (values) => readValues(asReservation(values, offer), null, checkRequest),
+    async onSubmit(request, { id, wasCorrected }) {
       const quoted = quote.currentData?.total;
-      onBooked((await book({ ...request, companyId, id, quoted }).unwrap()).number);
+      const { number, repeated } = await book({ ...request, companyId, id, quoted }).unwrap();
+      if (repeated && wasCorrected)
+        throw new Error(t('saving.notApplied.booking', { number, company: offer.company.name }));
+      onBooked(number);
     },
   });
   const { value: trip } = check(quoteInput, asReservation(form.values, offer));

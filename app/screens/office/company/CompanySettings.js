@@ -1,18 +1,12 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { check } from '../../../../rules/input/check';
 import { companyChangeInput } from '../../../../rules/input/company';
 import AppText from '../../../components/AppText';
 import BackBar from '../../../components/BackBar';
-import Button from '../../../components/Button';
-import ErrorMessage from '../../../components/ErrorMessage';
-import Footer from '../../../components/Footer';
-import changedValues from '../../../components/form/changedValues';
 import FieldRow from '../../../components/form/FieldRow';
+import FormFooter from '../../../components/form/FormFooter';
 import FormSection from '../../../components/form/FormSection';
-import LeaveGuard from '../../../components/form/LeaveGuard';
 import TextField from '../../../components/form/TextField';
-import useForm from '../../../components/form/useForm';
+import useRecordForm, { typedValues } from '../../../components/form/useRecordForm';
 import Screen from '../../../components/Screen';
 import Scroll from '../../../components/Scroll';
 import { useChangeCompanyMutation, useCompany } from '../../../services/account.service';
@@ -20,21 +14,29 @@ import TimezoneField from '../TimezoneField';
 import CountryField from './CountryField';
 import VehicleTypeFields from './VehicleTypeFields';
 
+const LABELS = {
+  name: 'auth.companyName',
+  timezone: 'auth.timezone',
+  country: 'settings.company.country',
+  dispatchPhone: 'settings.company.phone',
+  leadMinutes: 'settings.company.lead',
+  vehicleTypes: 'settings.company.vehicleTypes',
+};
+
 export default function CompanySettings({ navigation }) {
   const { t } = useTranslation();
   const company = useCompany();
-  const [changeCompany, { isSuccess: isSaved }] = useChangeCompanyMutation();
-  const [initialValues] = useState({ ...company, leadMinutes: String(company.leadMinutes) });
-  const form = useForm({
-    initialValues,
-    read: (values) => check(companyChangeInput, changedValues(initialValues, values)),
-    onSubmit: (changes) => changeCompany(changes).unwrap(),
-  });
-
-  // In an effect, so that the guard on leaving has stood down.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const [changeCompany] = useChangeCompanyMutation();
+  const form = useRecordForm(
+    { company },
+    {
+      urlOf: () => '/me',
+      valuesOf: (me) => typedValues(me.company, Object.keys(LABELS)),
+      labelOf: (name) => t(LABELS[name]),
+      schema: companyChangeInput,
+      onSubmit: (_, { changes }) => changeCompany(changes).unwrap(),
+    },
+  );
 
   return (
     <Screen>
@@ -75,11 +77,7 @@ export default function CompanySettings({ navigation }) {
         </FormSection>
         <VehicleTypeFields field={form.field} />
       </Scroll>
-      <Footer>
-        <ErrorMessage error={form.error} />
-        <Button label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
-      </Footer>
-      <LeaveGuard hasChanges={form.formik.dirty && !isSaved} />
+      <FormFooter form={form} onSaved={() => navigation.goBack()} />
     </Screen>
   );
 }

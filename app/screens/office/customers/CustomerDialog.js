@@ -1,28 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_CUSTOMER, customerChangeInput } from '../../../../rules/input/customer';
-import changedValues from '../../../components/form/changedValues';
 import CheckField from '../../../components/form/CheckField';
 import FormDialog from '../../../components/form/FormDialog';
 import TextField from '../../../components/form/TextField';
-import useForm from '../../../components/form/useForm';
+import useRecordForm, { typedValues } from '../../../components/form/useRecordForm';
 import {
   useAddCustomerMutation,
   useChangeCustomerMutation,
 } from '../../../services/customers.service';
-import { newId } from '../../../device/ids';
 
 /** Edits `customer`, or without one adds a customer. */
 export default function CustomerDialog({ customer, onSaved, onClose }) {
   const { t } = useTranslation();
   const [add] = useAddCustomerMutation();
   const [change] = useChangeCustomerMutation();
-  const [before] = useState(() => customer ?? { ...BLANK_CUSTOMER, id: newId() });
-  const form = useForm({
-    initialValues: before,
+  const form = useRecordForm(customer, {
+    blank: BLANK_CUSTOMER,
+    urlOf: (id) => `/customers/${id}`,
+    valuesOf: (profile) => typedValues(profile, Object.keys(customerChangeInput.entries)),
+    labelOf: (name) => t(`customers.${name}`),
     schema: customerChangeInput,
-    onSubmit: (details) =>
-      (customer ? change : add)({ ...changedValues(before, details), id: before.id })
+    onSubmit: (details, { id, stored, changes }) =>
+      (stored ? change({ ...changes, id: stored.id }) : add({ ...details, id }))
         .unwrap()
         .then(onSaved)
         .then(onClose),

@@ -1,54 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { dequal } from 'dequal/lite';
 import { useTranslation } from 'react-i18next';
 import { totalsOf } from '../../../../rules/billing/invoice';
 import { invoiceInput, sumsInput } from '../../../../rules/input/billing';
 import { check } from '../../../../rules/input/check';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ErrorMessage from '../../../components/ErrorMessage';
-import Footer from '../../../components/Footer';
+import FormFooter from '../../../components/form/FormFooter';
 import FormSection from '../../../components/form/FormSection';
-import LeaveGuard from '../../../components/form/LeaveGuard';
 import TextField from '../../../components/form/TextField';
 import useForm from '../../../components/form/useForm';
 import Scroll from '../../../components/Scroll';
 import { newId } from '../../../device/ids';
 import { useInvoiceCalls } from '../../../services/invoices.service';
-import useBillingFormats from '../useBillingFormats';
-import useFocusOnFault from '../useFocusOnFault';
+import { useLatest } from '../../../services/latest';
+import { useBillingFormatsFor } from '../useBillingFormats';
 import AmountRow from './AmountRow';
 import LineFields from './LineFields';
 import UnbilledRides from './UnbilledRides';
 
-export default function InvoiceForm({ customerId, rates: { currency, taxPercent } }) {
+const contentOf = ({ taxPercent, lines }) => [
+  taxPercent,
+  lines.map(({ description, amount, reservationId }) => [description, amount, reservationId]),
+];
+
+export default function InvoiceForm({ customerId, rates }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formats = useBillingFormats(currency);
+  const formatsFor = useBillingFormatsFor();
+  const latest = useLatest();
   const { issue } = useInvoiceCalls();
-  const [id] = useState(newId);
-  const [issued, setIssued] = useState(null);
 
-  const draftOf = (values) => ({
-    ...values,
-    lines: values.lines.map((line) => ({ ...line, amount: formats.read(line.amount) })),
+  const termsOf = ({ currency, taxPercent }) => ({
+    currency,
+    taxPercent: formatsFor(currency).decimal(taxPercent),
   });
+  function draftOf(values) {
+    const { read } = formatsFor(values.currency);
+    return {
+      ...values,
+      lines: values.lines.map((line) => ({ ...line, amount: read(line.amount) })),
+    };
+  }
   const form = useForm({
-    initialValues: { id, customerId, lines: [], taxPercent: formats.decimal(taxPercent) },
+    initialValues: { customerId, lines: [], ...termsOf(rates) },
+    labelOf: (name) => t(`rates.${name}`),
     read: (values) => check(invoiceInput, draftOf(values)),
-    onSubmit: (draft) => issue(draft).then(setIssued),
+    async load({ id, isInDoubt }) {
+      const stored = isInDoubt && (await latest(`/invoices/${id}`));
+      return stored ? { stored } : { values: termsOf(await latest('/rates')) };
+    },
+    async onSubmit(draft, { id }) {
+      const invoice = await issue({ ...draft, id });
+      if (dequal(contentOf(invoice), contentOf(draft))) return invoice;
+      const total = formatsFor(invoice.currency).money(invoice.total);
+      throw new Error(t('saving.notApplied.invoice', { number: invoice.number, total }));
+    },
   });
-  useFocusOnFault(form);
+  const { currency } = form.values;
+  const formats = formatsFor(currency);
   const { value: lines, onChange: setLines, error: linesFault } = form.field('lines');
   // Such as no lines at all, or a ride that a colleague has just billed: no field shows those.
   const isListFault = String(form.faultyFields) === 'lines';
   const addLines = (added) => setLines([...lines, ...added]);
   const { value: sums } = check(sumsInput, draftOf(form.values));
-
-  // In an effect, so that the guard on leaving has stood down.
-  useEffect(() => {
-    if (issued) navigation.replace('Invoice', { id: issued.id });
-  }, [issued, navigation]);
 
   return (
     <>
@@ -64,6 +79,7 @@ export default function InvoiceForm({ customerId, rates: { currency, taxPercent 
               formats={formats}
               descriptionFault={form.field(`lines.${index}.description`).error}
               amountFault={form.field(`lines.${index}.amount`).error}
+              readOnly={form.isSubmitting}
               setValues={form.formik.setValues}
             />
           ))}
@@ -83,15 +99,11 @@ export default function InvoiceForm({ customerId, rates: { currency, taxPercent 
           {t('invoices.issueHint')}
         </AppText>
       </Scroll>
-      <Footer>
-        <ErrorMessage error={isListFault ? { message: linesFault } : form.error} />
-        <Button
-          label={t('invoices.issue')}
-          busy={form.isSubmitting || issued}
-          onPress={form.submit}
-        />
-      </Footer>
-      <LeaveGuard hasChanges={form.formik.dirty && !issued} />
+      <FormFooter
+        form={isListFault ? { ...form, error: { message: linesFault } } : form}
+        submitLabel={t('invoices.issue')}
+        onSaved={({ id }) => navigation.replace('Invoice', { id })}
+      />
     </>
   );
 }

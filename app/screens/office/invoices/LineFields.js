@@ -16,10 +16,12 @@ export default memo(function LineFields({
   formats,
   descriptionFault,
   amountFault,
+  readOnly,
   setValues,
 }) {
   const { t } = useTranslation();
   const replaceWith = (...lines) =>
+    readOnly ||
     setValues((values) => ({ ...values, lines: values.lines.toSpliced(index, 1, ...lines) }));
   return (
     <View style={styles.line}>

@@ -2,8 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { withCurrency } from '../../../../rules/billing/quote';
-import { ratesInput } from '../../../../rules/input/billing';
-import { check } from '../../../../rules/input/check';
 import FormSection from '../../../components/form/FormSection';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
@@ -21,17 +19,17 @@ function currenciesIn(language) {
 
 export default function BillingSettings({ rates }) {
   const { t, i18n } = useTranslation();
-  const { currency, taxPercent, paymentLink, invoiceNote } = rates;
+  const { currency } = rates;
   const { decimal } = useBillingFormats(currency);
   const currencies = useMemo(() => currenciesIn(i18n.language), [i18n.language]);
 
-  const textRow = (name, icon, text, input) => (
+  const textRow = (name, icon, textOf, input) => (
     <RatesRow
       icon={icon}
       label={t(`rates.${name}`)}
-      hint={text || t('rates.notSet')}
-      values={{ [name]: text }}
-      read={(values) => check(ratesInput, { ...rates, ...values })}
+      hint={textOf(rates[name]) || t('rates.notSet')}
+      rates={rates}
+      valuesOf={(latest) => ({ [name]: textOf(latest[name]) })}
     >
       {({ field }) => (
         <TextField autoFocus label={t(`rates.${name}`)} {...input} {...field(name)} />
@@ -46,8 +44,9 @@ export default function BillingSettings({ rates }) {
           icon="cash"
           label={t('rates.currency')}
           hint={currency}
-          values={{ currency }}
-          read={(values) => check(ratesInput, withCurrency(rates, values.currency))}
+          rates={rates}
+          valuesOf={(latest) => ({ currency: latest.currency })}
+          ratesWith={(latest, values) => withCurrency(latest, values.currency)}
         >
           {({ field }) => (
             <SelectField
@@ -58,12 +57,12 @@ export default function BillingSettings({ rates }) {
             />
           )}
         </RatesRow>
-        {textRow('taxPercent', 'percent-outline', decimal(taxPercent), { kind: 'decimal' })}
-        {textRow('paymentLink', 'credit-card-outline', paymentLink, {
+        {textRow('taxPercent', 'percent-outline', decimal, { kind: 'decimal' })}
+        {textRow('paymentLink', 'credit-card-outline', String, {
           kind: 'url',
           hint: t('rates.paymentLinkHint'),
         })}
-        {textRow('invoiceNote', 'note-text-outline', invoiceNote, {
+        {textRow('invoiceNote', 'note-text-outline', String, {
           multiline: true,
           hint: t('rates.invoiceNoteHint'),
         })}

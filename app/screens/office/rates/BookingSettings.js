@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ratesInput } from '../../../../rules/input/billing';
-import { check } from '../../../../rules/input/check';
 import CheckField from '../../../components/form/CheckField';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
@@ -21,8 +19,11 @@ export default function BookingSettings({ rates }) {
           label={t('rates.bookingPage')}
           hint={t('rates.notice', { hours: minNoticeHours })}
           value={t(bookingOpen ? 'rates.open' : 'rates.closed')}
-          values={{ bookingOpen, minNoticeHours: String(minNoticeHours) }}
-          read={(values) => check(ratesInput, { ...rates, ...values })}
+          rates={rates}
+          valuesOf={(latest) => ({
+            bookingOpen: latest.bookingOpen,
+            minNoticeHours: String(latest.minNoticeHours),
+          })}
         >
           {({ field }) => (
             <>

@@ -1,12 +1,15 @@
-import { ratesInput } from '../../../../rules/input/billing';
-import { check } from '../../../../rules/input/check';
+import { nameKey } from '../../../../rules/billing/quote';
 import FormSection from '../../../components/form/FormSection';
 import SettingsGroup from '../../settings/SettingsGroup';
+import { useBillingFormatsFor } from '../useBillingFormats';
 import RatesRow from './RatesRow';
+
+const keyOf = ({ name = '', vehicleType }) => `${nameKey(name)}\n${nameKey(vehicleType)}`;
 
 /**
  * The rates' list called `name`, with a last row that adds `blank`. `rowOf(rate)` gives a row's
- * label and hint, `valuesOf` and `rateOf` go to and from its form, and `children(field)` draws that.
+ * label and hint, `valuesOf` and `rateOf` go to and from its form with the currency's formats, and
+ * `children(field, currency)` draws that.
  */
 export default function RateList({
   rates,
@@ -19,8 +22,25 @@ export default function RateList({
   rateOf,
   children,
 }) {
-  const list = rates[name];
-  const ratesWith = (index, ...rate) => ({ ...rates, [name]: list.toSpliced(index, 1, ...rate) });
+  const formatsFor = useBillingFormatsFor();
+
+  /** By name, since others may have changed the list. A rate that isn't in it goes at the end. */
+  function placeOf(rate, latest) {
+    const index = latest[name].findIndex((it) => rate !== blank && keyOf(it) === keyOf(rate));
+    return index < 0 ? latest[name].length : index;
+  }
+  const replacing = (rate, latest, ...others) => ({
+    [name]: latest[name].toSpliced(placeOf(rate, latest), 1, ...others),
+  });
+  function formValuesOf(rate, latest) {
+    const { currency } = latest;
+    const listed = latest[name][placeOf(rate, latest)];
+    return {
+      ...valuesOf(listed ?? rate, formatsFor(currency)),
+      currency,
+      isListed: Boolean(listed),
+    };
+  }
 
   // A fault of the whole list is a repeat, which is shown at the vehicle type.
   const fieldsOf = (form, index) => (key) => {
@@ -32,15 +52,19 @@ export default function RateList({
   return (
     <FormSection title={title}>
       <SettingsGroup>
-        {[...list, blank].map((rate, index) => (
+        {[...rates[name], blank].map((rate) => (
           <RatesRow
-            key={rate === blank ? 'new' : index}
+            key={rate === blank ? 'new' : keyOf(rate)}
             {...(rate === blank ? { icon: 'plus', label: addLabel } : rowOf(rate))}
-            values={valuesOf(rate)}
-            read={(values) => check(ratesInput, ratesWith(index, rateOf(values)))}
-            ratesWithout={rate === blank ? null : () => ratesWith(index)}
+            rates={rates}
+            valuesOf={(latest) => formValuesOf(rate, latest)}
+            ratesWith={(latest, values) => ({
+              ...latest,
+              ...replacing(rate, latest, rateOf(values, formatsFor(values.currency))),
+            })}
+            ratesWithout={rate === blank ? null : (latest) => replacing(rate, latest)}
           >
-            {(form) => children(fieldsOf(form, index))}
+            {(form) => children(fieldsOf(form, placeOf(rate, form.stored)), form.values.currency)}
           </RatesRow>
         ))}
       </SettingsGroup>

@@ -1,19 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ratesInput } from '../../../../rules/input/billing';
+import { check } from '../../../../rules/input/check';
+import { changedValues } from '../../../../rules/merge';
 import Button from '../../../components/Button';
 import ErrorMessage from '../../../components/ErrorMessage';
 import FormDialog from '../../../components/form/FormDialog';
-import useForm from '../../../components/form/useForm';
+import useRecordForm from '../../../components/form/useRecordForm';
 import useAttempt from '../../../components/useAttempt';
 import { useSaveRatesMutation } from '../../../services/booking.service';
+import { useLatest } from '../../../services/latest';
 import SettingsRow from '../../settings/SettingsRow';
 
-function RatesDialog({ title, values, read, ratesWithout, onClose, children }) {
+const LABELS = {
+  bookingOpen: 'rates.takeBookings',
+  name: 'rates.routeName',
+  vehicleType: 'form.vehicleType',
+  isListed: 'saving.isListed',
+};
+
+const withValues = (rates, values) => ({ ...rates, ...values });
+
+function RatesDialog({
+  title,
+  rates,
+  valuesOf,
+  ratesWith = withValues,
+  ratesWithout,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
+  const latest = useLatest();
   const [saveRates] = useSaveRatesMutation();
-  const save = (rates) => saveRates(rates).unwrap().then(onClose);
-  const form = useForm({ initialValues: values, read, onSubmit: save });
-  const removal = useAttempt(() => save(ratesWithout()));
+  const save = (changes) => saveRates(changes).unwrap().then(onClose);
+  const form = useRecordForm(rates, {
+    urlOf: () => '/rates',
+    valuesOf,
+    labelOf: (name) => t(LABELS[name] ?? `rates.${name}`, { currency: form.stored.currency }),
+    read: (values, stored) => check(ratesInput, ratesWith(stored, values)),
+    onSubmit: (changed, { stored }) => save(changedValues(stored, changed)),
+  });
+  const removal = useAttempt(async () => save(ratesWithout(await latest('/rates'))));
   return (
     <FormDialog title={title} form={form} onClose={onClose}>
       {children(form)}
@@ -31,8 +59,9 @@ function RatesDialog({ title, values, read, ratesWithout, onClose, children }) {
 }
 
 /**
- * A row that opens a form for part of the rates. `children(form)` draws the fields, which start at
- * `values`, and `read(values)` gives the whole rates to save. With `ratesWithout()` it can be removed.
+ * A row that opens a form for part of the `rates`. `children(form)` draws the fields, which hold
+ * `valuesOf(rates)`, and `ratesWith(rates, values)` puts them back. With `ratesWithout(rates)`, which
+ * gives the change to make, it can be removed.
  */
 export default function RatesRow({ icon, label, hint, value, ...dialog }) {
   const [isOpen, setIsOpen] = useState(false);

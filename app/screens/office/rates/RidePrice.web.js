@@ -8,20 +8,28 @@ import Button from '../../../components/Button';
 import Fill from '../../../components/Fill';
 import FormDialog from '../../../components/form/FormDialog';
 import TextField from '../../../components/form/TextField';
-import useForm from '../../../components/form/useForm';
+import useRecordForm from '../../../components/form/useRecordForm';
 import Row from '../../../components/Row';
 import { usePriceQuery, useSetPriceMutation } from '../../../services/booking.service';
 import { errorText } from '../../../services/language';
-import useBillingFormats from '../useBillingFormats';
+import useBillingFormats, { useBillingFormatsFor } from '../useBillingFormats';
 import useWhileShown from '../useWhileShown';
 
-function PriceDialog({ id, price, formats, onClose }) {
+function PriceDialog({ id, price, onClose }) {
   const { t } = useTranslation();
   const [setPrice] = useSetPriceMutation();
-  const form = useForm({
-    initialValues: { total: formats.typed(price.total ?? price.suggested) },
-    read: ({ total }) =>
-      check(priceInput, { total: formats.read(total), currency: price.currency }),
+  const formatsFor = useBillingFormatsFor();
+  const valuesOf = ({ total, currency }) => ({
+    total: formatsFor(currency).typed(total),
+    currency,
+  });
+  const form = useRecordForm(price, {
+    urlOf: () => `/reservations/${id}/price`,
+    valuesOf,
+    typed: valuesOf({ ...price, total: price.total ?? price.suggested }),
+    labelOf: (name) => t(name === 'total' ? 'rates.price' : 'rates.currency'),
+    read: ({ total, currency }) =>
+      check(priceInput, { total: formatsFor(currency).read(total), currency }),
     onSubmit: (change) =>
       setPrice({ id, ...change })
         .unwrap()
@@ -32,7 +40,7 @@ function PriceDialog({ id, price, formats, onClose }) {
       <TextField
         autoFocus
         selectTextOnFocus
-        label={t('rates.priceIn', { currency: price.currency })}
+        label={t('rates.priceIn', { currency: form.values.currency })}
         kind="decimal"
         onSubmitEditing={form.submit}
         {...form.field('total')}
@@ -63,9 +71,7 @@ function Price({ id, price, heading }) {
         )}
       </Fill>
       <Button kind="text" label={t('rates.setPrice')} onPress={() => setIsEditing(true)} />
-      {isEditing && (
-        <PriceDialog id={id} price={price} formats={formats} onClose={() => setIsEditing(false)} />
-      )}
+      {isEditing && <PriceDialog id={id} price={price} onClose={() => setIsEditing(false)} />}
     </Row>
   );
 }

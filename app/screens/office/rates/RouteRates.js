@@ -8,8 +8,7 @@ import RateList from './RateList';
 
 export default function RouteRates({ rates }) {
   const { t } = useTranslation();
-  const { currency } = rates;
-  const formats = useBillingFormats(currency);
+  const formats = useBillingFormats(rates.currency);
   const types = rates.vehicles.map(({ vehicleType }) => vehicleType);
   return (
     <RateList
@@ -27,10 +26,10 @@ export default function RouteRates({ rates }) {
           !vehicleOf(rates, rate) && t('rates.notOffered'),
         ),
       })}
-      valuesOf={(rate) => ({ ...rate, price: formats.typed(rate.price) })}
-      rateOf={(values) => ({ ...values, price: formats.read(values.price) })}
+      valuesOf={(rate, { typed }) => ({ ...rate, price: typed(rate.price) })}
+      rateOf={(values, { read }) => ({ ...values, price: read(values.price) })}
     >
-      {(field) => (
+      {(field, currency) => (
         <>
           <TextField
             autoFocus

@@ -9,8 +9,7 @@ import RateList from './RateList';
 export default function VehicleRates({ rates }) {
   const { t } = useTranslation();
   const { vehicleTypes } = useCompany();
-  const { currency } = rates;
-  const formats = useBillingFormats(currency);
+  const formats = useBillingFormats(rates.currency);
   const unpriced = vehicleTypes.find((vehicleType) => !vehicleOf(rates, { vehicleType }));
   return (
     <RateList
@@ -24,15 +23,15 @@ export default function VehicleRates({ rates }) {
         label: rate.vehicleType,
         hint: formats.vehicleRate(rate),
       })}
-      valuesOf={({ vehicleType, seats, hourly, minHours }) => ({
+      valuesOf={({ vehicleType, seats, hourly, minHours }, { typed, decimal }) => ({
         vehicleType,
         seats: String(seats),
-        hourly: formats.typed(hourly),
-        minHours: formats.decimal(minHours),
+        hourly: typed(hourly),
+        minHours: decimal(minHours),
       })}
-      rateOf={(values) => ({ ...values, hourly: formats.read(values.hourly) })}
+      rateOf={(values, { read }) => ({ ...values, hourly: read(values.hourly) })}
     >
-      {(field) => (
+      {(field, currency) => (
         <>
           <VehicleTypeField types={vehicleTypes} {...field('vehicleType')} />
           <TextField label={t('rates.seats')} kind="number" {...field('seats')} />

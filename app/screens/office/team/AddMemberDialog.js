@@ -5,7 +5,8 @@ import { newMemberInput } from '../../../../rules/input/member';
 import FormDialog from '../../../components/form/FormDialog';
 import PasswordField from '../../../components/form/PasswordField';
 import useForm from '../../../components/form/useForm';
-import { useTeamCalls } from '../../../services/team.service';
+import { useLatest } from '../../../services/latest';
+import { useMembersQuery, useTeamCalls } from '../../../services/team.service';
 import MemberFields from './MemberFields';
 import LinkDialog from './phones/LinkDialog';
 
@@ -18,16 +19,28 @@ const BLANK = {
   password: '',
 };
 
+const read = (values) => check(newMemberInput, { ...values, password: values.password || null });
+
 /** A member who is given no password gets a link straight away, to choose their own. */
 export default function AddMemberDialog({ onAdded, onClose }) {
   const { t } = useTranslation();
-  const { add } = useTeamCalls();
+  const { add, change } = useTeamCalls();
+  const latest = useLatest();
+  const [team] = useState(useMembersQuery().data);
   const [invited, setInvited] = useState(null);
   const form = useForm({
     initialValues: BLANK,
-    read: (values) => check(newMemberInput, { ...values, password: values.password || null }),
-    async onSubmit(login) {
-      const member = await add(login);
+    read,
+    // A new login has no id to find it by, but no other can have its email.
+    async load({ unanswered }) {
+      if (unanswered.length === 0 || !team) return null;
+      const emails = unanswered.map((values) => read(values).value.email);
+      const isOurs = ({ id, email }) => emails.includes(email) && !team.some((it) => it.id === id);
+      return { stored: (await latest('/members')).members.find(isOurs) };
+    },
+    async onSubmit({ password, ...details }, { stored }) {
+      const login = { ...details, ...(password && { password }) };
+      const member = await (stored ? change(stored, login) : add(login));
       onAdded(member.id);
       if (login.password) onClose();
       else setInvited(member);

@@ -1,28 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canDrive, may } from '../../../../rules/access';
-import { check } from '../../../../rules/input/check';
 import { memberChangeInput } from '../../../../rules/input/member';
 import AppText from '../../../components/AppText';
-import changedValues from '../../../components/form/changedValues';
 import FormDialog from '../../../components/form/FormDialog';
-import useForm from '../../../components/form/useForm';
+import useRecordForm, { typedValues } from '../../../components/form/useRecordForm';
 import { useMember } from '../../../services/account.service';
 import { useTeamCalls } from '../../../services/team.service';
 import EndingLinks from './EndingLinks';
 import MemberFields from './MemberFields';
 import useUnfinishedRides from './rides/useUnfinishedRides';
 
+const LABELS = {
+  displayName: 'team.name',
+  email: 'auth.email',
+  phone: 'team.phone',
+  role: 'team.role',
+  drives: 'team.alsoDrives',
+};
+
 export default function EditMemberDialog({ member, onClose }) {
   const { t } = useTranslation();
   const operator = useMember();
   const { change } = useTeamCalls();
   const count = useUnfinishedRides(member.id).rides.length;
-  const [initialValues] = useState(member);
-  const form = useForm({
-    initialValues,
-    read: (values) => check(memberChangeInput, changedValues(initialValues, values)),
-    onSubmit: (changes) => change(member, changes).then(onClose),
+  const form = useRecordForm(member, {
+    urlOf: (id) => `/members/${id}`,
+    valuesOf: (latest) => typedValues(latest, Object.keys(LABELS)),
+    labelOf: (name) => t(LABELS[name]),
+    textOf: (name, value) => (name === 'role' ? t(`common.role.${value}`) : null),
+    schema: memberChangeInput,
+    onSubmit: (_, { changes }) => change(member, changes).then(onClose),
   });
   const warnings = [
     count > 0 && !canDrive(form.values) && t('team.rides.next', { count }),

@@ -2,33 +2,38 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
+import FormDialog from '../../../components/form/FormDialog';
 import Row from '../../../components/Row';
 import { space } from '../../../constants/theme';
+import { useRideCalls } from '../../../services/rides.service';
+import useRideForm from '../useRideForm';
 import ReassignDialog from './ReassignDialog';
 import SetStatusDialog from './SetStatusDialog';
 import Standing from './Standing';
-import useRideAsOpened from './useRideAsOpened';
 
 function CancelDialog({ ride, onClose }) {
   const { t } = useTranslation();
-  const { setStatus } = useRideAsOpened(ride);
+  const { setStatus } = useRideCalls();
+  const form = useRideForm(ride, {
+    onSubmit: (_, { stored }) => setStatus(stored, 'cancelled').then(onClose),
+  });
   return (
-    <ConfirmDialog
+    <FormDialog
       title={t('detail.cancel.title', { number: ride.number })}
-      message={
-        ride.driverId
-          ? t('detail.cancel.driverTold', { name: ride.driverName })
-          : t('detail.cancel.stays')
-      }
-      confirmLabel={t('detail.cancel.confirm')}
-      declineLabel={t('detail.cancel.decline')}
-      onConfirm={() => setStatus('cancelled')}
+      form={form}
+      submitLabel={t('detail.cancel.confirm')}
+      cancelLabel={t('detail.cancel.decline')}
       onClose={onClose}
     >
       <Standing ride={ride} />
-    </ConfirmDialog>
+      <AppText tone="muted">
+        {ride.driverId
+          ? t('detail.cancel.driverTold', { name: ride.driverName })
+          : t('detail.cancel.stays')}
+      </AppText>
+    </FormDialog>
   );
 }
 

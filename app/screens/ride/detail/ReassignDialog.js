@@ -4,16 +4,14 @@ import { line } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
-import ErrorMessage from '../../../components/ErrorMessage';
 import Fill from '../../../components/Fill';
-import useAttempt from '../../../components/useAttempt';
+import SaveOutcome from '../../../components/form/SaveOutcome';
 import { useFormats } from '../../../services/language';
 import BusyCheck from '../BusyCheck';
 import DriverList from '../DriverList';
-import HandoverDialog, { needsHandover } from '../HandoverDialog';
+import useAssignment from '../useAssignment';
 import useDriverOptions from '../useDriverOptions';
 import Standing from './Standing';
-import useRideAsOpened from './useRideAsOpened';
 
 /** Free drivers come first. The order is settled once, so that no name moves from under a finger. */
 function useFreeFirst(options, isReady) {
@@ -29,24 +27,17 @@ function useFreeFirst(options, isReady) {
 export default function ReassignDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { edit } = useRideAsOpened(ride);
-  const [handover, setHandover] = useState(null);
+  const form = useAssignment(ride, onClose);
   const [busyChoice, setBusyChoice] = useState(null);
-  const save = (changes) => edit(changes).then(onClose);
-  const assign = useAttempt(save);
   const { options, check } = useDriverOptions(ride);
   const others = useFreeFirst(
     options.filter(({ value }) => value !== (ride.driverId ?? '')),
     check.isReady || check.error,
   );
 
-  if (handover)
-    return (
-      <HandoverDialog onConfirm={(pickup) => save({ ...handover, pickup })} onClose={onClose} />
-    );
+  if (form.question) return form.question;
 
-  const giveTo = (driverId) =>
-    (needsHandover(ride, driverId) ? setHandover : assign.run)({ driverId });
+  const giveTo = (driverId) => form.submitWith('driverId', driverId);
 
   function choose(driverId) {
     const option = options.find(({ value }) => value === driverId);
@@ -68,7 +59,8 @@ export default function ReassignDialog({ ride, onClose }) {
             />
             <Button
               label={t('board.picker.override')}
-              busy={assign.isRunning}
+              busy={form.isSubmitting}
+              disabled={form.mustWait}
               onPress={() => giveTo(busyChoice.value)}
             />
           </>
@@ -76,8 +68,7 @@ export default function ReassignDialog({ ride, onClose }) {
       >
         <AppText tone="amber">{busyChoice.hint}</AppText>
         <AppText tone="muted">{t('board.picker.overlap')}</AppText>
-        {assign.error && <Standing ride={ride} />}
-        <ErrorMessage error={assign.error} />
+        <SaveOutcome form={form} />
       </Dialog>
     );
 
@@ -103,8 +94,12 @@ export default function ReassignDialog({ ride, onClose }) {
         )}
       </AppText>
       <Standing ride={ride} />
-      <DriverList options={others} disabled={assign.isRunning} onChoose={choose} />
-      <ErrorMessage error={assign.error} />
+      <DriverList
+        options={others}
+        disabled={form.isSubmitting || form.mustWait}
+        onChoose={choose}
+      />
+      <SaveOutcome form={form} />
     </Dialog>
   );
 }

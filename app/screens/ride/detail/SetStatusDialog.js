@@ -7,11 +7,11 @@ import Choices from '../../../components/Choices';
 import FieldRow from '../../../components/form/FieldRow';
 import FormDialog from '../../../components/form/FormDialog';
 import MomentField from '../../../components/form/MomentField';
-import useForm from '../../../components/form/useForm';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
+import { useRideCalls } from '../../../services/rides.service';
+import useRideForm from '../useRideForm';
 import Standing from './Standing';
-import useRideAsOpened from './useRideAsOpened';
 
 function readChoice({ status, day, clock }, timezone) {
   if (!clock) return { value: { status } };
@@ -25,11 +25,11 @@ function readChoice({ status, day, clock }, timezone) {
 export default function SetStatusDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useCompany();
-  const { setStatus } = useRideAsOpened(ride);
-  const form = useForm({
+  const { setStatus } = useRideCalls();
+  const form = useRideForm(ride, {
     initialValues: { status: ride.status, day: useToday(), clock: '' },
     read: (values) => readChoice(values, timezone),
-    onSubmit: ({ status, at }) => setStatus(status, at).then(onClose),
+    onSubmit: ({ status, at }, { stored }) => setStatus(stored, status, at).then(onClose),
   });
   const { status } = form.values;
   const options = STATUSES.filter((value) => value !== 'assigned' || ride.driverId).map(

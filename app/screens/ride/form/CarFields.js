@@ -11,16 +11,17 @@ import NoDriversHint from '../NoDriversHint';
 import useDriverOptions from '../useDriverOptions';
 import { bookedTimeOf } from './values';
 
-export default function CarFields({ form: { field, values }, ride, onLayout }) {
+export default function CarFields({ form: { field, values, base }, ride }) {
   const { t } = useTranslation();
   const company = useCompany();
   const { options: drivers, check } = useDriverOptions({
+    id: base.id,
     ...ride,
-    ...bookedTimeOf(values, company, ride),
+    ...bookedTimeOf(values, ride),
   });
   const chosen = drivers.find(({ value }) => value === values.driverId);
   return (
-    <FormSection title={t('form.car')} onLayout={onLayout}>
+    <FormSection title={t('form.car')}>
       <FieldRow>
         <VehicleTypeField types={company.vehicleTypes} {...field('vehicleType')} />
         <SelectField

@@ -28,11 +28,11 @@ function KnownCustomerField({ form, name, ...input }) {
   );
 }
 
-export default function CustomerFields({ form, onLayout }) {
+export default function CustomerFields({ form }) {
   const { t } = useTranslation();
   const hasKeyboard = useIsWide();
   return (
-    <FormSection title={t('common.customer')} onLayout={onLayout}>
+    <FormSection title={t('common.customer')}>
       <KnownCustomerField
         form={form}
         name="customerName"

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
 
-export default function OfficeFields({ form: { field }, onLayout }) {
+export default function OfficeFields({ form: { field } }) {
   const { t } = useTranslation();
   return (
-    <FormSection title={t('form.officeOnly')} onLayout={onLayout}>
+    <FormSection title={t('form.officeOnly')}>
       <TextField
         label={t('form.reference')}
         icon="pound"

@@ -4,11 +4,11 @@ import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
 
-export default function PassengerFields({ form: { field, values }, onLayout }) {
+export default function PassengerFields({ form: { field, values } }) {
   const { t } = useTranslation();
   const followedSign = signTextFor(values.passengerName.trim() || values.customerName.trim());
   return (
-    <FormSection title={t('form.passenger')} onLayout={onLayout}>
+    <FormSection title={t('form.passenger')}>
       <FieldRow>
         <TextField
           label={t('form.passengerName')}

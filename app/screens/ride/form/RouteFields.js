@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../rules/limits';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import AddressField, { BLANK_ADDRESS } from '../../../components/form/AddressField';
 import FormSection from '../../../components/form/FormSection';
@@ -8,11 +7,11 @@ import TextField from '../../../components/form/TextField';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 
-export default function RouteFields({ form: { field }, onLayout }) {
+export default function RouteFields({ form: { field } }) {
   const { t } = useTranslation();
-  const { value: stops, onChange: setStops, hint } = field('stops');
+  const { value: stops, onChange: setStops } = field('stops');
   return (
-    <FormSection title={t('form.route')} onLayout={onLayout}>
+    <FormSection title={t('form.route')}>
       <AddressField
         label={t('form.pickup')}
         icon="navigation-variant-outline"
@@ -42,9 +41,6 @@ export default function RouteFields({ form: { field }, onLayout }) {
           disabled={stops.length >= LIMITS.stops}
           onPress={() => setStops([...stops, BLANK_ADDRESS])}
         />
-        <AppText variant="small" tone="amber">
-          {hint}
-        </AppText>
       </Row>
       <AddressField label={t('form.dropoff')} icon="map-marker-outline" {...field('dropoff')} />
       <TextField

@@ -6,17 +6,16 @@ import FormSection from '../../../components/form/FormSection';
 import MomentField from '../../../components/form/MomentField';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
-import { useCompany } from '../../../services/account.service';
 
-export default function WhenFields({ form: { field }, onLayout }) {
+export default function WhenFields({ form: { field, values } }) {
   const { t } = useTranslation();
-  const city = cityOf(useCompany().timezone);
+  const city = cityOf(values.timezone);
   const services = SERVICE_TYPES.map((value) => ({ value, label: t(`ride.service.${value}`) }));
   return (
-    <FormSection title={t('form.when', { city })} onLayout={onLayout}>
+    <FormSection title={t('form.when', { city })}>
       <FieldRow least={150}>
-        <MomentField mode="date" label={t('form.pickupDay')} {...field('pickupDay')} />
-        <MomentField mode="time" label={t('form.pickupClock')} {...field('pickupClock')} />
+        <MomentField mode="date" label={t('form.pickupDay')} {...field('pickupAt.day')} />
+        <MomentField mode="time" label={t('form.pickupClock')} {...field('pickupAt.clock')} />
       </FieldRow>
       <FieldRow least={150}>
         <SelectField label={t('form.serviceType')} options={services} {...field('serviceType')} />

@@ -1,0 +1,2 @@
+// A phone has no Ctrl+Enter.
+export default function useSaveKey() {}
