@@ -109,3 +109,29 @@ test(
     await expect(row(page, guest(15))).toBeInViewport();
   },
 );
+
+test(
+  'a click after a long rest lands on what was under the mouse, whatever has left the list',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { dispatcher, sam } = firm;
+    const [first, second, third] = await Promise.all([8, 9, 10].map((hour) => bookAt(firm, hour)));
+    const page = await open(dispatcher, DESKTOP, `rides?date=${DAY}&filter=scheduled`);
+    const icon = button(page, `Pick a driver for #${second.number}`);
+    await icon.hover();
+    const top = await topOf(icon);
+
+    await dispatcher.edit(second, { pickupAt: at(DAY, '23:00') });
+    await dispatcher.edit(first, { driverId: sam.id });
+    await expect(row(page, guest(8))).toHaveCount(0);
+    expect(await topOf(icon)).toBe(top);
+    await page.context().setOffline(true);
+    await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+    expect(await topOf(icon)).toBe(top);
+
+    await page.mouse.move(0, 0);
+    await expect
+      .poll(async () => (await listed(page)).slice(1))
+      .toEqual([third.number, second.number]);
+  },
+);

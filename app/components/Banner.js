@@ -5,13 +5,13 @@ import Icon from './Icon';
 import { FadingIn } from './motion';
 import Row from './Row';
 
-/** A strip across the top of a screen, about the app as a whole. */
-export default function Banner({ icon, title, children }) {
+/** A strip across a screen, about all that it shows. */
+export default function Banner({ icon, title, style, children }) {
   return (
     <FadingIn>
-      <Row wrap role="status" style={styles.banner}>
+      <Row wrap role="status" style={[styles.banner, style]}>
         <Icon name={icon} />
-        <AppText variant="small" bold>
+        <AppText variant="small" bold style={!children && styles.alone}>
           {title}
         </AppText>
         {children}
@@ -21,6 +21,7 @@ export default function Banner({ icon, title, children }) {
 }
 
 const styles = StyleSheet.create({
+  alone: { flex: 1 },
   banner: {
     columnGap: space.small,
     paddingVertical: 10,

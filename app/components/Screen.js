@@ -9,13 +9,13 @@ import NewReleaseBanner from './NewReleaseBanner';
 import OfflineBanner from './OfflineBanner';
 
 /** A signed-in screen: clear of notches and the keyboard, under the banners, and in a column unless `fullWidth`. */
-export default function Screen({ fullWidth, children }) {
+export default function Screen({ fullWidth, placesOfflineBanner, children }) {
   const isAboveTabBar = Boolean(useContext(BottomTabBarHeightContext));
   const isFocused = useIsFocused();
   return (
     <SafeAreaView edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        {isFocused && <OfflineBanner />}
+        {isFocused && !placesOfflineBanner && <OfflineBanner />}
         {isFocused && <NewReleaseBanner />}
         <View role="main" style={[styles.page, !fullWidth && styles.column]}>
           {isFocused && <DriverAlerts />}

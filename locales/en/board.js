@@ -25,9 +25,16 @@ export default {
     placeholder: 'Name, phone, ride #, flight, address',
     close: 'Close search',
     scope: 'Matches on all dates, upcoming first',
+    onDevice: 'Only the rides saved on this device are searched',
     none: 'No rides match “{{query}}”',
     noneHint: 'Try the start of a name or street, a phone number, a ride number or a flight.',
   },
+  missing: {
+    outside:
+      'This device has only the rides from {{from}} to {{until}}. The rest load once you are online.',
+    unknown: 'Some rides may be missing from this device. They load once you are online.',
+  },
+  moreAbove: 'More rides above',
   assign: 'Pick a driver for #{{number}}',
   waitingTime: 'Waiting time',
   seen: 'Seen',

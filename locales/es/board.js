@@ -26,10 +26,17 @@ export default {
     placeholder: 'Nombre, teléfono, n.º, vuelo, dirección',
     close: 'Cerrar la búsqueda',
     scope: 'Resultados de todas las fechas, primero los próximos',
+    onDevice: 'Solo se busca en los viajes guardados en este dispositivo',
     none: 'Ningún viaje coincide con «{{query}}»',
     noneHint:
       'Prueba con el inicio de un nombre o una calle, un teléfono, un número de viaje o un vuelo.',
   },
+  missing: {
+    outside:
+      'Este dispositivo solo tiene los viajes de {{from}} a {{until}}. El resto se cargará al volver la conexión.',
+    unknown: 'Puede que falten viajes en este dispositivo. Se cargarán al volver la conexión.',
+  },
+  moreAbove: 'Más viajes arriba',
   assign: 'Elegir conductor para el #{{number}}',
   waitingTime: 'Tiempo de espera',
   seen: 'Visto',

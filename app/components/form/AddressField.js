@@ -12,13 +12,14 @@ const suggestionOf = (address) => ({
 
 /** An Address. Typing clears its coordinates, which belonged to the text as it was. */
 export default function AddressField({ value, onChange, ...field }) {
-  const [search, { data: places = [], isError }] = useLazyPlacesQuery();
+  const [search, { data: places = [], isError, isFetching }] = useLazyPlacesQuery();
   return (
     <SuggestField
       kind="name"
       value={value.text}
       onChange={(text) => onChange({ ...BLANK_ADDRESS, text })}
       onSearch={search}
+      isSearching={isFetching}
       suggestions={isError ? [] : places.map(suggestionOf)}
       onPick={({ address }) => onChange(address)}
       {...field}

@@ -1,9 +1,12 @@
 import { useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { wordsOf } from '../../../rules/search';
+import { matchesSpelledTerms, spelledTermsOf } from '../../../rules/spellings';
 import { colors, radius, space } from '../../constants/theme';
 import Fill from '../Fill';
 import Icon from '../Icon';
+import { useReveal } from '../Scroll';
 import Touch from '../Touch';
 import useTypingPause from '../useTypingPause';
 import Option from './Option';
@@ -16,18 +19,32 @@ const NONE = -1;
 
 const keepFocus = (event) => event.preventDefault();
 
+/** While an answer is awaited, the last one's suggestions stay only if they fit what is typed now. */
+const stillFitting = (suggestions, query) =>
+  suggestions.filter(({ label }) => matchesSpelledTerms(wordsOf(label), spelledTermsOf(query)));
+
 /**
  * A text field that calls `onSearch(text)` at each pause in typing, and lists `suggestions`, each
  * `{label, hint, icon}`, under it. One is picked by a tap, or with the arrow keys and Enter.
  */
-export default function SuggestField({ suggestions, onSearch, onPick, onChange, ...field }) {
+export default function SuggestField({
+  suggestions,
+  isSearching,
+  onSearch,
+  onPick,
+  onChange,
+  ...field
+}) {
   const { t } = useTranslation();
   const listId = useId();
   const closing = useRef(null);
   // Empty while the list is closed.
   const [query, setQuery] = useState('');
   const [active, setActive] = useState(NONE);
-  const listed = query ? suggestions : [];
+  const frame = useRef(null);
+  const reveal = useReveal();
+  const current = isSearching ? stillFitting(suggestions, query) : suggestions;
+  const listed = query ? current : [];
   const close = () => setQuery('');
   useTypingPause(query, () => query && onSearch(query));
 
@@ -53,7 +70,7 @@ export default function SuggestField({ suggestions, onSearch, onPick, onChange, 
   }
 
   return (
-    <View>
+    <View ref={frame}>
       <TextField
         {...field}
         aria-controls={listed.length > 0 ? listId : undefined}
@@ -68,6 +85,7 @@ export default function SuggestField({ suggestions, onSearch, onPick, onChange, 
           id={listId}
           role="menu"
           aria-label={t('common.suggestions')}
+          onLayout={() => frame.current && reveal(frame.current)}
           onMouseDown={keepFocus}
           style={styles.list}
         >

@@ -21,7 +21,7 @@ export default function Rides({ route, navigation }) {
   }, [navigation, crowdedOut]);
 
   return (
-    <Screen fullWidth={isWide}>
+    <Screen fullWidth={isWide} placesOfflineBanner>
       <View style={styles.sideBySide}>
         <Board view={view} isWide={isWide} />
         {isWide && <TripPane view={view} />}

@@ -10,6 +10,7 @@ import { useBoardFacts } from '../../../services/board.service';
 import { selectRide } from '../../../store/shownRides';
 import ReassignDialog from '../../ride/detail/ReassignDialog';
 import EmptyBoard from './EmptyBoard';
+import MissingRides from './MissingRides';
 import NewRideButton from './NewRideButton';
 import PhoneToolbar from './PhoneToolbar';
 import RideList from './RideList';
@@ -17,16 +18,17 @@ import StatusChips from './StatusChips';
 import TableHead from './TableHead';
 import useBoardKeys from './useBoardKeys';
 import useBoardRides from './useBoardRides';
+import useListGoal from './useListGoal';
 import WideToolbar from './WideToolbar';
 
 export default function Board({ view, isWide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = useBoardFacts();
-  const { listed, counts, clashes, loading } = useBoardRides(view, facts);
+  const { listed, counts, clashes, loading, isOnDevice } = useBoardRides(view, facts);
   const list = useRef(null);
   const searchBox = useRef(null);
-  const [seeksNow, setSeeksNow] = useState(false);
+  const { name: listName, seekNow, ...placing } = useListGoal(view);
   const [assigningId, setAssigningId] = useState('');
   const assigning = useSelector((state) => selectRide(state, assigningId));
 
@@ -36,8 +38,8 @@ export default function Board({ view, isWide }) {
   );
   const jumpToNow = useCallback(() => {
     view.browse({ date: view.today });
-    setSeeksNow(true);
-  }, [view]);
+    seekNow();
+  }, [view, seekNow]);
   const openAlone = useCallback((id) => navigation.navigate('TripDetail', { id }), [navigation]);
 
   useBoardKeys({
@@ -54,6 +56,8 @@ export default function Board({ view, isWide }) {
 
   // In a browser a covered screen has no size, and a list that measured it would lose its place.
   const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isFromCache =
+    loading.error?.code === 'unreachable' && !loading.isLoaded && listed.length > 0;
   const Toolbar = isWide ? WideToolbar : PhoneToolbar;
   return (
     <Fill>
@@ -61,29 +65,31 @@ export default function Board({ view, isWide }) {
       <StatusChips view={view} counts={counts} isWide={isWide} />
       {view.query ? (
         <AppText variant="small" tone="muted" style={styles.scope}>
-          {t('board.search.scope')}
+          {t(isOnDevice ? 'board.search.onDevice' : 'board.search.scope')}
         </AppText>
       ) : null}
       {isWide && <TableHead />}
-      <Activity mode={isCovered ? 'hidden' : 'visible'}>
-        <RideList
-          // Another list starts at its top, and doesn't wait for the pointer to rest.
-          key={[isWide, view.query || [view.days, view.filter, view.driverId]].join()}
-          ref={list}
-          rides={listed}
-          clashes={clashes}
-          facts={facts}
-          loading={loading}
-          isWide={isWide}
-          selectedId={view.rideId}
-          seeksNow={seeksNow}
-          onFoundNow={() => setSeeksNow(false)}
-          onOpen={isWide ? view.select : openAlone}
-          onAssign={setAssigningId}
-          empty={<EmptyBoard view={view} onBook={book} />}
-        />
-      </Activity>
-      {!isWide && <NewRideButton onPress={book} />}
+      <Fill>
+        <Activity mode={isCovered ? 'hidden' : 'visible'}>
+          <RideList
+            // Another list doesn't wait for the pointer to rest.
+            key={[isWide, listName].join()}
+            ref={list}
+            rides={listed}
+            clashes={clashes}
+            facts={facts}
+            loading={loading}
+            isWide={isWide}
+            selectedId={view.rideId}
+            {...placing}
+            onOpen={isWide ? view.select : openAlone}
+            onAssign={setAssigningId}
+            empty={<EmptyBoard view={view} onBook={book} />}
+          />
+        </Activity>
+        {!isWide && <NewRideButton onPress={book} />}
+      </Fill>
+      {isFromCache && <MissingRides days={view.days} />}
       {assigning && <ReassignDialog ride={assigning} onClose={() => setAssigningId('')} />}
     </Fill>
   );

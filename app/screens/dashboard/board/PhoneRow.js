@@ -13,12 +13,15 @@ import useRideWords from './useRideWords';
 import Waiting from './Waiting';
 
 /** A warning takes the route's line, so that no change makes a card taller and moves the list. */
-export default function PhoneRow({ ride, facts, clash, leavesCorner, touch }) {
-  const { time, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+export default function PhoneRow({ ride, facts, clash, leavesCorner, onPress }) {
+  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
   return (
-    <Card {...touch} style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <Row spread>
-        <AppText variant="heading">{time}</AppText>
+        <AppText variant="heading">
+          {time}
+          <AppText variant="small" tone="muted">{`  #${ride.number}`}</AppText>
+        </AppText>
         <StatusBadge status={ride.status} />
       </Row>
       <Row>
@@ -34,7 +37,7 @@ export default function PhoneRow({ ride, facts, clash, leavesCorner, touch }) {
       <View style={leavesCorner && styles.besideCorner}>
         <Row>
           <Fill>
-            <Party ride={ride} />
+            <Party ride={ride} name={passenger} />
           </Fill>
           <Waiting duration={waiting} />
         </Row>

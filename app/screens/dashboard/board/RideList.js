@@ -8,6 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toInstant } from '../../../../rules/time';
 import { withDayHeadings } from '../../../../rules/trips';
@@ -16,7 +17,8 @@ import Fill from '../../../components/Fill';
 import Loading from '../../../components/Loading';
 import { useCompany } from '../../../services/account.service';
 import { useNow } from '../../../services/clock.service';
-import DayInSight from './DayInSight';
+import { useFormats } from '../../../services/language';
+import ListPill from './ListPill';
 import { NEW_RIDE_CLEARANCE } from './NewRideButton';
 import RideRow from './RideRow';
 import useListPlace from './useListPlace';
@@ -47,13 +49,26 @@ const renderRow = ({ item }) => (item.id ? <ListedRide id={item.id} /> : <DayHea
 const typeOf = (row) => (row.id ? 'ride' : 'day');
 
 /** Rides under their dates. Its `ref` has `step(direction)`, which opens a neighbouring ride. */
-export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, empty, ...forRows }) {
+export default function RideList({
+  ref,
+  rides,
+  loading,
+  goal,
+  onArrive,
+  onLeave,
+  empty,
+  ...forRows
+}) {
   const { isWide, selectedId, onOpen } = forRows;
+  const { t } = useTranslation();
+  const formats = useFormats();
   const { timezone } = useCompany();
   const list = useRef(null);
-  const { isHeld, handlers } = usePointerHold();
+  const [isDrawn, setIsDrawn] = useState(false);
+  const noteDrawn = useCallback(() => setIsDrawn(true), []);
+  const { handlers, ...pointer } = usePointerHold();
   const rows = useMemo(() => withDayHeadings(rides, timezone), [rides, timezone]);
-  const { shown, onLaidOut, onHover } = useSteadyRows(list, rows, isHeld);
+  const { shown, shift, unshift, onLaidOut, onHover } = useSteadyRows(list, rows, pointer);
 
   const now = toInstant(useNow());
   const nextIndex = shown.findIndex(({ pickupAt }) => pickupAt >= now);
@@ -61,14 +76,19 @@ export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, em
   const { neighbourOf } = useListPlace(list, {
     rows: shown,
     selectedId,
-    nowIndex: seeksNow ? nextIndex : null,
+    nextIndex,
+    goal: isDrawn && goal,
     isWhole:
-      (loading.isLoaded || Boolean(loading.error)) && (isHeld || shown.length === rows.length),
-    onFoundNow,
+      isDrawn &&
+      (loading.isLoaded || Boolean(loading.error)) &&
+      (pointer.isHeld || shown.length >= rows.length),
+    onArrive,
+    onLeave,
   });
   useImperativeHandle(ref, () => ({
     step(direction) {
       const neighbour = neighbourOf(direction);
+      unshift();
       if (neighbour) onOpen(neighbour.id);
     },
   }));
@@ -77,33 +97,51 @@ export default function RideList({ ref, rides, loading, seeksNow, onFoundNow, em
   const [topRow, setTopRow] = useState(null);
   const noteTopRow = useCallback(({ viewableItems }) => setTopRow(viewableItems[0]?.item), []);
 
-  // Saved rides speak for themselves under the Offline banner.
+  const topDay = hasSeveralDays && topRow?.id && formats.date(topRow.pickupAt);
+  const outOfSight = shift < 0 ? t('board.moreAbove') : topDay;
+
+  // Whoever scrolls the list has chosen its place.
+  function takeOver() {
+    onArrive();
+    unshift();
+  }
+
+  // The board says what saved rides lack.
   const showsSaved = rides.length > 0 && loading.error?.code === 'unreachable';
   const isLoading = (!loading.isLoaded || loading.hasMore) && !showsSaved;
   return (
-    <Fill testID="rides" {...handlers}>
+    <Fill testID="rides" style={styles.clipped} {...handlers}>
       <RowContext value={{ ...forRows, nextId, onHover }}>
-        <FlashList
-          ref={list}
-          data={shown}
-          renderItem={renderRow}
-          keyExtractor={keyOf}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={NO_ANCHORING}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={!isWide && styles.clearOfButton}
-          onCommitLayoutEffect={onLaidOut}
-          onViewableItemsChanged={noteTopRow}
-          onEndReached={loading.hasMore ? loading.loadMore : undefined}
-          ListEmptyComponent={isLoading || rides.length > 0 ? null : empty}
-          ListFooterComponent={isLoading ? <Loading error={loading.error} /> : null}
-        />
+        <Fill
+          style={{ top: shift }}
+          onWheel={takeOver}
+          onTouchStart={takeOver}
+          onPointerDown={onArrive}
+        >
+          <FlashList
+            ref={list}
+            data={shown}
+            renderItem={renderRow}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            maintainVisibleContentPosition={NO_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!isWide && styles.clearOfButton}
+            onLoad={noteDrawn}
+            onCommitLayoutEffect={onLaidOut}
+            onViewableItemsChanged={noteTopRow}
+            onEndReached={loading.hasMore ? loading.loadMore : undefined}
+            ListEmptyComponent={isLoading || rides.length > 0 ? null : empty}
+            ListFooterComponent={isLoading ? <Loading error={loading.error} /> : null}
+          />
+        </Fill>
       </RowContext>
-      {hasSeveralDays && topRow?.id && <DayInSight ride={topRow} />}
+      {outOfSight ? <ListPill>{outOfSight}</ListPill> : null}
     </Fill>
   );
 }
 
 const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
   clearOfButton: { paddingBottom: NEW_RIDE_CLEARANCE },
 });

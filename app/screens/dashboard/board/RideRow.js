@@ -17,17 +17,8 @@ function RideRow({ id, isWide, onOpen, onAssign, onHover, ...shown }) {
   const Layout = isWide ? TableRow : PhoneRow;
   const offersDriver = ride.status === 'scheduled';
   return (
-    <View testID="ride-row">
-      <Layout
-        {...shown}
-        ride={ride}
-        leavesCorner={offersDriver}
-        touch={{
-          onPress: () => onOpen(id),
-          onHoverIn: () => onHover(id),
-          onHoverOut: () => onHover(null),
-        }}
-      />
+    <View testID="ride-row" onPointerEnter={() => onHover(id)} onPointerLeave={() => onHover(null)}>
+      <Layout {...shown} ride={ride} leavesCorner={offersDriver} onPress={() => onOpen(id)} />
       {/* Laid over the row, since one button can't hold another. */}
       {offersDriver && (
         <View style={[styles.corner, isWide ? styles.ofTable : styles.ofCard]}>

@@ -20,13 +20,13 @@ export default function TableRow({
   isSelected,
   followsNow,
   leavesCorner,
-  touch,
+  onPress,
 }) {
-  const { time, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
   const hasRoute = useHasRouteColumn();
   return (
     <Touch
-      {...touch}
+      onPress={onPress}
       aria-current={isSelected}
       style={[columns.row, styles.row, isSelected && styles.selected]}
     >
@@ -38,7 +38,7 @@ export default function TableRow({
       </View>
       <View style={columns.customer}>
         <Line bold>{ride.customerName}</Line>
-        <Party ride={ride} />
+        {passenger ? <Line tone="muted">{passenger}</Line> : null}
       </View>
       {hasRoute && (
         <View style={columns.route}>
@@ -48,6 +48,7 @@ export default function TableRow({
       )}
       <View style={columns.driver}>
         <DriverName ride={ride} />
+        <Party ride={ride} />
       </View>
       <View style={columns.status}>
         <Row style={styles.progress}>

@@ -9,9 +9,10 @@ const LONGEST_TOUCH_MS = 30 * SECOND;
 
 const isMouse = ({ nativeEvent }) => nativeEvent.pointerType === 'mouse';
 
-/** Whether a finger or a mouse is at work on the view that takes `handlers`. */
+/** Whether a finger or a mouse is at work on the view that takes `handlers`, or a mouse over it. */
 export default function usePointerHold() {
   const [isHeld, setIsHeld] = useState(false);
+  const [hasMouse, setHasMouse] = useState(false);
   const timer = useRef(null);
 
   const release = useCallback(() => {
@@ -28,14 +29,21 @@ export default function usePointerHold() {
 
   return {
     isHeld,
+    hasMouse,
     handlers: {
       onTouchStart: () => holdFor(LONGEST_TOUCH_MS),
       onTouchEnd: () => holdFor(REST_MS),
       onTouchCancel: () => holdFor(REST_MS),
       onWheel: () => holdFor(REST_MS),
       onPointerDown: (event) => isMouse(event) && holdFor(REST_MS),
-      onPointerMove: (event) => isMouse(event) && holdFor(REST_MS),
-      onPointerLeave: (event) => isMouse(event) && release(),
+      onPointerMove(event) {
+        setHasMouse(isMouse(event));
+        if (isMouse(event)) holdFor(REST_MS);
+      },
+      onPointerLeave(event) {
+        setHasMouse(false);
+        if (isMouse(event)) release();
+      },
     },
   };
 }

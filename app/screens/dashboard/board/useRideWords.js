@@ -13,6 +13,7 @@ export default function useRideWords(ride, facts, clash) {
   const [warning, ...others] = useWarnings(ride, facts, clash);
   return {
     time: formats.time(ride.pickupAt),
+    passenger: ride.passengerName === ride.customerName ? '' : ride.passengerName,
     warning: warning && line(warning, others.length > 0 && `+${others.length}`),
     waiting: wait?.running ? formats.duration(wait.minutes) : undefined,
     from: line(ride.flightNumber, ride.pickup.text),

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { colors, radius, space } from '../../../constants/theme';
-import { useFormats } from '../../../services/language';
 
-/** The date of the list's top ride, floating over it once its heading has scrolled away. */
-export default function DayInSight({ ride }) {
-  const formats = useFormats();
+/** Floats over the top of the list, and says what is out of sight there. */
+export default function ListPill({ children }) {
   return (
     <View aria-hidden style={styles.pill}>
       <AppText variant="caption" bold>
-        {formats.date(ride.pickupAt)}
+        {children}
       </AppText>
     </View>
   );

@@ -1,0 +1,55 @@
+import { useEffect, useMemo, useState } from 'react';
+import { createRideMatcher, inSearchOrder } from '../../../../rules/rideSearch';
+import { addDays, startOfDay } from '../../../../rules/time';
+import { useCompany } from '../../../services/account.service';
+import { useRideLists } from '../../../services/rides.service';
+
+const PAGE = 50;
+
+/** The server's matches, a page at a time: those from today on, and then the earlier ones. */
+function useServerMatches(q, today) {
+  const page = (range) => (q ? [{ q, limit: PAGE, ...range }] : []);
+  const coming = useRideLists(page({ from: today }));
+  const past = useRideLists(page({ to: addDays(today, -1), order: 'desc' }));
+  const reachesPast = coming.isLoaded && !coming.hasMore;
+  const ids = useMemo(
+    () => (reachesPast ? coming.ids?.concat(past.ids) : coming.ids),
+    [coming.ids, past.ids, reachesPast],
+  );
+  return { ...(reachesPast ? past : coming), ids };
+}
+
+/**
+ * The rides that a search has `found`, kept live. The server says which matched when it was asked,
+ * and the device tests those that have changed since. Offline it tests all that it has.
+ */
+export default function useSearch(query, today, rides) {
+  const { country, timezone } = useCompany();
+  const { ids, ...loading } = useServerMatches(query, today);
+  const isOnDevice = loading.error?.code === 'unreachable';
+  const hasAll = isOnDevice || (loading.isLoaded && !loading.hasMore);
+
+  const [search, setSearch] = useState({ query: '' });
+  if (search.query !== query)
+    setSearch({ query, ridesAtStart: rides, match: createRideMatcher(query, country) });
+
+  const result = useMemo(() => {
+    if (!search.query) return { found: [], isDone: true };
+    const isTested = (ride) => isOnDevice || ride !== search.ridesAtStart.get(ride.id);
+    const served = ids.flatMap((id) => rides.get(id) ?? []);
+    const { matches, isDone } = search.match([...served, ...rides.values()].filter(isTested));
+    const order = inSearchOrder(startOfDay(today, timezone));
+    // A match beyond the server's last page waits for the pages in between.
+    const isReached = (ride) => hasAll || (served.length > 0 && order(ride, served.at(-1)) <= 0);
+    const found = new Set([...served.filter((ride) => !isTested(ride)), ...matches]);
+    return { found: [...found].filter(isReached).sort(order), isDone };
+  }, [search, rides, ids, isOnDevice, hasAll, today, timezone]);
+
+  useEffect(() => {
+    if (result.isDone) return undefined;
+    const nextTurn = setTimeout(() => setSearch((same) => ({ ...same })));
+    return () => clearTimeout(nextTurn);
+  }, [result]);
+
+  return { ...result, isOnDevice, loading: isOnDevice ? { isLoaded: result.isDone } : loading };
+}
