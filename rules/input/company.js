@@ -2,10 +2,12 @@ import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
 import { findTimezone } from '../time.js';
+import { DEFAULT_RATES } from './billing.js';
 import * as field from './fields.js';
 
 export const COMPANY_DEFAULTS = {
   country: 'US',
+  currency: DEFAULT_RATES.currency,
   dispatchPhone: '',
   vehicleTypes: ['Sedan', 'SUV', 'Van', 'Stretch', 'Minicoach'],
   leadMinutes: 30,

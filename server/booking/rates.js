@@ -1,4 +1,5 @@
 import { DEFAULT_RATES } from '../../rules/input/billing.js';
+import { changeCompany } from '../company/companies.js';
 
 export async function ratesOf(db, companyId) {
   const row = await db
@@ -10,7 +11,8 @@ export async function ratesOf(db, companyId) {
 }
 
 /** What `changes` leaves out stays as it is. Runs inside `log.write`. */
-export async function changeRates({ db, company }, changes) {
+export async function changeRates(transaction, changes) {
+  const { db, company } = transaction;
   const rates = { ...(await ratesOf(db, company.id)), ...changes };
   const data = JSON.stringify(rates);
   await db
@@ -18,5 +20,8 @@ export async function changeRates({ db, company }, changes) {
     .values({ companyId: company.id, data })
     .onConflict((conflict) => conflict.column('companyId').doUpdateSet({ data }))
     .execute();
+  // Drivers can't read the rates, and need the currency for their costs.
+  if (rates.currency !== company.currency)
+    await changeCompany(transaction, { id: null }, { currency: rates.currency });
   return rates;
 }
