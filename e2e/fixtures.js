@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
+import { TIME_HEADER } from '../server/http/serverTime.js';
 import { caller, PASSWORD } from '../testing/firm.js';
 import { startMailbox } from '../testing/mailbox.js';
 import { startServer } from '../testing/server.js';
@@ -52,14 +53,22 @@ export const standIn =
     await service.stop();
   };
 
+const withholdTime = (app) =>
+  app.addHook('onSend', async (_, reply) => void reply.removeHeader(TIME_HEADER));
+
 export const test = base.extend({
+  // Most tests move a page's clock to let time pass, which the server's time would undo.
+  correctsClocks: [false, { option: true }],
   environment: [{}, { option: true }],
   mailbox: standIn(startMailbox),
   gateway: standIn(startSmsGateway),
 
   /** A server of this test's own, with `environment` as its settings. */
-  async server({ environment }, use) {
-    const server = await startServer({ environment });
+  async server({ environment, correctsClocks }, use) {
+    const server = await startServer({
+      environment,
+      prepare: correctsClocks ? undefined : withholdTime,
+    });
     await use(server);
     await server.stop();
   },

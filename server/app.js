@@ -15,6 +15,7 @@ import { createGuard } from './http/guard.js';
 import { loggerOptions } from './http/logging.js';
 import { handleError, sendRefusal } from './http/refusals.js';
 import { readRequests, REQUEST_OPTIONS } from './http/requests.js';
+import { tellTime, TIME_HEADER } from './http/serverTime.js';
 import statusRoutes from './http/statusRoutes.js';
 import webApp from './http/webApp.js';
 import invoicePageRoutes from './invoices/pageRoutes.js';
@@ -87,11 +88,12 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
     await app.register(cors, {
       origin: settings.CORS_ORIGIN,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['x-limo-dispatch', 'retry-after'],
+      exposedHeaders: ['x-limo-dispatch', 'retry-after', TIME_HEADER],
     });
   }
   app.decorateRequest('caller', null);
   readRequests(app);
+  tellTime(app, now);
   drainOnClose(app);
   app.addHook('onRequest', createGuard(services, createCallerCache(services, database)));
   app.setErrorHandler(handleError);

@@ -9,15 +9,23 @@ import { isOffice, mayReadRide } from '../rules/access.js';
 import { readerOf, rideFor } from '../rules/ride/readers.js';
 import { isFinished, isOpen } from '../rules/status.js';
 import { addDays, dayOf } from '../rules/time.js';
+import { nameOf, RECORD_CHECKS } from './recordChecks.js';
 
-const FROM_THE_QUEUE = ['tapped', 'tapped_earlier', 'reported', 'refused'];
-
-const nameOf = ({ number, what, at }) => `${what} on #${number} at ${at}`;
+const FROM_THE_QUEUE = [
+  'tapped',
+  'tapped_earlier',
+  'tapped_after',
+  'stop_ticked',
+  'cost_added',
+  'reported',
+  'refused',
+];
 
 /** By ride, step and time rather than by id, so that the check leans on nothing that it checks. */
 function nameOfEntry({ trip, at, attempt, ...entry }) {
-  const { status, report } = attempt ?? entry;
-  return nameOf({ number: trip.number, what: report?.kind ?? status, at });
+  const { status, report, stop, cost } = attempt ?? entry;
+  const added = (stop && `stop ${stop.text}`) ?? (cost && `cost ${cost.amount}`);
+  return nameOf({ number: trip.number, what: added ?? report?.kind ?? status, at });
 }
 
 const arrivalsFrom = ({ member }, log) =>
@@ -78,8 +86,8 @@ function mustShow(member, ride, today, timezone) {
   return isOffice(member) && (day < today ? isOpen(ride) : day <= addDays(today, 1));
 }
 
-function* views({ member, apps, now }, { rides, company: { timezone } }) {
-  const today = dayOf(now(), timezone);
+function* views({ member, apps }, { rides, now, company: { timezone } }) {
+  const today = dayOf(now, timezone);
   for (const app of apps) {
     for (const ride of rides) {
       const shown = app.select(selectRides).get(ride.id);
@@ -101,12 +109,16 @@ function* health({ apps }) {
   }
 }
 
-export async function findProblems({ devices, company, office }) {
+export async function findProblems({ stage, devices, company, office }) {
   const rides = await office.rides();
   const log = (await Promise.all(rides.map(office.history))).flat().sort((a, b) => a.seq - b.seq);
+  const open = await office.send('GET', '/reservations?open=true');
+  const openIds = new Set(open.reservations.map(({ id }) => id));
   return devices.flatMap((device) =>
-    [taps, refusals, steps, losses, views, health]
-      .flatMap((check) => [...check(device, { rides, log, company })])
+    [taps, refusals, steps, losses, views, health, ...RECORD_CHECKS]
+      .flatMap((check) => [
+        ...check(device, { rides, log, company, openIds, now: stage.server.now() }),
+      ])
       .map((problem) => `${device.member.displayName}: ${problem}`),
   );
 }

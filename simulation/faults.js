@@ -1,6 +1,6 @@
 // What befalls a device, beside the fates of its requests. Each takes the world and an app.
 import { selectMember } from '../app/store/session.js';
-import { MINUTE, SECOND } from '../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../rules/time.js';
 
 const OUTLASTS_A_TOKEN_MS = 16 * MINUTE;
 
@@ -41,9 +41,14 @@ export const FAULTS = {
     device.network.carriesSockets = false;
     device.network.cutSockets();
   },
-  expireTokens: ({ stage }) => stage.server.advanceClock(OUTLASTS_A_TOKEN_MS),
+  expireTokens({ stage, devices }) {
+    stage.server.advanceClock(OUTLASTS_A_TOKEN_MS);
+    for (const { record } of devices) record.clockJumps += OUTLASTS_A_TOKEN_MS;
+  },
   setClockBack({ random }, { device }) {
-    device.clockLag += random.number.int(MINUTE);
+    const jump = random.number.int(random.helpers.arrayElement([MINUTE, HOUR]));
+    device.clockLag += jump;
+    device.record.clockJumps += jump;
   },
   renewLog({ random, office }) {
     const timezone = random.helpers.arrayElement(['America/Toronto', 'America/Detroit']);

@@ -2,10 +2,12 @@
 import { selectRefused } from '../app/store/queue.js';
 import { lossDismissed, selectLostTrips } from '../app/store/rides.js';
 import { selectRides } from '../app/store/shownRides.js';
+import { lateRecordsOf } from '../rules/ride/lateRecords.js';
 import { answersFor, REPORT_KINDS } from '../rules/ride/reports.js';
-import { isFinished, nextStep, STATUSES } from '../rules/status.js';
-import { dayOf, SECOND, toInstant } from '../rules/time.js';
+import { isFinished, isUnderWay, nextStep, STATUSES, stepBefore } from '../rules/status.js';
+import { dayOf, MINUTE, SECOND, toInstant } from '../rules/time.js';
 import { inHours, rideForm } from '../testing/firm.js';
+import { pause } from './world/stage.js';
 
 /** A move on one of the rides that the app shows, if any fits. */
 const onRide = (fits, move) => (world, app) => {
@@ -17,8 +19,15 @@ const onOwnTrip = (fits, move) =>
   onRide((ride, { device }) => ride.driverId === device.member.id && fits(ride), move);
 
 /** Once the app has shown a tap it is owed to the server. One cut short by a kill may go either way. */
-async function press({ device }, ride, what, enqueue) {
-  const tap = { number: ride.number, what, at: toInstant(device.now()), isOwed: false };
+async function press({ stage }, { device, clock }, ride, what, enqueue) {
+  const tap = {
+    number: ride.number,
+    what,
+    at: toInstant(clock.now()),
+    trueTime: stage.server.now(),
+    clockJumps: device.record.clockJumps,
+    isOwed: false,
+  };
   device.record.taps.push(tap);
   device.note(`${what} on #${ride.number}`);
   await enqueue();
@@ -26,14 +35,33 @@ async function press({ device }, ride, what, enqueue) {
 }
 
 export const DRIVER_MOVES = {
-  tap: onOwnTrip(nextStep, (_, app, ride) =>
-    press(app, ride, nextStep(ride), () => app.queue().tap(ride, nextStep(ride))),
+  tickStop: onOwnTrip(
+    (ride) => !isFinished(ride) && ride.stops.length > 0,
+    (world, app, ride) => {
+      const index = world.random.number.int(ride.stops.length - 1);
+      const tick = () => app.queue().tickStop(ride, index, !ride.stopTimes[index]);
+      return press(world, app, ride, `stop ${ride.stops[index].text}`, tick);
+    },
+  ),
+  addCost: onOwnTrip(Boolean, (world, app, ride) => {
+    const cost = {
+      kind: 'toll',
+      amount: 1 + world.random.number.int(5000),
+      currency: 'USD',
+      note: '',
+    };
+    return press(world, app, ride, `cost ${cost.amount}`, () => app.queue().addCost(ride, cost));
+  }),
+  tap: onOwnTrip(nextStep, (world, app, ride) =>
+    press(world, app, ride, nextStep(ride), () => app.queue().tap(ride, nextStep(ride))),
   ),
   report: onOwnTrip(
     (ride) => !isFinished(ride),
-    ({ random }, app, ride) => {
-      const kind = random.helpers.arrayElement(REPORT_KINDS);
-      return press(app, ride, kind, () => app.queue().report(ride, { kind, note: 'Level 3' }));
+    (world, app, ride) => {
+      const kind = world.random.helpers.arrayElement(REPORT_KINDS);
+      return press(world, app, ride, kind, () =>
+        app.queue().report(ride, { kind, note: 'Level 3' }),
+      );
     },
   ),
   openTrip: onOwnTrip(
@@ -59,8 +87,8 @@ const call = (app, method, path, data) =>
     .request({ method, url: `/reservations${path}`, data, returnsRide: true })
     .catch(({ code }) => app.device.note(`told ${code}`));
 
-const edit = (changesFor) =>
-  onRide(Boolean, (world, app, ride) =>
+const edit = (changesFor, fits = Boolean) =>
+  onRide(fits, (world, app, ride) =>
     call(app, 'PUT', `/${ride.id}`, { ...ride, ...changesFor(world) }),
   );
 
@@ -69,15 +97,51 @@ const anyPickup = ({ random }) => inHours(random.helpers.arrayElement([-20, -1, 
 const anyDriver = ({ random, drivers }) =>
   random.helpers.arrayElement([...drivers, ...drivers, ...drivers, { id: null }]).id;
 
-export const anyRide = (world) => ({ driverId: anyDriver(world), pickupAt: anyPickup(world) });
+const anyStops = ({ random }) =>
+  random.helpers.arrayElements(['Hotel', 'Museum', 'Pier', 'Hotel'], { min: 0, max: 4 });
+
+const anyPastTime = ({ random }, app) => toInstant(app.clock.now() - random.number.int(MINUTE));
+
+export const anyRide = (world) => ({
+  driverId: anyDriver(world),
+  pickupAt: anyPickup(world),
+  stops: anyStops(world),
+});
 
 export const OFFICE_MOVES = {
   book: (world, app) => call(app, 'POST', '', rideForm(anyRide(world))),
   movePickup: edit((world) => ({ pickupAt: anyPickup(world) })),
   editNotes: edit(({ random }) => ({ passengerNotes: random.string.alpha(8) })),
   reassign: edit((world) => ({ driverId: anyDriver(world) })),
-  setStatus: onRide(Boolean, ({ random }, app, { id, version }) =>
-    call(app, 'POST', `/${id}/status`, { status: random.helpers.arrayElement(STATUSES), version }),
+  handOver: edit(
+    (world) => ({ driverId: anyDriver(world), handoverAddress: 'Exit 9' }),
+    isUnderWay,
+  ),
+  editStops: edit((world) => ({ stops: anyStops(world) })),
+  setStatus: onRide(Boolean, (world, app, { id, version }) =>
+    call(app, 'POST', `/${id}/status`, {
+      status: world.random.helpers.arrayElement(STATUSES),
+      at: world.random.helpers.maybe(() => anyPastTime(world, app)),
+      version,
+    }),
+  ),
+  correctTime: onRide(Boolean, (world, app, { id, version, status }) => {
+    const step = world.random.helpers.arrayElement([status, stepBefore(status) ?? status]);
+    const statusTimes = { [step]: anyPastTime(world, app) };
+    return call(app, 'PUT', `/${id}/times`, { version, statusTimes });
+  }),
+  decideLateTaps: onRide(
+    (ride) => lateRecordsOf(ride).length > 0,
+    ({ random }, app, ride) =>
+      call(app, 'POST', `/${ride.id}/late-taps`, {
+        use: random.datatype.boolean(0.8),
+        memberId: random.helpers.arrayElement(lateRecordsOf(ride)).memberId,
+        seq: ride.seq,
+      }),
+  ),
+  removeCost: onRide(
+    ({ costs }) => costs.length > 0,
+    (_, app, { id, costs }) => call(app, 'DELETE', `/${id}/costs/${costs[0].id}`),
   ),
   answer: onRide(
     (ride) => ride.report,
@@ -105,6 +169,7 @@ export const ACCOUNT_MOVES = {
   async signOutAndIn(world, { client, device, run }) {
     device.record.hasSignedOut = true;
     await client.signOut();
+    await run.wait(() => pause(world.random.helpers.arrayElement([0, 10 * SECOND])));
     await client.signIn(await run.wait(() => world.grantFor(device.member)));
   },
 };

@@ -8,8 +8,9 @@ import { ACCOUNT_MOVES, anyRide, DRIVER_MOVES, OFFICE_MOVES, READING_MOVES } fro
 import { AFTERNOON, createWorld } from './world/index.js';
 import { FATES } from './world/network.js';
 
-const EVENTS = 30;
+const EVENTS = 36;
 const FIRST_RIDES = 3;
+const CLOCK_LAGS = [0, 0, 0, HOUR, -HOUR, 72 * HOUR, 90 * SECOND];
 const JUST_BEFORE_MIDNIGHT = AFTERNOON + 9 * HOUR - 30 * SECOND;
 
 // Longer than an outage, a time-out and a back-off, one after the other.
@@ -19,10 +20,10 @@ const weighted = (weights) => weights.map(([weight, ...value]) => ({ weight, val
 
 const KINDS = weighted([
   [30, { tap: DRIVER_MOVES.tap }, canDrive],
-  [15, DRIVER_MOVES, canDrive],
-  [25, OFFICE_MOVES, isOffice],
+  [20, DRIVER_MOVES, canDrive],
+  [32, OFFICE_MOVES, isOffice],
   [6, READING_MOVES, Boolean],
-  [1, ACCOUNT_MOVES, Boolean],
+  [2, ACCOUNT_MOVES, Boolean],
   [25, FAULTS, Boolean],
 ]);
 
@@ -39,13 +40,19 @@ async function setUp(world) {
   ]);
   world.drivers = cast.filter(canDrive);
   for (let count = 0; count < FIRST_RIDES; count += 1) await office.book(anyRide(world));
-  for (const member of cast) await world.openApp(member);
+  for (const member of cast) await world.openApp(member, random.helpers.arrayElement(CLOCK_LAGS));
   if (random.datatype.boolean(0.3)) await stage.until(devices.at(-1).addApp().start());
   await stage.pass(2 * SECOND);
 
   for (const device of devices) {
     const firstTrips = new Set(device.apps[0].select(selectRides).keys());
-    device.record = { taps: [], dismissed: new Set(), firstTrips, hasSignedOut: false };
+    device.record = {
+      taps: [],
+      clockJumps: 0,
+      dismissed: new Set(),
+      firstTrips,
+      hasSignedOut: false,
+    };
   }
 }
 

@@ -7,6 +7,7 @@ import { useStore } from 'react-redux';
 import { nextStep } from '../../rules/status';
 import { questionBeforeTap } from '../../rules/trips';
 import { colors, radius, size, space } from '../constants/theme';
+import { clock } from '../services/client';
 import { useFormats } from '../services/language';
 import { useQueue } from '../services/rides.service';
 import { selectRides } from '../store/shownRides';
@@ -55,7 +56,7 @@ export default function NextStatusButton({ ride }) {
   });
 
   function press() {
-    const question = questionBeforeTap(ride, selectRides(store.getState()).values(), Date.now());
+    const question = questionBeforeTap(ride, selectRides(store.getState()).values(), clock.now());
     if (question) setAsking({ ...question, subject });
     else tap.run();
   }

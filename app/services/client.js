@@ -5,8 +5,12 @@ import { newId } from '../device/ids';
 import { languageTagFor } from './language';
 import { locate } from '../device/location';
 import { createClient } from './sync/client';
+import { createCorrectedClock } from './sync/correctedClock';
 import { systemClock } from './sync/timing';
 import { tokens } from '../device/tokens';
+
+/** The app's one source of "now". `Date.now()` may be hours out, and is good only for durations. */
+export const clock = createCorrectedClock(systemClock);
 
 export const createDeviceClient = () =>
   createClient({
@@ -14,7 +18,7 @@ export const createDeviceClient = () =>
     storage: AsyncStorage,
     tokens,
     openSocket: (url) => new WebSocket(url),
-    clock: systemClock,
+    clock,
     newId,
     locate,
     languageTagFor,

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { dayOf, SECOND } from '../../rules/time';
 import { useCompany } from './account.service';
+import { clock } from './client';
 import { onAppState } from '../device/foreground';
 
 const TICK_MS = 10 * SECOND;
@@ -14,18 +15,18 @@ function onTick(listener) {
         awaitTick();
         listener();
       },
-      TICK_MS - (Date.now() % TICK_MS),
+      TICK_MS - (clock.now() % TICK_MS),
     );
   }
   awaitTick();
-  const stopListening = onAppState(listener);
+  const stops = [onAppState(listener), clock.onCorrection(listener)];
   return () => {
     clearTimeout(timer);
-    stopListening();
+    for (const stop of stops) stop();
   };
 }
 
-const currentTick = () => Math.floor(Date.now() / TICK_MS) * TICK_MS;
+const currentTick = () => Math.floor(clock.now() / TICK_MS) * TICK_MS;
 
 /** The time in milliseconds, moving on every few seconds. */
 export const useNow = () => useSyncExternalStore(onTick, currentTick);

@@ -5,8 +5,11 @@ import { selectRefused, selectWaiting } from '../../app/store/queue.js';
 import { selectMember } from '../../app/store/session.js';
 import { selectRides } from '../../app/store/shownRides.js';
 import { DRIVER } from '../../rules/ride/fields.js';
+import { stepTimesOf } from '../../rules/ride/legs.js';
 import { rideFor } from '../../rules/ride/readers.js';
-import { MINUTE, SECOND } from '../../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { waitOf } from '../../rules/wait.js';
+import { inHours } from '../../testing/firm.js';
 import { FAULTS } from '../faults.js';
 import { FATES } from '../world/network.js';
 import { pause } from '../world/stage.js';
@@ -73,7 +76,7 @@ for (const [name, path] of Object.entries({ refresh: /refresh/, list: /reservati
 
 test('field case 7: calls refresh at once and a reply is lost, yet the driver stays signed in', async (t) => {
   const { app, network, ride, sam, tap, arrived } = await samsPhone(t);
-  FAULTS.expireTokens({ stage });
+  FAULTS.expireTokens({ stage, devices: [] });
   network.fateOf = befalls(/refresh/, FATES.replyLost, 1);
   const calls = Promise.allSettled([1, 2, 3].map(() => app.client.request({ url: '/me' })));
   const made = await tap(ride);
@@ -137,3 +140,35 @@ test('field case 14: a tap made as the connection returns doesn’t overtake tho
   await pass(MINUTE);
   assert.deepEqual(await arrived(), made);
 });
+
+for (const [how, lag] of [
+  ['slow', HOUR],
+  ['fast', -HOUR],
+]) {
+  test(`field case 15: a phone an hour ${how} taps the true time, online or not`, async (t) => {
+    const { app, network, office, ride, shown, tap } = await samsPhone(t);
+    app.device.clockLag = lag;
+    await pass(15 * SECOND);
+    const trueTimes = [Date.now()];
+    await tap(ride);
+    await pass(5 * SECOND);
+
+    network.loseSignal();
+    await until(app.restart());
+    trueTimes.push(Date.now());
+    await tap(ride);
+    await pass(3 * MINUTE);
+    network.hasSignal = true;
+    await office.edit(ride, { pickupAt: inHours(-1) });
+    await pass(MINUTE + 30 * SECOND);
+
+    const stored = await office.ride(ride);
+    const errors = stepTimesOf(stored).map((at, step) => Date.parse(at) - trueTimes[step]);
+    assert.deepEqual(
+      errors.map((error) => Math.abs(error) < SECOND),
+      [true, true],
+    );
+    assert.equal(waitOf(stored, Date.now()).minutes, 4);
+    assert.equal(waitOf(shown(ride), app.clock.now()).minutes, 4);
+  });
+}

@@ -32,7 +32,7 @@ export async function samsPhone(context) {
     /** Presses the trip's button. Resolves with what the server should come to hold. */
     async tap({ id }) {
       const trip = app.select(selectRide, id);
-      const tap = { id, status: nextStep(trip), at: toInstant(app.device.now()) };
+      const tap = { id, status: nextStep(trip), at: toInstant(app.clock.now()) };
       await until(app.queue().tap(trip, tap.status));
       return tap;
     },

@@ -1,4 +1,5 @@
 import { createClient } from '../../app/services/sync/client.js';
+import { createCorrectedClock } from '../../app/services/sync/correctedClock.js';
 import { concernsOtherTabs } from '../../app/services/sync/records.js';
 import { systemClock } from '../../app/services/sync/timing.js';
 import { createNetwork } from './network.js';
@@ -35,7 +36,9 @@ function createApp(device, { random }) {
     },
     start() {
       app.run = createRun();
-      app.client = createClient(partsFor(app.run));
+      const parts = partsFor(app.run);
+      app.clock = parts.clock;
+      app.client = createClient(parts);
       return app.client.start();
     },
   };
@@ -60,11 +63,11 @@ function createApp(device, { random }) {
       locate: () => run.wait(() => pause(device.timeToFix()).then(() => POSITION)),
       newId: () => random.string.uuid(),
       languageTagFor: () => 'en',
-      clock: {
+      clock: createCorrectedClock({
         now: device.now,
         random: () => random.number.float(),
         after: (milliseconds, call) => systemClock.after(milliseconds, () => run.isDead || call()),
-      },
+      }),
     };
   }
   return app;

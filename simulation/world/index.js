@@ -22,9 +22,13 @@ export async function createWorld(stage, seed, startsAt = AFTERNOON) {
     trace,
 
     /** The app on a new device, with the member signed in. */
-    async openApp(member) {
+    async openApp(member, clockLag = 0) {
       const note = (text) => trace.push(`${toInstant(Date.now())} ${member.displayName}: ${text}`);
-      const device = Object.assign(createDevice({ stage, random, note }), { member, note });
+      const device = Object.assign(createDevice({ stage, random, note }), {
+        member,
+        note,
+        clockLag,
+      });
       devices.push(device);
       const app = device.addApp();
       await stage.until(app.start());

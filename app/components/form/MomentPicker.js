@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { clockOf, dayOf, instantAt } from '../../../rules/time';
+import { clock } from '../../services/client';
 
 // A date or a time of day belongs to no zone. Picking it in UTC keeps the phone's zone and its
 // daylight saving out of it; the form joins the two in the company's zone.
@@ -9,7 +10,7 @@ const ZONE = 'UTC';
 
 const MODES = {
   date: {
-    toDate: (day) => (day ? new Date(instantAt(day, '12:00', ZONE)) : new Date()),
+    toDate: (day) => (day ? new Date(instantAt(day, '12:00', ZONE)) : new Date(clock.now())),
     fromDate: dayOf,
   },
   time: {

@@ -2,6 +2,7 @@ import { selectAlerts } from '../../store/alerts';
 import { selectMember } from '../../store/session';
 import { isInFront, onAppState } from '../../device/foreground';
 import { i18n } from '../language';
+import { clock } from '../client';
 import { createInbox } from './inbox';
 import { notifier } from '../../device/notifier';
 import { createRegistration } from './registration';
@@ -37,7 +38,7 @@ export default class PushService {
       }),
       onAppState((state) => {
         if (state !== 'active') return;
-        this.#inFrontSince = Date.now();
+        this.#inFrontSince = clock.now();
         this.refresh();
       }),
     ];

@@ -18,6 +18,7 @@ import { createSavedSignIns } from './savedSignIns.js';
  *
  * `storage` is AsyncStorage, `tokens` is `{read, write}` for one secret text, `openSocket(url)`
  * gives a WebSocket, `locate()` a `{lat, lng}` or null, and `languageTagFor(preferences)` a tag.
+ * `clock` comes from `createCorrectedClock`.
  */
 export function createClient({ serverUrl, storage, tokens, adapter, languageTagFor, ...given }) {
   const records = createRecords(storage);
@@ -25,12 +26,14 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   const store = createStore({ request });
   const preferences = () => selectPreferences(store.getState());
   const device = { ...given, records, languageTag: () => languageTagFor(preferences()) };
-  const send = createHttp({ adapter, languageTag: device.languageTag, onReachability });
+  const { clock } = device;
+  const send = createHttp({ adapter, languageTag: device.languageTag, clock, onReachability });
   // An earlier sign-in may be to another server, whose silence doesn't make this app offline.
   const sendUnseen = createHttp({ adapter, languageTag: device.languageTag });
   const noticeHandlers = new Set();
   const pendingSignOuts = new Map();
   let current = null;
+  let clockWatches = [];
 
   /** As the member who is signed in, or as a visitor. */
   function request(config) {
@@ -63,7 +66,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   const authorize = (signIn, options) =>
     createAuthorization({
       ...options,
-      clock: device.clock,
+      clock,
       baseURL: serverUrl || signIn.serverUrl,
       readRefreshToken: async () =>
         (signIn.refreshToken ??= (await savedSignIns.list()).find(
@@ -149,6 +152,11 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
 
     /** Opens the stored sign-in, if there is one, without needing the network. */
     async start() {
+      clockWatches = [
+        clock.onCorrection((offset) => records.write('clockOffset', offset).catch(ignoreFailure)),
+        clock.onJump(wake),
+      ];
+      clock.setOffset(Number(await records.read('clockOffset').catch(ignoreFailure)) || 0);
       store.dispatch(preferencesChanged(await records.read('preferences').catch(ignoreFailure)));
       const session = await records.read('session').catch(ignoreFailure);
       if (session) await open(session.signIn, session);
@@ -190,6 +198,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     },
 
     stop() {
+      for (const unwatch of clockWatches) unwatch();
       current?.sync.stop();
       current = null;
       for (const pending of pendingSignOuts.values()) pending.stop();

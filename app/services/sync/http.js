@@ -5,9 +5,9 @@ const TIMEOUT_MS = 15 * SECOND;
 
 /** The server's `{code, message, fields}`, or the code `unreachable` when it gave no answer. */
 export class ApiError extends Error {
-  constructor({ code, message, fields }, status) {
+  constructor({ code, message, fields, passedOn }, status) {
     super(message ?? code);
-    Object.assign(this, { code, fields, status });
+    Object.assign(this, { code, fields, passedOn, status });
   }
 }
 
@@ -19,14 +19,18 @@ export const endsSignIn = ({ code }) => code === 'unauthorized' || code === 'no_
 export const isFinalRefusal = (error) =>
   error.status >= 400 && error.status < 500 && error.status !== 429 && !endsSignIn(error);
 
-/** Returns `send(config)`, which resolves with the answer's body or throws an ApiError. */
-export function createHttp({ adapter, languageTag, onReachability }) {
+/**
+ * Returns `send(config)`, which resolves with the answer's body or throws an ApiError.
+ * Each answer corrects the `clock`, if one is given.
+ */
+export function createHttp({ adapter, languageTag, clock, onReachability }) {
   const client = create({ adapter, timeout: TIMEOUT_MS, validateStatus: null });
   let answers = 0;
 
   return async function send(config) {
     const answersBefore = answers;
     const headers = { 'Accept-Language': languageTag(), ...config.headers };
+    const correctClock = clock?.measure();
     const response = await client.request({ ...config, headers }).catch(() => null);
 
     // A hotel's sign-in page or a proxy's error can have any status, but not this header.
@@ -36,6 +40,8 @@ export function createHttp({ adapter, languageTag, onReachability }) {
       throw unreachable();
     }
     answers += 1;
+    const serverTime = Number(response.headers['x-server-time']);
+    if (serverTime) correctClock?.(serverTime);
     onReachability?.(true);
     if (response.status >= 400) throw new ApiError(response.data, response.status);
     return response.data;

@@ -7,7 +7,7 @@ import { createRetry } from './timing.js';
 const LOCATION_WAIT_MS = 2 * SECOND;
 
 /**
- * One member's taps, reports and "seen" marks: stored first, then sent one at a time, in order,
+ * One member's taps, stops, costs, reports and "seen" marks: stored first, then sent one at a time, in order,
  * until the server has accepted or refused each. An item of an unknown kind is left where it is.
  */
 export function createQueue({
@@ -45,7 +45,8 @@ export function createQueue({
       });
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
-      if (type !== 'seen') await refused.add({ ...item, message: error.message });
+      if (type !== 'seen')
+        await refused.add({ ...item, message: error.message, passedOn: error.passedOn });
     }
     // After a stop nobody took in the answer, so whoever goes on must ask again.
     if (!isStopped) await waiting.remove(item.id);
@@ -115,6 +116,10 @@ export function createQueue({
       addLocation(id);
     },
     report: (ride, { kind, note }) => add('report', ride, { kind, note }),
+    tickStop: (ride, index, reached = true) =>
+      add('stops', ride, { index, text: ride.stops[index].text, reached }),
+    addCost: (ride, { kind, amount, currency, note }) =>
+      add('costs', ride, { kind, amount, currency, note }),
     markSeen: (ride) => add('seen', ride, { version: ride.version }),
     dismissRefusal: refused.remove,
 
