@@ -13,8 +13,8 @@ function useServerMatches(q, today) {
   const past = useRideLists(page({ to: addDays(today, -1), order: 'desc' }));
   const reachesPast = coming.isLoaded && !coming.hasMore;
   const ids = useMemo(
-    () => (reachesPast ? coming.ids?.concat(past.ids) : coming.ids),
-    [coming.ids, past.ids, reachesPast],
+    () => (q ? [...coming.ids, ...(reachesPast ? past.ids : [])] : []),
+    [q, coming.ids, past.ids, reachesPast],
   );
   return { ...(reachesPast ? past : coming), ids };
 }
