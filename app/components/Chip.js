@@ -3,14 +3,14 @@ import { colors, size, space } from '../constants/theme';
 import AppText from './AppText';
 import Touch from './Touch';
 
-/** One of a set of choices. Its parent has the role `radiogroup`. */
-export default function Chip({ label, selected, tone = 'text', onPress }) {
+/** One of a set of choices. Its parent has the role `radiogroup`, unless it is a `checkbox`. */
+export default function Chip({ label, selected, tone = 'text', style, ...touch }) {
   return (
     <Touch
       role="radio"
       aria-checked={selected}
-      onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected, style]}
+      {...touch}
     >
       <AppText variant="small" tone={tone} bold>
         {label}

@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
+import { line } from '../../../locales/formats';
 import { colors, radius, size, space } from '../../constants/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import { useIsDense } from './dense';
 import { markFault } from './faults';
 
-/** What every field shares: its label, the filled box with an icon, and its error or hint. */
-export default function FieldFrame({ label, icon, error, hint, isFocused, children }) {
+/** What every field shares: its label and `note`, the filled box with an icon, and its error or hint. */
+export default function FieldFrame({ label, note, icon, error, hint, isFocused, children }) {
+  const isDense = useIsDense();
   return (
     <View ref={error ? markFault : undefined} collapsable={false} style={styles.field}>
       {label ? (
         <AppText variant="caption" tone="muted">
-          {label}
+          {line(label, note)}
         </AppText>
       ) : null}
       <View style={[styles.box, isFocused && styles.focused, error && styles.faulty]}>
-        {icon && <Icon name={icon} tone="muted" size={20} />}
+        {icon && !isDense && <Icon name={icon} tone="muted" size={20} />}
         {children}
       </View>
       {error ? (

@@ -5,7 +5,7 @@ import AppText from '../AppText';
 /** One `{label, hint}` in a list to pick from. */
 export default function Option({ option: { label, hint }, ...props }) {
   return (
-    <View style={styles.option} {...props}>
+    <View dataSet={{ option: true }} style={styles.option} {...props}>
       <AppText>{label}</AppText>
       {hint ? (
         <AppText variant="small" tone="amber">

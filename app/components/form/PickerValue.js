@@ -6,9 +6,9 @@ import Icon from '../Icon';
 import Touch from '../Touch';
 
 /** The inside of a field that opens a picker. */
-export default function PickerValue({ label, text, placeholder, onPress }) {
+export default function PickerValue({ label, text, placeholder, ...touch }) {
   return (
-    <Touch aria-label={`${label}: ${text || placeholder}`} onPress={onPress} style={styles.value}>
+    <Touch aria-label={`${label}: ${text || placeholder}`} style={styles.value} {...touch}>
       <Fill>
         <AppText tone={text ? 'text' : 'muted'}>{text || placeholder}</AppText>
       </Fill>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
+import { useIsDense } from './dense';
 import FieldFrame from './FieldFrame';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -18,6 +19,7 @@ const KINDS = {
 /** `kind` picks the keypad. `trailing` goes at the end of the box; other props go to the input. */
 export default function TextField({
   label,
+  note,
   icon,
   error,
   hint,
@@ -29,8 +31,16 @@ export default function TextField({
   ...input
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const isDense = useIsDense();
   return (
-    <FieldFrame label={label} icon={icon} error={error} hint={hint} isFocused={isFocused}>
+    <FieldFrame
+      label={label}
+      note={note}
+      icon={icon}
+      error={error}
+      hint={hint}
+      isFocused={isFocused}
+    >
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -49,7 +59,7 @@ export default function TextField({
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[styles.input, input.multiline && [styles.multiline, !isDense && styles.tall]]}
         {...KINDS[kind]}
         {...input}
       />
@@ -70,5 +80,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, paddingVertical: space.medium, textAlignVertical: 'top' },
+  tall: { minHeight: 88 },
+  multiline: { paddingVertical: space.medium, textAlignVertical: 'top' },
 });

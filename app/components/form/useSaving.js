@@ -8,6 +8,7 @@ import useQuestions from './useQuestions';
 
 // Longer than a double tap, so that its second half can't pass a stop that the first half caused.
 const STOP_MS = 800;
+const FIND_OUT_MS = 2000;
 
 // A commit that fails may yet have gone through.
 const mayHaveArrived = ({ code }) => code === 'unreachable' || code === 'server_error';
@@ -93,10 +94,7 @@ export default function useSaving({
       setSaved({ result });
     } catch (error) {
       if (error.code === 'stale_version' && mayTryAgain) return save(values, setValues, next, true);
-      if (mayHaveArrived(error)) {
-        setBase(withThisTry);
-        setHasArrived(false);
-      }
+      if (mayHaveArrived(error)) setBase(withThisTry);
       if (!error.isDeclined) throw error;
     }
   }
@@ -108,13 +106,13 @@ export default function useSaving({
 
   const isOffline = useSelector(selectIsOffline);
   const tries = base.unanswered.length;
-  const findOut = useEffectEvent(() => compare(base, base.unanswered.at(-1), true));
+  const findOut = useEffectEvent(async () => {
+    const found = await compare(base, base.unanswered.at(-1), true).catch(() => null);
+    if (found?.hasOwnSave) setHasArrived(true);
+  });
   useEffect(() => {
-    if (tries === 0 || isOffline) return;
-    findOut().then(
-      ({ hasOwnSave }) => setHasArrived(hasOwnSave),
-      () => setHasArrived(false),
-    );
+    const timer = tries > 0 && setTimeout(() => findOut(), FIND_OUT_MS);
+    return () => clearTimeout(timer);
   }, [tries, isOffline]);
 
   return {
