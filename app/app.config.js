@@ -100,8 +100,12 @@ module.exports = {
     ],
     [
       'expo-build-properties',
-      // For a server on the office's own network. Sign In refuses plain HTTP to anywhere else.
-      { android: { usesCleartextTraffic: !/^https:/i.test(env.EXPO_PUBLIC_API_URL) } },
+      {
+        // For a server on the office's own network. Sign In refuses plain HTTP to anywhere else.
+        android: { usesCleartextTraffic: !/^https:/i.test(env.EXPO_PUBLIC_API_URL) },
+        // An app built with Xcode 27 stops at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
     ],
     // It uploads source maps, and fails the build when it can't.
     ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),

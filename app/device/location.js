@@ -11,6 +11,9 @@ async function isPermitted() {
   return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
+/** A tap waits only a moment for its position, which is too short to answer the question in. */
+export const askForLocation = () => isPermitted().catch(() => false);
+
 async function findPosition() {
   if (!(await isPermitted())) return null;
   const { coords } =

@@ -1,6 +1,5 @@
 import { notificationTagOf } from '../../rules/notices';
-
-const CHIME = { hertz: 880, seconds: 0.6, volume: 0.2 };
+import { chime } from './chime.web';
 
 // Plain HTTP has neither of these, and a tab of an iPhone's Safari has no notifications.
 const { serviceWorker } = navigator;
@@ -49,19 +48,7 @@ export const notifier = {
     else showFromPage(title, options);
   },
 
-  /** A page may make a sound only once it has been touched. */
-  nudge() {
-    if (!navigator.userActivation?.hasBeenActive) return;
-    navigator.vibrate?.(400);
-    const audio = new AudioContext();
-    const tone = new OscillatorNode(audio, { frequency: CHIME.hertz });
-    const fade = new GainNode(audio);
-    fade.gain.setValueAtTime(CHIME.volume, 0).linearRampToValueAtTime(0, CHIME.seconds);
-    tone.connect(fade).connect(audio.destination);
-    tone.onended = () => audio.close();
-    tone.start();
-    tone.stop(CHIME.seconds);
-  },
+  nudge: chime,
 
   onTap(handler) {
     tapHandlers.add(handler);

@@ -25,9 +25,9 @@ test('a trip is driven to its end, whatever location does', async () => {
   const { dispatcher, sam } = await openFirm();
   await launchAs(sam);
   await shown('No trips assigned');
-  const ride = await dispatcher.book({ driverId: sam.id });
-  await shown('Mark On The Way');
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  const ride = await dispatcher.book({ driverId: sam.id });
+  await eventually(() => expect(gps.status).toBe('granted'));
 
   async function mark(status, next) {
     await press(`Mark ${status}`);

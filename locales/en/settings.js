@@ -27,8 +27,9 @@ export default {
   },
   homeScreen: {
     title: 'Put this app on your home screen',
-    steps:
-      'On an iPhone, tap Share in Safari, then Add to Home Screen. On Android, open Chrome’s menu and tap Add to Home screen.',
+    steps: 'Open the browser’s menu and tap Add to Home screen.',
+    onIphone:
+      'Tap Share, then Add to Home Screen, and sign in there. It doesn’t share this tab’s sign-in or unsent taps.',
   },
   signOut: 'Sign Out',
   signOutQuestion: 'Sign out?',

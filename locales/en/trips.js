@@ -23,6 +23,8 @@ export default {
   noMessages: 'This device can’t send texts. The number is {{phone}}.',
   showSign: 'Show Sign',
   signLabel: '{{text}}. Close the sign',
+  keepLit: 'Keep the screen lit',
+  mayDim: 'This phone may dim the sign. Turn off Auto-Lock or Screen timeout in its settings.',
   mark: 'Mark {{status}}',
   notYet: 'Not yet',
   unsent: 'Saved here, not sent yet',

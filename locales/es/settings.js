@@ -28,8 +28,9 @@ export default {
   },
   homeScreen: {
     title: 'Añade esta app a tu pantalla de inicio',
-    steps:
-      'En un iPhone, toca Compartir en Safari y luego Añadir a pantalla de inicio. En Android, abre el menú de Chrome y toca Añadir a pantalla de inicio.',
+    steps: 'Abre el menú del navegador y toca Añadir a pantalla de inicio.',
+    onIphone:
+      'Toca Compartir, luego Añadir a pantalla de inicio, e inicia sesión allí. No comparte con esta pestaña la sesión ni lo que quede por enviar.',
   },
   signOut: 'Cerrar sesión',
   signOutQuestion: '¿Cerrar sesión?',

@@ -23,6 +23,8 @@ export default {
   noMessages: 'Este dispositivo no puede enviar mensajes. El número es {{phone}}.',
   showSign: 'Mostrar cartel',
   signLabel: '{{text}}. Cerrar el cartel',
+  keepLit: 'Mantener la pantalla encendida',
+  mayDim: 'Este teléfono puede apagar el cartel. Desactiva el bloqueo automático en sus ajustes.',
   mark: 'Marcar: {{status}}',
   notYet: 'Todavía no',
   unsent: 'Guardado aquí, aún sin enviar',

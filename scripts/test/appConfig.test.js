@@ -53,6 +53,9 @@ test('a build asks for location while in use, and for nothing it doesn’t use',
   assert.equal(plist.UIBackgroundModes, undefined);
   assert.deepEqual(plist.NSAppTransportSecurity, { NSAllowsLocalNetworking: true });
   assert.match(plist.UISupportedInterfaceOrientations.join(), /Landscape/);
+  const [scene] =
+    plist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
 
   assert.deepEqual(config.extra.maps, { android: false, ios: false });
   assert.equal(mapKeyOf(application), undefined);

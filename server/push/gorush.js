@@ -8,7 +8,7 @@ import { sendFailure } from '../outbox/sender.js';
 const MOST_CHARACTERS = { title: 150, body: 300 };
 
 // Not BadDeviceToken, which Apple also says of a good token when `ios.production` is wrong.
-const DEAD_TOKEN = /Unregistered|NotRegistered|Requested entity was not found/i;
+const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/i;
 
 const BY_PLATFORM = {
   ios: (notice, { expiresAt }, topic) => ({

@@ -10,6 +10,7 @@ import useForm from '../../components/form/useForm';
 import { useSignIn } from '../../services/account.service';
 import { useChosenServer } from '../../services/server.service';
 import { selectSession } from '../../store/session';
+import HomeScreenTip from '../settings/HomeScreenTip';
 import ChooseServer from './ChooseServer';
 import LanguageSwitch from './LanguageSwitch';
 import Welcome from './Welcome';
@@ -31,6 +32,7 @@ export default function SignIn({ navigation }) {
     return <ChooseServer serverUrl={serverUrl} onChosen={() => setIsChoosing(false)} />;
   return (
     <Welcome title={t('auth.signIn')} hint={t('auth.signInHint')}>
+      <HomeScreenTip beforeSignIn />
       <TextField
         label={t('auth.email')}
         icon="email-outline"

@@ -2,10 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Loading from '../../components/Loading';
 import { colors } from '../../constants/theme';
 import { useRide } from '../../services/rides.service';
+import KeepLit from './sign/KeepLit';
 import SignBoard from './sign/SignBoard';
 
 export default function PickupSign({ route: { params }, navigation }) {
@@ -23,15 +24,18 @@ export default function PickupSign({ route: { params }, navigation }) {
   }, [isCalledOff, navigation, params.id]);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={t('trips.signLabel', { text: ride?.signText ?? '' })}
-      onPress={() => navigation.goBack()}
-      style={styles.sign}
-    >
-      {isFocused && <StatusBar hidden />}
-      {isFocused && (ride ? <SignBoard text={ride.signText} /> : <Loading error={error} />)}
-    </Pressable>
+    <View style={styles.sign}>
+      <Pressable
+        role="button"
+        aria-label={t('trips.signLabel', { text: ride?.signText ?? '' })}
+        onPress={() => navigation.goBack()}
+        style={styles.sign}
+      >
+        {isFocused && <StatusBar hidden />}
+        {isFocused && (ride ? <SignBoard text={ride.signText} /> : <Loading error={error} />)}
+      </Pressable>
+      {isFocused && ride && <KeepLit />}
+    </View>
   );
 }
 

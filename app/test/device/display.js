@@ -1,5 +1,6 @@
 // Stands in for both expo-keep-awake and expo-screen-orientation.
 import { act } from '@testing-library/react-native';
+import { useEffect, useId } from 'react';
 
 export const { Orientation } = jest.requireActual('expo-screen-orientation');
 
@@ -8,9 +9,13 @@ const listeners = new Set();
 
 beforeEach(() => wakeLocks.clear());
 
-export const activateKeepAwakeAsync = async (tag) => void wakeLocks.add(tag);
-
-export const deactivateKeepAwake = async (tag) => void wakeLocks.delete(tag);
+export function useKeepAwake() {
+  const tag = useId();
+  useEffect(() => {
+    wakeLocks.add(tag);
+    return () => wakeLocks.delete(tag);
+  }, [tag]);
+}
 
 export const getOrientationAsync = async () => Orientation.PORTRAIT_UP;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { dayOf } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
@@ -11,6 +11,8 @@ import Touch from '../../../components/Touch';
 import UnsentMark from '../../../components/UnsentMark';
 import WaitClock from '../../../components/WaitClock';
 import { colors, space } from '../../../constants/theme';
+import { askForLocation } from '../../../device/location';
+import { askToKeepStorage } from '../../../device/storage';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
@@ -23,12 +25,17 @@ import Vehicle from './Vehicle';
 
 /** The pinned card, from which a whole trip can be driven. */
 export default function ActiveTrip({ ride }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const formats = useFormats();
   const day = dayOf(ride.pickupAt, useCompany().timezone);
   const isToday = day === useToday();
   const open = () => navigation.navigate('TripDetail', { id: ride.id });
+
+  // Ahead of the first tap, which needs both.
+  useEffect(() => {
+    askForLocation();
+    askToKeepStorage();
+  }, []);
 
   return (
     <Card style={styles.card}>

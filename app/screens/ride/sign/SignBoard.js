@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { space } from '../../../constants/theme';
 import { useLandscape } from '../../../device/landscape';
-import { useStayAwake } from '../../../device/stayAwake';
 import FittedText from './FittedText';
 
-/** Holds the screen awake and in landscape for as long as it is mounted. */
+/** Holds the screen in landscape for as long as it is mounted. */
 export default function SignBoard({ text }) {
   const [frame, setFrame] = useState(null);
   const deviceHasTurned = useLandscape();
   const isSideways = !deviceHasTurned && frame?.height > frame?.width;
-  useStayAwake();
 
   return (
     <SafeAreaView style={styles.safeArea}>
