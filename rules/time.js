@@ -31,6 +31,10 @@ export function findTimezone(text) {
   return timezoneNames().find((name) => name.toLowerCase() === wanted) ?? null;
 }
 
+/** Takes the server's rules for the company's zone in place of those that the app was built with. */
+export const adoptTimezoneRules = ({ timezoneRules }) =>
+  timezoneRules && moment.tz.add(timezoneRules);
+
 export const timezoneNames = () => moment.tz.names();
 
 export const cityOf = (timezone) => timezone.split('/').pop().replaceAll('_', ' ');

@@ -5,6 +5,7 @@ import { refuse } from '../../rules/refusal.js';
 import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
 import { MEMBER_COLUMNS, memberFrom } from '../rows/members.js';
+import { withTimezoneRules } from './timezoneRules.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
@@ -80,7 +81,13 @@ export async function createCallers({ db, now }) {
         exp: issuedAt + ACCESS_TOKEN_SECONDS,
       };
       const deviceToken = deviceTokenFor(memberId);
-      return { accessToken: sign(claims), refreshToken, deviceToken, member, company };
+      return {
+        accessToken: sign(claims),
+        refreshToken,
+        deviceToken,
+        member,
+        company: withTimezoneRules(company),
+      };
     },
   };
 }

@@ -6,6 +6,7 @@ import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { findLogin, hasNewPassword } from '../rows/members.js';
 import { endSignIn, extendSignIn, findSignIn, startSignIn } from './signIns.js';
+import { withTimezoneRules } from './timezoneRules.js';
 
 const wrongSignIn = () => refuse('unauthorized', 'errors.wrongSignIn');
 
@@ -46,6 +47,6 @@ export default async function authRoutes(app, { db, log, callers, isRightPasswor
 
   app.get('/me', needs('useOwnAccount'), async ({ caller: { member, company } }) => ({
     member,
-    company,
+    company: withTimezoneRules(company),
   }));
 }

@@ -1,5 +1,6 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { dequal } from 'dequal/lite';
+import { adoptTimezoneRules } from '../../../rules/time.js';
 import { api } from '../../store/api.js';
 import { connectionChanged, selectIsOffline } from '../../store/connection.js';
 import { createStore } from '../../store/index.js';
@@ -101,6 +102,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     function onAccount({ member, company }) {
       const held = selectSession(store.getState());
       if (!isCurrent() || dequal([held.member, held.company], [member, company])) return;
+      adoptTimezoneRules(company);
       store.dispatch(accountReceived({ member, company }));
       storeSession(signIn, { member, company });
       sync.keepStandingLists();
@@ -122,6 +124,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     });
     const opened = { signIn, sync, isStored, isStarted: false };
     current = opened;
+    adoptTimezoneRules(account.company);
     store.dispatch(accountReceived(account));
     await sync.start();
     opened.isStarted = true;
