@@ -4,7 +4,6 @@ export const { useLazyPlacesQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     places: build.query({
       query: (q) => ({ url: '/places/suggest', params: { q } }),
-      transformResponse: ({ places }) => places,
     }),
   }),
 });

@@ -3,6 +3,9 @@ import { address } from '../../rules/input/fields.js';
 
 const TIMEOUT_MS = 1500;
 
+/** The licence of Photon's data asks for this wherever its results are shown. */
+export const PHOTON_CREDIT = '© OpenStreetMap contributors';
+
 function addressOf({ geometry, properties: { name, housenumber, street, city, state, postcode } }) {
   const spaced = (...words) => words.filter(Boolean).join(' ');
   const parts = [name, spaced(housenumber, street), city, spaced(state, postcode)];

@@ -5,7 +5,7 @@ import { localeOf } from '../http/locale.js';
 import { parse } from '../http/refusals.js';
 import { findAirports } from './airports.js';
 import { findHomeArea, findPastAddresses, keyOf } from './pastAddresses.js';
-import { searchPhoton } from './photon.js';
+import { PHOTON_CREDIT, searchPhoton } from './photon.js';
 
 const MOST_PLACES = 8;
 const MOST_PAST_ADDRESSES = 5;
@@ -34,10 +34,10 @@ export default async function placeRoutes(app, { db, settings }) {
     ]);
     const places = [...past.slice(0, MOST_PAST_ADDRESSES), ...airports, ...geocoded];
     const keys = places.map(keyOf);
-    return {
-      places: places
-        .filter((_, index) => keys.indexOf(keys[index]) === index)
-        .slice(0, MOST_PLACES),
-    };
+    const listed = places
+      .filter((_, index) => keys.indexOf(keys[index]) === index)
+      .slice(0, MOST_PLACES);
+    const isCreditDue = listed.some((place) => geocoded.includes(place));
+    return { places: listed, credit: isCreditDue ? PHOTON_CREDIT : undefined };
   });
 }

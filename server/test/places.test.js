@@ -36,6 +36,14 @@ const suggest = async (member, q) =>
   (await member.get(`/places/suggest?${new URLSearchParams({ q })}`)).places;
 const textsFor = async (member, q) => (await suggest(member, q)).map(({ text }) => text);
 
+test('OpenStreetMap is credited when its addresses are among the suggestions', async () => {
+  const { operator } = await server.addFirm();
+  const credit = async () => (await operator.get('/places/suggest?q=jfk')).credit;
+  assert.equal(await credit(), undefined);
+  answer = found(feature({ name: 'JFK Deli' }));
+  assert.equal(await credit(), '© OpenStreetMap contributors');
+});
+
 test('the company’s own addresses come first, then airports, then the geocoder’s', async () => {
   const { operator } = await server.addFirm();
   await operator.book({ pickup: { text: 'JFK Terminal 4', lat: 40.644, lng: -73.782 } });

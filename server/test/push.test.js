@@ -145,20 +145,22 @@ test('a retry never brings back news that has been overtaken, or is a day old', 
   assert.deepEqual(await server.db.selectFrom('outbox').selectAll().execute(), []);
 });
 
-test('a dead token is dropped, and the office sees whom a push can’t reach', async (t) => {
-  const { operator, dispatcher, dana, server, gorush, assign } = await firmWithPhones(t);
-  assert.deepEqual(await register(dana, 'fake', { platform: 'local' }), {
-    reachesClosedApp: false,
+for (const reason of ['Requested entity was not found.', 'ExpiredToken']) {
+  test(`a dead token (${reason}) is dropped, and the office sees whom a push can’t reach`, async (t) => {
+    const { operator, dispatcher, dana, server, gorush, assign } = await firmWithPhones(t);
+    assert.deepEqual(await register(dana, 'fake', { platform: 'local' }), {
+      reachesClosedApp: false,
+    });
+    gorush.errors.sam = reason;
+    await assign();
+    await letTimePass(server, 2 * MINUTE);
+    await assign();
+    await operator.book({ driverId: dana.id });
+    await outboxIdle(server);
+    assert.equal(gorush.received.length, 1);
+    assert.deepEqual(await operator.get('/push-reach'), { memberIds: [dispatcher.id] });
   });
-  gorush.errors.sam = 'Requested entity was not found.';
-  await assign();
-  await letTimePass(server, 2 * MINUTE);
-  await assign();
-  await operator.book({ driverId: dana.id });
-  await outboxIdle(server);
-  assert.equal(gorush.received.length, 1);
-  assert.deepEqual(await operator.get('/push-reach'), { memberIds: [dispatcher.id] });
-});
+}
 
 test('saves go on while the gateway doesn’t answer', async (t) => {
   const { gorush, titlesFor, assign } = await firmWithPhones(t);

@@ -12,7 +12,8 @@ const suggestionOf = (address) => ({
 
 /** An Address. Typing clears its coordinates, which belonged to the text as it was. */
 export default function AddressField({ value, onChange, ...field }) {
-  const [search, { data: places = [], isError, isFetching }] = useLazyPlacesQuery();
+  const [search, { data: { places = [], credit } = {}, isError, isFetching }] =
+    useLazyPlacesQuery();
   return (
     <SuggestField
       kind="name"
@@ -21,6 +22,7 @@ export default function AddressField({ value, onChange, ...field }) {
       onSearch={search}
       isSearching={isFetching}
       suggestions={isError ? [] : places.map(suggestionOf)}
+      credit={credit}
       onPick={({ address }) => onChange(address)}
       {...field}
     />

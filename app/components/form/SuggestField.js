@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { wordsOf } from '../../../rules/search';
 import { matchesSpelledTerms, spelledTermsOf } from '../../../rules/spellings';
 import { colors, radius, space } from '../../constants/theme';
+import AppText from '../AppText';
 import Fill from '../Fill';
 import Icon from '../Icon';
 import { useReveal } from '../Scroll';
@@ -32,6 +33,7 @@ export default function SuggestField({
   isSearching,
   onSearch,
   onPick,
+  credit,
   onChange,
   ...field
 }) {
@@ -105,6 +107,11 @@ export default function SuggestField({
             </Touch>
           ))}
         </View>
+      )}
+      {listed.length > 0 && credit && (
+        <AppText variant="caption" tone="muted">
+          {credit}
+        </AppText>
       )}
     </View>
   );
