@@ -62,6 +62,7 @@ export function createFormats({ t, language, hour12, timezone, country }) {
     handoverAddress: ({ text }) => text,
     stops: (stops) => stops.map(({ text }) => text).join('; '),
     durationMin: duration,
+    car: ({ name, plate }) => (plate ? `${name} (${plate})` : name),
     serviceType: (type) => t(`ride.service.${type}`),
     status: (status) => t(`ride.status.${status}`),
   };

@@ -8,6 +8,7 @@ import { createCallerCache } from './auth/callerCache.js';
 import authRoutes from './auth/routes.js';
 import bookingRoutes from './booking/publicRoutes.js';
 import rateRoutes from './booking/rateRoutes.js';
+import carRoutes from './cars/routes.js';
 import companyRoutes from './company/routes.js';
 import customerRoutes from './customers/routes.js';
 import { drainOnClose } from './http/drain.js';
@@ -27,6 +28,9 @@ import placeRoutes from './places/routes.js';
 import resetEmailRoutes from './messages/resetEmails.js';
 import messageRoutes from './messages/routes.js';
 import { createOutbox } from './outbox/outbox.js';
+import assignmentRoutes from './planning/assignmentRoutes.js';
+import suggestionRoutes from './planning/suggestionRoutes.js';
+import timeOffRoutes from './planning/timeOffRoutes.js';
 import pushRoutes from './push/routes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
@@ -41,6 +45,10 @@ const SUBJECTS = [
   teamRoutes,
   rideReadRoutes,
   rideWriteRoutes,
+  carRoutes,
+  timeOffRoutes,
+  assignmentRoutes,
+  suggestionRoutes,
   liveRoutes,
   pushRoutes,
   messageRoutes,

@@ -12,6 +12,7 @@ export { default as invoices } from './invoices.js';
 export { default as mail } from './mail.js';
 export { default as messages } from './messages.js';
 export { default as notices } from './notices.js';
+export { default as planning } from './planning.js';
 export { default as rates } from './rates.js';
 export { default as ride } from './ride.js';
 export { default as saving } from './saving.js';

@@ -45,6 +45,8 @@ export default {
     reference: 'reference',
     officeNotes: 'office notes',
     handoverAddress: 'meeting place',
+    carId: 'car',
+    car: 'car',
     driverName: 'driver',
     status: 'status',
   },

@@ -45,6 +45,8 @@ export default {
     reference: 'referencia',
     officeNotes: 'notas de la oficina',
     handoverAddress: 'punto de encuentro',
+    carId: 'auto',
+    car: 'auto',
     driverName: 'conductor',
     status: 'estado',
   },

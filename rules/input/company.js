@@ -31,6 +31,8 @@ const entries = {
     v.transform((types) => [...new Set(types)]),
   ),
   leadMinutes: field.wholeNumber(0, LIMITS.leadMinutes),
+  gapMinutes: field.wholeNumber(0, 8 * 60),
+  shiftHours: field.wholeNumber(1, 48),
 };
 
 export const companyChangeInput = v.partial(v.object(entries));

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { ROLES } from '../access.js';
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
+import { idChange } from './planning.js';
 
 const entries = {
   email: field.email,
@@ -10,6 +11,7 @@ const entries = {
   phone: v.nullable(field.phone, ''),
   role: field.choice(ROLES),
   drives: v.boolean(),
+  carId: idChange,
 };
 
 export const newMemberInput = v.object({

@@ -83,7 +83,16 @@ export const RIDE_FIELDS = {
     shownTo: [DRIVER],
     logged: false,
   },
+  // Null unless one is chosen. `usedCarId` and `car` are that one, or else the driver's usual one.
+  carId: { input: field.orBlank(field.id), blank: null, logged: false },
 
+  usedCarId: { blank: null },
+  car: {
+    blank: null,
+    shownTo: [DRIVER, CUSTOMER],
+    logged: true,
+    isNewsTo: (reader) => reader === DRIVER,
+  },
   driverName: { blank: null, shownTo: [DRIVER, CUSTOMER], logged: true, isNewsTo: () => false },
   status: { shownTo: [DRIVER], logged: true },
   statusTimes: { blank: {}, shownTo: [DRIVER] },

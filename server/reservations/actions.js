@@ -11,6 +11,8 @@ import { answerReport, openReport } from '../../rules/ride/reports.js';
 import { markSeen } from '../../rules/ride/seen.js';
 import { tickStop } from '../../rules/ride/stops.js';
 import { applyTap, trustedTime } from '../../rules/ride/taps.js';
+import { rankOf } from '../../rules/status.js';
+import { updateCarOf } from '../cars/rideCars.js';
 import { entriesOfRide } from '../log/entries.js';
 import { onlyOnce } from './outcomes.js';
 import { recordChange } from '../log/rideChanges.js';
@@ -31,7 +33,11 @@ const actionFrom = (rule) =>
     const result = rule(ride, input, context);
     // A stranger to the ride can't write in its history.
     if (result.refusal && !(await everDrove(db, by, ride))) return { refusal: result.refusal };
-    return recordChange(transaction, by, ride, keepIfLate(result, context));
+    const stored = await recordChange(transaction, by, ride, keepIfLate(result, context));
+    const startsAgain =
+      !stored.refusal &&
+      (stored.ride.driverId !== ride.driverId || rankOf(stored.ride.status) < rankOf(ride.status));
+    return startsAgain ? updateCarOf(transaction, by, stored.ride, ride) : stored;
   };
 
 const fromDevice = (rule) => (ride, input, context) =>

@@ -1,29 +1,24 @@
 // Saving the reservation form, new or edited. Each function runs inside `log.write`.
-import { may } from '../../rules/access.js';
 import { check } from '../../rules/input/check.js';
 import { checkReservation } from '../../rules/input/reservation.js';
 import { editInput } from '../../rules/input/rideActions.js';
-import { refuse, refuseField } from '../../rules/refusal.js';
+import { refuse } from '../../rules/refusal.js';
 import { bookRide, editRide } from '../../rules/ride/office.js';
 import { fileUnderCustomer } from '../customers/filing.js';
-import { findMember } from '../rows/members.js';
 import { recordChange } from '../log/rideChanges.js';
 import { lastNumber } from '../rows/numbers.js';
 import { findRide } from '../rows/rides.js';
 import { indexWords } from '../rows/searchWords.js';
+import { readDriverAndCar } from './driverAndCar.js';
 
 const FIRST_NUMBER = 1001;
 
-async function readForm({ db, company, now }, input, saved) {
+async function readForm(transaction, input, saved) {
+  const { now } = transaction;
   const { value: form, refusal } = checkReservation(input, { now: Date.parse(now), saved });
   if (refusal) return { refusal };
-  if (!form.driverId) return { form: { ...form, driverName: null } };
-  // A ride stays editable after its driver is disabled.
-  if (form.driverId === saved?.driverId) return { form };
-
-  const driver = await findMember(db, company.id, form.driverId);
-  if (!may(driver, 'drive')) return refuseField('driverId', 'input.driver');
-  return { form: { ...form, driverName: driver.displayName } };
+  const chosen = await readDriverAndCar(transaction, form, saved);
+  return chosen.refusal ? chosen : { form: { ...form, ...chosen.fields } };
 }
 
 async function recordForm(transaction, by, before, change, input) {

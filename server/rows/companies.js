@@ -1,3 +1,4 @@
+import { PLANNING_DEFAULTS } from '../../rules/fleet.js';
 import { refuse } from '../../rules/refusal.js';
 import { randomToken } from '../secrets.js';
 
@@ -10,7 +11,7 @@ export async function renewEpochs(db) {
   }
 }
 
-export const companyFrom = ({ id, data }) => ({ id, ...JSON.parse(data) });
+export const companyFrom = ({ id, data }) => ({ id, ...PLANNING_DEFAULTS, ...JSON.parse(data) });
 
 export async function findCompany(db, id) {
   const row = await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst();

@@ -9,6 +9,7 @@ export const MEMBER_COLUMNS = [
   'phone',
   'role',
   'drives',
+  'carId',
   'active',
   'lastSignInAt',
   'lastContactAt',
@@ -22,6 +23,7 @@ export const memberFrom = (row) => ({
   phone: row.phone,
   role: row.role,
   drives: Boolean(row.drives),
+  carId: row.carId,
   active: Boolean(row.active),
   lastSignInAt: row.lastSignInAt,
   lastContactAt: row.lastContactAt,
@@ -94,7 +96,7 @@ export async function insertMember(db, companyId, login) {
 
 export const updateMember = (
   db,
-  { id, email, displayName, phone, role, drives, active, removedAt },
+  { id, email, displayName, phone, role, drives, carId, active, removedAt },
 ) =>
   db
     .updateTable('members')
@@ -104,6 +106,7 @@ export const updateMember = (
       phone,
       role,
       drives: Number(drives),
+      carId,
       active: Number(active),
       removedAt,
     })

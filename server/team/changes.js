@@ -2,6 +2,7 @@ import { may } from '../../rules/access.js';
 import { refuse } from '../../rules/refusal.js';
 import { dropLinksMadeBy, dropPasswordLinks } from '../auth/links.js';
 import { endSignInsOf, setPassword } from '../auth/signIns.js';
+import { refuseUnknownCar } from '../cars/rideCars.js';
 import { madeBy } from '../log/entries.js';
 import {
   claimEmail,
@@ -13,6 +14,8 @@ import {
 } from '../rows/members.js';
 
 export async function addMember({ db, company, append }, by, login) {
+  const unknownCar = await refuseUnknownCar({ db, company }, login.carId);
+  if (unknownCar) return unknownCar;
   if (!(await claimEmail(db, login.email))) return emailTaken();
   const member = await insertMember(db, company.id, login);
   await append({ kind: 'team', memberId: member.id, ...madeBy(by) });
@@ -33,6 +36,8 @@ export async function changeMember(transaction, caller, id, { passwordHash, ...c
   if (stepsDown && (await isLastOperator(db, before))) {
     return refuse('invalid', 'errors.lastOperator');
   }
+  const unknownCar = await refuseUnknownCar(transaction, member.carId, before.carId);
+  if (unknownCar) return unknownCar;
   const hasNewEmail = member.email !== before.email;
   if (hasNewEmail && !(await claimEmail(db, member.email))) return emailTaken();
 

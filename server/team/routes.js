@@ -4,6 +4,7 @@ import { refuse } from '../../rules/refusal.js';
 import { toInstant } from '../../rules/time.js';
 import { createLink, HANDED_LINK_MS, listLinksMadeBy } from '../auth/links.js';
 import { hashPassword } from '../auth/passwords.js';
+import { updateCarsOfRides } from '../cars/rideCars.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { addMember, changeMember, removeMember } from './changes.js';
@@ -40,7 +41,12 @@ export default async function teamRoutes(app, { db, log, lastContact, now }) {
 
   app.patch('/members/:id', needs('manageTeam'), async ({ caller, params, body }) => {
     const changes = await withHashedPassword(parse(memberChangeInput, body));
-    return write(caller, (transaction) => changeMember(transaction, caller, params.id, changes));
+    const member = await write(caller, (transaction) =>
+      changeMember(transaction, caller, params.id, changes),
+    );
+    if ('carId' in changes)
+      await updateCarsOfRides({ db, log }, caller.member, { driverId: member.id });
+    return member;
   });
 
   app.delete('/members/:id', needs('manageTeam'), async ({ caller, params }) => {

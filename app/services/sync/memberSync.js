@@ -104,7 +104,10 @@ export function createMemberSync({
     const askedIn = lists.generation();
     const ride = await request(config);
     const isCurrent = askedIn === lists.generation();
-    if (isCurrent) await receive(ride.removed ? { removed: [ride] } : { reservations: [ride] });
+    if (isCurrent)
+      await receive(
+        ride.removed ? { removed: [ride] } : { reservations: ride.reservations ?? [ride] },
+      );
     return { ride, isCurrent };
   }
 
@@ -126,7 +129,7 @@ export function createMemberSync({
     lists,
     keepStandingLists,
     reconnect: feed.connect,
-    /** With `returnsRide`, the ride in the answer goes into the store. */
+    /** With `returnsRide`, the ride or `reservations` in the answer go into the store. */
     request: async (config) =>
       config.returnsRide ? (await changeRide(config)).ride : request(config),
 

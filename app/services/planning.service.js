@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { fleetOf } from '../../rules/fleet';
+import { addDays, MINUTE } from '../../rules/time';
+import { api } from '../store/api';
+import { useCompany } from './account.service';
+import { useClient } from './client';
+import { useToday } from './clock.service';
+import { useMembersQuery } from './team.service';
+
+const DAYS_OF_PAST_TIME_OFF = 31;
+
+export const { useCarsQuery, useTimeOffSinceQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    cars: build.query({
+      query: () => ({ url: '/cars' }),
+      transformResponse: ({ cars }) => cars,
+      providesTags: ['team'],
+    }),
+    timeOffSince: build.query({
+      query: (from) => ({ url: '/time-off', params: { from } }),
+      transformResponse: ({ timeOff }) => timeOff,
+      providesTags: ['team'],
+    }),
+  }),
+});
+
+export const useTimeOffQuery = () =>
+  useTimeOffSinceQuery(addDays(useToday(), -DAYS_OF_PAST_TIME_OFF));
+
+const sharedFleet = lruMemoize((company, members, cars, timeOff, error) => ({
+  ...fleetOf({ company, members, cars, timeOff }),
+  isLoaded: Boolean(members && cars && timeOff),
+  error,
+}));
+
+/** The company's `fleetOf`, kept live, and whether all of it `isLoaded` or there is an `error`. */
+export function useFleet() {
+  const lists = [useMembersQuery(), useCarsQuery(), useTimeOffQuery()];
+  const failed = lists.find(({ error }) => error);
+  return sharedFleet(useCompany(), ...lists.map(({ data }) => data), failed?.error);
+}
+
+export function usePlanningCalls() {
+  const { request, store } = useClient();
+  return useMemo(() => {
+    async function write(method, url, data) {
+      const answer = await request({ method, url, data });
+      store.dispatch(api.util.invalidateTags(['team']));
+      await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+      return answer;
+    }
+    return {
+      addCar: (car) => write('POST', '/cars', car),
+      changeCar: ({ id }, changes) => write('PATCH', `/cars/${id}`, changes),
+      saveTimeOff: (timeOff) => write('POST', '/time-off', timeOff),
+      removeTimeOff: ({ id }) => write('DELETE', `/time-off/${id}`),
+      suggest: (date) => request({ url: '/suggestions', params: { date } }),
+      /** Resolves with `{reservations, refused}`, once those rides are in the store. */
+      assign: (assignments) =>
+        request({
+          method: 'POST',
+          url: '/assignments',
+          data: { assignments },
+          timeout: MINUTE,
+          returnsRide: true,
+        }),
+    };
+  }, [request, store]);
+}

@@ -1,0 +1,106 @@
+import { driverObstacle } from '../availability.js';
+import { spanOf } from '../overlap.js';
+import { slotFor } from '../plan.js';
+import { DAY } from '../time.js';
+import { createDraft } from './draft.js';
+import { whyLeft } from './whyLeft.js';
+
+// Outweighs any other cost, so a car is borrowed only when no free driver's own will do.
+const LAST_RESORT = 1000 * DAY;
+
+function idleBefore({ calendar: { slots } }, { start }) {
+  let index = slots.length - 1;
+  while (index >= 0 && slots[index].start > start) index -= 1;
+  return index < 0 ? 100 * DAY : start - slots[index].end;
+}
+
+const LEAST_WORKED = { costOf: ({ work }) => work, borrowing: LAST_RESORT };
+const LEAST_IDLE = { costOf: idleBefore, borrowing: LAST_RESORT };
+const FIRST_FREE = { costOf: () => 0, borrowing: 0 };
+const FIRST_FREE_IN_OWN_CAR = { ...FIRST_FREE, borrowing: Infinity };
+
+/** Places a ride that was left over by moving the one suggestion in its way to someone else. */
+function makeRoom(draft, slots) {
+  const movable = new Map([...draft.given.keys()].map((slot) => [slot.ride, slot]));
+  for (const slot of slots) {
+    for (const driver of draft.given.has(slot) ? [] : draft.drivers) {
+      const inTheWay = movable.get(driverObstacle(slot, driver.calendar, draft.plan)?.ride);
+      if (!inTheWay) continue;
+      const offer = draft.takeBack(inTheWay);
+      if (draft.place(slot, FIRST_FREE_IN_OWN_CAR, [driver])) {
+        // Each is offered round once, which keeps a big day quick.
+        movable.delete(inTheWay.ride);
+        if (draft.place(inTheWay, LEAST_IDLE)) break;
+        draft.takeBack(slot);
+      }
+      draft.give(inTheWay, offer);
+    }
+  }
+}
+
+function bestDraft(input, slots) {
+  function draftOf(ordered, way) {
+    const draft = createDraft(input);
+    for (const slot of ordered) draft.place(slot, way);
+    return draft;
+  }
+  const fullest = (...drafts) => drafts.reduce((a, b) => (b.given.size > a.given.size ? b : a));
+
+  const even = draftOf(slots, LEAST_WORKED);
+  if (even.given.size === slots.length) return even;
+  const packed = fullest(
+    even,
+    // Where only times matter, no plan covers more than this one.
+    draftOf(
+      [...slots].sort((a, b) => a.end - b.end),
+      LEAST_IDLE,
+    ),
+    draftOf(slots, FIRST_FREE_IN_OWN_CAR),
+    draftOf(slots, FIRST_FREE),
+  );
+  makeRoom(packed, slots);
+  return fullest(
+    draftOf(
+      slots.filter((slot) => packed.given.has(slot)),
+      LEAST_WORKED,
+    ),
+    packed,
+  );
+}
+
+/**
+ * Drivers for the unassigned rides whose pickup is in `day`, a span: as many as possible, shared
+ * evenly. `rides` must also hold those of the days around. Returns the answer of GET /suggestions.
+ */
+export function suggestDrivers(input) {
+  const { rides, day, now } = input;
+  const wanted = rides
+    .filter(({ status }) => status === 'scheduled')
+    .map((ride) => slotFor(ride, now))
+    .filter(({ start }) => start >= day.start && start < day.end)
+    .sort((a, b) => a.start - b.start || a.ride.number - b.ride.number);
+  const isPast = ({ ride }) => spanOf(ride).end <= now;
+  const slots = wanted.filter((slot) => !isPast(slot));
+
+  const draft = bestDraft(input, slots);
+  for (const slot of [...draft.given.keys()]) {
+    draft.takeBack(slot);
+    draft.place(slot, LEAST_WORKED);
+  }
+  for (const slot of slots) if (!draft.given.has(slot)) draft.place(slot, LEAST_WORKED);
+
+  const answer = { suggestions: [], left: [] };
+  for (const slot of wanted) {
+    const { id: reservationId, version, carId = null } = slot.ride;
+    const { driver, car, borrows } = draft.given.get(slot) ?? {};
+    if (driver)
+      answer.suggestions.push({
+        reservationId,
+        version,
+        driverId: driver.id,
+        carId: borrows ? car.id : carId,
+      });
+    else answer.left.push({ reservationId, reason: isPast(slot) ? 'past' : whyLeft(slot, draft) });
+  }
+  return answer;
+}

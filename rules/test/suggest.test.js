@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { leftByFirstFreeDriver, plannedDay } from '../../testing/plannedDay.js';
+import { obstaclesTo } from '../availability.js';
+import { carFor, fleetOf } from '../fleet.js';
+import { planOf } from '../plan.js';
+import { suggestDrivers } from '../suggest/suggestDrivers.js';
+import { DAY } from '../time.js';
+import { holds, NOW, rideIn } from './boardRides.js';
+
+const GAP = 30;
+
+/** A day on which only times and the gap matter. */
+const suggestFor = (times, driverCount, now = NOW) =>
+  suggestDrivers({
+    rides: times.map(({ from, minutes }, number) =>
+      rideIn(from, { number, durationMin: minutes, status: 'scheduled' }),
+    ),
+    fleet: fleetOf({ company: { gapMinutes: GAP, shiftHours: 48 } }),
+    driverIds: Array.from({ length: driverCount }, (_, index) => `driver ${index}`),
+    day: { start: NOW, end: NOW + DAY },
+    now,
+  });
+
+/** Tries every driver, and nobody, for every ride. `times` are in order. */
+function mostCovered([first, ...rest], freeAt) {
+  if (!first) return 0;
+  const taken = freeAt.map((time, index) =>
+    time <= first.from
+      ? 1 + mostCovered(rest, freeAt.with(index, first.from + first.minutes + GAP))
+      : 0,
+  );
+  return Math.max(mostCovered(rest, freeAt), ...taken);
+}
+
+const countsOf = ({ suggestions }) =>
+  [...new Set(suggestions.map(({ driverId }) => driverId))].map(
+    (id) => suggestions.filter(({ driverId }) => driverId === id).length,
+  );
+
+/** A day with cars and time off, after an evening whose rides have their drivers. */
+const anyDay = fc
+  .tuple(fc.gen(), fc.integer({ min: 1, max: 6 }), fc.nat(35))
+  .map(([gen, driverCount, rideCount]) => {
+    const random = () => gen(() => fc.noBias(fc.nat(9999))) / 10_000;
+    const { rides, day, ...lists } = plannedDay({ random, start: NOW, driverCount, rideCount });
+    const lateOnes = lists.members.slice(0, 2).map(({ id, carId }, index) =>
+      rideIn(-30 - index * 200, {
+        number: 100 + index,
+        durationMin: 120,
+        driverId: id,
+        usedCarId: carId,
+      }),
+    );
+    const driverIds = lists.members.map(({ id }) => id);
+    return {
+      rides: [...lateOnes, ...rides],
+      fleet: fleetOf(lists),
+      driverIds,
+      day,
+      now: NOW - DAY,
+    };
+  });
+
+test('on an empty day it covers as many rides as trying every plan does', () => {
+  const quarters = (min, max) => fc.integer({ min, max }).map((count) => count * 15);
+  const anyTimes = fc.array(fc.record({ from: quarters(0, 24), minutes: quarters(1, 14) }), {
+    minLength: 5,
+    maxLength: 10,
+  });
+  holds(anyTimes, fc.integer({ min: 1, max: 3 }), (times, driverCount) => {
+    const best = mostCovered(
+      times.toSorted((a, b) => a.from - b.from),
+      Array(driverCount).fill(0),
+    );
+    assert.equal(suggestFor(times, driverCount).suggestions.length, best);
+  });
+});
+
+test('work is shared evenly', () => {
+  const spread = Array.from({ length: 12 }, (_, index) => ({ from: index * 100, minutes: 60 }));
+  assert.deepEqual(countsOf(suggestFor(spread, 4)), [3, 3, 3, 3]);
+  const withRush = [...spread.slice(0, 8), ...Array(6).fill({ from: 1000, minutes: 60 })];
+  assert.deepEqual(countsOf(suggestFor(withRush, 4)), [3, 3, 3, 3]);
+});
+
+test('once all are accepted, nothing stands against any suggestion, also across midnight', () => {
+  holds(anyDay, (input) => {
+    const { suggestions, left } = suggestDrivers(input);
+    const choices = new Map(suggestions.map((choice) => [choice.reservationId, choice]));
+    const wanted = input.rides.filter(({ status }) => status === 'scheduled');
+    assert.deepEqual(
+      [...suggestions, ...left].map(({ reservationId }) => reservationId).sort(),
+      wanted.map(({ id }) => id).sort(),
+    );
+    const accepted = input.rides.map((ride) => {
+      const choice = choices.get(ride.id);
+      return choice ? { ...ride, ...choice, usedCarId: carFor(choice, input.fleet).id } : ride;
+    });
+    const plan = planOf(accepted, input.fleet, input.now);
+    for (const ride of accepted.filter(({ id }) => choices.has(id)))
+      assert.deepEqual(obstaclesTo(ride, ride, plan), []);
+  });
+});
+
+test('it never leaves more rides than the first free driver does, and sometimes fewer', () => {
+  let gained = 0;
+  holds(anyDay, (input) => {
+    const gain = leftByFirstFreeDriver(input) - suggestDrivers(input).left.length;
+    assert.ok(gain >= 0);
+    gained += gain;
+  });
+  assert.ok(gained > 0);
+});
+
+test('a ride is left with its reason when it is over, or there is nobody to drive', () => {
+  const reasonsOf = ({ left }) => left.map(({ reason }) => reason);
+  const times = [{ from: 60, minutes: 60 }];
+  assert.deepEqual(reasonsOf(suggestFor(times, 1, NOW + DAY)), ['past']);
+  assert.deepEqual(reasonsOf(suggestFor(times, 0)), ['no_drivers']);
+  assert.deepEqual(reasonsOf(suggestFor([...times, ...times], 1)), ['busy']);
+});
