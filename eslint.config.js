@@ -36,6 +36,7 @@ const SERVER_ORDER = [
   'places',
   'booking',
   'invoices',
+  'profiles',
   'backup',
   'commands',
 ];

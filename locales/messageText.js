@@ -14,6 +14,7 @@ const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
 /** Which of a kind's wordings fits the ride, and the changed fields that it names. */
 function variantOf(kind, entry, ride) {
+  if (kind === 'confirmed') return { context: ride.serviceType, fields: [] };
   if (kind !== 'unseen') {
     return { context: ride.driverName && 'named', fields: newsFor(CUSTOMER, entry.changes, ride) };
   }
@@ -48,6 +49,8 @@ export function messageText(kind, { entry, ride, company }, t, formats) {
   const values = {
     context,
     when,
+    whenBefore: formats.dateTime(entry.changes?.pickupAt?.from ?? ride.pickupAt),
+    duration: formats.duration(ride.durationMin),
     number: ride.number,
     driver: ride.driverName,
     pickup: formats.value('pickup', ride.pickup),

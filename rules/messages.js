@@ -35,7 +35,9 @@ const KINDS = {
       reinstates(entry) ||
       (bookedOnline ? entry.driverAfter && !entry.driverBefore : entry.kind === 'booked'),
     holds(facts) {
-      const { entry } = facts;
+      const { entry, history } = facts;
+      // Restoring the ride since then has sent a confirmation of its own.
+      if (history.some((later) => later.seq > entry.seq && reinstates(later))) return false;
       const isNews = wasConfirmedBefore(facts)
         ? entry.kind === 'booked' || reinstates(entry)
         : entry.driverAfter !== null;
@@ -98,7 +100,9 @@ export const isForDriver = (kind) => KINDS[kind].to === 'driver';
 /** The `{email, text}` addresses for a message, given the ride's driver or customer. Either may be blank. */
 export function addressesFor(kind, ride, person) {
   if (isForDriver(kind)) return { email: person.email, text: person.phone };
-  const phone = (KINDS[kind].to === 'passenger' && ride.passengerPhone) || ride.customerPhone;
-  const usualEmail = person?.emailFromVisitor ? '' : person?.email;
-  return { email: ride.customerEmail || usualEmail, text: phone };
+  const passengerPhone = KINDS[kind].to === 'passenger' ? ride.passengerPhone : '';
+  // Such a ride has a phone or an email only from its profile, which may be a namesake's.
+  if (person.matchedOnlyBy === 'name') return { email: '', text: passengerPhone };
+  const usualEmail = person.emailFromVisitor || person.matchedOnlyBy ? '' : person.email;
+  return { email: ride.customerEmail || usualEmail, text: passengerPhone || ride.customerPhone };
 }

@@ -31,6 +31,7 @@ import { createOutbox } from './outbox/outbox.js';
 import assignmentRoutes from './planning/assignmentRoutes.js';
 import suggestionRoutes from './planning/suggestionRoutes.js';
 import timeOffRoutes from './planning/timeOffRoutes.js';
+import profileRoutes from './profiles/routes.js';
 import pushRoutes from './push/routes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
@@ -58,6 +59,7 @@ const SUBJECTS = [
   bookingRoutes,
   invoiceRoutes,
   invoicePageRoutes,
+  profileRoutes,
   placeRoutes,
   webApp,
 ];

@@ -14,5 +14,9 @@ export default {
   show: 'Show',
   rides: 'Rides',
   noRides: 'No rides yet',
-  phoneTaken: '{{name}} already has this number',
+  merge: {
+    gone: 'That profile no longer exists. It may have been merged already.',
+    same: 'Pick another profile',
+    notesTooLong: 'The two profiles’ notes are too long together. Shorten one first.',
+  },
 };

@@ -9,7 +9,9 @@ export default {
   },
   body: {
     confirmed: 'Your ride #{{number}} is confirmed for {{when}}, from {{pickup}}.',
-    changed: 'Your ride #{{number}} has changed: {{changes}}.',
+    confirmed_hourly:
+      'Your ride #{{number}} is confirmed for {{when}}, from {{pickup}}, for {{duration}}.',
+    changed: 'Your ride #{{number}} on {{whenBefore}} has changed: {{changes}}.',
     cancelled: 'Your ride #{{number}} on {{when}} is cancelled.',
     on_the_way: 'Your driver is on the way to {{pickup}}.',
     on_the_way_named: 'Your driver, {{driver}}, is on the way to {{pickup}}.',

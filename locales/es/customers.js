@@ -14,5 +14,9 @@ export default {
   show: 'Mostrar',
   rides: 'Viajes',
   noRides: 'Aún no hay viajes',
-  phoneTaken: '{{name}} ya tiene este número',
+  merge: {
+    gone: 'Ese perfil ya no existe. Puede que ya se haya fusionado.',
+    same: 'Elige otro perfil',
+    notesTooLong: 'Las notas de los dos perfiles son demasiado largas juntas. Acorta una primero.',
+  },
 };

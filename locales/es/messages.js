@@ -9,7 +9,9 @@ export default {
   },
   body: {
     confirmed: 'Su viaje #{{number}} está confirmado para el {{when}}, desde {{pickup}}.',
-    changed: 'Su viaje #{{number}} ha cambiado: {{changes}}.',
+    confirmed_hourly:
+      'Su viaje #{{number}} está confirmado para el {{when}}, desde {{pickup}}, por {{duration}}.',
+    changed: 'Su viaje #{{number}} del {{whenBefore}} ha cambiado: {{changes}}.',
     cancelled: 'Su viaje #{{number}} del {{when}} fue cancelado.',
     on_the_way: 'Su conductor va en camino a {{pickup}}.',
     on_the_way_named: 'Su conductor, {{driver}}, va en camino a {{pickup}}.',

@@ -26,3 +26,22 @@ export const newCustomerInput = v.object({
   id: v.nullish(field.uuid),
   name: entries.name,
 });
+
+const ignoredIfFaulty = (schema, blank) => v.fallback(v.optional(schema, blank), blank);
+
+/** The suggestion that was picked in the ride's form, or the ride that it was copied from. */
+export const pickInput = v.object({
+  customerId: ignoredIfFaulty(field.uuid),
+  copiedFrom: ignoredIfFaulty(field.wholeNumber(1, 2 ** 31 - 1)),
+});
+
+/** The customer's fields of a ride's form, which may be half typed. */
+export const matchInput = v.object({
+  ...pickInput.entries,
+  reservationId: v.optional(field.uuid),
+  name: ignoredIfFaulty(field.text(LIMITS.name), ''),
+  phone: ignoredIfFaulty(field.phone, ''),
+  email: ignoredIfFaulty(field.emailOrBlank, ''),
+});
+
+export const mergeInput = v.object({ duplicateId: field.uuid });

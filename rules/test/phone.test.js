@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dialLink, likelyCountry, phoneKey } from '../phone.js';
+import { dialLink, isRealPhone, likelyCountry, phoneEnding, phoneKey } from '../phone.js';
 
 test('every spelling of a number has one key', () => {
   const digits = (min, max) => fc.integer({ min, max }).map(String);
@@ -11,6 +11,7 @@ test('every spelling of a number has one key', () => {
     fc.constantFrom('', ' ', '-', '.', '\u00A0', '\u2011', '–', ' / '),
     (groups, prefix, separator) => {
       assert.equal(phoneKey(prefix + groups.join(separator), 'US'), `+1${groups.join('')}`);
+      assert.equal(phoneEnding(prefix + groups.join(separator)), groups.join('').slice(-6));
     },
   );
   fc.assert(property, { seed: 1, numRuns: 300 });
@@ -25,8 +26,14 @@ test('a number is read in the company’s country unless it has its own code, in
     ['٠٢٠٧٩٤٦٠٩٥٨', 'GB'],
   ]) {
     assert.equal(phoneKey(text, country), '+442079460958', text);
+    assert.equal(phoneEnding(text), '460958', text);
   }
   assert.equal(phoneKey('', 'US'), '');
+});
+
+test('a row of one digit is nobody’s number', () => {
+  for (const text of ['', '000-000-0000', '+1 999 999 9999']) assert.ok(!isRealPhone(text), text);
+  for (const text of ['311', '1-888-GO-LIMOS', '212 555 0148']) assert.ok(isRealPhone(text), text);
 });
 
 test('a dial link holds the number, a pause and the extension, and no other words', () => {
@@ -39,6 +46,13 @@ test('a dial link holds the number, a pause and the extension, and no other word
     ['212-555-0148 / 917-555-0199', 'tel:+12125550148'],
     ['Room 12: 212-555-0148', 'tel:+12125550148'],
     ['311', 'tel:311'],
+    ['311 dispatch', 'tel:311'],
+    ['555-0148 x12', 'tel:5550148,12'],
+    ['234-5678 mom', 'tel:2345678'],
+    ['1-800-GO-LIMOS', 'tel:+18004654667'],
+    ['800 go limos (office)', 'tel:+18004654667'],
+    ['+1 (212) 555-LIMO ext. 4', 'tel:+12125555466,4'],
+    ['1800MATTRESS', 'tel:+18006288737'],
   ]) {
     assert.equal(dialLink(text, 'US'), link, text);
   }

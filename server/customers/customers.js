@@ -1,11 +1,10 @@
-import { phoneKey } from '../../rules/phone.js';
 import { phoneWordsOf, wordsOf } from '../../rules/search.js';
-import { fold } from '../../rules/text.js';
+import { alsoWithoutZeros, lookupKeysOf } from '../db/customerKeys.js';
 import { columnSlots, prepared } from '../db/prepared.js';
+import { addOptOut, liftOptOut } from './optOuts.js';
 
-const SORT_NAME_LENGTH = 60;
 const DETAILS = ['name', 'phone', 'email', 'emailFromVisitor', 'notes', 'optedOut'];
-const STORED = [...DETAILS, 'sortName', 'words', 'phoneKey'];
+const STORED = [...DETAILS, 'sortName', 'words', 'phoneEnding'];
 
 export const selectCustomers = (db, companyId) =>
   db
@@ -29,53 +28,15 @@ const findById = finder((customers, id) => customers.where('id', '=', id));
 
 export const findCustomer = (db, companyId, id) => findById(db, companyId, id.toLowerCase());
 
-const findByPhoneKey = finder((customers, key) => customers.where('phoneKey', '=', key));
-
 const findByRideNumber = finder((customers, number) =>
   customers
     .innerJoin('customerRides', 'customerRides.customerId', 'customers.id')
+    .select('matchedOnlyBy')
     .whereRef('customerRides.companyId', '=', 'customers.companyId')
     .where('number', '=', number),
 );
 
-// Null equals nothing, so a blank number matches nobody.
-const keyOf = (phone, { country }) => phoneKey(phone, country) || null;
-
-const storeIfNewCountry = prepared((db, $) =>
-  db
-    .insertInto('customerCountries')
-    .values({ companyId: $.id, country: $.country })
-    .onConflict((conflict) =>
-      conflict
-        .column('companyId')
-        .doUpdateSet({ country: $.country })
-        .where('customerCountries.country', '!=', $.country),
-    )
-    .returning('country'),
-);
-
-/** Where two numbers turn out to be one, it goes to the customer who has opted out, if either has. */
-async function rereadPhones(db, company) {
-  const rows = await selectCustomers(db, company.id).orderBy('optedOut', 'desc').execute();
-  await db
-    .updateTable('customers')
-    .set({ phoneKey: null })
-    .where('companyId', '=', company.id)
-    .execute();
-  for (const row of rows) {
-    if (!(await findByPhoneKey(db, company.id, keyOf(row.phone, company))))
-      await updateCustomer({ db, company }, row);
-  }
-}
-
-/** Runs inside `log.write`, since the first call after a change of country reads every number anew. */
-export async function customerWithPhone(db, company, phone) {
-  const [isNewCountry] = await storeIfNewCountry(db, company);
-  if (isNewCountry) await rereadPhones(db, company);
-  return findByPhoneKey(db, company.id, keyOf(phone, company));
-}
-
-/** A customer who has `optedOut` wants no emails or texts. */
+/** The profile, with the ride's `matchedOnlyBy`. A ride of someone who was erased has none. */
 export const customerOfRide = (db, { companyId, number }) =>
   findByRideNumber(db, companyId, number);
 
@@ -84,31 +45,39 @@ function columnsOf(customer, company) {
   const words = [...wordsOf(name), ...wordsOf(email), ...phoneWordsOf(phone, company.country)];
   return {
     ...customer,
+    ...lookupKeysOf(customer),
     companyId: company.id,
     emailFromVisitor: Number(customer.emailFromVisitor),
     optedOut: Number(customer.optedOut),
-    sortName: [...fold(name)].slice(0, SORT_NAME_LENGTH).join(''),
-    words: ` ${[...new Set(words)].join(' ')}`,
-    phoneKey: keyOf(phone, company),
+    words: alsoWithoutZeros(` ${[...new Set(words)].join(' ')}`),
   };
 }
 
-function writer(build) {
-  const write = prepared(build);
-  return async ({ db, company }, customer) => {
-    await write(db, columnsOf(customer, company));
-    return customer;
-  };
-}
-
-export const insertCustomer = writer((db) =>
+const insertRow = prepared((db) =>
   db.insertInto('customers').values(columnSlots('companyId', 'id', ...STORED)),
 );
 
-export const updateCustomer = writer((db, $) =>
+const updateRow = prepared((db, $) =>
   db
     .updateTable('customers')
     .set(columnSlots(...STORED))
     .where('companyId', '=', $.companyId)
     .where('id', '=', $.id),
 );
+
+export async function insertCustomer(transaction, customer) {
+  await insertRow(transaction.db, columnsOf(customer, transaction.company));
+  if (customer.optedOut) await addOptOut(transaction, customer);
+  return customer;
+}
+
+export async function updateCustomer(transaction, before, customer) {
+  await updateRow(transaction.db, columnsOf(customer, transaction.company));
+  if (before.optedOut) await liftOptOut(transaction, before);
+  if (customer.optedOut) await addOptOut(transaction, customer);
+  return customer;
+}
+
+/** Their opt-out stays. */
+export const deleteCustomer = ({ db, company }, { id }) =>
+  db.deleteFrom('customers').where('companyId', '=', company.id).where('id', '=', id).execute();

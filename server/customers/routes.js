@@ -1,34 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import {
-  BLANK_CUSTOMER,
-  customerChangeInput,
-  newCustomerInput,
-} from '../../rules/input/customer.js';
+import { BLANK_CUSTOMER, newCustomerInput } from '../../rules/input/customer.js';
 import { pageInput, searchPageInput } from '../../rules/input/page.js';
-import { refuse, refuseField } from '../../rules/refusal.js';
+import { refuse } from '../../rules/refusal.js';
 import { pageOf } from '../db/pageOf.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
 import { rideFrom } from '../rows/rides.js';
-import {
-  customerFrom,
-  customerWithPhone,
-  findCustomer,
-  insertCustomer,
-  selectCustomers,
-  updateCustomer,
-} from './customers.js';
+import { customerFrom, findCustomer, insertCustomer, selectCustomers } from './customers.js';
 import { matching, selectRidesOf } from './lists.js';
 
 export const requestedCustomer = async (db, { caller, params }) =>
   accepted((await findCustomer(db, caller.company.id, params.id)) ?? refuse('not_found'));
-
-async function save(transaction, customer, write) {
-  const owner = await customerWithPhone(transaction.db, transaction.company, customer.phone);
-  return owner && owner.id !== customer.id
-    ? refuseField('phone', 'customers.phoneTaken', { name: owner.name })
-    : write(transaction, customer);
-}
 
 export default async function customerRoutes(app, { db, log }) {
   const forOffice = needs('manageCustomers');
@@ -46,24 +28,13 @@ export default async function customerRoutes(app, { db, log }) {
     const result = await log.write(company.id, async (transaction) => {
       const existing = await findCustomer(transaction.db, company.id, id);
       if (existing) return { ...existing, repeated: true };
-      return save(transaction, { ...BLANK_CUSTOMER, ...details, id }, insertCustomer);
+      return insertCustomer(transaction, { ...BLANK_CUSTOMER, ...details, id });
     });
     const { repeated, ...customer } = accepted(result);
     return reply.code(repeated ? 200 : 201).send(customer);
   });
 
   app.get('/customers/:id', forOffice, (request) => requestedCustomer(db, request));
-
-  app.patch('/customers/:id', forOffice, async ({ caller: { company }, params, body }) => {
-    const changes = parse(customerChangeInput, body);
-    const result = await log.write(company.id, async (transaction) => {
-      const customer = await findCustomer(transaction.db, company.id, params.id);
-      if (!customer) return refuse('not_found');
-      const emailFromVisitor = customer.emailFromVisitor && !changes.email;
-      return save(transaction, { ...customer, ...changes, emailFromVisitor }, updateCustomer);
-    });
-    return accepted(result);
-  });
 
   app.get('/customers/:id/rides', forOffice, async (request) => {
     const { id } = await requestedCustomer(db, request);

@@ -2,6 +2,7 @@ import { refuse } from '../../rules/refusal.js';
 import { wordsOf } from '../../rules/search.js';
 import { matching } from '../customers/lists.js';
 import { pageOf } from '../db/pageOf.js';
+import { lastNumber } from '../rows/numbers.js';
 
 async function findWhere(db, columns) {
   const row = await db
@@ -36,9 +37,13 @@ const changingColumns = (invoice) => ({
   data: JSON.stringify({ ...invoice, lines: undefined }),
 });
 
+/** An invoice is found by the name that it was issued to, and by its customer's name today. */
+const searchWordsOf = ({ number, customerName }, nameToday = '') =>
+  ` ${number} ${wordsOf(`${customerName} ${nameToday}`).join(' ')}`;
+
 export function insertInvoice(db, invoice) {
-  const { companyId, number, id, path, customerId, customerName } = invoice;
-  const words = ` ${number} ${wordsOf(customerName).join(' ')}`;
+  const { companyId, number, id, path, customerId } = invoice;
+  const words = searchWordsOf(invoice);
   const lines = JSON.stringify(invoice.lines);
   return db
     .insertInto('invoices')
@@ -46,20 +51,27 @@ export function insertInvoice(db, invoice) {
     .execute();
 }
 
-export const updateInvoice = (db, invoice) =>
+export const updateInvoice = (db, invoice, columns) =>
   db
     .updateTable('invoices')
-    .set(changingColumns(invoice))
+    .set({ ...changingColumns(invoice), ...columns })
     .where('companyId', '=', invoice.companyId)
     .where('number', '=', invoice.number)
     .execute();
 
-/** Call it inside `log.write`, whose lock on the company leaves no gaps and no doubles. */
-export async function nextInvoiceNumber(db, companyId) {
-  const { last } = await db
+/** Lists the invoices of the customer `from` under the `id` and `name` of another, or a new name. */
+export async function refileInvoices({ db, company }, from, { id: customerId, name }) {
+  const rows = await db
     .selectFrom('invoices')
-    .select((eb) => eb.fn.max('number').as('last'))
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return (last ?? 0) + 1;
+    .select('data')
+    .where((eb) => eb.and({ companyId: company.id, customerId: from.id }))
+    .execute();
+  for (const { data } of rows) {
+    const invoice = { ...JSON.parse(data), customerId };
+    await updateInvoice(db, invoice, { customerId, words: searchWordsOf(invoice, name) });
+  }
 }
+
+/** Call it inside `log.write`, whose lock on the company leaves no gaps and no doubles. */
+export const nextInvoiceNumber = async (db, companyId) =>
+  (await lastNumber(db, companyId, 'invoices')) + 1;

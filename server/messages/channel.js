@@ -11,6 +11,7 @@ import { CUSTOMER, DRIVER } from '../../rules/ride/fields.js';
 import { rideFor } from '../../rules/ride/readers.js';
 import { findCompany } from '../rows/companies.js';
 import { customerOfRide } from '../customers/customers.js';
+import { isOptedOut } from '../customers/optOuts.js';
 import { localeFor } from '../http/locale.js';
 import { entriesOfRide } from '../log/entries.js';
 import { recordChange } from '../log/rideChanges.js';
@@ -53,7 +54,9 @@ export function createMessageChannel({ db, now }, carrier) {
       return driver?.active && addressesFor(kind, ride, driver)[name];
     }
     const customer = await customerOfRide(db, ride);
-    return !customer?.optedOut && addressesFor(kind, ride, customer)[name];
+    const to = customer && !customer.optedOut && addressesFor(kind, ride, customer)[name];
+    const address = name === 'email' ? { email: to } : { phone: to };
+    return to && !(await isOptedOut(db, company, address)) && to;
   }
 
   async function deliver(item) {

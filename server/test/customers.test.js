@@ -1,21 +1,49 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
+import { contactOf } from '../../rules/customer/contact.js';
 import { inHours } from '../../testing/firm.js';
+import { startMailbox } from '../../testing/mailbox.js';
+import { outboxIdle } from '../../testing/outbox.js';
 import { customerOfRide } from '../customers/customers.js';
-import { assertRefused, serverForFile } from './fixture.js';
+import { isOptedOut } from '../customers/optOuts.js';
+import { assertRefused, contentsOf, serverForFile } from './fixture.js';
+import { releasedFirm } from './releasedFirm.js';
 
-const server = await serverForFile();
+const mailbox = await startMailbox();
+const server = await serverForFile({ environment: { SMTP_URL: mailbox.url } });
+after(mailbox.stop);
 const customerOf = (ride) => customerOfRide(server.db, ride);
 
 async function newOffice() {
-  const { operator } = await server.addFirm();
+  const firmName = randomUUID();
+  const { operator } = await server.addFirm({ name: firmName });
+  await operator.put('/message-settings', { email: ['confirmed', 'changed'] });
   const search = async (q = '') =>
     (await operator.get(`/customers?q=${encodeURIComponent(q)}`)).customers;
-  return { ...operator, search, names: async (q) => (await search(q)).map(({ name }) => name) };
+  const bookFor = (customerName, customerPhone = '', customerEmail = '', more = {}) =>
+    operator.book({ customerName, customerPhone, customerEmail, ...more });
+  return {
+    ...operator,
+    search,
+    bookFor,
+    names: async (q) => (await search(q)).map(({ name }) => name),
+    idFor: async (...contact) => (await customerOf(await bookFor(...contact))).id,
+    bill: (customerId, { id }) =>
+      operator.post('/invoices', {
+        customerId,
+        lines: [{ description: 'Transfer', amount: 9000, reservationId: id }],
+      }),
+    /** Each email so far, as its recipient and the ride's number. */
+    async mailed() {
+      await outboxIdle(server);
+      const own = mailbox.received.filter(({ subject }) => subject.startsWith(firmName));
+      return own.map(({ to, subject }) => `${to.text} ${subject.match(/#\d+/)}`);
+    },
+  };
 }
 
-test('one phone number is one customer however it is typed, also when saved at once', async () => {
+test('one name and number are one customer however it is typed, also when saved at once', async () => {
   const office = await newOffice();
   const spellings = ['(212) 555-0148', '212.555.0148', '+1 212 555 0148', ' 1-212-5550148 '];
   const rides = await Promise.all(
@@ -32,84 +60,223 @@ test('one phone number is one customer however it is typed, also when saved at o
   assert.equal(second.next, null);
 });
 
-test('customers are still known, opt-outs included, after the company’s country is corrected', async () => {
+test('customers and opt-outs are still known after the company’s country is corrected, with nothing rewritten', async () => {
   const office = await newOffice();
-  const abroad = await office.book({ customerPhone: '+44 20 7946 0958' });
-  const { id } = await office.post('/customers', {
-    name: 'Eve Marsh',
-    phone: '020 7946 0958',
-    optedOut: true,
-  });
-  await office.patch('/company', { country: 'GB' });
+  const eve = { name: 'Eve Marsh', phone: '020 7946 0958', optedOut: true };
+  const { id } = await office.post('/customers', eve);
+  const { customers } = await contentsOf(server.db);
+  const company = await office.patch('/company', { country: 'GB' });
 
-  for (const customerPhone of ['(020) 7946-0958', '+442079460958'])
-    assert.equal((await customerOf(await office.book({ customerPhone }))).id, id);
-  assert.equal((await customerOf(await office.edit(abroad, { customerName: 'Eve' }))).id, id);
+  for (const phone of ['(020) 7946-0958', '+442079460958']) {
+    assert.equal(await office.idFor('Eve Marsh', phone), id);
+    assert.ok(await isOptedOut(server.db, company, { phone }));
+    assert.deepEqual(await office.names(phone), ['Eve Marsh']);
+  }
+  assert.deepEqual((await contentsOf(server.db)).customers, customers);
 });
 
-test('a blank number matches nobody, unless the customer was picked, or their ride copied', async () => {
-  const office = await newOffice();
-  const contact = { customerName: 'John Smith', customerPhone: '' };
-  const first = await customerOf(await office.book(contact));
-  const stray = await office.book(contact);
-  assert.notEqual((await customerOf(stray)).id, first.id);
+for (const [first, second] of [
+  ['212-555-0160 ext. 101', '212-555-0160 ext. 202'],
+  ['212-555-0160', '212-555-0160'],
+  ['000-000-0000', '000-000-0000'],
+]) {
+  test(`field case 17: two people on ${first} and ${second} are two customers, and get only their own notices`, async () => {
+    const office = await newOffice();
+    const ride = await office.bookFor('Ana López', first, 'ana@example.com');
+    await office.bookFor('Ben Ito', second);
+    assert.deepEqual(await office.names(), ['Ana López', 'Ben Ito']);
+    assert.deepEqual(await office.mailed(), [`ana@example.com #${ride.number}`]);
+  });
+}
 
-  const picked = { ...contact, customerId: first.id };
-  assert.deepEqual(await customerOf(await office.book(picked)), first);
-  assert.deepEqual(await customerOf(await office.edit(stray, picked)), first);
-  assert.deepEqual(
-    await customerOf(await office.book({ ...contact, copiedFrom: stray.number })),
-    first,
-  );
-  const typedOver = await office.book({ ...picked, customerName: 'Mary Jones' });
-  assert.equal((await customerOf(typedOver)).name, 'Mary Jones');
-  const elsewhere = await (await newOffice()).book(picked);
-  assert.notEqual((await customerOf(elsewhere)).id, first.id);
+test('a name with a profile’s phone or email is that customer, and with neither is a new one', async () => {
+  const office = await newOffice();
+  const id = await office.idFor('José O’Brien', '212-555-0160 ext. 101', 'jose@example.com');
+  assert.equal(await office.idFor(" jose  o'brien", '(212) 555 0160 x101'), id);
+  assert.equal(await office.idFor('José O’Brien', '646 555 0177', 'JOSE@example.com'), id);
+  assert.notEqual(await office.idFor('José O’Brien', '212-555-0160 ext. 202'), id);
+  assert.notEqual(await office.idFor('José O’Brien', '917-555-0160 ext. 101'), id);
+  assert.notEqual(await office.idFor('Mary Jones', '', 'jose@example.com'), id);
+});
+
+test('a picked customer, or a copied ride’s, counts whatever the phone while the ride has their name', async () => {
+  const office = await newOffice();
+  const first = await office.bookFor('Ana López', '212 555 0110', 'ana@example.com');
+  await office.bookFor('Ben Ito', '646 555 0177');
+  const profiles = await office.search();
+  const [{ id }] = profiles;
+  for (const pick of [{ customerId: id }, { copiedFrom: first.number }])
+    assert.equal(await office.idFor('Ana López', '646 555 0177', 'ana@example.com', pick), id);
+  assert.deepEqual(await office.search(), profiles);
+
+  assert.notEqual(await office.idFor('Mary Jones', '', '', { customerId: id }), id);
+  assert.notEqual(await (await newOffice()).idFor('Ana López', '', '', { customerId: id }), id);
+});
+
+test('a name alone finds the one profile that has it, and sends that profile nothing', async () => {
+  const office = await newOffice();
+  const { id } = await office.post('/customers', { name: 'John Smith', email: 'js@example.com' });
+  const ride = await office.bookFor('john smith');
+  assert.equal((await customerOf(ride)).id, id);
+  assert.equal(await office.idFor('John Smith', '', '', { copiedFrom: ride.number }), id);
+  await office.patch(`/customers/${id}`, { phone: '212 555 0110' });
+  await office.edit(ride, { passengerCount: 3 });
+  const picked = await office.bookFor('John Smith', '', '', { customerId: id });
+  assert.deepEqual(await office.mailed(), [`js@example.com #${picked.number}`]);
+
+  const second = await office.post('/customers', { name: 'John Smith' });
+  assert.ok(![id, second.id].includes(await office.idFor('John Smith')));
+  await office.edit(picked, { customerId: second.id });
+  assert.equal((await customerOf(picked)).id, second.id);
 });
 
 test('a later ride fills in what a profile lacks and overwrites nothing', async () => {
   const office = await newOffice();
   await office.book();
-  await office.book({ customerName: 'Northgate', customerEmail: 'desk@northgate.example' });
+  await office.book({ customerName: 'NORTHGATE CAPITAL', customerEmail: 'desk@northgate.example' });
   await office.book({ customerEmail: 'intern@northgate.example' });
-  const [{ name, email }] = await office.search();
-  assert.deepEqual([name, email], ['Northgate Capital', 'desk@northgate.example']);
+  const [{ name, email }, ...others] = await office.search();
+  assert.deepEqual([name, email, others], ['Northgate Capital', 'desk@northgate.example', []]);
 });
 
-test('correcting a first ride corrects its customer, and naming someone else moves it', async () => {
+test('retyping the customer of someone’s only ride leaves their profile as it is', async () => {
   const office = await newOffice();
-  const ride = await office.book({ customerName: 'Ana Lopes', customerPhone: '212 555 0110' });
-  await office.edit(ride, { customerName: 'Ana López' });
-  await office.edit(ride, { customerPhone: '212 555 0101' });
-  const [ana, ...others] = await office.search();
-  assert.deepEqual([ana.name, ana.phone, others], ['Ana López', '212 555 0101', []]);
-
-  await office.edit(ride, { customerName: 'Ben Ito', customerPhone: '646 555 0177' });
+  const ana = await office.post('/customers', { name: 'Ana López', notes: 'Net 30' });
+  const ride = await office.edit(await office.bookFor('Ana López'), { customerName: 'Ben Ito' });
   assert.equal((await customerOf(ride)).name, 'Ben Ito');
   assert.deepEqual(await office.get(`/customers/${ana.id}`), ana);
 });
 
-test('rides stay with a customer whose number has changed', async () => {
+test('an opt-out covers its email and number on every profile, until it is lifted', async () => {
   const office = await newOffice();
-  const ride = await office.book();
-  const customer = await customerOf(ride);
-  const changes = { phone: '646 555 0100', notes: 'Net 30', optedOut: true };
-  const edited = await office.patch(`/customers/${customer.id}`, changes);
-  assert.deepEqual(edited, { ...customer, ...changes });
+  const eve = { name: 'Eve Marsh', phone: '212 555 0110', email: 'eve@example.com' };
+  const { id } = await office.post('/customers', { ...eve, optedOut: true });
+  const getsTexts = async (phone) => !(await isOptedOut(server.db, office.company, { phone }));
+  assert.equal(await office.idFor(eve.name, '', eve.email), id);
+  await office.bookFor('Marsh & Co', '', eve.email);
+  assert.deepEqual(await office.mailed(), []);
+  assert.deepEqual(
+    [await getsTexts('+12125550110 x4'), await getsTexts('312 555 0110')],
+    [false, true],
+  );
 
-  await office.book({ customerName: 'The number’s next owner' });
-  assert.deepEqual(await customerOf(await office.edit(ride, { passengerCount: 3 })), edited);
+  await office.patch(`/customers/${id}`, { optedOut: false });
+  const { number } = await office.bookFor('Marsh & Co', '', eve.email);
+  assert.deepEqual(await office.mailed(), [`${eve.email} #${number}`]);
+  assert.ok(await getsTexts(eve.phone));
 });
 
-test('two customers can’t share a number, and a repeated id adds nobody', async () => {
+test('field case 16: a corrected profile reaches its unfinished rides that hold the old values', async () => {
+  const office = await newOffice();
+  const old = ['Ana Lopes', '212.555.0110', 'ana@example.org'];
+  const booked = await office.bookFor(...old, { passengerName: '', passengerPhone: '2125550110' });
+  const { id } = await customerOf(booked);
+  const done = await office.setStatus(await office.bookFor(...old), 'completed');
+  const viaAssistant = await office.bookFor(old[0], '646 555 0177', old[2], { customerId: id });
+  await office.mailed();
+
+  const ana = { name: 'Ana López', phone: '212 555 0101', email: 'ana@example.com' };
+  await office.patch(`/customers/${id}`, ana);
+  const ride = await office.ride(booked);
+  assert.deepEqual(contactOf(ride), ana);
+  assert.deepEqual(
+    [ride.passengerName, ride.signText, ride.passengerPhone, ride.version],
+    [ana.name, ana.name, ana.phone, 2],
+  );
+  assert.deepEqual(contactOf(await office.ride(viaAssistant)), { ...ana, phone: '646 555 0177' });
+  assert.deepEqual(contactOf(await office.ride(done)), contactOf(done));
+  assert.equal((await office.get('/reservations?q=lopez')).reservations.length, 2);
+  assert.equal((await office.mailed()).at(-1), `${ana.email} #${ride.number}`);
+});
+
+test('merging brings over the rides, invoices, notes and opt-out, and loses no detail', async () => {
+  const office = await newOffice();
+  const kept = await office.post('/customers', { name: 'Ana López', phone: '212 555 0110' });
+  const ride = await office.bookFor('A. Lopes', '646 555 0177', 'ana@example.com');
+  const { id: duplicateId } = await customerOf(ride);
+  await office.patch(`/customers/${duplicateId}`, { notes: 'Net 30', optedOut: true });
+  const invoice = await office.bill(duplicateId, ride);
+
+  const merge = (id) => office.call('POST', `/customers/${kept.id}/merge`, { duplicateId: id });
+  assertRefused(await merge(kept.id), 400, 'invalid', 'duplicateId');
+  await merge(duplicateId);
+  assertRefused(await merge(duplicateId), 400, 'invalid', 'duplicateId');
+  assert.deepEqual(await office.search(), [
+    { ...kept, email: 'ana@example.com', notes: 'Net 30\nA. Lopes · 646 555 0177', optedOut: true },
+  ]);
+  assert.equal((await customerOf(await office.edit(ride, { passengerCount: 3 }))).id, kept.id);
+  const { invoices } = await office.get(`/invoices?customerId=${kept.id}&q=lopez`);
+  assert.deepEqual(
+    [{ ...invoices[0], lines: invoice.lines }],
+    [{ ...invoice, customerId: kept.id }],
+  );
+});
+
+test('a renamed customer’s invoices are found by both names, and read as issued', async () => {
+  const office = await newOffice();
+  const ride = await office.book();
+  const { id } = await customerOf(ride);
+  await office.bill(id, ride);
+  await office.patch(`/customers/${id}`, { name: 'Southgate Partners' });
+  for (const q of ['northgate', 'southgate']) {
+    const { invoices } = await office.get(`/invoices?q=${q}`);
+    assert.deepEqual(
+      invoices.map(({ customerName }) => customerName),
+      ['Northgate Capital'],
+    );
+  }
+});
+
+test('the form can ask under whom a ride would be filed, and learns of an invoice that it would leave', async () => {
+  const office = await newOffice();
+  const ride = await office.bookFor('Ana López', '212 555 0110');
+  const [ana] = await office.search();
+  const { number } = await office.bill(ana.id, ride);
+  async function match(query) {
+    const found = await office.get(`/customers/match?${new URLSearchParams(query)}`);
+    return [found.customer?.id, found.near.map(({ id }) => id), found.billed?.invoiceNumber];
+  }
+  const edit = { reservationId: ride.id, phone: '2125550110', email: 'half@' };
+  assert.deepEqual(await match({ ...edit, name: 'Ana Lopez' }), [ana.id, [], undefined]);
+  assert.deepEqual(await match({ ...edit, name: 'Ben' }), [undefined, [ana.id], number]);
+  assert.deepEqual(await match({ name: 'Ben' }), [undefined, [], undefined]);
+  assert.deepEqual(await office.search(), [ana]);
+});
+
+test('two customers may share a number, and a repeated id adds nobody', async () => {
   const office = await newOffice();
   const ana = { id: randomUUID(), name: 'Ana', phone: '212 555 0110' };
   await office.post('/customers', ana);
   assert.equal((await office.post('/customers', { ...ana, name: 'Other' })).name, 'Ana');
-  const ben = await office.post('/customers', { name: 'Ben' });
-  const clash = await office.call('PATCH', `/customers/${ben.id}`, { phone: '+12125550110' });
-  assertRefused(clash, 400, 'invalid', 'phone');
-  assert.deepEqual(await office.names(), ['Ana', 'Ben']);
+  await office.post('/customers', { name: 'Ben', phone: '+12125550110' });
+  assert.deepEqual(await office.names('555 0110'), ['Ana', 'Ben']);
+});
+
+test('the first release’s profiles stay whole, and are found by later rides', async (t) => {
+  const { server, operator, rides } = await releasedFirm(t);
+  const { customers } = await operator.get('/customers');
+  const facts = ({ name, phone, email, notes, optedOut, emailFromVisitor }) =>
+    [name, phone, email, notes, optedOut, emailFromVisitor].join('|');
+  assert.deepEqual(customers.map(facts), [
+    'Aldous Events||aldous@example.com|Pays by check|true|false',
+    'Halden Partners||||false|false',
+    'José Peña|212-555-0160 ext. 101|jose@example.com||false|false',
+    'Northgate Capital|(212) 555-0148|desk@northgate.example||false|false',
+    'Zoë Müller|646 555 0111|zoe@example.com||false|true',
+  ]);
+  for (const { id, name, phone, email } of customers) {
+    const contact = { customerName: name, customerPhone: phone, customerEmail: phone ? '' : email };
+    assert.equal(
+      (
+        await customerOfRide(
+          server.db,
+          await operator.book({ ...contact, pickupAt: rides[0].pickupAt }),
+        )
+      ).id,
+      id,
+    );
+  }
+  assert.ok(await isOptedOut(server.db, operator.company, { email: 'aldous@example.com' }));
 });
 
 test('search takes the start of any word of a name, number or email', async () => {

@@ -53,7 +53,7 @@ test('the customer and the passenger hear of each turn of a ride, and its histor
 
   assert.deepEqual(gateway.textsTo(CUSTOMER), [
     'Harbor Black Car: Your ride #1001 is confirmed for Wed, Jun 20, 6:00 PM, from JFK Terminal 4, Arrivals.',
-    'Harbor Black Car: Your ride #1001 has changed: pickup now Wed, Jun 20, 6:15 PM.',
+    'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 6:00 PM has changed: pickup now Wed, Jun 20, 6:15 PM.',
     'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 6:15 PM is cancelled.',
   ]);
   assert.deepEqual(gateway.textsTo(PASSENGER), [
@@ -114,10 +114,24 @@ test('an online request is confirmed once, when it first gets a driver', async (
   assert.deepEqual(await firm.outcomesOf(ride), ['email confirmed sent']);
 });
 
+test('a ride that is booked, cancelled and restored while mail is down is confirmed once, with its hours', async (t) => {
+  const firm = await firmThatSends(t, { email: ['confirmed', 'cancelled'] });
+  const { operator, server, mailbox, idle, book } = firm;
+  mailbox.isDown = true;
+  const ride = await book({ serviceType: 'hourly', durationMin: 180 });
+  for (const status of ['cancelled', 'assigned']) await operator.setStatus(ride, status).then(idle);
+  mailbox.isDown = false;
+  await letTimePass(server, 10 * MINUTE);
+  assert.deepEqual(
+    mailbox.received.map(({ text }) => text.match(/is confirmed|for 3 h/g)),
+    [['is confirmed', 'for 3 h']],
+  );
+});
+
 test('a customer who opted out gets nothing, while their driver is still reminded', async (t) => {
   const firm = await firmThatSends(t, { email: ['confirmed'], text: MESSAGE_KINDS });
   const { operator, sam, server, mailbox, gateway, book } = firm;
-  await operator.post('/customers', { name: 'Northgate', phone: CUSTOMER, optedOut: true });
+  await operator.post('/customers', { name: 'Northgate Capital', phone: CUSTOMER, optedOut: true });
   await sam.setStatus(await book({ passengerPhone: PASSENGER }), 'on_the_way');
   await letTimePass(server, 5 * MINUTE);
   assert.deepEqual([mailbox.received, gateway.texts.map(({ to }) => to)], [[], [DRIVER]]);

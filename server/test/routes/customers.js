@@ -25,6 +25,21 @@ export default {
   },
   'GET /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer() },
   'PATCH /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer({ body: details }) },
+  'GET /customers/match': {
+    outcomes: forOffice(200),
+    sample: () => ({ query: { name: 'Ines', phone: '212 555 0148', email: details.email } }),
+  },
+  'GET /reservations/:id/customer': {
+    outcomes: forOwnOffice(200),
+    sample: async ({ operator }) => ({ params: { id: (await operator.book()).id } }),
+  },
+  'POST /customers/:id/merge': {
+    outcomes: forOwnOffice(200),
+    async sample(firm) {
+      const duplicate = await firm.operator.post('/customers', details);
+      return onNewCustomer({ body: { duplicateId: duplicate.id } })(firm);
+    },
+  },
   'GET /customers/:id/rides': {
     outcomes: forOwnOffice(200),
     sample: onNewCustomer({ query: page }),
