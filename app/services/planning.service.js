@@ -50,21 +50,23 @@ export function usePlanningCalls() {
       await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
       return answer;
     }
+    /** Resolves with `{reservations, refused}`, once those rides are in the store. */
+    const forEachRide = (name) => (items) =>
+      request({
+        method: 'POST',
+        url: `/${name}`,
+        data: { [name]: items },
+        timeout: MINUTE,
+        returnsRide: true,
+      });
     return {
       addCar: (car) => write('POST', '/cars', car),
       changeCar: ({ id }, changes) => write('PATCH', `/cars/${id}`, changes),
       saveTimeOff: (timeOff) => write('POST', '/time-off', timeOff),
       removeTimeOff: ({ id }) => write('DELETE', `/time-off/${id}`),
       suggest: (date) => request({ url: '/suggestions', params: { date } }),
-      /** Resolves with `{reservations, refused}`, once those rides are in the store. */
-      assign: (assignments) =>
-        request({
-          method: 'POST',
-          url: '/assignments',
-          data: { assignments },
-          timeout: MINUTE,
-          returnsRide: true,
-        }),
+      assign: forEachRide('assignments'),
+      cancel: forEachRide('cancellations'),
     };
   }, [request, store]);
 }

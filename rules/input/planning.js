@@ -56,14 +56,14 @@ export const timeOffListInput = v.object({
 
 export const suggestionsInput = v.object({ date: field.day });
 
-export const assignmentsInput = v.object({
-  assignments: field.list(
-    v.object({
-      reservationId: field.id,
-      version: field.version,
-      driverId: idChange,
-      carId: idChange,
-    }),
+const forEachRide = (entries) =>
+  field.list(
+    v.object({ reservationId: field.id, version: field.version, ...entries }),
     PLANNING_LIMITS.assignments,
-  ),
+  );
+
+export const assignmentsInput = v.object({
+  assignments: forEachRide({ driverId: idChange, carId: idChange }),
 });
+
+export const cancellationsInput = v.object({ cancellations: forEachRide() });

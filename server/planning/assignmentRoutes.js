@@ -1,6 +1,6 @@
-import { assignmentsInput } from '../../rules/input/planning.js';
+import { assignmentsInput, cancellationsInput } from '../../rules/input/planning.js';
 import { refuse } from '../../rules/refusal.js';
-import { editRide } from '../../rules/ride/office.js';
+import { editRide, setStatus } from '../../rules/ride/office.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { parse } from '../http/refusals.js';
@@ -11,10 +11,8 @@ import { findRide } from '../rows/rides.js';
 
 const MOST_BODY_BYTES = 4 * 1024 * 1024;
 
-async function assign(transaction, by, assignment) {
-  const { db, company, now } = transaction;
-  const ride = await findRide(db, company.id, assignment.reservationId);
-  if (!ride) return refuse('not_found');
+async function assign(transaction, by, ride, assignment) {
+  const { now } = transaction;
   const { version, driverId = ride.driverId, carId = ride.carId } = assignment;
   const isAsAsked = driverId === ride.driverId && carId === ride.carId;
   // After a lost answer, the sender's own change is nobody else's.
@@ -29,26 +27,39 @@ async function assign(transaction, by, assignment) {
   return recordChange(transaction, by, ride, editRide(ride, { ...ride, ...fields }, { by, now }));
 }
 
+function cancel(transaction, by, ride, { version }) {
+  if (ride.status === 'cancelled') return { ride };
+  if (version !== ride.version) return refuse('stale_version');
+  if (ride.status === 'completed') return refuse('not_allowed', 'schedule.cancel.completed');
+  const { now } = transaction;
+  return recordChange(transaction, by, ride, setStatus(ride, { status: 'cancelled' }, { by, now }));
+}
+
+/** Each takes a list of that name, in which an item is refused alone. */
+const BULK_ROUTES = [
+  { name: 'assignments', schema: assignmentsInput, act: assign },
+  { name: 'cancellations', schema: cancellationsInput, act: cancel },
+];
+
 export default async function assignmentRoutes(app, { log }) {
-  app.post(
-    '/assignments',
-    needs('manageRides', { bodyLimit: MOST_BODY_BYTES }),
-    async (request) => {
+  for (const { name, schema, act } of BULK_ROUTES) {
+    app.post(`/${name}`, needs('manageRides', { bodyLimit: MOST_BODY_BYTES }), async (request) => {
       const { member, company } = request.caller;
-      const { assignments } = parse(assignmentsInput, request.body);
-      const results = await writeLot(log, company.id, assignments, (transaction, assignment) =>
-        assign(transaction, member, assignment),
-      );
+      const items = parse(schema, request.body)[name];
+      const results = await writeLot(log, company.id, items, async (transaction, item) => {
+        const ride = await findRide(transaction.db, company.id, item.reservationId);
+        return ride ? act(transaction, member, ride, item) : refuse('not_found');
+      });
 
       const { t } = localeOf(request);
       const answer = { reservations: [], refused: [] };
       results.forEach(({ ride, refusal }, index) => {
         if (!refusal) return answer.reservations.push(ride);
         const [{ key, params } = refusal] = Object.values(refusal.fields ?? {});
-        const { reservationId } = assignments[index];
+        const { reservationId } = items[index];
         answer.refused.push({ reservationId, code: refusal.code, message: t(key, params) });
       });
       return answer;
-    },
-  );
+    });
+  }
 }

@@ -141,6 +141,27 @@ test('a retired car, or another company’s, can’t be chosen', async () => {
   }
 });
 
+test('cancelling several rides is one notice, spares stale and completed ones, and can be repeated', async () => {
+  const rides = [];
+  for (const clock of ['08:00', '10:00', '12:00', '14:00'])
+    rides.push(await dispatcher.book({ driverId: sam.id, pickupAt: at(40, clock) }));
+  await operator.edit(rides[2], { passengerCount: 3 });
+  rides[3] = await operator.setStatus(rides[3], 'completed');
+  const cancellations = rides.map((ride) => assignment(ride));
+
+  const notices = await noticesDuring(sam, async () => {
+    for (const attempt of ['first', 'repeat']) {
+      const { reservations, refused } = await dispatcher.post('/cancellations', { cancellations });
+      assert.deepEqual(
+        [...reservations.map(({ status }) => status), ...refused.map(({ code }) => code)],
+        ['cancelled', 'cancelled', 'stale_version', 'not_allowed'],
+        attempt,
+      );
+    }
+  });
+  assert.equal(notices.length, 1);
+});
+
 test('time off needs one owner and an end after its start, and reaches the office’s devices', async () => {
   const timeOff = {
     id: crypto.randomUUID(),

@@ -33,6 +33,13 @@ export default {
     outcomes: forOffice(200),
     sample: () => ({ query: { date: '2030-06-20' } }),
   },
+  'POST /cancellations': {
+    outcomes: forOffice(200),
+    async sample({ newRide }) {
+      const { id, version } = await newRide();
+      return { body: { cancellations: [{ reservationId: id, version }] } };
+    },
+  },
   'POST /assignments': {
     outcomes: forOffice(200),
     async sample({ newRide, otherDriver }) {
