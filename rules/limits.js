@@ -13,6 +13,8 @@ export const LIMITS = {
   notes: 4000,
   reportNote: 500,
   stops: 25,
+  series: 366,
+  carsAtOnce: 50,
   costs: 100,
   costAmount: 100_000_000,
   costNote: 200,

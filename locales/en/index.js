@@ -16,6 +16,7 @@ export { default as planning } from './planning.js';
 export { default as rates } from './rates.js';
 export { default as ride } from './ride.js';
 export { default as saving } from './saving.js';
+export { default as series } from './series.js';
 export { default as settings } from './settings.js';
 export { default as team } from './team.js';
 export { default as times } from './times.js';

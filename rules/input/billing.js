@@ -107,6 +107,8 @@ export const ratesChangeInput = v.partial(ratesInput);
 
 export const priceInput = v.object({ total: v.nullable(amount), currency: v.nullish(currency) });
 
+export const ridePriceInput = v.object({ price: v.nullish(priceInput) });
+
 const line = v.object({
   description: field.requiredText(LIMITS.address),
   amount,

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { ANSWERS, REPORT_KINDS } from '../ride/reports.js';
 import { STATUSES } from '../status.js';
 import * as field from './fields.js';
+import { followingInput } from './series.js';
 
 const status = field.choice(STATUSES);
 
@@ -20,6 +21,7 @@ export const statusInput = v.object({
   at: v.nullish(field.instant),
   location: v.nullish(field.position, null),
   asDriver: v.nullish(v.boolean(), false),
+  ...followingInput.entries,
   version: v.nullish(field.version, null),
 });
 

@@ -120,6 +120,8 @@ export const RIDE_FIELDS = {
   updatedAt: { shownTo: [DRIVER] },
   updatedBy: {},
   createdBy: {},
+  seriesId: { blank: null },
+  carInGroup: { blank: null, shownTo: [DRIVER] },
   bookedOnline: { blank: false },
 };
 

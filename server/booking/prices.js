@@ -21,9 +21,4 @@ export const findPriceRow = (db, { companyId, number }) =>
     .where('number', '=', number)
     .executeTakeFirst();
 
-export const storePrice = (db, { companyId, number }, row) =>
-  db
-    .insertInto('prices')
-    .values({ companyId, number, ...row })
-    .onConflict((conflict) => conflict.columns(['companyId', 'number']).doUpdateSet(row))
-    .execute();
+export { storePrice } from '../rows/prices.js';

@@ -14,6 +14,7 @@ import {
   stopInput,
   timesInput,
 } from '../../rules/input/rideRecord.js';
+import { followingInput, seriesInput } from '../../rules/input/series.js';
 import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
@@ -31,6 +32,7 @@ import {
 } from './actions.js';
 import { createRide, updateRide } from './forms.js';
 import { expectAction } from './outcomes.js';
+import { bookSeries, cancelFollowing, editFollowing } from './series.js';
 
 const ACTION_ROUTES = [
   { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
@@ -51,17 +53,23 @@ const ACTION_ROUTES = [
   { method: 'delete', path: 'costs/:costId', access: 'manageRides', action: costRemovalAction },
 ];
 
-export default async function rideWriteRoutes(app, { log }) {
+export default async function rideWriteRoutes(app, services) {
+  const { log } = services;
   const write = async ({ member, company }, action, ...input) =>
     accepted(await log.write(company.id, (transaction) => action(transaction, member, ...input)));
 
   app.post('/reservations', needs('manageRides'), async ({ caller, body }, reply) => {
     const id = parse(newRideInput, body).id ?? randomUUID();
-    const { ride, repeated } = await write(caller, createRide, { id }, body);
+    const plan = parse(seriesInput, body);
+    const { ride, repeated } = await (plan.repeat || plan.cars > 1
+      ? bookSeries(services, caller, id, plan, body).then(accepted)
+      : write(caller, createRide, { id }, body));
     return reply.code(repeated ? 200 : 201).send(ride);
   });
 
   app.put('/reservations/:id', needs('manageRides'), async ({ caller, params, body }) => {
+    if (parse(followingInput, body).following)
+      return accepted(await editFollowing(services, caller, params.id, body)).ride;
     return (await write(caller, updateRide, params.id, body)).ride;
   });
 
@@ -69,6 +77,7 @@ export default async function rideWriteRoutes(app, { log }) {
     app[method](`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
       const { id, ...named } = params;
       const input = { ...(schema && parse(schema, body)), ...named };
+      if (input.following) return accepted(await cancelFollowing(services, caller, id, input)).ride;
       const work = (transaction) => action(transaction, caller.member, id, input);
       const expect = (transaction) => expectAction(transaction, caller.member, id, input);
       const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true, expect }));

@@ -1,0 +1,30 @@
+export default {
+  title: 'More rides like this',
+  repeat: 'Repeat on',
+  until: 'Repeat until',
+  cars: 'Cars',
+  save_one: 'Save {{count}} ride',
+  save_other: 'Save {{count}} rides',
+  span_one: '{{count}} ride, from {{first}} to {{last}}.',
+  span_other: '{{count}} rides, from {{first}} to {{last}}.',
+  eachCar: 'Passengers and price are for each car. Only the first car gets this driver.',
+  carInGroup: 'Car {{number}} of {{count}}',
+  repeats: 'One of a series',
+  scope: {
+    title: 'Change which rides?',
+    label: 'Which rides',
+    one: 'Only this ride',
+    following: 'This and those that follow',
+    edit: 'Later rides take only what you changed, and keep their dates. Rides that have begun are left alone.',
+    cancel: 'Later rides that have begun are left alone.',
+  },
+  notApplied:
+    'This had already been booked as #{{number}}, so your change to its days or cars was not applied. Put that back, or cancel those rides and book again.',
+  faults: {
+    weekdays: 'Choose at least one weekday, from 1 (Monday) to 7',
+    until: 'Enter the last day',
+    endsEarly: 'The last day is before the first ride',
+    tooMany: 'That is more than {{limit}} rides. Choose an earlier last day.',
+    onlyCancelling: 'Only the office’s cancellation can apply to the rides that follow',
+  },
+};

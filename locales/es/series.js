@@ -1,0 +1,30 @@
+export default {
+  title: 'Más viajes como este',
+  repeat: 'Repetir los',
+  until: 'Repetir hasta',
+  cars: 'Vehículos',
+  save_one: 'Guardar {{count}} viaje',
+  save_other: 'Guardar {{count}} viajes',
+  span_one: '{{count}} viaje, del {{first}} al {{last}}.',
+  span_other: '{{count}} viajes, del {{first}} al {{last}}.',
+  eachCar: 'Los pasajeros y el precio son por vehículo. Solo el primero lleva este conductor.',
+  carInGroup: 'Vehículo {{number}} de {{count}}',
+  repeats: 'Parte de una serie',
+  scope: {
+    title: '¿Qué viajes cambian?',
+    label: 'Qué viajes',
+    one: 'Solo este viaje',
+    following: 'Este y los siguientes',
+    edit: 'Los siguientes toman solo lo que cambiaste y conservan su fecha. Los que ya empezaron no se tocan.',
+    cancel: 'Los siguientes que ya empezaron no se tocan.',
+  },
+  notApplied:
+    'Esto ya se había reservado con el n.º {{number}}, así que tu cambio de días o vehículos no se aplicó. Deshazlo, o cancela esos viajes y reserva de nuevo.',
+  faults: {
+    weekdays: 'Elige al menos un día de la semana, del 1 (lunes) al 7',
+    until: 'Escribe el último día',
+    endsEarly: 'El último día es anterior al primer viaje',
+    tooMany: 'Son más de {{limit}} viajes. Elige un último día más cercano.',
+    onlyCancelling: 'Solo una cancelación de la oficina puede aplicarse a los viajes siguientes',
+  },
+};
