@@ -40,13 +40,13 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
 
   await row(office, 'In Progress').click();
   await row(office.getByRole('dialog'), 'Dana Cole').click();
-  await fill(office, { 'New pickup address': 'Van Wyck Expy, exit 4' });
+  await fill(office, { 'Meeting place': 'Van Wyck Expy, exit 4' });
   await button(office, 'Reassign').click();
   await expect(shown(office, 'unfinished ride')).toHaveCount(0);
   await expect
     .poll(() => Promise.all(rides.map(dispatcher.ride)))
     .toMatchObject([
-      { driverId: dana.id, pickup: { text: 'Van Wyck Expy, exit 4' } },
+      { driverId: dana.id, handoverAddress: { text: 'Van Wyck Expy, exit 4' } },
       { driverId: dana.id },
       { driverId: dana.id },
     ]);

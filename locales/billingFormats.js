@@ -1,18 +1,12 @@
-// For the server and the web app. It leans on Intl, so it stays out of a phone's bundle.
 import { standingPayments } from '../rules/billing/invoice.js';
-import { decimalsOf, majorUnits, parseAmount } from '../rules/billing/money.js';
 import { createFormats, line } from './formats.js';
+import { createMoneyFormats } from './moneyFormats.js';
 
 /** Money, dates and an invoice's figures, in a reader's language as a company's country writes it. */
 export function createBillingFormats({ t, language, hour12 }, { timezone, country }, currency) {
   const formats = createFormats({ t, language, hour12, timezone });
-  const numbers = (options) => new Intl.NumberFormat(`${language}-${country}`, options).format;
-  const decimals = decimalsOf(currency);
-  const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-  const withSymbol = numbers({ ...digits, style: 'currency', currency });
-  const bare = numbers({ ...digits, useGrouping: false });
-  const decimal = numbers({ maximumFractionDigits: 10 });
-  const money = (amount) => withSymbol(majorUnits(amount, currency));
+  const amounts = createMoneyFormats(language, country, currency);
+  const { money, decimal } = amounts;
 
   const span = (start, minutes) =>
     minutes === null ? start : `${start} (${formats.duration(minutes)})`;
@@ -47,8 +41,7 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
   const balanceRow = ({ balance }) => row(t('invoices.balance'), balance, true);
 
   return {
-    money,
-    decimal,
+    ...amounts,
     tripTimes,
     vehicleRate,
     payment,
@@ -56,8 +49,5 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
     balanceRow,
     paymentRows: (invoice) => standingPayments(invoice).map((it) => row(payment(it), -it.amount)),
     fullDate: formats.fullDate,
-    /** An amount, or null, as a field holds it. `read` is the way back. */
-    typed: (amount) => (amount === null ? '' : bare(majorUnits(amount, currency))),
-    read: (text) => parseAmount(text, currency, decimal(0.5)[1]),
   };
 }

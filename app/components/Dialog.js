@@ -22,8 +22,17 @@ function useMayPresent() {
  * A centred dialog, open for as long as it is mounted. It is React Native's Modal rather than
  * Paper's, which on web neither holds the keyboard's focus nor closes on Escape. Children scroll,
  * unless they do that themselves (`scrolls={false}`). A `notice` stays in sight under them.
+ * `isSheet` puts it along the bottom, under the thumb.
  */
-export default function Dialog({ title, notice, actions, onClose, scrolls = true, children }) {
+export default function Dialog({
+  title,
+  notice,
+  actions,
+  onClose,
+  scrolls = true,
+  isSheet,
+  children,
+}) {
   const { top, bottom } = useSafeAreaInsets();
   // A browser's Back or a tapped notification changes the screen under an open dialog.
   const isFocused = useIsFocused();
@@ -36,9 +45,16 @@ export default function Dialog({ title, notice, actions, onClose, scrolls = true
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, isSheet && styles.overSheet]}
+      >
         <View
-          style={[styles.panel, { marginTop: top + space.page, marginBottom: bottom + space.page }]}
+          style={[
+            styles.panel,
+            { marginTop: top + space.page, marginBottom: bottom + space.page },
+            isSheet && [styles.sheet, { paddingBottom: bottom + space.medium }],
+          ]}
         >
           <AppText role="heading" variant="heading">
             {title}
@@ -78,6 +94,16 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.amber,
     backgroundColor: colors.sheet,
+  },
+  overSheet: { justifyContent: 'flex-end', paddingHorizontal: 0 },
+  sheet: {
+    marginBottom: 0,
+    paddingHorizontal: space.page,
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: 0,
+    borderTopWidth: 1,
   },
   content: { gap: space.medium },
   actions: { justifyContent: 'flex-end' },

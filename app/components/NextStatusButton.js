@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { impactAsync } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
@@ -12,28 +12,12 @@ import { useFormats } from '../services/language';
 import { useQueue } from '../services/rides.service';
 import { selectRides } from '../store/shownRides';
 import AppText from './AppText';
+import CompleteTripDialog from './CompleteTripDialog';
 import ConfirmDialog from './ConfirmDialog';
 import Icon from './Icon';
 import Touch from './Touch';
 import useAttempt from './useAttempt';
-
-const SETTLE_MS = 700;
-
-/**
- * False for a moment after `subject` changes. The second half of a double tap lands then, whether
- * the first half took a step, raised a question, opened this screen or closed the sign.
- */
-function useHasSettled(subject) {
-  const [settled, setSettled] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(subject), SETTLE_MS);
-    return () => {
-      clearTimeout(timer);
-      setSettled(null);
-    };
-  }, [subject]);
-  return settled === subject;
-}
+import useHasSettled from './useHasSettled';
 
 /** The driver's one big button. A ride with no next step has none. */
 export default function NextStatusButton({ ride }) {
@@ -46,9 +30,11 @@ export default function NextStatusButton({ ride }) {
   // Tied to its subject, so that an office change can't turn the answer into a different tap.
   const [asking, setAsking] = useState(null);
   const isAsking = asking?.subject === subject;
+  // A double tap's first half may have taken a step, raised a question, opened this screen or closed the sign.
   const hasSettled = useHasSettled(`${subject} ${isAsking}`);
 
   const tap = useAttempt(async () => {
+    setAsking(null);
     impactAsync().catch(() => {});
     await queue.tap(ride, status);
     // Setting off shows that the assignment was seen. A change counts only once it is opened.
@@ -70,7 +56,10 @@ export default function NextStatusButton({ ride }) {
         </AppText>
         <Icon name="arrow-right" tone="onAmber" />
       </Touch>
-      {isAsking && (
+      {isAsking && status === 'completed' && (
+        <CompleteTripDialog ride={ride} onConfirm={tap.run} onClose={() => setAsking(null)} />
+      )}
+      {isAsking && status !== 'completed' && (
         <ConfirmDialog
           title={t(`trips.ask.${asking.kind}.title`)}
           message={t(`trips.ask.${asking.kind}.message`, {

@@ -1,69 +1,82 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { line } from '../../locales/formats';
-import { colors, radius, size, space } from '../constants/theme';
+import { hasLeftPickup } from '../../rules/ride/legs';
+import { nextStopOf } from '../../rules/ride/stops';
+import { isFinished } from '../../rules/status';
 import { openDirections } from '../device/links';
+import { useFormats } from '../services/language';
 import AppText from './AppText';
-import Fill from './Fill';
-import Icon from './Icon';
-import Touch from './Touch';
+import RoutePlace from './RoutePlace';
 import useAttempt from './useAttempt';
 
-const DISC = 32;
-
 /**
- * A ride's addresses in order. Each opens the map app for directions. `isBrief` keeps what follows
- * in sight: it cuts long addresses, and folds several stops into one row until that is pressed.
+ * A ride's addresses in order. Each opens the map app for directions. `tickFor(index, what)` may make
+ * a stop's disc a control. `isBrief` keeps what follows in sight: it cuts long addresses, and folds
+ * all stops but the next into one row until that is pressed.
  */
-export default function RouteStops({ ride: { pickup, stops, dropoff }, isBrief }) {
+export default function RouteStops({ ride, tickFor, isBrief }) {
+  const { pickup, handoverAddress, stops, stopTimes, dropoff } = ride;
   const { t } = useTranslation();
+  const formats = useFormats();
   const directions = useAttempt(openDirections);
   const [isFolded, setIsFolded] = useState(isBrief);
+  const isAboard = ride.status === 'in_progress';
+  const next = isAboard && stops.length > 0 ? nextStopOf(ride) : null;
 
-  const place = (address, icon, label) => ({
+  const place = (address, icon, label, isNext) => ({
+    key: label,
     icon,
-    label,
+    label: line(label, isNext && t('times.stop.next')),
     text: address.text,
+    isNext,
     action: 'directions',
     role: 'link',
     'aria-label': t('trips.directions', { label, address: address.text }),
     onPress: () => directions.run(address),
   });
+
+  const stopRows = stops.map((address, index) => {
+    const name = t('common.stop', { number: index + 1 });
+    const at = stopTimes[index];
+    const label = line(name, at && formats.timeBeside(at, ride.pickupAt));
+    return {
+      ...place(address, 'circle-medium', label, index === next),
+      key: name,
+      isReached: Boolean(at),
+      tick: tickFor?.(index, line(name, address.text)),
+    };
+  });
+  const reached = stopTimes.filter(Boolean).length;
   const fold = {
+    key: 'fold',
     icon: 'dots-vertical',
-    label: t('board.stops', { count: stops.length }),
+    label: reached
+      ? t('times.stop.progress', { reached, total: stops.length })
+      : t('board.stops', { count: stops.length }),
     text: line(...stops.map(({ text }) => text)),
     action: 'chevron-down',
     'aria-expanded': false,
     onPress: () => setIsFolded(false),
   };
-  const stop = (address, index) =>
-    place(address, 'circle-medium', t('common.stop', { number: index + 1 }));
+
+  const meeting = { key: 'meeting', icon: 'swap-horizontal', label: t('times.handover.place') };
+  const meetingRow = handoverAddress
+    ? place(handoverAddress, meeting.icon, meeting.label, !isAboard && !isFinished(ride))
+    : { ...meeting, text: t('times.handover.noPlace') };
+  const wasHandedOver = hasLeftPickup(ride);
   const rows = [
-    place(pickup, 'navigation-variant', t('common.pickup')),
-    ...(isFolded && stops.length > 1 ? [fold] : stops.map(stop)),
-    dropoff && place(dropoff, 'map-marker', t('common.dropoff')),
+    !(wasHandedOver && isBrief) && place(pickup, 'navigation-variant', t('common.pickup')),
+    wasHandedOver && meetingRow,
+    ...(isFolded && stops.length > 1 ? [fold, stopRows[next]] : stopRows),
+    dropoff && place(dropoff, 'map-marker', t('common.dropoff'), next === stops.length),
   ].filter(Boolean);
 
   return (
     <View>
-      {rows.map(({ icon, label, text, action, ...touch }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <View style={styles.joint} />}
-          <Touch {...touch} style={styles.place}>
-            <View style={styles.disc}>
-              <Icon name={icon} tone="text" size={18} />
-            </View>
-            <Fill>
-              <AppText variant="label" tone="muted">
-                {label}
-              </AppText>
-              <AppText numberOfLines={isBrief ? 2 : undefined}>{text}</AppText>
-            </Fill>
-            <Icon name={action} />
-          </Touch>
-        </Fragment>
+      {rows.map(({ key, ...row }, index) => (
+        <RoutePlace key={key} {...row} isFirst={index === 0} isBrief={isBrief} />
       ))}
       {directions.error && (
         <AppText role="alert" variant="small" tone="danger">
@@ -73,28 +86,3 @@ export default function RouteStops({ ride: { pickup, stops, dropoff }, isBrief }
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  place: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    borderRadius: radius.control,
-  },
-  disc: {
-    width: DISC,
-    height: DISC,
-    borderRadius: DISC / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.line,
-  },
-  joint: {
-    width: 2,
-    height: 14,
-    marginVertical: -5,
-    marginLeft: DISC / 2 - 1,
-    backgroundColor: colors.amber,
-  },
-});

@@ -11,6 +11,7 @@ export default function WaitClock({ ride }) {
   const now = useNow();
   const wait = waitOf(ride, now);
   if (!wait) return null;
+  if (wait.minutes === null) return <AppText tone="muted">{t('times.waitUnknown')}</AppText>;
   const isEarly = wait.running && now < Date.parse(ride.pickupAt);
   const isCounting = wait.running && !isEarly;
   const duration = formats.duration(wait.minutes);

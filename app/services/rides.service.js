@@ -39,6 +39,8 @@ export function useRide(id) {
   return { ride: useSelector((state) => selectRide(state, id)), error };
 }
 
+const costPath = ({ id }, costId) => `/${id}/costs/${encodeURIComponent(costId)}`;
+
 /** The office's calls about one ride. Each resolves with the ride, which is by then in the store. */
 export function useRideCalls() {
   const { request } = useClient();
@@ -51,13 +53,19 @@ export function useRideCalls() {
       edit: (ride, changes) => call('PUT', `/${ride.id}`, { ...ride, ...changes }),
       setStatus: ({ id, version }, status, at) =>
         call('POST', `/${id}/status`, { status, at, version }),
+      correctTimes: ({ id, version }, times) => call('PUT', `/${id}/times`, { version, ...times }),
+      decideLateTaps: ({ id, seq }, memberId, use) =>
+        call('POST', `/${id}/late-taps`, { use, memberId, seq }),
+      addCost: ({ id }, cost) => call('POST', `/${id}/costs`, cost),
+      correctCost: (ride, costId, changes) => call('PATCH', costPath(ride, costId), changes),
+      removeCost: (ride, costId) => call('DELETE', costPath(ride, costId)),
       answer: ({ id, report }, answer) =>
         call('POST', `/${id}/answer`, { reportId: report.id, answer }),
     };
   }, [request]);
 }
 
-/** `{tap, report, markSeen, dismissRefusal}`: what a driver sends, online or not. */
+/** `{tap, tickStop, addCost, report, markSeen, dismissRefusal}`: what a driver sends, online or not. */
 export const useQueue = () => useClient().sync().queue;
 
 export const { useHistoryQuery } = api.injectEndpoints({

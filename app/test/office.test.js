@@ -61,7 +61,7 @@ test('a dispatcher whose phone is in Tokyo books in New York time, and follows t
 
   await press('Reassign');
   await press(/Dana Cole/);
-  await type('New pickup address', 'Lincoln Tunnel toll plaza');
+  await type('Meeting place', 'Lincoln Tunnel toll plaza');
   await press('Reassign');
   await shown('Lincoln Tunnel toll plaza');
   expect(await dana.ride(reservations[0])).toMatchObject({ status: 'assigned' });

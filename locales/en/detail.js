@@ -35,16 +35,15 @@ export default {
   },
   setStatus: {
     open: 'Set status',
-    date: 'Date',
     time: 'Time (blank for now)',
-    future: 'That time is still to come',
     clearsDriver: 'This takes the ride away from its driver.',
     goesBack: 'The times of later steps will be cleared.',
   },
   handover: {
     title: 'Where is the passenger now?',
-    message: 'This ride is in progress. The next driver starts over, with this as the pickup.',
-    label: 'New pickup address',
+    message:
+      'This ride is in progress. The next driver meets the passenger here. The booked pickup and the times so far are kept.',
+    label: 'Meeting place',
   },
   report: {
     open: 'Report',
@@ -67,6 +66,7 @@ export default {
     edited: 'Edited',
     seen: 'Seen by the driver',
     answered: 'Answered: {{what}}',
+    times_corrected: 'Times corrected',
     status_set: 'Set to {{what}}',
     tapped_earlier: '{{what}}, tapped before the office set it',
     received: 'received {{time}}',
@@ -75,6 +75,8 @@ export default {
       not_yours: '“{{what}}” came too late: the ride had been reassigned',
       cancelled: '“{{what}}” came too late: the ride had been cancelled',
       completed: '“{{what}}” came too late: the ride had been completed',
+      stop_gone: '“{{what}}” was not applied: that stop had been removed',
+      costs_closed: '“{{what}}” came over a day after the ride',
       wrong_step: '“{{what}}” was not applied: it was not the next step',
     },
   },

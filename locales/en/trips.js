@@ -39,7 +39,6 @@ export default {
   ask: {
     complete: {
       title: 'Complete this trip?',
-      message: 'Only the office can reopen trip #{{number}} afterwards.',
       confirm: 'Complete trip',
     },
     farAway: {

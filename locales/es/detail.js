@@ -35,17 +35,15 @@ export default {
   },
   setStatus: {
     open: 'Cambiar estado',
-    date: 'Fecha',
     time: 'Hora (en blanco: ahora)',
-    future: 'Esa hora aún no ha llegado',
     clearsDriver: 'Esto le quita el viaje a su conductor.',
     goesBack: 'Se borrarán las horas de los pasos posteriores.',
   },
   handover: {
     title: '¿Dónde está el pasajero ahora?',
     message:
-      'Este viaje está en curso. El siguiente conductor empieza de nuevo, con este lugar como recogida.',
-    label: 'Nueva dirección de recogida',
+      'Este viaje está en curso. El siguiente conductor recoge aquí al pasajero. Se conservan la recogida reservada y las horas registradas.',
+    label: 'Punto de encuentro',
   },
   report: {
     open: 'Avisar',
@@ -68,6 +66,7 @@ export default {
     edited: 'Editado',
     seen: 'Visto por el conductor',
     answered: 'Respuesta: {{what}}',
+    times_corrected: 'Horas corregidas',
     status_set: 'Cambiado a {{what}}',
     tapped_earlier: '{{what}}, marcado antes de que lo hiciera la oficina',
     received: 'recibido: {{time}}',
@@ -76,6 +75,8 @@ export default {
       not_yours: '«{{what}}» llegó tarde: el viaje ya se había reasignado',
       cancelled: '«{{what}}» llegó tarde: el viaje ya se había cancelado',
       completed: '«{{what}}» llegó tarde: el viaje ya se había completado',
+      stop_gone: '«{{what}}» no se aplicó: esa parada ya se había quitado',
+      costs_closed: '«{{what}}» llegó más de un día después del viaje',
       wrong_step: '«{{what}}» no se aplicó: no era el siguiente paso',
     },
   },

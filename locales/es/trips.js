@@ -39,7 +39,6 @@ export default {
   ask: {
     complete: {
       title: '¿Completar este viaje?',
-      message: 'Después, solo la oficina podrá reabrir el viaje #{{number}}.',
       confirm: 'Completar viaje',
     },
     farAway: {

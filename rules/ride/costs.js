@@ -41,7 +41,7 @@ export function correctCost(ride, { costId, ...changes }) {
   if (dequal(cost, was)) return { ride };
   return {
     ride: { ...ride, costs: ride.costs.map((held) => (held === was ? cost : held)) },
-    entry: { kind: 'cost_corrected', cost, was: { kind: was.kind, amount: was.amount } },
+    entry: { kind: 'cost_corrected', cost, was },
   };
 }
 

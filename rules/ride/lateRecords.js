@@ -20,8 +20,10 @@ function recordOf({ lateTaps, lateExtras }, memberId) {
   };
 }
 
+/** A driver's copy of a ride has none. */
 export function lateRecordsOf(ride) {
-  const senders = [...ride.lateTaps, ...ride.lateExtras].map(({ byMemberId }) => byMemberId);
+  const { lateTaps = [], lateExtras = [] } = ride;
+  const senders = [...lateTaps, ...lateExtras].map(({ byMemberId }) => byMemberId);
   return [...new Set(senders)].map((memberId) => recordOf(ride, memberId));
 }
 

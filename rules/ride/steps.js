@@ -4,7 +4,8 @@ import { legsAfterHandover } from './legs.js';
 export const stepsWhere = (bySteps, test) =>
   Object.fromEntries(Object.entries(bySteps).filter(([step]) => test(step)));
 
-const upTo = (status, bySteps) => stepsWhere(bySteps, (step) => rankOf(step) <= rankOf(status));
+export const upTo = (status, bySteps) =>
+  stepsWhere(bySteps, (step) => rankOf(step) <= rankOf(status));
 
 /** A change that makes older copies of the form stale. */
 export const revised = (ride, { by, now }) => ({

@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { colors, size, space, type } from '../../constants/theme';
 import FieldFrame from './FieldFrame';
 
-/** The browser's own date or time input, which can be typed into and has its own icon. */
-export default function MomentField({ mode, value, onChange, readOnly, ...frame }) {
+/**
+ * The browser's own date or time input, which can be typed into and has its own icon. Its value is
+ * blank until every part is there, and only `onHalfTyped(isHalfTyped)` tells that from an empty one.
+ */
+export default function MomentField({ mode, value, onChange, onHalfTyped, readOnly, ...frame }) {
   const [isFocused, setIsFocused] = useState(false);
+  const checkParts = ({ target }) => onHalfTyped?.(target.validity.badInput);
   return (
     <FieldFrame isFocused={isFocused} {...frame}>
       <input
@@ -15,6 +19,8 @@ export default function MomentField({ mode, value, onChange, readOnly, ...frame 
         aria-label={frame.label}
         aria-invalid={Boolean(frame.error)}
         onChange={(event) => onChange(event.target.value)}
+        onKeyUp={checkParts}
+        onInput={checkParts}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={inputStyle}

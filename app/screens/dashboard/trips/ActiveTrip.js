@@ -4,9 +4,10 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { dayOf } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import DriverRoute from '../../../components/DriverRoute';
+import HourlyClock from '../../../components/HourlyClock';
 import NextStatusButton from '../../../components/NextStatusButton';
 import OfficeNews from '../../../components/OfficeNews';
-import RouteStops from '../../../components/RouteStops';
 import Touch from '../../../components/Touch';
 import UnsentMark from '../../../components/UnsentMark';
 import WaitClock from '../../../components/WaitClock';
@@ -48,11 +49,12 @@ export default function ActiveTrip({ ride }) {
         <TripHeadline ride={ride} />
         <Vehicle ride={ride} />
         <WaitClock ride={ride} />
+        <HourlyClock ride={ride} />
         <OfficeNews ride={ride} />
         {ride.report && <OpenReport ride={ride} />}
       </Touch>
       <FlightLink ride={ride} />
-      <RouteStops ride={ride} isBrief />
+      <DriverRoute ride={ride} isBrief />
       <Notes text={ride.passengerNotes} isBrief />
       <TripButtons ride={ride} />
       <View style={styles.inSight}>

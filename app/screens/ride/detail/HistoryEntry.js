@@ -1,37 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { line } from '../../../../locales/formats';
+import { fromTo, line } from '../../../../locales/formats';
 import { MINUTE } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
 import ChangedField from '../../../components/ChangedField';
 import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
+import useSentText from '../../../components/useSentText';
 import { space } from '../../../constants/theme';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
 import { openPosition } from '../../../device/links';
+import Correction from './times/Correction';
 
-const statusOf = ({ status }, t) => t(`ride.status.${status}`);
-const reportOf = ({ report }, t) => line(t(`ride.report.${report.kind}`), report.note);
+const asSent = (entry, t, sentText) => sentText(entry);
+const around = (subject) => (entry, t, sentText) =>
+  t(`${subject}.history.${entry.kind}`, { what: sentText(entry.attempt ?? entry) });
+const aboutLate = ({ kind, late }, t) => t(`times.history.${kind}`, late);
 
 // Any other kind of entry has fixed words in the catalogue.
 const HEADLINES = {
-  tapped: statusOf,
-  reported: reportOf,
+  tapped: asSent,
+  reported: asSent,
+  stop_ticked: asSent,
   booked: ({ online }, t) => t(online ? 'common.bookedOnline' : 'detail.history.booked'),
   answered: ({ answer }, t) => t('detail.history.answered', { what: t(`detail.answer.${answer}`) }),
-  status_set: (entry, t) => t('detail.history.status_set', { what: statusOf(entry, t) }),
-  tapped_earlier: (entry, t) => t('detail.history.tapped_earlier', { what: statusOf(entry, t) }),
+  status_set: around('detail'),
+  tapped_earlier: around('detail'),
+  tapped_after: around('times'),
+  cost_added: around('costs'),
+  cost_removed: around('costs'),
+  cost_corrected: ({ was, cost }, t, sentText) =>
+    t('costs.history.cost_corrected', {
+      what: fromTo(sentText({ cost: was }), sentText({ cost })),
+    }),
+  late_used: aboutLate,
+  late_dropped: aboutLate,
   message: ({ message: { channel, kind, outcome, to } }, t) =>
     line(
       t(`messages.outcome.${outcome}`, { channel: t(`messages.channel.${channel}`) }),
       t(`messages.kind.${kind}`),
       to,
     ),
-  refused: ({ attempt, reason }, t) =>
+  refused: ({ attempt, reason }, t, sentText) =>
     t(`detail.history.refused.${reason}`, {
-      what: (attempt.report ? reportOf : statusOf)(attempt, t),
+      what: sentText(attempt),
     }),
 };
 
@@ -42,8 +56,9 @@ export default function HistoryEntry({ entry }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
+  const sentText = useSentText();
   const { kind, at, receivedAt, byName, location, changes: { status, ...fields } = {} } = entry;
-  const headline = HEADLINES[kind]?.(entry, t) ?? t(`detail.history.${kind}`);
+  const headline = HEADLINES[kind]?.(entry, t, sentText) ?? t(`detail.history.${kind}`);
   const cameLate = Date.parse(receivedAt) - Date.parse(at) > MINUTE;
 
   return (
@@ -56,6 +71,9 @@ export default function HistoryEntry({ entry }) {
           <AppText key={field} variant="small">
             <ChangedField field={field} {...change} />
           </AppText>
+        ))}
+        {entry.corrections?.map((correction, index) => (
+          <Correction key={index} {...correction} />
         ))}
         <AppText variant="caption" tone="muted">
           {line(

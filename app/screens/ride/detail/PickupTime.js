@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { line } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
+import HourlyClock from '../../../components/HourlyClock';
 import Row from '../../../components/Row';
 import WaitClock from '../../../components/WaitClock';
 import { useFormats } from '../../../services/language';
@@ -23,6 +24,7 @@ export default function PickupTime({ ride }) {
           t('detail.about', { duration: formats.duration(durationMin) }),
         )}
       </AppText>
+      <HourlyClock ride={ride} />
     </View>
   );
 }

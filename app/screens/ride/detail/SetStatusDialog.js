@@ -1,34 +1,36 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refuseField } from '../../../../rules/refusal';
+import { upTo } from '../../../../rules/ride/steps';
 import { rankOf, STATUSES } from '../../../../rules/status';
-import { instantAt } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
 import Choices from '../../../components/Choices';
-import FieldRow from '../../../components/form/FieldRow';
 import FormDialog from '../../../components/form/FormDialog';
-import MomentField from '../../../components/form/MomentField';
 import { useCompany } from '../../../services/account.service';
 import { useToday } from '../../../services/clock.service';
 import { useRideCalls } from '../../../services/rides.service';
 import useRideForm from '../useRideForm';
 import Standing from './Standing';
-
-function readChoice({ status, day, clock }, timezone) {
-  if (!clock) return { value: { status } };
-  if (!day) return refuseField('day', 'input.required');
-  const at = instantAt(day, clock, timezone);
-  if (!at) return refuseField('clock', 'form.skippedTime');
-  if (Date.parse(at) > Date.now()) return refuseField('clock', 'detail.setStatus.future');
-  return { value: { status, at } };
-}
+import TimeFields from './times/TimeFields';
+import { askIfUnlikely, readTypedTime } from './times/typedTime';
 
 export default function SetStatusDialog({ ride, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useCompany();
   const { setStatus } = useRideCalls();
+  const [today] = useState(useToday());
+
+  function read({ status, ...typed }, stored) {
+    if (typed.day === today && !typed.clock && !typed.isHalfTyped) return { value: { status } };
+    // The times of later steps are about to be cleared, so they aren't in the way.
+    const statusTimes = upTo(status, stored.statusTimes);
+    const { value, refusal } = readTypedTime(typed, timezone, { statusTimes }, status);
+    return refusal ? { refusal } : { value: { status, ...value } };
+  }
+
   const form = useRideForm(ride, {
-    initialValues: { status: ride.status, day: useToday(), clock: '' },
-    read: (values) => readChoice(values, timezone),
+    initialValues: { status: ride.status, day: today, clock: '', isHalfTyped: false },
+    read,
+    confirm: (value, asking) => askIfUnlikely(value.status, value.at, asking).then(() => value),
     onSubmit: ({ status, at }, { stored }) => setStatus(stored, status, at).then(onClose),
   });
   const { status } = form.values;
@@ -41,10 +43,7 @@ export default function SetStatusDialog({ ride, onClose }) {
     <FormDialog title={t('detail.setStatus.open')} form={form} onClose={onClose}>
       <Standing ride={ride} />
       <Choices label={t('common.status')} options={options} {...form.field('status')} />
-      <FieldRow least={150}>
-        <MomentField mode="date" label={t('detail.setStatus.date')} {...form.field('day')} />
-        <MomentField mode="time" label={t('detail.setStatus.time')} {...form.field('clock')} />
-      </FieldRow>
+      <TimeFields form={form} timeLabel={t('detail.setStatus.time')} />
       {rankOf(status) < rankOf(ride.status) && (
         <AppText variant="small" tone="amber">
           {t(`detail.setStatus.${effect}`)}

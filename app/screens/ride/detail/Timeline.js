@@ -1,61 +1,73 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { DRIVER_STEPS, rankOf } from '../../../../rules/status';
+import { StyleSheet, View } from 'react-native';
+import { DRIVER_STEPS } from '../../../../rules/status';
 import AppText from '../../../components/AppText';
-import { colors, space } from '../../../constants/theme';
+import { space } from '../../../constants/theme';
+import { useMay } from '../../../services/account.service';
 import { useFormats } from '../../../services/language';
+import Steps from './times/Steps';
+import TimeDialog from './times/TimeDialog';
 
-const STEP_WIDTH = 62;
-const FIVE_STEPS_FROM = 360;
-
-function stepsOf({ status, statusTimes }) {
-  const steps = [statusTimes.assigned ? 'assigned' : 'scheduled', ...DRIVER_STEPS];
-  return status === 'cancelled' ? [...steps.filter((step) => statusTimes[step]), status] : steps;
+function stepsOf({ status, statusTimes, driverId }) {
+  const steps = [driverId || statusTimes.assigned ? 'assigned' : 'scheduled', ...DRIVER_STEPS];
+  if (status !== 'cancelled') return steps;
+  // A no-show's arrival may have to be filled in afterwards.
+  return [...steps.filter((step, index) => index < 3 || statusTimes[step]), status];
 }
 
+/** The steps of the ride's driver, after those of any earlier ones. The office can correct the first. */
 export default function Timeline({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { width, fontScale } = useWindowDimensions();
-  // Where five don't fit, three to a row look better than four and one.
-  const flexBasis = STEP_WIDTH * fontScale * (width < FIVE_STEPS_FROM * fontScale ? 1.35 : 1);
+  const mayCorrect = useMay('manageRides');
+  const [step, setStep] = useState(null);
+  const { pickupAt, legs } = ride;
+
   return (
-    <View role="list" aria-label={t('detail.timeline')} style={styles.timeline}>
-      {stepsOf(ride).map((step) => {
-        const at = ride.statusTimes[step];
-        const isReached = rankOf(step) <= rankOf(ride.status);
+    <View style={styles.timeline}>
+      {legs.map((leg, index) => {
+        const time = formats.timeBeside(leg.endedAt, pickupAt);
+        const label = t('times.handover.leg', { name: leg.driverName ?? t('ride.none'), time });
+        const steps = DRIVER_STEPS.filter((reached) => leg.statusTimes[reached]);
         return (
-          <View key={step} role="listitem" style={[styles.step, { flexBasis }]}>
-            <View
-              style={[
-                styles.bar,
-                isReached && styles.reached,
-                step === 'cancelled' && styles.cancelled,
-              ]}
-            />
-            <AppText variant="caption" tone={at ? 'text' : 'muted'} bold>
-              {at ? formats.timeBeside(at, ride.pickupAt) : '–'}
+          <View key={index} style={styles.timeline}>
+            <AppText variant="small" tone="muted">
+              {label}
             </AppText>
-            <AppText variant="caption" tone="muted">
-              {t(`ride.status.${step}`)}
-            </AppText>
+            <Steps label={label} steps={steps} record={leg} pickupAt={pickupAt} />
           </View>
         );
       })}
+      {legs.length > 0 && (
+        <AppText variant="small" tone="muted">
+          {ride.driverName ?? t('ride.unassigned')}
+        </AppText>
+      )}
+      <Steps
+        label={t('detail.timeline')}
+        steps={stepsOf(ride)}
+        record={ride}
+        pickupAt={pickupAt}
+        onCorrect={mayCorrect && setStep}
+      />
+      {mayCorrect && DRIVER_STEPS.includes(ride.status) && (
+        <AppText variant="caption" tone="muted">
+          {t('times.correctHint')}
+        </AppText>
+      )}
+      {step && (
+        <TimeDialog
+          ride={ride}
+          title={t(`ride.status.${step}`)}
+          step={step}
+          onClose={() => setStep(null)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  timeline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, rowGap: space.small },
-  step: { flexGrow: 1 },
-  bar: {
-    height: 4,
-    marginRight: 2,
-    marginBottom: 6,
-    borderRadius: 2,
-    backgroundColor: colors.line,
-  },
-  reached: { backgroundColor: colors.amber },
-  cancelled: { backgroundColor: colors.danger },
+  timeline: { gap: space.small },
 });

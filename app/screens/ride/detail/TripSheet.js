@@ -1,21 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { isDriverOf } from '../../../../rules/access';
+import { lateRecordsOf } from '../../../../rules/ride/lateRecords';
+import { isFinished } from '../../../../rules/status';
+import DriverRoute from '../../../components/DriverRoute';
 import Footer from '../../../components/Footer';
-import RouteStops from '../../../components/RouteStops';
 import Scroll from '../../../components/Scroll';
 import { colors, radius, space } from '../../../constants/theme';
 import { useMay, useMember } from '../../../services/account.service';
 import RidePrice from '../../office/rates/RidePrice';
+import Costs from './Costs';
 import DriverActions from './DriverActions';
 import DriverContact from './DriverContact';
 import DriverNews from './DriverNews';
 import History from './History';
 import OfficeActions from './OfficeActions';
+import OfficeRoute from './OfficeRoute';
 import OpenReport from './OpenReport';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
 import Rebook from './Rebook';
 import Timeline from './Timeline';
+import LateRecord from './times/LateRecord';
 import TripMap from './TripMap';
 import Warnings from './Warnings';
 
@@ -30,10 +35,19 @@ export default function TripSheet({ ride, flush }) {
         <PickupTime ride={ride} />
         {forDriver && <DriverNews ride={ride} />}
         {ride.report && <OpenReport ride={ride} canAnswer={forOffice} />}
+        {forOffice &&
+          lateRecordsOf(ride).map((record) => (
+            <LateRecord key={record.memberId} ride={ride} record={record} />
+          ))}
         {forOffice && <Warnings ride={ride} />}
-        <RouteStops ride={ride} />
+        {forDriver && !(forOffice && isFinished(ride)) ? (
+          <DriverRoute ride={ride} />
+        ) : (
+          <OfficeRoute ride={ride} />
+        )}
         <Passenger ride={ride} forOffice={forOffice} />
         <Timeline ride={ride} />
+        <Costs ride={ride} forDriver={forDriver} forOffice={forOffice} />
         {forOffice && forDriver && <OfficeActions ride={ride} />}
         {forOffice && <DriverContact ride={ride} />}
         {forOffice && <RidePrice ride={ride} />}

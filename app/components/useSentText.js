@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { line } from '../../locales/formats';
+import useMoneyFormats from './costs/useMoneyFormats';
+
+/** Puts in words what a driver sent: a `status`, a `report`, a `stop` or a `cost`. */
+export default function useSentText() {
+  const { t } = useTranslation();
+  const formatsIn = useMoneyFormats();
+  return ({ status, report, stop, cost }) => {
+    if (report) return line(t(`ride.report.${report.kind}`), report.note);
+    if (stop) {
+      const words = stop.reached ? 'times.stop.ticked' : 'times.stop.unticked';
+      return line(t(words, { number: stop.index + 1 }), stop.text);
+    }
+    if (!cost) return t(`ride.status.${status}`);
+    const amount = formatsIn(cost.currency).money(cost.amount);
+    return line(`${t(`costs.kind.${cost.kind}`)} ${amount}`, cost.note);
+  };
+}
