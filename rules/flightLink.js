@@ -1,8 +1,9 @@
 import { blanksOf, fillBlanks } from './linkTemplate.js';
 import { dayOf } from './time.js';
 
-// An airline's two- or three-character code and a number, wherever they stand in what was typed.
-const FLIGHT = /\b([A-Z]{2,3}|[A-Z]\d|\d[A-Z])[\s#-]*0*(\d{1,4}[A-Z]?)\b/;
+// An airline's code and a number, wherever they stand. Not the end of "Korean Air 81" or
+// "Delta flt 47", nor a private jet's N605A, which would each lead to the wrong flight.
+const FLIGHT = /\b(?!AIR|FLT|N\d\d)([A-Z]{2,3}|[A-Z]\d|\d[A-Z])[\s#-]*0*(\d{1,4}[A-Z]?)\b/;
 
 const BLANKS = ['flight', 'airline', 'number', 'date'];
 

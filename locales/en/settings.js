@@ -20,6 +20,11 @@ export default {
     phoneHint: 'With a number here, drivers get a Call Dispatch button.',
     lead: 'Lead time in minutes',
     leadHint: 'A ride needs attention when its driver is not on the way this long before pickup.',
+    flightLink: 'Flight status link',
+    flightLinkHint:
+      'Drivers can then tap a trip’s flight. Copy a flight’s address from the site you use, and put {flight} in place of DL47, or {airline} and {number} in place of DL and 47.',
+    flightBlanks: 'Only {flight}, {airline}, {number} and {date} can be filled in',
+    flightMissing: 'Put {flight} where the flight’s number goes',
     vehicleTypes: 'Vehicle types',
     vehicleType: 'Vehicle type {{number}}',
     addVehicleType: 'Add vehicle type',

@@ -21,6 +21,11 @@ export default {
     lead: 'Antelación en minutos',
     leadHint:
       'Un viaje aparece en «Por atender» si falta este tiempo para la recogida y su conductor no está en camino.',
+    flightLink: 'Enlace al estado del vuelo',
+    flightLinkHint:
+      'Así los conductores podrán tocar el vuelo de un viaje. Copia la dirección de un vuelo de la web que uses y pon {flight} en lugar de DL47, o {airline} y {number} en lugar de DL y 47.',
+    flightBlanks: 'Solo se pueden rellenar {flight}, {airline}, {number} y {date}',
+    flightMissing: 'Pon {flight} donde va el número del vuelo',
     vehicleTypes: 'Tipos de vehículo',
     vehicleType: 'Tipo de vehículo {{number}}',
     addVehicleType: 'Añadir tipo de vehículo',

@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as v from 'valibot';
+import { hasKnownFlightBlanks, namesFlight } from '../flightLink.js';
 import { LIMITS } from '../limits.js';
 import { findTimezone } from '../time.js';
 import { DEFAULT_RATES } from './billing.js';
@@ -9,6 +10,8 @@ export const COMPANY_DEFAULTS = {
   country: 'US',
   currency: DEFAULT_RATES.currency,
   dispatchPhone: '',
+  permitNumber: '',
+  flightLink: '',
   vehicleTypes: ['Sedan', 'SUV', 'Van', 'Stretch', 'Minicoach'],
   leadMinutes: 30,
 };
@@ -26,6 +29,12 @@ const entries = {
     v.check(isSupportedCountry, 'input.country'),
   ),
   dispatchPhone: v.nullable(field.phone, ''),
+  permitNumber: v.nullable(field.text(LIMITS.name), ''),
+  flightLink: v.pipe(
+    v.nullable(field.linkOrBlank, ''),
+    v.check(hasKnownFlightBlanks, 'settings.company.flightBlanks'),
+    v.check((link) => link === '' || namesFlight(link), 'settings.company.flightMissing'),
+  ),
   vehicleTypes: v.pipe(
     field.list(field.requiredText(LIMITS.vehicleType), LIMITS.vehicleTypes),
     v.transform((types) => [...new Set(types)]),

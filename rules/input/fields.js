@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
+import { isWebPage, withScheme } from '../linkTemplate.js';
 import { charactersOf } from '../text.js';
 import { isDay, parseInstant } from '../time.js';
 
@@ -151,4 +152,10 @@ export const addressOrBlank = v.pipe(
 export const address = v.pipe(
   addressOrBlank,
   v.check((value) => value.text !== '', 'input.required'),
+);
+
+export const linkOrBlank = v.pipe(
+  text(LIMITS.address),
+  v.transform(withScheme),
+  v.check((link) => link === '' || isWebPage(link), 'rates.faults.paymentLink'),
 );
