@@ -1,19 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
-import { may } from '../../../rules/access';
 import useIsWide from '../../components/useIsWide';
-import { useMember } from '../../services/account.service';
 import { useReopenDraft } from '../ride/form/drafts';
-import { TABS } from './destinations';
 import { withSteps } from './steps';
-import TabBar from './TabBar';
+import TabBar, { useTabs } from './TabBar';
 import whileLoading from './whileLoading';
 
 const Tabs = createBottomTabNavigator();
 
 export default function RoleTabs() {
-  const { t } = useTranslation();
-  const member = useMember();
+  const tabs = useTabs();
   const isWide = useIsWide();
   useReopenDraft();
   return (
@@ -21,16 +16,17 @@ export default function RoleTabs() {
       backBehavior="fullHistory"
       UNSTABLE_router={withSteps}
       screenLayout={whileLoading}
-      tabBar={(props) => <TabBar isRail={isWide} {...props} />}
+      tabBar={({ state: { routes, index }, navigation }) => (
+        <TabBar
+          isRail={isWide}
+          active={routes[index].name}
+          onOpen={(tab) => navigation.navigate(tab, routes.find(({ name }) => name === tab).params)}
+        />
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
-      {TABS.filter(({ needs }) => may(member, needs)).map(({ name, component, icon, title }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{ icon, title: t(title) }}
-        />
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
   );

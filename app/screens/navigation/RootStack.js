@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { may } from '../../../rules/access';
 import { useMember } from '../../services/account.service';
+import BesideRail from './BesideRail';
 import { SCREENS } from './destinations';
 import RoleTabs from './RoleTabs';
 import whileLoading from './whileLoading';
@@ -35,12 +36,13 @@ export default function RootStack() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {member && <Stack.Screen name="Tabs" component={RoleTabs} />}
-      {screens.map(({ name, component, options }) => (
+      {screens.map(({ name, component, options, tab }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
           options={options}
+          layout={tab && ((screen) => <BesideRail tab={tab}>{whileLoading(screen)}</BesideRail>)}
           navigationKey={signInKey}
         />
       ))}

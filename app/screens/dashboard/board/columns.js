@@ -1,10 +1,14 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsDense } from '../../../components/form/dense';
 import { colors, space } from '../../../constants/theme';
 
 const ROUTE_COLUMN_FROM = 1240;
 
 /** On a narrower screen the route is left to the Trip Detail beside the table. */
-export const useHasRouteColumn = () => useWindowDimensions().width >= ROUTE_COLUMN_FROM;
+export function useHasRouteColumn() {
+  const isBesideForm = useIsDense();
+  return useWindowDimensions().width >= ROUTE_COLUMN_FROM && !isBesideForm;
+}
 
 export const columns = StyleSheet.create({
   row: {
