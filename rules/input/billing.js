@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { PAYMENT_METHODS, TAX_DECIMALS } from '../billing/invoice.js';
-import { hasKnownBlanks, isWebPage, withScheme } from '../billing/paymentLink.js';
+import { hasKnownBlanks } from '../billing/paymentLink.js';
 import { nameKey } from '../billing/quote.js';
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
@@ -92,14 +92,7 @@ export const ratesInput = v.object({
     ),
   ),
   taxPercent: v.optional(taxPercent),
-  paymentLink: v.optional(
-    v.pipe(
-      field.text(LIMITS.address),
-      v.transform(withScheme),
-      v.check((link) => link === '' || isWebPage(link), 'rates.faults.paymentLink'),
-      v.check(hasKnownBlanks, 'rates.faults.blank'),
-    ),
-  ),
+  paymentLink: v.optional(v.pipe(field.linkOrBlank, v.check(hasKnownBlanks, 'rates.faults.blank'))),
   invoiceNote: v.optional(field.text(LIMITS.notes)),
 });
 
