@@ -4,13 +4,13 @@ import { colors, radius, size, space } from '../../constants/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import { useIsDense } from './dense';
-import { markFault } from './faults';
+import { useFaultRef } from './faults';
 
 /** What every field shares: its label and `note`, the filled box with an icon, and its error or hint. */
 export default function FieldFrame({ label, note, icon, error, hint, isFocused, children }) {
   const isDense = useIsDense();
   return (
-    <View ref={error ? markFault : undefined} collapsable={false} style={styles.field}>
+    <View ref={useFaultRef(Boolean(error))} collapsable={false} style={styles.field}>
       {label ? (
         <AppText variant="caption" tone="muted">
           {line(label, note)}
