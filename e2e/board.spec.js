@@ -41,7 +41,7 @@ test(
     await page.getByLabel('Drop-off address', { exact: true }).fill('768 5th Ave');
     await button(page, 'Save').click();
     await expect(pane(page)).toContainText('Trip #1001');
-    await button(page, 'Go to Fri, Jun 23').click();
+    await button(page, 'Go to Fri, Jun 23, 2090').click();
     await expect(row(page, 'Halden Partners')).toContainText(
       /2:30 PM.*1 · Sedan.*Unassigned.*Scheduled/,
     );

@@ -15,7 +15,7 @@ test(
       driverId: ana.id,
     });
     const ride = await dispatcher.book({ customerName: 'Priya Raman', pickupAt: at(DAY, '14:00') });
-    const busy = 'Busy Tue, Jun 20, 9:00 AM – Sat, Jun 24, 9:00 AM · #1001';
+    const busy = 'Busy Tue, Jun 20, 2090, 9:00 AM – Sat, Jun 24, 2090, 9:00 AM · #1001';
     const page = await open(dispatcher, PHONE, `rides?date=${DAY}`);
     const dialog = page.getByRole('dialog');
 

@@ -2,7 +2,7 @@ import { button, DESKTOP, expect, PHONE, shown, signIn, test } from './fixtures.
 
 const EVENING = '2040-06-20T18:00:00-04:00';
 const QUARTER_PAST = '2040-06-20T18:15:00-04:00';
-const NEW_TRIP = 'New trip: Wed, Jun 20, 6:00 PM';
+const NEW_TRIP = 'New trip: Wed, Jun 20, 2040, 6:00 PM';
 const TRIP_CHANGED = 'Trip changed: pickup now 6:15 PM';
 const ONLY_WHILE_OPEN = 'Alerts only while the app is open';
 
@@ -148,7 +148,7 @@ test(
 
     await firm.dispatcher.edit(ride, { flightNumber: 'BA 117' });
     await firm.dispatcher.book({ driverId: dana.id, pickupAt: QUARTER_PAST });
-    await expect.poll(tray.raised).toEqual([NEW_TRIP, 'New trip: Wed, Jun 20, 6:15 PM']);
+    await expect.poll(tray.raised).toEqual([NEW_TRIP, 'New trip: Wed, Jun 20, 2040, 6:15 PM']);
   },
 );
 

@@ -36,7 +36,10 @@ export const vehicleOf = ({ car, vehicleType }) => line(car?.name, vehicleType, 
 export function createFormats({ t, language, hour12, timezone, country }) {
   const zoned = (time, pattern) =>
     moment.tz(new Date(time), timezone).locale(language).format(pattern);
-  const calendar = (day, key) => moment.utc(day).locale(language).format(t(key));
+  function calendar(isoDay, key) {
+    const day = moment.utc(isoDay).locale(language);
+    return day.format(day.year() === new Date().getFullYear() ? t(key) : `${t(key)}, YYYY`);
+  }
 
   const timePattern = hour12 ? 'h:mm A' : 'HH:mm';
   const time = (instant) => zoned(instant, timePattern);
@@ -112,6 +115,7 @@ export function createFormats({ t, language, hour12, timezone, country }) {
     difference,
     news,
     clock: (hoursMinutes) => moment.utc(hoursMinutes, 'HH:mm').format(timePattern),
+    weekday: (number) => moment.utc().locale(language).isoWeekday(number).format('ddd'),
     longDay: (isoDay) => calendar(isoDay, 'ride.format.longDay'),
     fullDate: (instant) => zoned(instant, 'll'),
     phone: (text) => writtenPhone(text, country),

@@ -14,7 +14,7 @@ import { kill, launch, launchAs, openFirm, press, shown, signIn } from './phone'
 const EVENING = '2040-06-20T18:00:00-04:00';
 const QUARTER_PAST = '2040-06-20T18:15:00-04:00';
 // The test phone has a 24-hour clock.
-const NEW_TRIP = 'New trip: Wed, Jun 20, 18:00';
+const NEW_TRIP = 'New trip: Wed, Jun 20, 2040, 18:00';
 const TRIP_CHANGED = 'Trip changed: pickup now 18:15';
 
 const bannersAre = (...titles) => waitFor(() => expect(tray.banners).toEqual(titles));
@@ -122,7 +122,7 @@ test('field case 4: after an offline sign-out, the next driver gets none of thos
   await dispatcher.edit(ride, { flightNumber: 'BA 117' });
   await dispatcher.book({ driverId: dana.id, pickupAt: QUARTER_PAST });
   await tray.receivePush(await nextPush());
-  await bannersAre(NEW_TRIP, 'New trip: Wed, Jun 20, 18:15');
+  await bannersAre(NEW_TRIP, 'New trip: Wed, Jun 20, 2040, 18:15');
   expect(gorush.received).toHaveLength(3);
 });
 

@@ -15,7 +15,7 @@ test('a booking reaches its driver, and the tap reaches the office', async () =>
   const assigned = await phone.next();
   assert.deepEqual(
     [assigned.reservations, titles(assigned)],
-    [[await sam.ride(ride)], ['New trip: Tue, Jun 20, 5:45 PM']],
+    [[await sam.ride(ride)], ['New trip: Tue, Jun 20, 2090, 5:45 PM']],
   );
   assert.deepEqual(titles(await board.next()), []);
 
@@ -65,7 +65,7 @@ test('both drivers are told when a cancelled ride changes hands and is put back 
     `Trip #${ride.number} is no longer yours`,
   ]);
   assert.deepEqual(titles(await dana.get(`/changes?since=${forDana.cursor}`)), [
-    'New trip: Tue, Jun 20, 6:15 PM',
+    'New trip: Tue, Jun 20, 2090, 6:15 PM',
   ]);
 });
 

@@ -52,9 +52,9 @@ test('the customer and the passenger hear of each turn of a ride, and its histor
   await letTimePass(server, 2 * SECOND);
 
   assert.deepEqual(gateway.textsTo(CUSTOMER), [
-    'Harbor Black Car: Your ride #1001 is confirmed for Wed, Jun 20, 6:00 PM, from JFK Terminal 4, Arrivals.',
-    'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 6:00 PM has changed: pickup now Wed, Jun 20, 6:15 PM.',
-    'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 6:15 PM is cancelled.',
+    'Harbor Black Car: Your ride #1001 is confirmed for Wed, Jun 20, 2040, 6:00 PM, from JFK Terminal 4, Arrivals.',
+    'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 2040, 6:00 PM has changed: pickup now Wed, Jun 20, 2040, 6:15 PM.',
+    'Harbor Black Car: Your ride #1001 on Wed, Jun 20, 2040, 6:15 PM is cancelled.',
   ]);
   assert.deepEqual(gateway.textsTo(PASSENGER), [
     'Harbor Black Car: Your driver, Sam Whitaker, is on the way to JFK Terminal 4, Arrivals.',

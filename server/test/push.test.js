@@ -45,14 +45,14 @@ test('a driver is pushed an assignment, what changed, a handover and a cancellat
   await operator.setStatus(ride, 'cancelled');
 
   assert.deepEqual(await titlesFor('sam'), [
-    'New trip: Wed, Jun 20, 6:00 PM',
+    'New trip: Wed, Jun 20, 2040, 6:00 PM',
     'Trip changed: pickup now 6:15 PM',
     'Trip changed: flight now BA 117',
     'Trip #1001 is no longer yours',
   ]);
   assert.deepEqual(await titlesFor('dana'), [
-    'New trip: Wed, Jun 20, 6:15 PM',
-    'Trip cancelled: Wed, Jun 20, 6:15 PM',
+    'New trip: Wed, Jun 20, 2040, 6:15 PM',
+    'Trip cancelled: Wed, Jun 20, 2040, 6:15 PM',
   ]);
   assert.deepEqual(await titlesFor('dispatcher'), []);
 });

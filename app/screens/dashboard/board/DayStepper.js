@@ -15,11 +15,9 @@ export default function DayStepper({ view: { today, days, span, browse, turnPage
   const formats = useFormats();
   const [first] = days;
   const isWeek = span === 'week';
-  const [year] = first.split('-');
   const text = line(
     !isWeek && first === today && t('board.today'),
     (isWeek ? [first, days.at(-1)] : days).map(formats.day).join(' – '),
-    !today.startsWith(year) && year,
   );
 
   return (
