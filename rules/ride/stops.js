@@ -53,5 +53,5 @@ export function tickStop(ride, { id, at, index, text, reached = true }, { by }) 
   };
 }
 
-/** The index of the stop to drive to: the first after the last one reached. Past them all is the drop-off. */
-export const nextStopOf = ({ stopTimes }) => stopTimes.findLastIndex(Boolean) + 1;
+/** The index of the stop to drive to: the first without a tick. Past them all is the drop-off. */
+export const nextStopOf = ({ stopTimes }) => [...stopTimes, null].indexOf(null);

@@ -20,7 +20,7 @@ export const FORM = {
   serviceType: 'airport',
 };
 
-const context = (id, now) => ({ by: { id }, now: minute(now) });
+export const context = (id, now) => ({ by: { id }, now: minute(now) });
 
 function formOf(fields) {
   const { value } = checkReservation(fields, { now: NOON });
@@ -42,15 +42,16 @@ export const tap = (ride, status, { by = 'sam', now = 30, at = now, location = n
 export const see = (ride, { by = 'sam', version = ride.version, now = 30 } = {}) =>
   markSeen(ride, { version, at: minute(now) }, context(by, now));
 
+/** The ride with its first steps tapped at these minutes. */
+export const drive = (ride, minutes, by = 'sam') =>
+  minutes.reduce((soFar, now, index) => tap(soFar, DRIVER_STEPS[index], { by, now }).ride, ride);
+
 /** Sam's ride, tapped up to a status at minutes 1, 2, 3 and 4, or cancelled at minute 5. */
 export function rideAt(status) {
   if (status === 'scheduled') return book();
   const assigned = book({ driverId: 'sam' });
   if (status === 'cancelled') return set(assigned, status, { now: 5 }).ride;
-  return DRIVER_STEPS.slice(0, DRIVER_STEPS.indexOf(status) + 1).reduce(
-    (ride, step, index) => tap(ride, step, { now: index + 1 }).ride,
-    assigned,
-  );
+  return drive(assigned, [1, 2, 3, 4].slice(0, DRIVER_STEPS.indexOf(status) + 1));
 }
 
 export const minutesOf = ({ statusTimes }) =>
