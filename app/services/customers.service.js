@@ -1,20 +1,39 @@
+import axios from 'axios';
+import { contactOf } from '../../rules/customer/contact';
 import { api } from '../store/api';
 import { pagedQuery } from './pagedQuery';
 
 const SUGGESTIONS = 5;
 
+/** Where to ask under whom a ride's form would be filed. `stored` is the ride that it edits. */
+export const matchUrlOf = ({ customerId, copiedFrom, ...values }, stored) =>
+  axios.getUri({
+    url: '/customers/match',
+    params: { ...contactOf(values), customerId, copiedFrom, reservationId: stored?.id },
+  });
+
 export const {
+  useCustomerSuggestionsQuery,
+  useCustomerMatchQuery,
+  useRideCustomerQuery,
   useLazyCustomerSuggestionsQuery,
   useCustomersInfiniteQuery,
   useCustomerQuery,
   useCustomerRidesInfiniteQuery,
   useAddCustomerMutation,
   useChangeCustomerMutation,
+  useMergeCustomerMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     customerSuggestions: build.query({
       query: (q) => ({ url: '/customers', params: { q, limit: SUGGESTIONS } }),
       transformResponse: ({ customers }) => customers,
+    }),
+    customerMatch: build.query({ query: (url) => ({ url }) }),
+    // Never from the cache, since a form starts from it.
+    rideCustomer: build.query({
+      query: (id) => ({ url: `/reservations/${id}/customer` }),
+      keepUnusedDataFor: 0,
     }),
     customers: pagedQuery(build, 'customers', (q) => ({ url: '/customers', params: { q } })),
     customer: build.query({
@@ -24,6 +43,10 @@ export const {
     customerRides: pagedQuery(build, 'reservations', (id) => ({ url: `/customers/${id}/rides` })),
     addCustomer: build.mutation({
       query: (data) => ({ method: 'POST', url: '/customers', data }),
+      invalidatesTags: ['business'],
+    }),
+    mergeCustomer: build.mutation({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/customers/${id}/merge`, data }),
       invalidatesTags: ['business'],
     }),
     changeCustomer: build.mutation({

@@ -14,6 +14,13 @@ export const CONTACT_PARTS = Object.keys(CONTACT_FIELDS);
 export const contactOf = (ride) =>
   Object.fromEntries(CONTACT_PARTS.map((part) => [part, ride[CONTACT_FIELDS[part]]]));
 
+/** What a new ride starts with. An email that only a visitor gave is not taken on trust. */
+export const usualContactOf = ({ name, phone, email, emailFromVisitor }) => ({
+  name,
+  phone,
+  email: emailFromVisitor ? '' : email,
+});
+
 /** The same however a name is capitalised, accented, spaced or punctuated. */
 export const customerNameKey = (name) =>
   fold(name)

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.js';
 import { refuse } from '../refusal.js';
 import { officeChange } from '../ride/office.js';
 import { isFinished } from '../status.js';
-import { CONTACT_FIELDS, CONTACT_PARTS, isSame } from './contact.js';
+import { CONTACT_FIELDS, CONTACT_PARTS, contactOf, isSame, usualContactOf } from './contact.js';
 
 const PASSENGER_FIELDS = { name: 'passengerName', phone: 'passengerPhone' };
 
@@ -14,8 +14,8 @@ export const editedProfile = (profile, changes) => ({
   emailFromVisitor: profile.emailFromVisitor && changes.email === undefined,
 });
 
-/** An unfinished ride takes a profile's new values wherever it still holds the old ones. */
-export function followProfile(ride, before, after, { country, ...context }) {
+/** The fields of a ride that hold a part of the contact `before`, each with that part of `after`. */
+function contactChanges(ride, before, after, country) {
   const changes = {};
   for (const part of CONTACT_PARTS.filter((it) => before[it] !== after[it])) {
     // A passenger's blank phone was never the customer's.
@@ -26,6 +26,18 @@ export function followProfile(ride, before, after, { country, ...context }) {
   if (changes.passengerName && ride.signText === signTextFor(ride.passengerName)) {
     changes.signText = signTextFor(changes.passengerName);
   }
+  return changes;
+}
+
+/** A ride to book again. It keeps a visitor's email only if it was booked with that. */
+export function startedFromProfile(ride, profile, country) {
+  const contact = profile.email === ride.customerEmail ? profile : usualContactOf(profile);
+  return { ...ride, ...contactChanges(ride, contactOf(ride), contact, country) };
+}
+
+/** An unfinished ride takes a profile's new values wherever it still holds the old ones. */
+export function followProfile(ride, before, after, { country, ...context }) {
+  const changes = contactChanges(ride, before, after, country);
   if (isFinished(ride) || Object.keys(changes).length === 0) return { ride };
   return officeChange(ride, { ...ride, ...changes }, { kind: 'edited' }, context);
 }

@@ -18,7 +18,7 @@ export function whoseRide({ contact, earlier, current, picked, profiles, isVisit
   const has = (part) => (profile) => isSame(part, profile[part], contact[part], country);
   const chosen = picked && has('name')(picked) ? picked : undefined;
   const isLeftAlone = current && CONTACT_PARTS.every((part) => has(part)(earlier));
-  if (isLeftAlone && (!chosen || chosen.id === current.id)) return { ...current, isAsBefore: true };
+  if (isLeftAlone && !chosen) return { ...current, isAsBefore: true };
 
   const tests = addressPartsOf(contact).map(has);
   // A copy that gives no more than its original is no surer of whose it is.

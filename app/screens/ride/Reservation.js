@@ -10,6 +10,7 @@ import { space } from '../../constants/theme';
 import { useCompany } from '../../services/account.service';
 import { useToday } from '../../services/clock.service';
 import { useRide } from '../../services/rides.service';
+import useRideToCopy from './form/customer/useRideToCopy';
 import ReservationForm from './form/ReservationForm';
 import { blankValues, copyValuesOf, returnValuesOf, valuesOf } from './form/values';
 
@@ -22,7 +23,9 @@ export default function Reservation({ route: { params = {} }, navigation }) {
   const company = useCompany();
   const today = useToday();
   const start = Object.keys(STARTS).find((name) => params[name]);
-  const { ride, error } = useRide(params[start]);
+  const { ride: found, error } = useRide(params[start]);
+  const toCopy = useRideToCopy(params.id ? undefined : found);
+  const ride = params.id ? found : toCopy;
   const day = isDay(params.date) && params.date > today ? params.date : today;
 
   return (

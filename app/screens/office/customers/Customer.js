@@ -10,18 +10,22 @@ import Loading from '../../../components/Loading';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import { useCustomerQuery } from '../../../services/customers.service';
+import { useFormats } from '../../../services/language';
 import Identity from '../../settings/Identity';
 import InvoiceList from '../invoices/InvoiceList';
 import Inset from '../Inset';
 import useWhileShown from '../useWhileShown';
 import CustomerDialog from './CustomerDialog';
 import CustomerRides from './CustomerRides';
+import MergeDialog from './MergeDialog';
 
 export default function Customer({ route: { params }, navigation }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { data: customer, error, refetch } = useCustomerQuery(params.id, useWhileShown());
   const [shown, setShown] = useState('rides');
-  const [isEditing, setIsEditing] = useState(false);
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
   const lists = [
     { value: 'rides', label: t('customers.rides') },
     { value: 'invoices', label: t('invoices.title') },
@@ -31,13 +35,25 @@ export default function Customer({ route: { params }, navigation }) {
     <Inset>
       <Identity
         name={customer.name}
-        details={[customer.phone, customer.email, customer.optedOut && t('customers.optedOut')]}
+        details={[
+          formats.phone(customer.phone),
+          customer.email,
+          customer.optedOut && t('customers.optedOut'),
+        ]}
       />
       {customer.notes ? (
         <Callout>
           <AppText selectable>{customer.notes}</AppText>
         </Callout>
       ) : null}
+      <Row spread>
+        <Button
+          kind="text"
+          icon="call-merge"
+          label={t('customers.merge.title')}
+          onPress={() => setDialog('merge')}
+        />
+      </Row>
       <Row spread>
         <Choices label={t('customers.show')} options={lists} value={shown} onChange={setShown} />
         <Button
@@ -63,11 +79,12 @@ export default function Customer({ route: { params }, navigation }) {
     <Screen>
       <BackBar title={t('common.customer')}>
         {customer && (
-          <Button kind="text" label={t('common.edit')} onPress={() => setIsEditing(true)} />
+          <Button kind="text" label={t('common.edit')} onPress={() => setDialog('edit')} />
         )}
       </BackBar>
       {customer ? list : <Loading error={error} onRetry={refetch} />}
-      {isEditing && <CustomerDialog customer={customer} onClose={() => setIsEditing(false)} />}
+      {dialog === 'edit' && <CustomerDialog customer={customer} onClose={close} />}
+      {dialog === 'merge' && <MergeDialog customer={customer} onClose={close} />}
     </Screen>
   );
 }

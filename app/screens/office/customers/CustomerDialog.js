@@ -35,7 +35,12 @@ export default function CustomerDialog({ customer, onSaved, onClose }) {
     >
       <TextField autoFocus label={t('customers.name')} kind="name" {...field('name')} />
       <TextField label={t('customers.phone')} kind="phone" {...field('phone')} />
-      <TextField label={t('customers.email')} kind="email" {...field('email')} />
+      <TextField
+        label={t('customers.email')}
+        kind="email"
+        hint={customer && t('customers.editHint')}
+        {...field('email')}
+      />
       <TextField label={t('customers.notes')} multiline {...field('notes')} />
       <CheckField label={t('customers.optedOut')} {...field('optedOut')} />
     </FormDialog>

@@ -11,18 +11,20 @@ import Screen from '../../../components/Screen';
 import ScreenTitle from '../../../components/ScreenTitle';
 import useTypingPause from '../../../components/useTypingPause';
 import { useCustomersInfiniteQuery } from '../../../services/customers.service';
+import { useFormats } from '../../../services/language';
 import Inset from '../Inset';
 import PagedList from '../PagedList';
 import useWhileShown from '../useWhileShown';
 import CustomerDialog from './CustomerDialog';
 
 function CustomerRow({ item: { id, name, phone, email } }) {
+  const formats = useFormats();
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Customer', { id })}>
       <AppText bold>{name}</AppText>
       <AppText variant="small" tone="muted">
-        {line(phone, email)}
+        {line(formats.phone(phone), email)}
       </AppText>
     </Card>
   );

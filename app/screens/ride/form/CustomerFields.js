@@ -6,22 +6,26 @@ import SuggestField from '../../../components/form/SuggestField';
 import TextField from '../../../components/form/TextField';
 import useIsWide from '../../../components/useIsWide';
 import { useLazyCustomerSuggestionsQuery } from '../../../services/customers.service';
+import { useFormats } from '../../../services/language';
+import FiledUnder from './customer/FiledUnder';
+import useCustomerPick from './customer/useCustomerPick';
 
-const suggestionOf = ({ id, name, phone, email }) => ({
-  label: name,
-  hint: line(phone, email),
-  icon: 'account-outline',
-  fills: { customerId: id, customerName: name, customerPhone: phone, customerEmail: email },
-});
-
-/** Suggests the customers that what is typed could be, and fills in the one that is picked. */
-function KnownCustomerField({ form, name, ...input }) {
-  const [search, { data: customers = [], isError }] = useLazyCustomerSuggestionsQuery();
+/** Suggests the customers that what is typed could be. */
+function KnownCustomerField({ form, name, onPick, ...input }) {
+  const formats = useFormats();
+  const [search, { data: customers = [], isError, isFetching }] = useLazyCustomerSuggestionsQuery();
+  const suggestionOf = (customer) => ({
+    label: customer.name,
+    hint: line(formats.phone(customer.phone), customer.email),
+    icon: 'account-outline',
+    customer,
+  });
   return (
     <SuggestField
       onSearch={search}
+      isSearching={isFetching}
       suggestions={isError ? [] : customers.map(suggestionOf)}
-      onPick={({ fills }) => form.formik.setValues({ ...form.values, ...fills })}
+      onPick={({ customer }) => onPick(customer)}
       {...input}
       {...form.field(name)}
     />
@@ -31,19 +35,22 @@ function KnownCustomerField({ form, name, ...input }) {
 export default function CustomerFields({ form }) {
   const { t } = useTranslation();
   const hasKeyboard = useIsWide();
+  const pick = useCustomerPick(form);
   return (
     <FormSection title={t('common.customer')}>
-      <KnownCustomerField
-        form={form}
-        name="customerName"
-        label={t('form.customerName')}
-        icon="account-outline"
-        kind="name"
-        autoFocus={hasKeyboard && !form.values.customerName}
-      />
-      <FieldRow>
+      <FieldRow least={200}>
         <KnownCustomerField
           form={form}
+          onPick={pick}
+          name="customerName"
+          label={t('form.customerName')}
+          icon="account-outline"
+          kind="name"
+          autoFocus={hasKeyboard && !form.values.customerName}
+        />
+        <KnownCustomerField
+          form={form}
+          onPick={pick}
           name="customerPhone"
           label={t('form.customerPhone')}
           icon="phone-outline"
@@ -56,6 +63,7 @@ export default function CustomerFields({ form }) {
           {...form.field('customerEmail')}
         />
       </FieldRow>
+      <FiledUnder form={form} onPick={pick} />
     </FormSection>
   );
 }
