@@ -44,8 +44,6 @@ export default {
     none: 'Select none',
     assign: 'Assign',
     cancel: 'Cancel rides',
-    end: 'Stop selecting',
-    more: '+{{count}} more',
     refused_one: '{{count}} ride was left as it was',
     refused_other: '{{count}} rides were left as they were',
     othersSaved_one: 'The other one was saved.',

@@ -9,16 +9,18 @@ import { size, space } from '../../../constants/theme';
 import DriverName from './DriverName';
 import IconLine from './IconLine';
 import Party from './Party';
+import TickBox from './TickBox';
 import useRideWords from './useRideWords';
 import Waiting from './Waiting';
 
 /** A warning takes the route's line, so that no change makes a card taller and moves the list. */
-export default function PhoneRow({ ride, facts, clash, leavesCorner, onPress }) {
+export default function PhoneRow({ ride, facts, clash, leavesCorner, isTicked, touch }) {
   const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card {...touch} style={styles.card}>
       <Row spread>
-        <AppText variant="heading">
+        <TickBox isTicked={isTicked} />
+        <AppText variant="heading" style={styles.time}>
           {time}
           <AppText variant="small" tone="muted">{`  #${ride.number}`}</AppText>
         </AppText>
@@ -53,6 +55,7 @@ export default function PhoneRow({ ride, facts, clash, leavesCorner, onPress }) 
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 10 },
+  time: { flexGrow: 1 },
   driver: { maxWidth: '48%' },
   besideCorner: { marginRight: size.touch - space.page },
 });

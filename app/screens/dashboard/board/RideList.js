@@ -32,13 +32,14 @@ const NO_ANCHORING = { disabled: true };
 const RowContext = createContext(null);
 
 function ListedRide({ id }) {
-  const { clashes, selectedId, nextId, ...shared } = useContext(RowContext);
+  const { clashes, selectedId, tickedIds, nextId, ...shared } = useContext(RowContext);
   return (
     <RideRow
       {...shared}
       id={id}
       clash={clashes.get(id)?.number}
       isSelected={id === selectedId}
+      isTicked={tickedIds?.has(id)}
       followsNow={id === nextId}
     />
   );

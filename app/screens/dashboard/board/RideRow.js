@@ -9,16 +9,21 @@ import PhoneRow from './PhoneRow';
 import TableRow from './TableRow';
 
 /** A row follows its own ride in the store, so that a driver's tap redraws that row and no other. */
-function RideRow({ id, isWide, onOpen, onAssign, onHover, ...shown }) {
+function RideRow({ id, isWide, onOpen, onAssign, onTick, onHover, ...shown }) {
   const { t } = useTranslation();
   const ride = useSelector((state) => selectRide(state, id));
   if (!ride) return null;
 
   const Layout = isWide ? TableRow : PhoneRow;
-  const offersDriver = ride.status === 'scheduled';
+  const isSelecting = shown.isTicked !== undefined;
+  const offersDriver = ride.status === 'scheduled' && !isSelecting;
+  const tick = () => onTick(id);
+  const touch = isSelecting
+    ? { role: 'checkbox', 'aria-checked': shown.isTicked, onPress: tick }
+    : { onPress: () => onOpen(id), onLongPress: isWide ? undefined : tick };
   return (
     <View testID="ride-row" onPointerEnter={() => onHover(id)} onPointerLeave={() => onHover(null)}>
-      <Layout {...shown} ride={ride} leavesCorner={offersDriver} onPress={() => onOpen(id)} />
+      <Layout {...shown} ride={ride} leavesCorner={offersDriver} touch={touch} />
       {/* Laid over the row, since one button can't hold another. */}
       {offersDriver && (
         <View style={[styles.corner, isWide ? styles.ofTable : styles.ofCard]}>

@@ -5,11 +5,12 @@ import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import Touch from '../../../components/Touch';
 import { colors, radius, size, space, statusColors } from '../../../constants/theme';
+import filterName from './filterName';
 
 /** A filter with its live count. Stacked, all nine fit a desk's screen and no count shifts them. */
 function StatusChip({ filter, count, isSelected, isStacked, browse }) {
   const { t } = useTranslation();
-  const name = t(filter in statusColors ? `ride.status.${filter}` : `board.filter.${filter}`);
+  const name = filterName(filter, t);
   const tone = filter === 'attention' && count > 0 ? 'danger' : 'text';
   const choose = () => browse({ filter });
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import { space } from '../../../constants/theme';
 import { columns, useHasRouteColumn } from './columns';
+import { TICK_BOX_SIZE } from './TickBox';
 
 const TITLES = {
   time: 'common.pickup',
@@ -12,11 +13,12 @@ const TITLES = {
   status: 'common.status',
 };
 
-export default function TableHead() {
+export default function TableHead({ isSelecting }) {
   const { t } = useTranslation();
   const hasRoute = useHasRouteColumn();
   return (
     <View aria-hidden style={[columns.row, styles.head]}>
+      {isSelecting && <View style={styles.overTicks} />}
       {Object.keys(TITLES)
         .filter((name) => hasRoute || name !== 'route')
         .map((name) => (
@@ -29,5 +31,6 @@ export default function TableHead() {
 }
 
 const styles = StyleSheet.create({
+  overTicks: { width: TICK_BOX_SIZE },
   head: { paddingTop: space.medium, paddingBottom: space.small },
 });

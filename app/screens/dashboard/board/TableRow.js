@@ -7,6 +7,7 @@ import { colors, size, space } from '../../../constants/theme';
 import { columns, useHasRouteColumn } from './columns';
 import DriverName from './DriverName';
 import Party from './Party';
+import TickBox from './TickBox';
 import useRideWords from './useRideWords';
 import Waiting from './Waiting';
 
@@ -20,18 +21,20 @@ export default function TableRow({
   isSelected,
   followsNow,
   leavesCorner,
-  onPress,
+  isTicked,
+  touch,
 }) {
   const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
   const hasRoute = useHasRouteColumn();
   return (
     <Touch
-      onPress={onPress}
+      {...touch}
       aria-current={isSelected}
       style={[columns.row, styles.row, isSelected && styles.selected]}
     >
       {followsNow && <View style={styles.now} />}
       {warning && <View style={styles.flagged} />}
+      <TickBox isTicked={isTicked} />
       <View style={columns.time}>
         <Line bold>{time}</Line>
         <Line tone="muted">{`#${ride.number}`}</Line>
