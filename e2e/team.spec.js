@@ -31,7 +31,7 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
 
   await button(office, 'Move 2 rides').click();
   await choose(office, 'New driver', 'Dana Cole');
-  await expect(shown(office, `has another ride during #${rides[2].number},`)).toBeVisible();
+  await expect(shown(office, `#${rides[2].number}: Busy`)).toBeVisible();
   await button(office, 'Reassign').click();
   await button(office, 'Remove from team').click();
   await button(office, 'Remove').click();

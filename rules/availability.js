@@ -95,7 +95,7 @@ export const freeCarFor = (slot, plan) =>
 
 /**
  * What stands against giving a ride to `{driverId, carId}`, the most serious first. Either may be
- * blank. The ride may be one that is still being booked.
+ * blank. Each obstacle names the ride that it is `to`, which may be one that is still being booked.
  */
 export function obstaclesTo(ride, choice, plan) {
   if (isFinished(ride)) return [];
@@ -106,6 +106,7 @@ export function obstaclesTo(ride, choice, plan) {
   const saysTheSame = ofCar?.ride && ofCar.ride === ofDriver?.ride;
   return [ofDriver, !saysTheSame && ofCar]
     .filter(Boolean)
+    .map((obstacle) => ({ ...obstacle, to: ride }))
     .sort((a, b) => mildnessOf(a) - mildnessOf(b));
 }
 

@@ -24,18 +24,15 @@ function obstaclesToAll(slots, driverId, plan) {
   const calendar = plan.calendarOf(driverId);
   for (const slot of slots) addSlot(calendar, slot);
   const obstacles = slots.flatMap(({ ride }) =>
-    obstaclesTo(ride, { driverId, carId: ride.carId }, plan).map((obstacle) => ({
-      ...obstacle,
-      to: ride,
-    })),
+    obstaclesTo(ride, { driverId, carId: ride.carId }, plan),
   );
   for (const slot of slots) removeSlot(calendar, slot);
   return obstacles.sort((a, b) => mildnessOf(a) - mildnessOf(b));
 }
 
 /**
- * What it would mean to give these rides to a driver: the `obstacles`, each with the ride that it is
- * `to`, and for the first ride the `car` and the driver's rides `before` and `after`.
+ * What it would mean to give these rides to a driver: the `obstacles` to any of them, and
+ * for the first ride the `car` and the driver's rides `before` and `after`.
  */
 export function fitOf(rides, driverId, plan) {
   const slots = rides.map((ride) => slotFor(ride, plan.now));

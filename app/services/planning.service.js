@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { fleetOf } from '../../rules/fleet';
 import { addDays, MINUTE } from '../../rules/time';
 import { api } from '../store/api';
@@ -44,11 +44,9 @@ export function useFleet() {
 export function usePlanningCalls() {
   const { request, store } = useClient();
   return useMemo(() => {
-    async function write(method, url, data) {
-      const answer = await request({ method, url, data });
+    function reloadFleet() {
       store.dispatch(api.util.invalidateTags(['team']));
-      await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
-      return answer;
+      return Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
     }
     /** Resolves with `{reservations, refused}`, once those rides are in the store. */
     const forEachRide = (name) => (items) =>
@@ -59,7 +57,9 @@ export function usePlanningCalls() {
         timeout: MINUTE,
         returnsRide: true,
       });
+    const write = (method, url, data) => request({ method, url, data }).then(reloadFleet);
     return {
+      reloadFleet,
       addCar: (car) => write('POST', '/cars', car),
       changeCar: ({ id }, changes) => write('PATCH', `/cars/${id}`, changes),
       saveTimeOff: (timeOff) => write('POST', '/time-off', timeOff),

@@ -35,6 +35,7 @@ export default {
   timezone: 'Company’s timezone',
   pickupAt: 'Date and time',
   stops: 'Stops',
+  carId: 'Car',
   driverId: 'Driver',
   doubt: {
     title: 'Is this pickup time right?',

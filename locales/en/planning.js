@@ -31,7 +31,6 @@ export default {
     seats_one: '{{count}} seat',
     seats_other: '{{count}} seats',
     noCar: 'No usual car',
-    free: 'No other ride near this time',
     before: 'Before: ends {{time}} · {{place}}',
     after: 'After: {{time}} · {{place}}',
     more: '+{{count}} more',
@@ -54,7 +53,6 @@ export default {
       confirm: 'Unassign',
     },
   },
-  car: 'Car',
   usualCar: 'Usual car',
   driversUsual: 'Driver’s usual',
   driversUsual_named: 'Usual: {{car}}',
@@ -72,7 +70,10 @@ export default {
     usualOf: 'Usual car of {{names}}',
     spare: 'Nobody’s usual car. Give it to a driver in Team.',
     retired: 'Retired',
-    retiredHint: 'It is no longer offered, or anyone’s usual car. Past rides keep it.',
+    inService: 'In service',
+    noMatch: 'No car matches',
+    retiredHint:
+      'Untick it to retire the car: it is no longer offered, or anyone’s usual car. Past rides keep it.',
   },
   timeOff: {
     title: 'Time off',

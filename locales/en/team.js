@@ -77,7 +77,6 @@ export default {
     move_one: 'Move {{count}} ride',
     move_other: 'Move {{count}} rides',
     newDriver: 'New driver',
-    overlap: 'This driver has another ride during {{numbers}}, and would be double-booked.',
     inProgressStays:
       'A ride in progress stays. Reassign it by itself, so that you can say where its passenger is.',
     showMore: 'Show more',

@@ -35,6 +35,7 @@ export default {
   timezone: 'Zona horaria de la empresa',
   pickupAt: 'Fecha y hora',
   stops: 'Paradas',
+  carId: 'Auto',
   driverId: 'Conductor',
   doubt: {
     title: '¿Es correcta esta hora de recogida?',

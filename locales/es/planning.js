@@ -31,7 +31,6 @@ export default {
     seats_one: '{{count}} asiento',
     seats_other: '{{count}} asientos',
     noCar: 'Sin auto habitual',
-    free: 'Sin otros viajes cerca de esa hora',
     before: 'Antes: termina {{time}} · {{place}}',
     after: 'Después: {{time}} · {{place}}',
     more: '+{{count}} más',
@@ -54,7 +53,6 @@ export default {
       confirm: 'Quitar conductor',
     },
   },
-  car: 'Auto',
   usualCar: 'Auto habitual',
   driversUsual: 'El habitual del conductor',
   driversUsual_named: 'Habitual: {{car}}',
@@ -72,7 +70,10 @@ export default {
     usualOf: 'Auto habitual de {{names}}',
     spare: 'No es el habitual de nadie. Asígnalo a un conductor en Equipo.',
     retired: 'Dado de baja',
-    retiredHint: 'Ya no se ofrece ni es el habitual de nadie. Los viajes pasados lo conservan.',
+    inService: 'En servicio',
+    noMatch: 'Ningún auto coincide',
+    retiredHint:
+      'Desmárcalo para darlo de baja: ya no se ofrece ni es el habitual de nadie. Los viajes pasados lo conservan.',
   },
   timeOff: {
     title: 'Ausencias',

@@ -78,7 +78,6 @@ export default {
     move_one: 'Reasignar {{count}} viaje',
     move_other: 'Reasignar {{count}} viajes',
     newDriver: 'Nuevo conductor',
-    overlap: 'Este conductor ya tiene otro viaje que se cruza con: {{numbers}}.',
     inProgressStays:
       'Los viajes en curso no se incluyen. Reasígnalos uno a uno para indicar dónde está el pasajero.',
     showMore: 'Mostrar más',

@@ -38,6 +38,10 @@ export default async function carRoutes(app, services) {
     cars: await listCars(db, caller.company.id),
   }));
 
+  app.get('/cars/:id', needs('readTeam'), async ({ caller, params }) =>
+    accepted((await findCar(db, caller.company.id, params.id)) ?? refuse('not_found')),
+  );
+
   // A repeat of an `id` corrects that car, so a lost answer never makes two.
   app.post('/cars', needs('manageCompany'), async ({ caller, body }, reply) => {
     const { id, ...details } = parse(newCarInput, body);

@@ -1,14 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../constants/theme';
 import AppText from '../AppText';
+import Row from '../Row';
 
-/** One `{label, hint}` in a list to pick from. */
-export default function Option({ option: { label, hint }, ...props }) {
+/** One `{label, aside, hint}` in a list to pick from. With `hintLines` it never grows past that. */
+export default function Option({ option: { label, aside, hint }, hintLines, ...props }) {
   return (
     <View dataSet={{ option: true }} style={styles.option} {...props}>
-      <AppText>{label}</AppText>
+      <Row spread wrap={!hintLines}>
+        <AppText numberOfLines={hintLines && 1} style={styles.part}>
+          {label}
+        </AppText>
+        {aside ? (
+          <AppText variant="small" tone="muted" numberOfLines={1} style={styles.part}>
+            {aside}
+          </AppText>
+        ) : null}
+      </Row>
       {hint ? (
-        <AppText variant="small" tone="amber">
+        <AppText variant="small" tone="amber" numberOfLines={hintLines}>
           {hint}
         </AppText>
       ) : null}
@@ -23,4 +33,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.small,
     paddingHorizontal: space.medium,
   },
+  part: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import PickupSign from '../ride/PickupSign';
 import Reservation from '../ride/Reservation';
 import TripDetail from '../ride/TripDetail';
 import Settings from '../settings/Settings';
+import TimeOff from '../timeOff/TimeOff';
 
 export const TABS = [
   {
@@ -63,5 +64,6 @@ export const SCREENS = [
     options: SIGN_OPTIONS,
   },
   { name: 'Reservation', component: Reservation, path: 'reservation/:id?', needs: 'manageRides' },
+  { name: 'TimeOff', component: TimeOff, path: 'time-off', needs: 'manageRides' },
   ...web.SCREENS,
 ];

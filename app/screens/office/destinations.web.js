@@ -57,6 +57,7 @@ export const SCREENS = [
     path: 'team/:id',
     needs: 'manageTeam',
   },
+  { name: 'Cars', component: teamScreen('Cars'), path: 'cars', needs: 'manageCompany' },
   {
     name: 'CompanySettings',
     component: lazy(() => import('./company/CompanySettings')),

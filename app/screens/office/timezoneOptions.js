@@ -29,10 +29,10 @@ function optionOf(zone, language) {
 }
 
 /**
- * The zones of real places, the most populous first. Names like "EST", which has no summer time, are
- * left out unless one is `chosen` already.
+ * The zones of real places, those of the device's `region` and the most populous first.
+ * Names like "EST", which has no summer time, are left out unless one is `chosen` already.
  */
-export const timezoneOptions = (language, chosen) =>
+export const timezoneOptions = ({ language, region, chosen }) =>
   unique([
     ...moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)),
     'UTC',
@@ -40,5 +40,10 @@ export const timezoneOptions = (language, chosen) =>
   ])
     .map((name) => moment.tz.zone(name))
     .filter(Boolean)
-    .sort((a, b) => b.population - a.population || b.countries().length - a.countries().length)
+    .sort(
+      (a, b) =>
+        b.countries().includes(region) - a.countries().includes(region) ||
+        b.population - a.population ||
+        b.countries().length - a.countries().length,
+    )
     .map((zone) => optionOf(zone, language));

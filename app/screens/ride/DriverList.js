@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { matchesTerms, termsOf, wordsOf } from '../../../rules/search';
 import AppText from '../../components/AppText';
 import Option from '../../components/form/Option';
@@ -8,20 +8,24 @@ import TextField from '../../components/form/TextField';
 import Loading from '../../components/Loading';
 import Touch from '../../components/Touch';
 import useIsWide from '../../components/useIsWide';
-import { colors } from '../../constants/theme';
+import { colors, space, type } from '../../constants/theme';
 import NoDriversHint from './NoDriversHint';
 
-/** Drivers to search, in a dialog; `options` is null while they load. Enter picks the only match. */
-export default function DriverList({ options, disabled, onChoose }) {
+/**
+ * Drivers to search, in a dialog; `options` is null while they load. Enter picks the only match.
+ * No name ever moves: each row has room for `hintLines`, and a `notice` takes its room from the list's end.
+ */
+export default function DriverList({ options, hintLines = 1, disabled, notice, onChoose }) {
   const { t } = useTranslation();
   const hasKeyboard = useIsWide();
   const [query, setQuery] = useState('');
   const terms = termsOf(query);
   const isMatch = ({ label }) => terms.length === 0 || matchesTerms(wordsOf(label), terms);
   const matches = options?.filter(isMatch) ?? [];
+  const minHeight = 40 + hintLines * type.small.lineHeight;
   const noMatch = query ? (
     <AppText variant="small" tone="muted">
-      {t('board.picker.noMatch')}
+      {t('planning.picker.noMatch')}
     </AppText>
   ) : null;
 
@@ -34,31 +38,37 @@ export default function DriverList({ options, disabled, onChoose }) {
         autoFocus={hasKeyboard}
         value={query}
         onChange={setQuery}
-        onSubmitEditing={() => query && matches.length === 1 && onChoose(matches[0].value)}
+        onSubmitEditing={() =>
+          query && !disabled && matches.length === 1 && onChoose(matches[0].value)
+        }
       />
-      <FlatList
-        data={matches}
-        keyExtractor={({ value }) => value}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
-        style={styles.list}
-        renderItem={({ item }) => (
-          <Touch disabled={disabled} onPress={() => onChoose(item.value)} style={styles.driver}>
-            <Option option={item} />
-          </Touch>
-        )}
-        ListEmptyComponent={options ? noMatch : <Loading />}
-        ListFooterComponent={<NoDriversHint />}
-      />
+      <View style={styles.list}>
+        <FlatList
+          data={matches}
+          keyExtractor={({ value }) => value}
+          keyboardShouldPersistTaps="handled"
+          windowSize={5}
+          renderItem={({ item }) => (
+            <Touch
+              disabled={disabled}
+              onPress={() => onChoose(item.value)}
+              style={[styles.driver, { minHeight }]}
+            >
+              <Option option={item} hintLines={hintLines} />
+            </Touch>
+          )}
+          ListEmptyComponent={options ? noMatch : <Loading />}
+          ListFooterComponent={<NoDriversHint />}
+        />
+        {notice}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexShrink: 1, height: 350 },
-  // Room for a hint, so that a driver who becomes busy doesn't move the names below.
+  list: { flexShrink: 1, height: 400, gap: space.small },
   driver: {
-    minHeight: 58,
     justifyContent: 'center',
     borderBottomWidth: 1,
     borderColor: colors.line,

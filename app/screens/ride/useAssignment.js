@@ -1,15 +1,15 @@
 import { useRideCalls } from '../../services/rides.service';
-import HandoverDialog, { needsHandover } from './HandoverDialog';
+import { confirmDriverChange } from './driverChange';
 import useRideForm from './useRideForm';
 
-/** A form that gives `ride` to its `driverId`. */
+/** A form that gives `ride` its `choice`, which is `{driverId, carId?}`. */
 export default function useAssignment(ride, onSaved) {
   const { edit } = useRideCalls();
   return useRideForm(ride, {
-    confirm: async (choice, { stored, ask }) =>
-      needsHandover(stored, choice.driverId)
-        ? { ...choice, handoverAddress: await ask(HandoverDialog) }
-        : choice,
+    confirm: async ({ choice }, { stored, ask }) => ({
+      ...choice,
+      ...(await confirmDriverChange(ask, stored, choice.driverId)),
+    }),
     onSubmit: (choice, { stored }) => edit(stored, choice).then(onSaved),
   });
 }

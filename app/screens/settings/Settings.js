@@ -20,6 +20,7 @@ export default function Settings({ navigation }) {
   const { displayName, role, email } = useMember();
   const company = useCompany();
   const managesCompany = useMay('manageCompany') && Platform.OS === 'web';
+  const managesRides = useMay('manageRides');
   const callsDispatch = useMay('drive') && company.dispatchPhone !== '';
   return (
     <Screen>
@@ -35,6 +36,24 @@ export default function Settings({ navigation }) {
           <PasswordRow />
           {callsDispatch && <CallDispatchRow phone={company.dispatchPhone} />}
         </SettingsGroup>
+        {managesRides && (
+          <SettingsGroup>
+            <SettingsRow
+              icon="calendar-remove-outline"
+              label={t('planning.timeOff.title')}
+              hint={t('planning.timeOff.hint')}
+              onPress={() => navigation.navigate('TimeOff')}
+            />
+            {managesCompany && (
+              <SettingsRow
+                icon="car-outline"
+                label={t('planning.cars.title')}
+                hint={t('planning.cars.hint')}
+                onPress={() => navigation.navigate('Cars')}
+              />
+            )}
+          </SettingsGroup>
+        )}
         {managesCompany && (
           <SettingsGroup>
             <SettingsRow

@@ -7,6 +7,10 @@ const dayOff = ({ id }) => ({ memberId: id, from: inHours(48), to: inHours(72), 
 
 export default {
   'GET /cars': { outcomes: forOffice(200) },
+  'GET /cars/:id': {
+    outcomes: forOwnOffice(200),
+    sample: async ({ operator }) => ({ params: { id: (await operator.post('/cars', CAR)).id } }),
+  },
   'POST /cars': { outcomes: forOperators(201), sample: () => ({ body: CAR }) },
   'PATCH /cars/:id': {
     outcomes: { ...forOperators(200), outsider: 'not_found' },

@@ -20,6 +20,8 @@ const LABELS = {
   country: 'settings.company.country',
   dispatchPhone: 'settings.company.phone',
   leadMinutes: 'settings.company.lead',
+  gapMinutes: 'planning.settings.gap',
+  shiftHours: 'planning.settings.shift',
   vehicleTypes: 'settings.company.vehicleTypes',
 };
 
@@ -73,6 +75,25 @@ export default function CompanySettings({ navigation }) {
           />
           <AppText variant="small" tone="muted">
             {t('settings.company.leadHint')}
+          </AppText>
+        </FormSection>
+        <FormSection title={t('planning.settings.title')}>
+          <FieldRow>
+            <TextField
+              label={t(LABELS.gapMinutes)}
+              icon="timer-sand"
+              kind="number"
+              {...form.field('gapMinutes')}
+            />
+            <TextField
+              label={t(LABELS.shiftHours)}
+              icon="clock-outline"
+              kind="number"
+              {...form.field('shiftHours')}
+            />
+          </FieldRow>
+          <AppText variant="small" tone="muted">
+            {t('planning.settings.hint')}
           </AppText>
         </FormSection>
         <VehicleTypeFields field={form.field} />

@@ -16,6 +16,7 @@ const BLANK = {
   phone: '',
   role: 'driver',
   drives: false,
+  carId: '',
   password: '',
 };
 

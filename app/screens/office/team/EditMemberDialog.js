@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canDrive, may } from '../../../../rules/access';
 import { memberChangeInput } from '../../../../rules/input/member';
@@ -6,6 +5,7 @@ import AppText from '../../../components/AppText';
 import FormDialog from '../../../components/form/FormDialog';
 import useRecordForm, { typedValues } from '../../../components/form/useRecordForm';
 import { useMember } from '../../../services/account.service';
+import { useFleet } from '../../../services/planning.service';
 import { useTeamCalls } from '../../../services/team.service';
 import EndingLinks from './EndingLinks';
 import MemberFields from './MemberFields';
@@ -17,6 +17,7 @@ const LABELS = {
   phone: 'team.phone',
   role: 'team.role',
   drives: 'team.alsoDrives',
+  carId: 'planning.usualCar',
 };
 
 export default function EditMemberDialog({ member, onClose }) {
@@ -24,11 +25,16 @@ export default function EditMemberDialog({ member, onClose }) {
   const operator = useMember();
   const { change } = useTeamCalls();
   const count = useUnfinishedRides(member.id).rides.length;
+  const { cars } = useFleet();
+  const texts = {
+    role: (role) => t(`common.role.${role}`),
+    carId: (id) => cars.get(id)?.name ?? t('planning.picker.noCar'),
+  };
   const form = useRecordForm(member, {
     urlOf: (id) => `/members/${id}`,
     valuesOf: (latest) => typedValues(latest, Object.keys(LABELS)),
     labelOf: (name) => t(LABELS[name]),
-    textOf: (name, value) => (name === 'role' ? t(`common.role.${value}`) : null),
+    textOf: (name, value) => texts[name]?.(value),
     schema: memberChangeInput,
     onSubmit: (_, { changes }) => change(member, changes).then(onClose),
   });

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { isOffice, ROLES } from '../../../../rules/access';
+import { canDrive, isOffice, ROLES } from '../../../../rules/access';
 import AppText from '../../../components/AppText';
 import Choices from '../../../components/Choices';
 import CheckField from '../../../components/form/CheckField';
 import TextField from '../../../components/form/TextField';
+import CarField, { useCarsOnOffer } from '../../ride/picker/CarField';
 
 export default function MemberFields({ form: { field, values, submit } }) {
   const { t } = useTranslation();
+  const cars = useCarsOnOffer(values.carId);
   const roles = ROLES.map((role) => ({ value: role, label: t(`common.role.${role}`) })).reverse();
   const text = (name) => ({ ...field(name), onSubmitEditing: submit });
   return (
@@ -32,6 +34,14 @@ export default function MemberFields({ form: { field, values, submit } }) {
           label={t('team.alsoDrives')}
           hint={t('team.alsoDrivesHint')}
           {...field('drives')}
+        />
+      )}
+      {canDrive(values) && cars.length > 0 && (
+        <CarField
+          label={t('planning.usualCar')}
+          cars={cars}
+          blankLabel={t('planning.picker.noCar')}
+          {...field('carId')}
         />
       )}
     </>

@@ -1,28 +1,63 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../components/AppText';
+import { obstaclesTo } from '../../../../rules/availability';
 import Callout from '../../../components/Callout';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import SelectField from '../../../components/form/SelectField';
 import VehicleTypeField from '../../../components/form/VehicleTypeField';
 import { useCompany } from '../../../services/account.service';
-import BusyCheck from '../BusyCheck';
 import NoDriversHint from '../NoDriversHint';
-import useDriverOptions from '../useDriverOptions';
+import BusyCheck from '../picker/BusyCheck';
+import CarField, { useCarsOnOffer } from '../picker/CarField';
+import FitHint from '../picker/FitHint';
+import Obstacles from '../picker/Obstacles';
+import useDriverOptions from '../picker/useDriverOptions';
 import { bookedTimeOf } from './values';
 
-export default function CarFields({ form: { field, values, base }, ride }) {
-  const { t } = useTranslation();
-  const company = useCompany();
-  const { options: drivers, check } = useDriverOptions({
-    id: base.id,
-    ...ride,
-    ...bookedTimeOf(values, ride),
+/** What decides who can take the ride, as far as the form says yet: a list of one, once it has a time. */
+function useRidesAsTyped({ values, base }, saved) {
+  const { vehicleType, carId } = values;
+  const orderKey = JSON.stringify({
+    id: saved?.id ?? base.id,
+    status: saved?.status,
+    ...bookedTimeOf(values, saved),
+    passengerCount: Number(values.passengerCount) || 1,
+    vehicleType,
+    carId,
   });
-  const chosen = drivers.find(({ value }) => value === values.driverId);
+  const rides = useMemo(
+    () => [JSON.parse(orderKey)].filter(({ pickupAt }) => pickupAt),
+    [orderKey],
+  );
+  return { rides, orderKey };
+}
+
+export default function CarFields({ form, ride: saved }) {
+  const { t } = useTranslation();
+  const { field, values } = form;
+  const company = useCompany();
+  const cars = useCarsOnOffer(values.carId);
+  const { rides, orderKey } = useRidesAsTyped(form, saved);
+  const { options, plan, check } = useDriverOptions(rides, { orderKey });
+  // A ride keeps a driver who has since been disabled.
+  const isListed = !saved?.driverId || options.some(({ value }) => value === saved.driverId);
+  const drivers = isListed
+    ? options
+    : [{ value: saved.driverId, label: saved.driverName }, ...options];
+  const usualCar = plan.usualCars.get(values.driverId);
+
+  const against = (choice) => rides.flatMap((ride) => obstaclesTo(ride, choice, plan));
+  const obstacles = against(values);
+
+  function hintOf({ id }) {
+    const fit = { obstacles: against({ carId: id }) };
+    return fit.obstacles.length > 0 && <FitHint fit={fit} rides={rides} />;
+  }
+
   return (
     <FormSection title={t('form.car')}>
-      <FieldRow>
+      <FieldRow least={180}>
         <VehicleTypeField types={company.vehicleTypes} {...field('vehicleType')} />
         <SelectField
           label={t('common.driver')}
@@ -30,13 +65,22 @@ export default function CarFields({ form: { field, values, base }, ride }) {
           options={drivers}
           {...field('driverId')}
         />
+        {cars.length > 0 && (
+          <CarField
+            label={t('form.carId')}
+            cars={cars}
+            blankLabel={t('planning.driversUsual', {
+              context: usualCar && 'named',
+              car: usualCar?.name,
+            })}
+            hintOf={hintOf}
+            {...field('carId')}
+          />
+        )}
       </FieldRow>
-      {chosen?.hint && (
+      {obstacles.length > 0 && (
         <Callout role="status">
-          <AppText variant="small" tone="amber" bold>
-            {chosen.label}: {chosen.hint}
-          </AppText>
-          <AppText variant="small">{t('board.picker.overlap')}</AppText>
+          <Obstacles obstacles={obstacles} />
         </Callout>
       )}
       {values.driverId ? <BusyCheck check={check} /> : null}

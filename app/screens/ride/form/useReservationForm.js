@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 import { doubtsAbout } from '../../../../rules/ride/doubts';
 import { useCompany } from '../../../services/account.service';
 import { useRideCalls } from '../../../services/rides.service';
-import HandoverDialog, { needsHandover } from '../HandoverDialog';
+import { confirmDriverChange } from '../driverChange';
 import useRideForm from '../useRideForm';
 import { useDraft, useKeepDraft } from './drafts';
 import PickupQuestion from './PickupQuestion';
@@ -21,8 +21,7 @@ export default function useReservationForm({ ride, outward, initialValues }) {
     const doubts = doubtsAbout(pickupAt, { now: Date.now(), timezone, outward });
     if (doubts.length > 0 && pickupAt !== stored?.pickupAt)
       answers.pickupAt = await ask(PickupQuestion, { pickupAt, doubts, outward });
-    if (stored && needsHandover(stored, fields.driverId))
-      answers.handoverAddress = await ask(HandoverDialog);
+    if (stored) Object.assign(answers, await confirmDriverChange(ask, stored, fields.driverId));
     return { ...fields, ...answers };
   }
 

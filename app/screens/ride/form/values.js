@@ -47,7 +47,7 @@ export function blankValues(day, company) {
 export function copyValuesOf(ride, company) {
   const values = valuesOf(ride, company);
   const pickupAt = { ...values.pickupAt, day: '' };
-  return { ...values, pickupAt, driverId: '', copiedFrom: ride.number };
+  return { ...values, pickupAt, driverId: '', carId: '', copiedFrom: ride.number };
 }
 
 /** The way back, at a time and with a driver yet to be chosen. */

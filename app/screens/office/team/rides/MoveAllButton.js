@@ -6,26 +6,30 @@ import Button from '../../../../components/Button';
 import FormDialog from '../../../../components/form/FormDialog';
 import SelectField from '../../../../components/form/SelectField';
 import useForm from '../../../../components/form/useForm';
-import { useRideCalls } from '../../../../services/rides.service';
+import { usePlanningCalls } from '../../../../services/planning.service';
 import { needsHandover } from '../../../ride/HandoverDialog';
-import useDriverOptions from '../../../ride/useDriverOptions';
-import OverlapWarning from './OverlapWarning';
+import Obstacles from '../../../ride/picker/Obstacles';
+import useDriverOptions from '../../../ride/picker/useDriverOptions';
 
 const schema = v.object({ driverId: v.string() });
 
 function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
   const { t } = useTranslation();
-  const { edit } = useRideCalls();
-  const options = useDriverOptions({}).options.filter(({ value }) => value !== fromId);
+  const { assign } = usePlanningCalls();
+  const options = useDriverOptions(rides).options.filter(({ value }) => value !== fromId);
   const form = useForm({
     initialValues: { driverId: null },
     schema,
     // A ride that has moved leaves `rides`, so after a failure the button goes on with the rest.
-    async onSubmit(changes) {
-      for (const ride of rides) await edit(ride, changes);
+    async onSubmit({ driverId }) {
+      const { refused } = await assign(
+        rides.map(({ id, version }) => ({ reservationId: id, version, driverId })),
+      );
+      if (refused.length > 0) throw refused[0];
       onClose();
     },
   });
+  const { obstacles = [] } = options.find(({ value }) => value === form.values.driverId) ?? {};
   return (
     <FormDialog
       title={t('team.rides.move', { count: rides.length })}
@@ -39,9 +43,7 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
         options={options}
         {...form.field('driverId')}
       />
-      {form.values.driverId ? (
-        <OverlapWarning driverId={form.values.driverId} rides={rides} />
-      ) : null}
+      {obstacles.length > 0 && <Obstacles obstacles={obstacles} namesRides />}
       {leavesSome && (
         <AppText variant="small" tone="muted">
           {t('team.rides.inProgressStays')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import AppText from '../../../components/AppText';
 
 /** Says so while a driver without a hint may yet be busy. `check` comes from `useDriverOptions`. */
 export default function BusyCheck({ check: { isLoaded, error } }) {
@@ -7,7 +7,7 @@ export default function BusyCheck({ check: { isLoaded, error } }) {
   if (isLoaded) return null;
   return (
     <AppText variant="small" tone="muted">
-      {t(error ? 'board.picker.unchecked' : 'board.picker.checking')}
+      {t(error ? 'planning.picker.unchecked' : 'planning.picker.checking')}
     </AppText>
   );
 }

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { reachOfShifts } from '../../../../rules/availability';
+import { spanOf } from '../../../../rules/overlap';
+import { planOf } from '../../../../rules/plan';
+import { addDays, dayOf } from '../../../../rules/time';
+import { useCompany } from '../../../services/account.service';
+import { usePacedRides } from '../../../services/board.service';
+import { useNow } from '../../../services/clock.service';
+import { useFleet } from '../../../services/planning.service';
+import { useRideLists } from '../../../services/rides.service';
+import { dayQuery } from '../../../services/sync/standingLists';
+
+function queriesWithin(reach, rides, timezone) {
+  const days = new Set();
+  for (const { start, end } of rides.map(spanOf)) {
+    const last = dayOf(end + reach, timezone);
+    for (let day = dayOf(start - reach, timezone); day <= last; day = addDays(day, 1))
+      days.add(day);
+  }
+  return [...days].map(dayQuery);
+}
+
+/**
+ * The live `plan` around some rides on any date. `proposed` maps ids to copies that stand in for saved
+ * rides. Its `check` is ready once the rides' own days are known, and loaded with the days around.
+ */
+export default function usePlan(rides, proposed) {
+  const { timezone } = useCompany();
+  const known = usePacedRides();
+  const fleet = useFleet();
+  const now = useNow();
+  const reach = reachOfShifts(fleet);
+  const [ownDays, nearDays] = useMemo(
+    () => [0, reach].map((within) => queriesWithin(within, rides, timezone)),
+    [reach, rides, timezone],
+  );
+  const own = useRideLists(ownDays);
+  const near = useRideLists(nearDays);
+  const plan = useMemo(
+    () =>
+      planOf(
+        Array.from(known.values(), (ride) => proposed?.get(ride.id) ?? ride),
+        fleet,
+        now,
+      ),
+    [known, proposed, fleet, now],
+  );
+  return {
+    plan,
+    check: {
+      isReady: fleet.isLoaded && own.isLoaded,
+      isLoaded: fleet.isLoaded && near.isLoaded,
+      error: near.error ?? fleet.error,
+    },
+  };
+}
