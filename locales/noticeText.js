@@ -2,6 +2,7 @@ import { onlyTripOf } from '../rules/notices.js';
 import { DRIVER } from '../rules/ride/fields.js';
 import { newsFor } from '../rules/ride/readers.js';
 import { line } from './formats.js';
+import { answerNews, reportName } from './reportText.js';
 
 const phrasesByTranslator = new WeakMap();
 
@@ -20,14 +21,18 @@ function changed(entry, t, formats) {
     return formats.news(field, from, to);
   });
   const title = entry.answer
-    ? t(`ride.answered.${entry.answer}`)
+    ? answerNews(entry.answer, entry.reportKind, t)
     : t('notices.changed', { change: news.shift() });
-  return { title, body: line(tripLabel(entry, t), ...news) };
+  return { title, body: line(entry.note, tripLabel(entry, t), ...news) };
 }
 
 const withPickupTime = (key) => (entry, t, formats) => ({
   title: t(key, { when: formats.dateTime(entry.trip.pickupAt) }),
-  body: line(tripLabel(entry, t), entry.answer && t(`ride.answered.${entry.answer}`)),
+  body: line(
+    tripLabel(entry, t),
+    entry.answer && answerNews(entry.answer, entry.reportKind, t),
+    entry.note,
+  ),
 });
 
 /** "3 new trips, 1 trip cancelled", for the number of trips with each kind of news. */
@@ -47,16 +52,17 @@ const WRITERS = {
   assigned: withPickupTime('notices.assigned'),
   cancelled: withPickupTime('notices.cancelled'),
   booked: withPickupTime('notices.booked'),
-  unassigned: ({ trip }, t) => ({
+  // As the driver last had the trip, since what became of it is no longer theirs to know.
+  unassigned: ({ trip, changes }, t, formats) => ({
     title: t('ride.noLongerYours', { number: trip.number }),
-    body: t('notices.unassigned'),
+    body: line(formats.dateTime(changes.pickupAt?.from ?? trip.pickupAt), t('notices.unassigned')),
   }),
   status: (entry, t) => ({
     title: `${entry.byName}: ${phrase(t, `ride.status.${entry.status}`)}`,
     body: tripLabel(entry, t),
   }),
-  report: (entry, t) => ({
-    title: `${entry.byName}: ${t(`ride.report.${entry.report.kind}`)}`,
+  report: (entry, t, formats) => ({
+    title: `${entry.byName}: ${reportName(entry.report, t, formats)}`,
     body: line(tripLabel(entry, t), entry.report.note),
   }),
 };

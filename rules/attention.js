@@ -1,19 +1,40 @@
 import { spanOf } from './overlap.js';
+import { untoldOf } from './ride/formerDrivers.js';
+import { isUnconfirmed } from './ride/pending.js';
+import { changesOf, hasChanges, isUnseen } from './ride/seen.js';
 import { isFinished, isUnderWay } from './status.js';
-import { HOUR, MINUTE } from './time.js';
+import { DAY, HOUR, MINUTE } from './time.js';
 
 const NEAR_PICKUP_MS = 2 * HOUR;
 const WELL_PAST_END_MS = 30 * MINUTE;
 
-/** Whether the driver has yet to see the office's latest change. Setting off shows they saw the trip. */
-export function isUnseen({ driverId, seenAt, status, unseenChanges, answer }) {
-  if (!driverId || seenAt || status === 'completed') return false;
-  return !isUnderWay({ status }) || Boolean(answer) || Object.keys(unseenChanges).length > 0;
+/**
+ * The driver and the former drivers who don't know how the ride now stands, each with the `pickupAt`
+ * that they may be working to. A day after the booked end it no longer matters.
+ */
+export function uninformedOf(ride, now) {
+  const drivers = untoldOf(ride);
+  if (isUnseen(ride)) {
+    const [pickupAt] = [ride.pickupAt, changesOf(ride).pickupAt].sort();
+    drivers.push({
+      id: ride.driverId,
+      name: ride.driverName,
+      pickupAt,
+      hadSetOff: ride.statusTimes?.on_the_way,
+    });
+  }
+  return drivers.length > 0 && now < spanOf(ride).end + DAY ? drivers : [];
 }
 
-function unseenKindOf({ status, unseenChanges, answer }) {
-  if (status === 'cancelled') return 'cancellationUnseen';
-  return answer || Object.keys(unseenChanges).length > 0 ? 'changeUnseen' : 'tripUnseen';
+export const isNear = ({ pickupAt }, now) => Date.parse(pickupAt) - now <= NEAR_PICKUP_MS;
+
+/** Whether one of those drivers must be reached now, rather than by the end of the day. */
+export const mustBeTold = (driver, ride, now) =>
+  isNear(driver, now) || isNear(ride, now) || Boolean(driver.hadSetOff);
+
+export function unseenKindOf(ride) {
+  if (ride.status === 'cancelled') return 'cancellationUnseen';
+  return hasChanges(ride) ? 'changeUnseen' : 'tripUnseen';
 }
 
 /**
@@ -24,19 +45,19 @@ export function flagsOf(ride, { now, leadMinutes, driverIds }, isDoubleBooked) {
   const { driverId, status } = ride;
   const { start, end } = spanOf(ride);
   const isAhead = !isFinished(ride);
-  // A ride that is still to be driven stays urgent however late it gets.
-  const isNear = start - now <= NEAR_PICKUP_MS && (isAhead || now - start <= NEAR_PICKUP_MS);
+
+  const unaware = uninformedOf(ride, now).filter((driver) => mustBeTold(driver, ride, now));
 
   const flags = [];
   if (ride.report) flags.push('report');
-  if (isAhead && isNear) {
-    if (!driverId) flags.push('noDriver');
-    else if (driverIds && !driverIds.has(driverId)) flags.push('driverDisabled');
-  }
+  if (unaware.some(({ id }) => id !== driverId)) flags.push('untold');
+  if (isAhead && !driverId && isNear(ride, now)) flags.push('noDriver');
+  else if (isUnconfirmed(ride)) flags.push('unconfirmed');
+  if (isAhead && driverId && driverIds && !driverIds.has(driverId)) flags.push('driverDisabled');
   if (now >= start && (status === 'assigned' || status === 'on_the_way')) flags.push('notThere');
   else if (status === 'assigned' && start - now <= leadMinutes * MINUTE) flags.push('notOnTheWay');
   if (now - end >= WELL_PAST_END_MS && isUnderWay(ride)) flags.push('overrunning');
   if (isDoubleBooked) flags.push('doubleBooked');
-  if (isNear && isUnseen(ride)) flags.push(unseenKindOf(ride));
+  if (unaware.some(({ id }) => id === driverId)) flags.push(unseenKindOf(ride));
   return flags;
 }

@@ -2,7 +2,7 @@ import { STATUSES } from './status.js';
 import { addDays, dayOf, endOfDay, startOfDay } from './time.js';
 import { periodsAt } from './trips.js';
 
-export const FILTERS = ['all', 'attention', ...STATUSES];
+export const FILTERS = ['all', 'attention', 'unseen', ...STATUSES];
 
 export const SPAN_DAYS = { day: 1, week: 7 };
 
@@ -30,11 +30,16 @@ function periodOf(days, { now, timezone }) {
  */
 export function boardOf({ entries, facts }, { days, filter, driverId }) {
   const isInPeriod = periodOf(days, facts);
+  const hasToday = days.includes(dayOf(facts.now, facts.timezone));
   const filed = Object.fromEntries(FILTERS.map((name) => [name, []]));
   for (const entry of entries) {
     if (driverId && entry.driverId !== driverId) continue;
     if (entry.needsAttention) filed.attention.push(entry.ride);
-    if (!isInPeriod(entry)) continue;
+    const isListed = isInPeriod(entry);
+    // What went unseen before midnight is still to be settled today.
+    if (entry.isNotSeen && (isListed || (hasToday && entry.start < facts.now)))
+      filed.unseen.push(entry.ride);
+    if (!isListed) continue;
     filed.all.push(entry.ride);
     filed[entry.status].push(entry.ride);
   }

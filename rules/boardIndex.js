@@ -1,4 +1,4 @@
-import { flagsOf } from './attention.js';
+import { flagsOf, uninformedOf } from './attention.js';
 import { doubleBookings, spanOf } from './overlap.js';
 
 const inPickupOrder = (a, b) => a.start - b.start || a.number - b.number;
@@ -34,8 +34,11 @@ export function createBoardIndex() {
 
     for (const [id, other] of doubleBookings(redone)) clashes.set(id, other);
     for (const ride of redone) entries.push(entryOf(ride));
-    for (const entry of entries)
-      entry.needsAttention ??= flagsOf(entry.ride, facts, clashes.has(entry.ride.id)).length > 0;
+    for (const entry of entries) {
+      if (entry.needsAttention !== null) continue;
+      entry.needsAttention = flagsOf(entry.ride, facts, clashes.has(entry.ride.id)).length > 0;
+      entry.isNotSeen = uninformedOf(entry.ride, facts.now).length > 0;
+    }
 
     last = { rides, facts, clashes, entries: entries.sort(inPickupOrder) };
     return last;

@@ -12,6 +12,8 @@ export const LIMITS = {
   address: 500,
   notes: 4000,
   reportNote: 500,
+  openReports: 20,
+  minutesLate: 12 * 60,
   stops: 25,
   series: 366,
   carsAtOnce: 50,

@@ -22,7 +22,9 @@ function noticesOfChange({ driverBefore, driverAfter, changes = {}, answer, trip
 
 /** What a log entry means for the ride's driver and former driver, as a list of `{to, kind}`. */
 export const driverNewsOf = (entry) =>
-  entry.reservationId ? noticesOfChange(entry).filter(({ to }) => to) : [];
+  entry.reservationId && entry.kind !== 'loss_seen'
+    ? noticesOfChange(entry).filter(({ to }) => to)
+    : [];
 
 /**
  * The entries that close a lot, which is one act on many rides: one for each driver, with the
@@ -77,10 +79,10 @@ const STILL_HOLDS = {
   cancelled: (_, ride) => ride.status === 'cancelled',
   changed: (entry, ride) =>
     entry.answer
-      ? entry.answer === ride.answer?.kind
+      ? ride.answers.some(({ kind }) => kind === entry.answer)
       : keepsChange(ride, entry, newsFor(DRIVER, entry.changes)),
   status: ({ status }, ride) => status === ride.status,
-  report: ({ report }, ride) => report.id === ride.report?.id,
+  report: ({ report }, ride) => ride.reports.some(({ id }) => id === report.id),
 };
 
 /** Whether what a notice says is still true of the ride. */

@@ -23,6 +23,8 @@ export function periodsAt(now, timezone) {
     today: (ride) =>
       isUnderWay(ride) ||
       (ride.pickupAt < shiftEnd && (ride.pickupAt >= start || !isFinished(ride))),
+    doneToday: ({ status, statusTimes }) =>
+      status === 'completed' && statusTimes.completed >= start,
     upcoming: (ride) => ride.pickupAt >= end && ride.status !== 'completed',
     past: (ride) => ride.status === 'completed' || (isFinished(ride) && ride.pickupAt < end),
     thisShift: (ride) => ride.pickupAt >= shiftStart && ride.pickupAt < shiftEnd,

@@ -33,6 +33,7 @@ import suggestionRoutes from './planning/suggestionRoutes.js';
 import timeOffRoutes from './planning/timeOffRoutes.js';
 import profileRoutes from './profiles/routes.js';
 import pushRoutes from './push/routes.js';
+import pendingRideRoutes from './reservations/pendingRoutes.js';
 import rideReadRoutes from './reservations/readRoutes.js';
 import rideWriteRoutes from './reservations/writeRoutes.js';
 import { createLastContact } from './team/lastContact.js';
@@ -46,6 +47,7 @@ const SUBJECTS = [
   teamRoutes,
   rideReadRoutes,
   rideWriteRoutes,
+  pendingRideRoutes,
   carRoutes,
   timeOffRoutes,
   assignmentRoutes,

@@ -2,14 +2,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { selectConnection } from '../app/store/connection.js';
 import { selectRefused, selectWaiting } from '../app/store/queue.js';
-import { selectLostTrips } from '../app/store/rides.js';
 import { selectMember } from '../app/store/session.js';
 import { selectRides } from '../app/store/shownRides.js';
 import { isOffice, mayReadRide } from '../rules/access.js';
 import { readerOf, rideFor } from '../rules/ride/readers.js';
-import { isFinished, isOpen } from '../rules/status.js';
+import { isOpen } from '../rules/status.js';
 import { addDays, dayOf } from '../rules/time.js';
 import { nameOf, RECORD_CHECKS } from './recordChecks.js';
+import { lossesAreTold, seenMeansShown } from './seenChecks.js';
 
 const FROM_THE_QUEUE = [
   'tapped',
@@ -70,16 +70,6 @@ function* steps(device, { log }) {
   }
 }
 
-function* losses({ member, record, apps: [app, otherTab] }, { rides, log }) {
-  if (isOffice(member) || otherTab || record.hasSignedOut) return;
-  for (const { id, number, driverId } of rides) {
-    const wasFinished = log.some((entry) => entry.reservationId === id && isFinished(entry.trip));
-    const isLost = record.firstTrips.has(id) && driverId !== member.id && !wasFinished;
-    if (isLost && !app.select(selectLostTrips).has(id) && !record.dismissed.has(id))
-      yield `loss untold: #${number}`;
-  }
-}
-
 function mustShow(member, ride, today, timezone) {
   const day = dayOf(ride.pickupAt, timezone);
   if (ride.driverId === member.id && (isOpen(ride) || day >= today)) return true;
@@ -115,7 +105,7 @@ export async function findProblems({ stage, devices, company, office }) {
   const open = await office.send('GET', '/reservations?open=true');
   const openIds = new Set(open.reservations.map(({ id }) => id));
   return devices.flatMap((device) =>
-    [taps, refusals, steps, losses, views, health, ...RECORD_CHECKS]
+    [taps, refusals, steps, lossesAreTold, seenMeansShown, views, health, ...RECORD_CHECKS]
       .flatMap((check) => [
         ...check(device, { rides, log, company, openIds, now: stage.server.now() }),
       ])

@@ -1,9 +1,10 @@
 // What people do in a schedule. Each move takes the world and an app on which someone is signed in.
+import { selectCalledOffTrips } from '../app/store/driverNews.js';
 import { selectRefused } from '../app/store/queue.js';
-import { lossDismissed, selectLostTrips } from '../app/store/rides.js';
 import { selectRides } from '../app/store/shownRides.js';
 import { lateRecordsOf } from '../rules/ride/lateRecords.js';
 import { answersFor, REPORT_KINDS } from '../rules/ride/reports.js';
+import { awaitsDriver, changesOf } from '../rules/ride/seen.js';
 import { isFinished, isUnderWay, nextStep, STATUSES, stepBefore } from '../rules/status.js';
 import { dayOf, MINUTE, SECOND, toInstant } from '../rules/time.js';
 import { inHours, rideForm } from '../testing/firm.js';
@@ -34,6 +35,12 @@ async function press({ stage }, { device, clock }, ride, what, enqueue) {
   tap.isOwed = true;
 }
 
+function see({ stage }, app, trip) {
+  const marked = Object.keys(changesOf(trip));
+  app.device.record.looks.push({ trip, marked, at: toInstant(stage.server.now()) });
+  return app.client.sync()?.queue.markSeen(trip);
+}
+
 export const DRIVER_MOVES = {
   tickStop: onOwnTrip(
     (ride) => !isFinished(ride) && ride.stops.length > 0,
@@ -60,20 +67,14 @@ export const DRIVER_MOVES = {
     (world, app, ride) => {
       const kind = world.random.helpers.arrayElement(REPORT_KINDS);
       return press(world, app, ride, kind, () =>
-        app.queue().report(ride, { kind, note: 'Level 3' }),
+        app.queue().report(ride, { kind, note: 'Level 3', minutes: 10 }),
       );
     },
   ),
-  openTrip: onOwnTrip(
-    (ride) => !ride.seenAt,
-    (_, app, ride) => app.queue().markSeen(ride),
-  ),
-  async dismissAlerts(_, app) {
+  openTrip: onOwnTrip(awaitsDriver, see),
+  async readAlerts(world, app) {
     const { dismissed } = app.device.record;
-    for (const id of app.select(selectLostTrips).keys()) {
-      dismissed.add(id);
-      app.client.store.dispatch(lossDismissed(id));
-    }
+    for (const trip of app.select(selectCalledOffTrips)) await see(world, app, trip);
     for (const { id } of app.select(selectRefused)) {
       dismissed.add(id);
       await app.queue().dismissRefusal(id);
@@ -111,7 +112,9 @@ export const anyRide = (world) => ({
 export const OFFICE_MOVES = {
   book: (world, app) => call(app, 'POST', '', rideForm(anyRide(world))),
   movePickup: edit((world) => ({ pickupAt: anyPickup(world) })),
-  editNotes: edit(({ random }) => ({ passengerNotes: random.string.alpha(8) })),
+  editNotes: edit(({ random }) => ({
+    passengerNotes: random.helpers.arrayElement(['', 'Door 4', 'Door 5']),
+  })),
   reassign: edit((world) => ({ driverId: anyDriver(world) })),
   handOver: edit(
     (world) => ({ driverId: anyDriver(world), handoverAddress: 'Exit 9' }),
@@ -145,11 +148,19 @@ export const OFFICE_MOVES = {
   ),
   answer: onRide(
     (ride) => ride.report,
-    ({ random }, app, ride) =>
-      call(app, 'POST', `/${ride.id}/answer`, {
-        reportId: ride.report.id,
-        answer: random.helpers.arrayElement(answersFor(ride)),
-      }),
+    ({ random }, app, ride) => {
+      const report = random.helpers.arrayElement(ride.reports);
+      return call(app, 'POST', `/${ride.id}/answer`, {
+        reportId: report.id,
+        answer: random.helpers.arrayElement(answersFor(ride, report)),
+        note: random.helpers.maybe(() => 'Try door 5'),
+      });
+    },
+  ),
+  tellByPhone: onRide(
+    ({ untold, driverId, seenAt }) => untold.length > 0 || (driverId && !seenAt),
+    (_, app, { id, version, untold, driverId }) =>
+      call(app, 'POST', `/${id}/told`, { memberId: untold[0] ?? driverId, version }),
   ),
 };
 

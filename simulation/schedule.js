@@ -1,5 +1,4 @@
 import { selectMember } from '../app/store/session.js';
-import { selectRides } from '../app/store/shownRides.js';
 import { canDrive, isOffice } from '../rules/access.js';
 import { HOUR, MINUTE, SECOND } from '../rules/time.js';
 import { findProblems } from './checks.js';
@@ -45,12 +44,11 @@ async function setUp(world) {
   await stage.pass(2 * SECOND);
 
   for (const device of devices) {
-    const firstTrips = new Set(device.apps[0].select(selectRides).keys());
     device.record = {
       taps: [],
       clockJumps: 0,
       dismissed: new Set(),
-      firstTrips,
+      looks: [],
       hasSignedOut: false,
     };
   }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
+import { isNewTrip } from '../../rules/ride/seen';
 import { nextStep } from '../../rules/status';
 import { questionBeforeTap } from '../../rules/trips';
 import { colors, radius, size, space } from '../constants/theme';
@@ -37,8 +38,8 @@ export default function NextStatusButton({ ride }) {
     setAsking(null);
     impactAsync().catch(() => {});
     await queue.tap(ride, status);
-    // Setting off shows that the assignment was seen. A change counts only once it is opened.
-    if (!ride.seenAt && Object.keys(ride.unseenChanges).length === 0) await queue.markSeen(ride);
+    // Setting off shows that the assignment was seen. A change waits for "Got it".
+    if (isNewTrip(ride)) await queue.markSeen(ride);
   });
 
   function press() {

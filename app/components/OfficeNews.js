@@ -1,29 +1,26 @@
-import { useTranslation } from 'react-i18next';
-import AppText from './AppText';
+import { StyleSheet } from 'react-native';
+import { awaitsDriver, changesOf } from '../../rules/ride/seen';
+import { space } from '../constants/theme';
 import Callout from './Callout';
-import ChangedField from './ChangedField';
+import GotIt from './GotIt';
+import NewsLines from './NewsLines';
 
-/** For the driver: the office's answer to their report, and each field in `changes`, old and new. */
-export default function OfficeNews({ ride, changes = ride.unseenChanges }) {
-  const { t } = useTranslation();
-  const changed = Object.entries(changes);
-  if (changed.length === 0 && !ride.answer) return null;
+/** What the office has changed or said of a trip, with "Got it" until the driver has seen it. */
+export default function OfficeNews({
+  ride,
+  changes = changesOf(ride),
+  isSeen = !awaitsDriver(ride),
+}) {
+  const isCancelled = ride.status === 'cancelled';
+  if (Object.keys(changes).length === 0 && !ride.answer && !isCancelled) return null;
   return (
-    <Callout>
-      {ride.answer && (
-        <AppText variant="small" tone="amber" bold>
-          {t(`ride.answered.${ride.answer.kind}`)}
-        </AppText>
-      )}
-      {changed.map(([field, from]) => (
-        <AppText key={field} variant="small">
-          <AppText variant="small" tone="amber" bold>
-            {t('trips.changed')}
-          </AppText>
-          {' · '}
-          <ChangedField field={field} from={from} to={ride[field]} />
-        </AppText>
-      ))}
+    <Callout urgent={isCancelled}>
+      <NewsLines ride={ride} changes={changes} />
+      {!isSeen && <GotIt trips={[ride]} style={styles.button} />}
     </Callout>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: space.tight },
+});

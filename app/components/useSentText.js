@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../locales/formats';
+import { reportName } from '../../locales/reportText';
+import { useFormats } from '../services/language';
 import useMoneyFormats from './costs/useMoneyFormats';
 
 /** Puts in words what a driver sent: a `status`, a `report`, a `stop` or a `cost`. */
 export default function useSentText() {
   const { t } = useTranslation();
+  const formats = useFormats();
   const formatsIn = useMoneyFormats();
   return ({ status, report, stop, cost }) => {
-    if (report) return line(t(`ride.report.${report.kind}`), report.note);
+    if (report) return line(reportName(report, t, formats), report.note);
     if (stop) {
       const words = stop.reached ? 'times.stop.ticked' : 'times.stop.unticked';
       return line(t(words, { number: stop.index + 1 }), stop.text);

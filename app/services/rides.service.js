@@ -59,8 +59,8 @@ export function useRideCalls() {
       addCost: ({ id }, cost) => call('POST', `/${id}/costs`, cost),
       correctCost: (ride, costId, changes) => call('PATCH', costPath(ride, costId), changes),
       removeCost: (ride, costId) => call('DELETE', costPath(ride, costId)),
-      answer: ({ id, report }, answer) =>
-        call('POST', `/${id}/answer`, { reportId: report.id, answer }),
+      answer: ({ id }, answer) => call('POST', `/${id}/answer`, answer),
+      told: ({ id, version }, memberId) => call('POST', `/${id}/told`, { memberId, version }),
     };
   }, [request]);
 }

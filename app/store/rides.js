@@ -1,20 +1,20 @@
 // Plain reducers rather than Immer's drafts, which would walk a whole day's rides at every tap.
 import { createAction } from '@reduxjs/toolkit';
-import { isFinished } from '../../rules/status.js';
 import LayeredMap from './LayeredMap.js';
 
-/** The one way in, for `{reservations, removed}` from a list, a reply, a poll or the socket. */
+/**
+ * The one way in, for `{reservations, removed, lostTrips}` from a list, a reply, a poll or the socket.
+ * `lostTrips` says which of those rides the member has lost, if that is known.
+ */
 export const ridesReceived = createAction('rides/received');
 
 /** The lists are loading again. With `newLog`, no `seq` held so far can be compared with new ones. */
 export const ridesDoubted = createAction('rides/doubted');
 
-/** The lists have loaded: rides that nothing confirmed go. The payload is `{memberId, since}`. */
+/** The lists have loaded: rides that nothing confirmed go. */
 export const doubtedRidesDropped = createAction('rides/doubtedDropped');
 
-export const lossDismissed = createAction('rides/lossDismissed');
-
-/** The `{id, number}` of each loss that was still undismissed when the app last ran. */
+/** The lost trips that still waited for "Got it" when the app last ran. */
 export const lossesRestored = createAction('rides/lossesRestored');
 
 const initialState = {
@@ -23,8 +23,9 @@ const initialState = {
   removedAt: new Map(),
   // Each ride that awaits confirming, with the lowest `seq` that may replace it.
   doubted: new Map(),
-  // The numbers of unfinished trips taken from this driver, until dismissed.
+  // Trips taken from this member, until the server has their "Got it".
   lost: new Map(),
+  doubtedLosses: new Map(),
 };
 
 const copyOf = (map) => (map instanceof LayeredMap ? map.copy() : new Map(map));
@@ -41,27 +42,35 @@ function editing(state) {
   };
 }
 
-function receive(state, { reservations = [], removed = [] }) {
+function receive(state, { reservations = [], removed = [], lostTrips }) {
   const { next, set, remove } = editing(state);
   const heldSeq = (id) =>
     next.doubted.get(id) ?? next.byId.get(id)?.seq ?? next.removedAt.get(id) ?? 0;
+
+  if (lostTrips && lostTrips.length + state.lost.size > 0) {
+    const copies = [...reservations, ...removed].filter(({ id, seq }) => seq >= heldSeq(id));
+    const current = new Set(copies.map(({ id }) => id));
+    for (const id of current) {
+      remove('lost', id);
+      remove('doubtedLosses', id);
+    }
+    for (const trip of lostTrips.filter(({ id }) => current.has(id))) {
+      const { passengerName } = state.byId.get(trip.id) ?? state.lost.get(trip.id) ?? {};
+      set('lost', trip.id, { passengerName, ...trip });
+    }
+  }
 
   for (const ride of reservations) {
     const { id, seq, driverName } = ride;
     // A driver's new name doesn't raise the `seq` of their rides.
     const isRenamed =
       seq === heldSeq(id) && next.byId.has(id) && driverName !== next.byId.get(id).driverName;
-    if (seq > heldSeq(id) || isRenamed) {
-      set('byId', id, ride);
-      remove('lost', id);
-    }
+    if (seq > heldSeq(id) || isRenamed) set('byId', id, ride);
     remove('doubted', id);
   }
 
   for (const { id, seq } of removed) {
     if (seq <= heldSeq(id)) continue;
-    const held = next.byId.get(id);
-    if (held && !isFinished(held)) set('lost', id, held.number);
     set('removedAt', id, seq);
     remove('byId', id);
     remove('doubted', id);
@@ -72,41 +81,36 @@ function receive(state, { reservations = [], removed = [] }) {
 function doubt(state, { newLog }) {
   const floorOf = ({ id, seq }) => (newLog ? 0 : (state.doubted.get(id) ?? seq));
   const doubted = new Map(Array.from(state.byId.values(), (ride) => [ride.id, floorOf(ride)]));
-  return { ...state, doubted, removedAt: newLog ? new Map() : state.removedAt };
+  return {
+    ...state,
+    doubted,
+    doubtedLosses: state.lost,
+    removedAt: newLog ? new Map() : state.removedAt,
+  };
 }
 
-function dropDoubted(state, { memberId, since }) {
-  const { next, set, remove } = editing(state);
+function dropDoubted(state) {
+  const { next, remove } = editing(state);
   for (const id of state.doubted.keys()) {
-    const ride = state.byId.get(id);
-    if (ride.driverId === memberId && ride.pickupAt >= since && !isFinished(ride))
-      set('lost', id, ride.number);
     remove('byId', id);
     remove('doubted', id);
   }
-  return next;
-}
-
-function dismissLoss(state, id) {
-  const { next, remove } = editing(state);
-  remove('lost', id);
-  return next;
-}
-
-function restoreLosses(state, losses) {
-  const { next, set } = editing(state);
-  for (const { id, number } of losses) {
-    set('lost', id, number);
-    set('removedAt', id, 0);
+  for (const id of state.doubtedLosses.keys()) {
+    remove('lost', id);
+    remove('doubtedLosses', id);
   }
   return next;
 }
+
+const restoreLosses = (state, trips) => ({
+  ...state,
+  lost: new Map(trips.map((trip) => [trip.id, trip])),
+});
 
 const REDUCERS = {
   [ridesReceived.type]: receive,
   [ridesDoubted.type]: doubt,
   [doubtedRidesDropped.type]: dropDoubted,
-  [lossDismissed.type]: dismissLoss,
   [lossesRestored.type]: restoreLosses,
 };
 
@@ -120,4 +124,5 @@ export const selectServerRides = (state) => state.rides.byId;
 
 export const selectLostTrips = (state) => state.rides.lost;
 
-export const selectIsRemoved = ({ rides }, id) => rides.removedAt.has(id) && !rides.byId.has(id);
+export const selectIsRemoved = ({ rides }, id) =>
+  (rides.removedAt.has(id) || rides.lost.has(id)) && !rides.byId.has(id);

@@ -17,7 +17,12 @@ export default {
   jumpToNow: 'Jump to now',
   previous: { day: 'Previous day', week: 'Previous week' },
   next: { day: 'Next day', week: 'Next week' },
-  filter: { label: 'Filter by status', all: 'All', attention: 'Needs attention' },
+  filter: {
+    label: 'Filter by status',
+    all: 'All',
+    unseen: 'Not seen',
+    attention: 'Needs attention',
+  },
   byDriver: 'Filter by driver',
   allDrivers: 'All drivers',
   search: {
@@ -49,6 +54,8 @@ export default {
     notOnTheWay: 'Not on the way · {{timing}}',
     overrunning: 'Running {{overrun}} over',
     doubleBooked: 'Double-booked with #{{clash}}',
+    unconfirmed: 'Online request: assign a driver to confirm',
+    untold: '{{untold}} doesn’t know yet',
     tripUnseen: 'Trip not seen',
     changeUnseen: 'Change not seen',
     cancellationUnseen: 'Cancellation not seen',

@@ -51,16 +51,12 @@ export default {
     status: 'status',
   },
   report: {
+    decline: 'Can’t take this trip',
     no_show: 'No-show',
     late: 'Running late',
     breakdown: 'Breakdown',
     mistake: 'Tapped by mistake',
-  },
-  answered: {
-    keep_waiting: 'Dispatch says: keep waiting',
-    cancel_no_show: 'Cancelled as a no-show',
-    step_back: 'Dispatch put the step back',
-    noted: 'Dispatch has seen your report',
+    other: 'Other',
   },
   format: {
     day: 'ddd, MMM D',

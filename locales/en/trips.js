@@ -34,7 +34,7 @@ export default {
   waited: 'Waited {{duration}}',
   directions: '{{label}}: {{address}}. Get directions',
   noMapApp: 'No map app could be opened.',
-  refused: 'Trip #{{number}}: {{reason}}. Not applied: {{attempts}}.',
+  refused: '{{trip}}: {{reason}}. Not applied: {{attempts}}.',
   attempt: '“{{what}}” at {{time}}',
   ask: {
     complete: {

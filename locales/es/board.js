@@ -18,7 +18,12 @@ export default {
   jumpToNow: 'Ir a la hora actual',
   previous: { day: 'Día anterior', week: 'Semana anterior' },
   next: { day: 'Día siguiente', week: 'Semana siguiente' },
-  filter: { label: 'Filtrar por estado', all: 'Todos', attention: 'Por atender' },
+  filter: {
+    label: 'Filtrar por estado',
+    all: 'Todos',
+    unseen: 'Sin ver',
+    attention: 'Por atender',
+  },
   byDriver: 'Filtrar por conductor',
   allDrivers: 'Todos los conductores',
   search: {
@@ -51,6 +56,8 @@ export default {
     notOnTheWay: 'No ha salido · {{timing}}',
     overrunning: 'Lleva {{overrun}} de más',
     doubleBooked: 'Se cruza con el #{{clash}}',
+    unconfirmed: 'Solicitud en línea: asigna un conductor para confirmarla',
+    untold: '{{untold}} aún no lo sabe',
     tripUnseen: 'Viaje sin ver',
     changeUnseen: 'Cambio sin ver',
     cancellationUnseen: 'Cancelación sin ver',

@@ -51,16 +51,12 @@ export default {
     status: 'estado',
   },
   report: {
+    decline: 'No puedo hacer este viaje',
     no_show: 'No se presentó',
     late: 'Con retraso',
     breakdown: 'Avería',
     mistake: 'Marcado por error',
-  },
-  answered: {
-    keep_waiting: 'La central dice: sigue esperando',
-    cancel_no_show: 'Cancelado: el pasajero no se presentó',
-    step_back: 'La central deshizo el último paso',
-    noted: 'La central vio tu aviso',
+    other: 'Otro',
   },
   format: {
     day: 'ddd D MMM',

@@ -34,7 +34,7 @@ export default {
   waited: 'Esperó {{duration}}',
   directions: '{{label}}: {{address}}. Cómo llegar',
   noMapApp: 'No se pudo abrir ninguna app de mapas.',
-  refused: 'Viaje #{{number}}: {{reason}}. Sin aplicar: {{attempts}}.',
+  refused: '{{trip}}: {{reason}}. Sin aplicar: {{attempts}}.',
   attempt: '«{{what}}» ({{time}})',
   ask: {
     complete: {

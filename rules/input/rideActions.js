@@ -25,16 +25,33 @@ export const statusInput = v.object({
   version: v.nullish(field.version, null),
 });
 
-export const seenInput = v.object({ version: field.version, at: v.nullish(field.instant) });
-
-export const reportInput = v.object({
-  id: v.nullish(field.id),
-  kind: field.choice(REPORT_KINDS),
-  note: field.optionalText(LIMITS.reportNote),
+export const seenInput = v.object({
+  version: field.version,
   at: v.nullish(field.instant),
+  lost: v.nullish(v.boolean()),
 });
 
-export const answerInput = v.object({ reportId: field.id, answer: field.choice(ANSWERS) });
+export const toldInput = v.object({ memberId: field.id, version: v.nullish(field.version) });
+
+export const reportInput = v.pipe(
+  v.object({
+    id: v.nullish(field.id),
+    kind: field.choice(REPORT_KINDS),
+    note: field.optionalText(LIMITS.reportNote),
+    minutes: v.nullish(field.wholeNumber(1, LIMITS.minutesLate)),
+    at: v.nullish(field.instant),
+  }),
+  v.forward(
+    v.check(({ kind, note }) => kind !== 'other' || note !== '', 'input.required'),
+    ['note'],
+  ),
+);
+
+export const answerInput = v.object({
+  reportId: field.id,
+  answer: field.choice(ANSWERS),
+  note: field.optionalText(LIMITS.reportNote),
+});
 
 export const rideListInput = v.object({
   date: v.optional(field.day),

@@ -108,9 +108,15 @@ export const RIDE_FIELDS = {
   changedVersion: { shownTo: [DRIVER] },
   seenAt: { blank: null, shownTo: [DRIVER] },
   unseenChanges: { blank: {}, shownTo: [DRIVER], personal: true },
+  changedBack: { blank: {}, shownTo: [DRIVER], personal: true },
+  toldBy: { blank: null, shownTo: [DRIVER] },
+  formerDrivers: { blank: [], personal: true },
+  untold: { blank: [] },
   editedWhileFinished: { personal: true },
   report: { blank: null, shownTo: [DRIVER], personal: true },
-  answer: { blank: null, shownTo: [DRIVER] },
+  reports: { blank: [], shownTo: [DRIVER], personal: true },
+  answer: { blank: null, shownTo: [DRIVER], personal: true },
+  answers: { blank: [], shownTo: [DRIVER], personal: true },
 
   id: { shownTo: [DRIVER] },
   companyId: { shownTo: [DRIVER] },
@@ -142,4 +148,9 @@ export const LOGGED_FIELDS = fieldsWhere(({ input, logged = input }) => logged);
 const BLANKS = columnOf('blank');
 
 /** A ride that was stored, or is being booked, without some of its fields. */
-export const withBlanks = (ride) => ({ ...BLANKS, ...ride });
+export function withBlanks(ride) {
+  const whole = { ...BLANKS, ...ride };
+  if (ride.report && !ride.reports) whole.reports = [ride.report];
+  if (ride.answer && !ride.answers) whole.answers = [ride.answer];
+  return whole;
+}

@@ -6,6 +6,7 @@ import { refuseField } from '../refusal.js';
 import { isFinished } from '../status.js';
 import { LOGGED_FIELDS, withBlanks } from './fields.js';
 import { hasLeftPickup } from './legs.js';
+import { withoutSpentAnswers, withReports } from './openReports.js';
 import { withUnseenChanges } from './seen.js';
 import { movedByOffice, restarted, revised, timedByOffice } from './steps.js';
 import { stopTimesFor } from './stops.js';
@@ -22,10 +23,10 @@ export function officeChange(before, after, entry, context) {
   const handedOver = after.driverId !== before.driverId;
   const statusEvent = changes.status || (handedOver && !isFinished(after));
   const settled = handedOver
-    ? { ...after, report: null, answer: null, lastDriverLocation: null }
+    ? { ...after, reports: [], answers: [], lastDriverLocation: null }
     : after;
   return {
-    ride: withUnseenChanges(before, revised(settled, context), changes, context),
+    ride: withUnseenChanges(before, revised(withReports(settled), context), changes, context),
     entry: { changes, ...(statusEvent && { status: after.status }), ...entry },
   };
 }
@@ -87,6 +88,6 @@ export function setStatus(ride, { status, at }, context) {
   const timed = at ? timedByOffice(moved, status, { at, now }) : moved;
   const refusal = at && refuseIfOutOfOrder(timed, status, 'at');
   if (refusal) return refusal;
-  const after = { ...timed, answer: null, report: status === 'cancelled' ? null : ride.report };
+  const after = withoutSpentAnswers(timed);
   return officeChange(ride, after, { kind: 'status_set', status, at: at ?? now }, context);
 }

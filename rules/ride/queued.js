@@ -19,7 +19,10 @@ export const QUEUED_KINDS = {
       asDriver: true,
     }),
   },
-  report: { rule: openReport, bodyOf: ({ id, kind, note, at }) => ({ id, kind, note, at }) },
+  report: {
+    rule: openReport,
+    bodyOf: ({ id, kind, note, minutes, at }) => ({ id, kind, note, minutes, at }),
+  },
   stops: {
     rule: tickStop,
     bodyOf: ({ id, at, index, text, reached }) => ({ id, at, index, text, reached }),
@@ -35,7 +38,7 @@ export const QUEUED_KINDS = {
       note,
     }),
   },
-  seen: { rule: markSeen, bodyOf: ({ version, at }) => ({ version, at }) },
+  seen: { rule: markSeen, bodyOf: ({ version, at, lost = false }) => ({ version, at, lost }) },
 };
 
 /** A later release, in another browser tab or before a rollback, may have stored other kinds. */

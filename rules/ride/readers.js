@@ -1,5 +1,5 @@
 // What each kind of reader may know of a ride, going by its table of fields.
-import { isOffice } from '../access.js';
+import { isOffice, mayReadRide } from '../access.js';
 import { CUSTOMER, DRIVER, fieldsWhere, OFFICE, RIDE_FIELDS, VISITOR } from './fields.js';
 
 const READABLE = Object.fromEntries(
@@ -18,6 +18,14 @@ export function rideFor(reader, ride) {
   for (const name of READABLE[reader]) cut[name] = ride[name];
   return cut;
 }
+
+/** What a member's device gets of some rides: their copies, and the removal of those they can't read. */
+export const copiesFor = (member, rides) => ({
+  reservations: rides
+    .filter((ride) => mayReadRide(member, ride))
+    .map((ride) => rideFor(readerOf(member), ride)),
+  removed: rides.filter((ride) => !mayReadRide(member, ride)).map(({ id, seq }) => ({ id, seq })),
+});
 
 /** Those of a log entry's changed fields that a reader is told of. */
 export const newsFor = (reader, changes = {}, ride) =>

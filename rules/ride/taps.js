@@ -1,6 +1,7 @@
 import { isDriverOf } from '../access.js';
 import { refuse } from '../refusal.js';
 import { isFinished, nextStep } from '../status.js';
+import { withStepKnown } from './seen.js';
 import { revised } from './steps.js';
 import { isInFuture } from './times.js';
 
@@ -35,17 +36,21 @@ export function applyTap(ride, { id, status, at, location }, context) {
   };
   if (status === nextStep(ride)) {
     return {
-      ride: revised({ ...timed, status, answer: null }, context),
+      ride: revised(withStepKnown({ ...timed, status }), context),
       entry: { kind: 'tapped', ...tap },
     };
   }
 
   const { [status]: setByOfficeAt, ...officeSteps } = ride.officeSteps;
   if (setByOfficeAt && at < setByOfficeAt) {
-    return { ride: { ...timed, officeSteps }, entry: { kind: 'tapped_earlier', ...tap } };
+    const known = status === ride.status ? withStepKnown(timed) : timed;
+    return { ride: { ...known, officeSteps }, entry: { kind: 'tapped_earlier', ...tap } };
   }
   if (setByOfficeAt && status === ride.status) {
-    return { ride, entry: { kind: 'tapped_after', id, at, location, attempt: { status } } };
+    return {
+      ride: withStepKnown(ride),
+      entry: { kind: 'tapped_after', id, at, location, attempt: { status } },
+    };
   }
   return refuseDriver(ride, 'wrong_step', tap);
 }

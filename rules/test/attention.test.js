@@ -8,13 +8,19 @@ import { anyRides, FACTS, holds, NOW, rideIn } from './boardRides.js';
 
 const changed = { seenAt: null, unseenChanges: { passengerCount: 2 } };
 const calledOff = { status: 'cancelled', seenAt: null, unseenChanges: { status: 'assigned' } };
+const putOff = { seenAt: null, unseenChanges: { pickupAt: rideIn(30).pickupAt } };
+const takenFrom = (minutes) => ({
+  untold: ['dana'],
+  formerDrivers: [{ id: 'dana', pickupAt: rideIn(minutes).pickupAt }],
+});
+const requested = { status: 'scheduled', bookedOnline: true, changedVersion: 1 };
 const report = { kind: 'mistake' };
 
 const CASES = [
   ['no driver, over two hours ahead', 121, { status: 'scheduled' }, []],
   ['no driver, two hours ahead', 120, { status: 'scheduled' }, ['noDriver']],
   ['no driver since yesterday', -1440, { status: 'scheduled' }, ['noDriver']],
-  ['a disabled driver, over two hours ahead', 121, { driverId: 'gone' }, []],
+  ['a disabled driver, over two hours ahead', 121, { driverId: 'gone' }, ['driverDisabled']],
   ['a disabled driver, two hours ahead', 120, { driverId: 'gone' }, ['driverDisabled']],
   ['assigned, before the lead time', 31, {}, []],
   ['assigned, at the lead time', 30, {}, ['notOnTheWay']],
@@ -31,7 +37,14 @@ const CASES = [
   ['an unseen change on the way', 60, { ...changed, status: 'on_the_way' }, ['changeUnseen']],
   ['an unseen change to a completed ride', -60, { ...changed, status: 'completed' }, []],
   ['an unseen cancellation, two hours ahead', 120, calledOff, ['cancellationUnseen']],
-  ['an unseen cancellation, over two hours ago', -121, calledOff, []],
+  ['an unseen cancellation, within a day of its end', -1499, calledOff, ['cancellationUnseen']],
+  ['an unseen cancellation, a day after its end', -1500, calledOff, []],
+  ['a pickup put off, unseen, when it was near', 600, putOff, ['changeUnseen']],
+  ['a former driver who doesn’t know', 100, takenFrom(100), ['untold']],
+  ['a former driver who still has time to learn', 600, takenFrom(600), []],
+  ['a former driver who expects it sooner', 600, takenFrom(100), ['untold']],
+  ['an online request for next week', 10_000, requested, ['unconfirmed']],
+  ['a request that has had a driver', 10_000, { ...requested, changedVersion: 3 }, []],
   ['a cancellation with nobody to tell', 10, { ...calledOff, driverId: null }, []],
   ['a seen cancellation', 10, { status: 'cancelled' }, []],
   ['a report on next week’s ride', 10_000, { report }, ['report']],

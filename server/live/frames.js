@@ -1,8 +1,9 @@
 import { createFormats } from '../../locales/formats.js';
 import { noticeText } from '../../locales/noticeText.js';
-import { isOffice, mayReadRide } from '../../rules/access.js';
+import { isOffice } from '../../rules/access.js';
 import { isNoticeFor, noticeIdOf, noticesFor, onlyTripOf } from '../../rules/notices.js';
-import { readerOf, rideFor } from '../../rules/ride/readers.js';
+import { lostTripsOf } from '../../rules/ride/formerDrivers.js';
+import { copiesFor } from '../../rules/ride/readers.js';
 import { cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
@@ -28,18 +29,26 @@ export function noticesOf(entry, ride, { member, company, head, locale }) {
 }
 
 /** What a device should fetch again because of an entry about the team or the company. */
-function refetchesOf({ kind, memberId, renamed }, member) {
+function refetchesOf({ kind, memberId, renamed, stoppedDriving }, member) {
   if (kind === 'company') return ['account'];
   if (kind !== 'team') return [];
   const isOwn = memberId === member.id;
   const isConcerned = isOwn || isOffice(member);
-  return [isOwn && 'account', isOffice(member) && 'team', renamed && isConcerned && 'rides'].filter(
-    Boolean,
-  );
+  return [
+    isOwn && 'account',
+    isOffice(member) && 'team',
+    (renamed || stoppedDriving) && isConcerned && 'rides',
+  ].filter(Boolean);
 }
 
 const concerns = (member, { driverBefore, driverAfter }) =>
   isOffice(member) || driverBefore === member.id || driverAfter === member.id;
+
+/** The feed names no passenger to a former driver. The office's copies say who has lost them. */
+const lossesOf = (member, rides) =>
+  isOffice(member)
+    ? undefined
+    : lostTripsOf([...rides], member.id).map(({ passengerName, ...trip }) => trip);
 
 /** A page of the log, past `after`, cut to what the reader may see. */
 export function frameOf(page, after, reader) {
@@ -60,15 +69,12 @@ export function frameOf(page, after, reader) {
     }
   }
 
-  const rides = [...named];
   return {
     type: 'reservation-changed',
     cursor: cursorFor(member, { epoch: head.epoch, seq: page.seq }),
     more: page.more,
-    reservations: rides
-      .filter((ride) => mayReadRide(member, ride))
-      .map((ride) => rideFor(readerOf(member), ride)),
-    removed: rides.filter((ride) => !mayReadRide(member, ride)).map(({ id, seq }) => ({ id, seq })),
+    ...copiesFor(member, [...named]),
+    lostTrips: lossesOf(member, named),
     notices,
     refetch: refetch.size > 0 ? [...refetch] : undefined,
   };

@@ -1,6 +1,7 @@
 import { noteRideNumber } from '../rows/numbers.js';
 import { rideRows } from '../rows/rides.js';
 import { madeBy } from './entries.js';
+import { indexPending } from './pendingRides.js';
 
 /**
  * The one way that a ride is stored: the result of a rule in `rules/ride/`, written with its log
@@ -23,5 +24,6 @@ export async function recordChange({ db, append, rides }, by, before, result, wo
   rideRows.put(db, words ? { ride, words } : { ride });
   if (!before) noteRideNumber(db, ride);
   rides.set(id, ride);
+  await indexPending(db, before, ride);
   return { refusal: result.refusal, ride };
 }

@@ -8,7 +8,7 @@ import { decideLateRecord } from '../../rules/ride/lateDecision.js';
 import { keepIfLate } from '../../rules/ride/lateRecords.js';
 import { setStatus } from '../../rules/ride/office.js';
 import { answerReport, openReport } from '../../rules/ride/reports.js';
-import { markSeen } from '../../rules/ride/seen.js';
+import { markSeen, markTold } from '../../rules/ride/seen.js';
 import { tickStop } from '../../rules/ride/stops.js';
 import { applyTap, trustedTime } from '../../rules/ride/taps.js';
 import { rankOf } from '../../rules/status.js';
@@ -64,9 +64,17 @@ function changeStatus(ride, input, context) {
 const addInCurrency = (ride, cost, context) =>
   addCost(ride, { ...cost, currency: cost.currency ?? context.company.currency }, context);
 
+const see = actionFrom(fromDevice(markSeen));
+
+/** Anyone who has had the ride may repeat a "seen", which then changes nothing. */
+export async function seenAction(...input) {
+  const { ride, refusal } = await see(...input);
+  return ride ? { ride } : { refusal };
+}
+
 export const statusAction = onlyOnce(actionFrom(changeStatus));
 export const reportAction = onlyOnce(actionFrom(fromDevice(openReport)));
-export const seenAction = actionFrom(fromDevice(markSeen));
+export const toldAction = actionFrom(markTold);
 export const answerAction = actionFrom(answerReport);
 export const timesAction = actionFrom(unlessStale(correctTimes));
 export const lateTapsAction = actionFrom(unlessStale(decideLateRecord));

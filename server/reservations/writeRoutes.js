@@ -6,6 +6,7 @@ import {
   reportInput,
   seenInput,
   statusInput,
+  toldInput,
 } from '../../rules/input/rideActions.js';
 import {
   costChangeInput,
@@ -29,6 +30,7 @@ import {
   statusAction,
   stopAction,
   timesAction,
+  toldAction,
 } from './actions.js';
 import { createRide, updateRide } from './forms.js';
 import { expectAction } from './outcomes.js';
@@ -37,6 +39,7 @@ import { bookSeries, cancelFollowing, editFollowing } from './series.js';
 const ACTION_ROUTES = [
   { path: 'status', access: 'changeStatus', schema: statusInput, action: statusAction },
   { path: 'seen', access: 'drive', schema: seenInput, action: seenAction },
+  { path: 'told', access: 'manageRides', schema: toldInput, action: toldAction },
   { path: 'report', access: 'drive', schema: reportInput, action: reportAction },
   { path: 'answer', access: 'manageRides', schema: answerInput, action: answerAction },
   { path: 'stops', access: 'drive', schema: stopInput, action: stopAction },

@@ -49,7 +49,8 @@ export async function changeMember(transaction, caller, id, { passwordHash, ...c
   if (stepsDown) await dropLinksMadeBy(db, before);
   if (passwordHash) await setPassword(transaction, id, passwordHash, caller.signInId);
   const renamed = member.displayName !== before.displayName;
-  await append({ kind: 'team', memberId: id, renamed, ...madeBy(caller.member) });
+  const stoppedDriving = may(before, 'drive') && !may(member, 'drive');
+  await append({ kind: 'team', memberId: id, renamed, stoppedDriving, ...madeBy(caller.member) });
   return { member };
 }
 

@@ -43,7 +43,8 @@ for (const [route, { outcomes }] of Object.entries(ROUTES)) {
       assert.doesNotMatch(JSON.stringify(body), /argon2|passwordHash|tokenHash/);
       // A caller may get back what they sent.
       if (!READERS_OF_THE_RIDE.includes(who) && !RIDE_DETAILS.test(JSON.stringify(request))) {
-        assert.doesNotMatch(JSON.stringify(body), RIDE_DETAILS, `${who} learned of the ride`);
+        const learned = who === 'formerDriver' ? { ...body, lostTrips: undefined } : body;
+        assert.doesNotMatch(JSON.stringify(learned), RIDE_DETAILS, `${who} learned of the ride`);
       }
     }
     assert.deepEqual(found, outcomes);

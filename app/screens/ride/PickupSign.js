@@ -20,7 +20,7 @@ export default function PickupSign({ route: { params }, navigation }) {
   // Nothing may cover the sign, so it gives way when there is no longer anyone to wait for.
   const isCalledOff = isFocused && wasOn && !isOn;
   useEffect(() => {
-    if (isCalledOff) navigation.popTo('TripDetail', { id: params.id });
+    if (isCalledOff) navigation.popTo('TripDetail', { id: params.id, unasked: true });
   }, [isCalledOff, navigation, params.id]);
 
   return (

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { reportName } from '../../../locales/reportText';
 import { flagsOf } from '../../../rules/attention';
 import { spanOf } from '../../../rules/overlap';
+import { untoldOf } from '../../../rules/ride/formerDrivers';
 import { MINUTE } from '../../../rules/time';
 import { useNow } from '../../services/clock.service';
 import { useFormats } from '../../services/language';
 
 /** Why a ride needs attention, in words. `clash` is the number of a ride that it overlaps. */
-export default function useWarnings(ride, facts, clash) {
+export default function useWarnings(ride, facts, clash, leftOut = []) {
   const { t } = useTranslation();
   const { duration } = useFormats();
   const now = useNow();
-  const flags = flagsOf(ride, { ...facts, now }, Boolean(clash));
+  const flags = flagsOf(ride, { ...facts, now }, Boolean(clash)).filter(
+    (flag) => !leftOut.includes(flag),
+  );
   if (flags.length === 0) return [];
 
   const { start, end } = spanOf(ride);
@@ -20,7 +24,8 @@ export default function useWarnings(ride, facts, clash) {
     clash,
     timing: t(`board.timing.${timing}`, { duration: duration(Math.abs(minutesAhead)) }),
     overrun: now > end && duration(Math.floor((now - end) / MINUTE)),
-    report: ride.report && t(`ride.report.${ride.report.kind}`),
+    report: ride.reports.map((report) => reportName(report, t, { duration })).join(', '),
+    untold: untoldOf(ride)[0]?.name,
   };
   return flags.map((flag) => t(`board.flag.${flag}`, values));
 }

@@ -11,7 +11,7 @@ const freshProgress = () => ({ isLoading: false, isDone: false, next: null, ids:
 
 /**
  * Loads the ride queries that someone is watching; the feed keeps them current from then on.
- * A query is `{id}` or the parameters of GET /reservations. With a `limit` it loads one page at a
+ * A query is `{id}`, `{url}` or the parameters of GET /reservations. With a `limit` it loads one page at a
  * time, and otherwise whole.
  */
 export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
@@ -23,6 +23,7 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
   let generation = 0;
 
   async function fetchPage(query, after) {
+    if (query.url) return request({ url: query.url });
     if (query.id)
       return {
         reservations: [await request({ url: `/reservations/${encodeURIComponent(query.id)}` })],
@@ -34,8 +35,9 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
     });
   }
 
-  function receive({ key, query, progress }, { reservations, next }) {
-    onRides({ reservations });
+  function receive({ key, query, progress }, { next, ...copies }) {
+    const { reservations } = copies;
+    onRides(copies);
     progress.next = next;
     progress.isDone = !next || Boolean(query.limit);
     if (query.limit)

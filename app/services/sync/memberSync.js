@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { isOffice } from '../../../rules/access.js';
-import { addDays, dayOf, SECOND, startOfDay } from '../../../rules/time.js';
+import { lostTripsOf } from '../../../rules/ride/formerDrivers.js';
+import { dayOf, SECOND } from '../../../rules/time.js';
 import { api } from '../../store/api.js';
 import { connectionChanged, selectIsOffline } from '../../store/connection.js';
 import { queueChanged } from '../../store/queue.js';
@@ -47,8 +48,7 @@ export function createMemberSync({
     clock,
     onRides: receive,
     onReloaded() {
-      const since = startOfDay(addDays(today(), -1), select(selectCompany).timezone);
-      dispatch(doubtedRidesDropped({ memberId, since }));
+      dispatch(doubtedRidesDropped());
       cache.saveAll();
     },
   });
@@ -89,13 +89,15 @@ export function createMemberSync({
   };
 
   /** Resolves once the member's own trips are cached, so that a sent tap can leave the queue. */
-  async function receive({ reservations = [], removed = [] }) {
+  async function receive({ reservations = [], removed = [], lostTrips }) {
     if (isStopped || reservations.length + removed.length === 0) return;
     const held = select(selectServerRides);
     const hasOwn = [...reservations, ...removed].some(
       ({ id, driverId }) => driverId === memberId || held.get(id)?.driverId === memberId,
     );
-    dispatch(ridesReceived({ reservations, removed }));
+    // A whole ride says who has lost it, and a bare removal doesn't.
+    if (removed.length === 0) lostTrips = lostTripsOf(reservations, memberId);
+    dispatch(ridesReceived({ reservations, removed, lostTrips }));
     if (isOffice(select(selectMember))) cache.saveOthersSoon();
     if (hasOwn) await cache.saveOwn();
   }
@@ -104,10 +106,9 @@ export function createMemberSync({
     const askedIn = lists.generation();
     const ride = await request(config);
     const isCurrent = askedIn === lists.generation();
+    const removal = { removed: [ride], lostTrips: config.data?.lost ? [] : undefined };
     if (isCurrent)
-      await receive(
-        ride.removed ? { removed: [ride] } : { reservations: ride.reservations ?? [ride] },
-      );
+      await receive(ride.removed ? removal : { reservations: ride.reservations ?? [ride] });
     return { ride, isCurrent };
   }
 

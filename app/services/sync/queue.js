@@ -115,12 +115,14 @@ export function createQueue({
       await add('status', ride, { newStatus, location: null, isLocating: true }, id);
       addLocation(id);
     },
-    report: (ride, { kind, note }) => add('report', ride, { kind, note }),
+    report: (ride, { kind, note, minutes }) =>
+      add('report', ride, { kind, note, ...(minutes && { minutes }) }),
     tickStop: (ride, index, reached = true) =>
       add('stops', ride, { index, text: ride.stops[index].text, reached }),
     addCost: (ride, { kind, amount, currency, note }) =>
       add('costs', ride, { kind, amount, currency, note }),
-    markSeen: (ride) => add('seen', ride, { version: ride.version }),
+    markSeen: (trip) =>
+      add('seen', trip, { version: trip.version, ...(trip.isLost && { lost: true }) }),
     dismissRefusal: refused.remove,
 
     /** Resolves once what is stored is shown, and tries to send it now. */

@@ -86,7 +86,7 @@ export function createRideCache({ memberId, records, clock, store }) {
   const stopWatchingLosses = store.subscribe(() => {
     if (losses === selectLostTrips(store.getState())) return;
     losses = selectLostTrips(store.getState());
-    save('lost', () => Array.from(losses, ([id, number]) => ({ id, number })));
+    save('lost', () => [...losses.values()]);
   });
 
   return {
@@ -96,7 +96,7 @@ export function createRideCache({ memberId, records, clock, store }) {
       const reader = readerOf(selectMember(store.getState()));
       const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
       const reservations = [...own, ...others].map((ride) => rideFor(reader, withBlanks(ride)));
-      return { reservations, losses: lost };
+      return { reservations, losses: lost.filter(({ pickupAt }) => pickupAt) };
     },
     saveOwn: () => save('own'),
 

@@ -19,6 +19,7 @@ export const boardQueries = (today) => [
 
 /** The queries that stay loaded, and so cached, whatever is on the screen. */
 export const standingQueries = (member, today) => [
+  { url: '/pending-rides' },
   ...(canDrive(member) ? tripQueries(member.id, today) : []),
   ...(isOffice(member) ? boardQueries(today) : []),
 ];

@@ -74,7 +74,7 @@ export default {
     })),
   },
   'POST /reservations/:id/seen': {
-    outcomes: forItsDriver,
+    outcomes: { ...forItsDriver, formerDriver: 200 },
     sample: onNewRide(({ version }) => ({ version, at: inHours(0) })),
   },
   'POST /reservations/:id/report': { outcomes: forItsDriver, sample: onNewRide(report) },
@@ -102,6 +102,14 @@ export default {
     sample: onNewCost({ kind: 'parking', amount: 1200, note: 'Garage' }),
   },
   'DELETE /reservations/:id/costs/:costId': { outcomes: forItsOffice, sample: onNewCost() },
+  'POST /reservations/:id/told': {
+    outcomes: forItsOffice,
+    sample: onNewRide(({ driverId, version }) => ({ memberId: driverId, version })),
+  },
+  'GET /lost-trips': {
+    outcomes: { ...forMembers('forbidden'), driver: 200, formerDriver: 200, otherDriver: 200 },
+  },
+  'GET /pending-rides': { outcomes: forMembers(200) },
   'POST /reservations/:id/answer': {
     outcomes: forItsOffice,
     sample: onNewRide(async ({ id }, { driver }) => ({

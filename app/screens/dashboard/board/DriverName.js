@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { isUnseen } from '../../../../rules/attention';
+import { uninformedOf } from '../../../../rules/attention';
 import { isFinished } from '../../../../rules/status';
+import { useNow } from '../../../services/clock.service';
 import IconLine from './IconLine';
 
-/** Who has the ride and, for as long as it matters, whether they have seen its latest change. */
+/** Who has the ride and, for as long as it matters, whether all its drivers know how it stands. */
 export default function DriverName({ ride }) {
   const { t } = useTranslation();
   const name = { text: ride.driverName ?? t('ride.unassigned'), tone: 'text' };
-  if (isUnseen(ride))
+  if (uninformedOf(ride, useNow()).length > 0)
     return (
       <IconLine {...name} icon="eye-off-outline" iconTone="amber" meaning={t('board.unseen')} />
     );

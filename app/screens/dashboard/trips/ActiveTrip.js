@@ -19,7 +19,7 @@ import { useToday } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
 import FlightLink from '../../ride/detail/FlightLink';
 import Notes from '../../ride/detail/Notes';
-import OpenReport from '../../ride/detail/OpenReport';
+import OpenReports from '../../ride/detail/OpenReports';
 import TripButtons from './TripButtons';
 import TripHeadline from './TripHeadline';
 import Vehicle from './Vehicle';
@@ -50,9 +50,9 @@ export default function ActiveTrip({ ride }) {
         <Vehicle ride={ride} />
         <WaitClock ride={ride} />
         <HourlyClock ride={ride} />
-        <OfficeNews ride={ride} />
-        {ride.report && <OpenReport ride={ride} />}
       </Touch>
+      <OfficeNews ride={ride} />
+      <OpenReports ride={ride} />
       <FlightLink ride={ride} />
       <DriverRoute ride={ride} isBrief />
       <Notes text={ride.passengerNotes} isBrief />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { awaitsDriver } from '../../../../rules/ride/seen';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touch from '../../../components/Touch';
@@ -12,7 +13,7 @@ export default function PeriodTabs({ period, onChange }) {
   const { t } = useTranslation();
   const { trips, periods } = useOwnTrips();
   // Otherwise a new or changed trip for another day would arrive out of sight.
-  const hasUpcomingNews = trips.some((trip) => !trip.seenAt && periods.upcoming(trip));
+  const hasUpcomingNews = trips.some((trip) => awaitsDriver(trip) && periods.upcoming(trip));
 
   return (
     <View role="tablist" style={styles.pill}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { inPlace, line } from '../../../../locales/formats';
+import { isNewTrip } from '../../../../rules/ride/seen';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import StatusBadge from '../../../components/StatusBadge';
@@ -9,8 +10,7 @@ import { useFormats } from '../../../services/language';
 export default function TripHeadline({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isNew =
-    ride.status === 'assigned' && !ride.seenAt && Object.keys(ride.unseenChanges).length === 0;
+  const isNew = ride.status === 'assigned' && isNewTrip(ride);
   return (
     <>
       <Row spread>

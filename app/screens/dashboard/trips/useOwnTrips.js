@@ -1,18 +1,9 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-import { byPickup, periodsAt } from '../../../../rules/trips';
+import { periodsAt } from '../../../../rules/trips';
 import { useCompany } from '../../../services/account.service';
 import { useNow } from '../../../services/clock.service';
-import { selectMember } from '../../../store/session';
-import { selectRides } from '../../../store/shownRides';
-
-const selectOwnTrips = createSelector(
-  [selectRides, selectMember],
-  (rides, member) =>
-    [...rides.values()].filter(({ driverId }) => driverId === member.id).sort(byPickup),
-  { memoize: lruMemoize },
-);
+import { selectOwnTrips } from '../../../store/driverNews';
 
 /** The member's own trips in pickup order, and the tests that sort them into tabs right now. */
 export default function useOwnTrips() {

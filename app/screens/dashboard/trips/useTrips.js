@@ -37,7 +37,9 @@ export default function useTrips(period) {
 
   const shown = useMemo(() => {
     const active = period === 'today' ? activeTripOf(trips, periods) : undefined;
-    const listed = trips.filter((trip) => trip !== active && periods[period](trip));
+    const belongs = (trip) =>
+      periods[period](trip) || (period === 'today' && periods.doneToday(trip));
+    const listed = trips.filter((trip) => trip !== active && belongs(trip));
     return { active, rows: ROWS[period](listed, timezone) };
   }, [trips, periods, period, timezone]);
 

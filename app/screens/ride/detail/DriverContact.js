@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isUnseen } from '../../../../rules/ride/seen';
 import { MINUTE, SECOND } from '../../../../rules/time';
 import AlertReach from '../../../components/AlertReach';
 import AppText from '../../../components/AppText';
@@ -22,17 +23,32 @@ function useLastContact(driver) {
   return t('detail.contact.at', { time: formats.timeBeside(driver.lastContactAt, now) });
 }
 
-/** For the office: who is driving, whether they have seen the latest change, and if they can be reached. */
-export default function DriverContact({ ride: { driverId, driverName, seenAt, status } }) {
+function Seen({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const now = useNow();
+  const { seenAt, toldBy: name } = ride;
+  const [icon, tone] = isUnseen(ride) ? ['eye-off-outline', 'amber'] : ['check-all', 'muted'];
+  if (!seenAt && ride.status === 'completed') return null;
+  return (
+    <AppText variant="small" tone={tone}>
+      <Icon name={icon} tone={tone} size={15} />{' '}
+      {seenAt
+        ? t(name ? 'seen.toldAt' : 'seen.seenAt', { name, time: formats.timeBeside(seenAt, now) })
+        : t(isUnseen(ride) ? 'seen.unseen' : 'seen.knows')}
+    </AppText>
+  );
+}
+
+/** For the office: who is driving, whether they have seen the latest change, and if they can be reached. */
+export default function DriverContact({ ride }) {
+  const { t } = useTranslation();
+  const { driverId, driverName, status } = ride;
   const { currentData: driver } = useMemberQuery(driverId, { ...KEPT_FRESH, skip: !driverId });
   const lastContact = useLastContact(driver);
 
   if (!driverId)
     return <Person label={t('common.driver')} name={t('ride.unassigned')} tone="amber" />;
-  const tone = seenAt ? 'muted' : 'amber';
   return (
     <Person
       label={t('common.driver')}
@@ -40,14 +56,7 @@ export default function DriverContact({ ride: { driverId, driverName, seenAt, st
       details={[lastContact]}
       phone={driver?.phone}
     >
-      {(seenAt || status !== 'completed') && (
-        <AppText variant="small" tone={tone}>
-          <Icon name={seenAt ? 'check-all' : 'eye-off-outline'} tone={tone} size={15} />{' '}
-          {seenAt
-            ? t('detail.seenAt', { time: formats.timeBeside(seenAt, now) })
-            : t('detail.unseen')}
-        </AppText>
-      )}
+      <Seen ride={ride} />
       {status !== 'completed' && <AlertReach memberId={driverId} />}
     </Person>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fromTo, line } from '../../../../locales/formats';
+import { answerName } from '../../../../locales/reportText';
 import { MINUTE } from '../../../../rules/time';
 import AppText from '../../../components/AppText';
 import ChangedField from '../../../components/ChangedField';
@@ -25,7 +26,10 @@ const HEADLINES = {
   reported: asSent,
   stop_ticked: asSent,
   booked: ({ online }, t) => t(online ? 'common.bookedOnline' : 'detail.history.booked'),
-  answered: ({ answer }, t) => t('detail.history.answered', { what: t(`detail.answer.${answer}`) }),
+  answered: ({ answer, reportKind, note }, t) =>
+    line(t('detail.history.answered', { what: answerName(answer, reportKind, t) }), note),
+  told: ({ told }, t) => t('seen.history.told', { name: told.name }),
+  loss_seen: (_, t) => t('seen.history.loss_seen'),
   status_set: around('detail'),
   tapped_earlier: around('detail'),
   tapped_after: around('times'),

@@ -13,15 +13,18 @@ import DriverActions from './DriverActions';
 import DriverContact from './DriverContact';
 import DriverNews from './DriverNews';
 import History from './History';
+import NotSeen from './NotSeen';
 import OfficeActions from './OfficeActions';
 import OfficeRoute from './OfficeRoute';
-import OpenReport from './OpenReport';
+import OpenReports from './OpenReports';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
+import PinnedNews from './PinnedNews';
 import Rebook from './Rebook';
 import Timeline from './Timeline';
 import LateRecord from './times/LateRecord';
 import TripMap from './TripMap';
+import useSeenOnOpening from './useSeenOnOpening';
 import Warnings from './Warnings';
 
 /** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
@@ -29,17 +32,20 @@ export default function TripSheet({ ride, flush }) {
   const member = useMember();
   const forDriver = useMay('drive') && isDriverOf(member, ride);
   const forOffice = useMay('manageRides');
+  const opened = useSeenOnOpening(ride, forDriver);
   return (
     <View style={[styles.sheet, !flush && styles.rounded]}>
+      {forDriver && !opened && <PinnedNews ride={ride} />}
       <Scroll contentStyle={!flush && styles.content}>
         <PickupTime ride={ride} />
-        {forDriver && <DriverNews ride={ride} />}
-        {ride.report && <OpenReport ride={ride} canAnswer={forOffice} />}
+        {forDriver && <DriverNews ride={ride} opened={opened} />}
+        <OpenReports ride={ride} canAnswer={forOffice} />
         {forOffice &&
           lateRecordsOf(ride).map((record) => (
             <LateRecord key={record.memberId} ride={ride} record={record} />
           ))}
         {forOffice && <Warnings ride={ride} />}
+        {forOffice && <NotSeen ride={ride} />}
         {forDriver && !(forOffice && isFinished(ride)) ? (
           <DriverRoute ride={ride} />
         ) : (

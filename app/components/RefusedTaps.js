@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space } from '../constants/theme';
+import { useFormats } from '../services/language';
+import { useQueue } from '../services/rides.service';
+import AppText from './AppText';
+import Callout from './Callout';
+import Fill from './Fill';
+import IconButton from './IconButton';
+import useTripName from './useTripName';
+import useUpdatesText from './useUpdatesText';
+
+/** A trip that was cancelled while it was driven offline is one piece of news, not four. */
+function byTripAndReason(refused) {
+  const groups = {};
+  for (const item of refused) (groups[`${item.reservationId} ${item.message}`] ??= []).push(item);
+  return Object.values(groups);
+}
+
+function Refusal({ items }) {
+  const { t } = useTranslation();
+  const queue = useQueue();
+  const [{ reservationId: id, number, message: reason }] = items;
+  const trip = useTripName({ id, number });
+  const attempts = useUpdatesText(items, useFormats());
+  const dismiss = () => items.forEach((item) => queue.dismissRefusal(item.id));
+  return (
+    <Callout urgent role="alert" style={styles.alert}>
+      <Fill>
+        <AppText variant="small">{t('trips.refused', { trip, reason, attempts })}</AppText>
+      </Fill>
+      <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
+    </Callout>
+  );
+}
+
+/** What the server refused of a driver's queue. Each stays until dismissed. */
+export default function RefusedTaps({ refused }) {
+  return byTripAndReason(refused).map((items) => <Refusal key={items[0].id} items={items} />);
+}
+
+const styles = StyleSheet.create({
+  alert: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.tight,
+    paddingRight: 0,
+  },
+});

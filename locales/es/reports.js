@@ -1,0 +1,30 @@
+export default {
+  title: 'Avisar a la oficina',
+  kind: 'Elige qué pasó',
+  note: 'Nota (opcional)',
+  what: '¿Qué pasó?',
+  send: 'Enviar aviso',
+  lateBy: '¿Cuánto retraso? Se envía con un toque.',
+  awaitingAnswer: 'La respuesta de la oficina aparecerá aquí.',
+  awaitingAnswer_decline:
+    'El viaje sigue siendo tuyo hasta que la oficina se lo dé a otra persona.',
+  addLine: 'Añadir un mensaje',
+  line: 'Mensaje para el conductor',
+  lineHint: 'Se envía con la respuesta que elijas.',
+  tooMany: 'Este viaje tiene demasiados avisos sin responder. Llama a la oficina',
+  answer: {
+    keep_waiting: 'Seguir esperando',
+    cancel_no_show: 'Cancelar por ausencia',
+    reassign: 'Dar a otro conductor',
+    step_back: 'Deshacer el paso',
+    noted: 'Recibido',
+    noted_decline: 'Mantener a este conductor',
+  },
+  answered: {
+    keep_waiting: 'La central dice: sigue esperando',
+    cancel_no_show: 'Cancelado: el pasajero no se presentó',
+    step_back: 'La central deshizo el último paso',
+    noted: 'La central vio tu aviso',
+    noted_decline: 'La central dice: el viaje sigue siendo tuyo',
+  },
+};
