@@ -22,6 +22,7 @@ import webApp from './http/webApp.js';
 import invoicePageRoutes from './invoices/pageRoutes.js';
 import invoiceRoutes from './invoices/routes.js';
 import liveRoutes from './live/routes.js';
+import healthRoutes from './log/healthRoutes.js';
 import { createLog } from './log/writer.js';
 import { createMail } from './mail.js';
 import placeRoutes from './places/routes.js';
@@ -41,6 +42,7 @@ import teamRoutes from './team/routes.js';
 
 const SUBJECTS = [
   statusRoutes,
+  healthRoutes,
   authRoutes,
   passwordRoutes,
   companyRoutes,

@@ -14,6 +14,11 @@ function portNumber(text) {
   return Number(text);
 }
 
+function serialNumber(text) {
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Use a number like 1042.');
+  return Number(text);
+}
+
 function webAddress(text) {
   if (!/^https?:/i.test(text) || !URL.canParse(text))
     throw new InvalidArgumentError('Use an address like https://dispatch.example.com.');
@@ -57,11 +62,11 @@ command(
   backUpTo,
 ).argument('<file>');
 
-command(
-  'restore',
-  'replace the database with a backup, while the server is stopped',
-  restoreFrom,
-).argument('<file>');
+command('restore', 'replace the database with a backup, while the server is stopped', restoreFrom)
+  .argument('<file>')
+  .option('--next-ride <number>', 'the lowest ride number that is still unused', serialNumber)
+  .option('--next-invoice <number>', 'the lowest invoice number that is still unused', serialNumber)
+  .option('--company <name>', 'whose numbers those are, if the backup holds several companies');
 
 try {
   await program.parseAsync();

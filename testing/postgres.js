@@ -38,7 +38,7 @@ async function clusterOwner() {
 }
 
 /** A throwaway PostgreSQL cluster on loopback. `crash()` stops it with no checkpoint. */
-export async function startPostgres() {
+export async function startPostgres({ fsync = 'off' } = {}) {
   const owner = await clusterOwner();
   const folder = await mkdtemp(join(tmpdir(), 'limo-dispatch-postgres-'));
   const password = randomUUID();
@@ -55,7 +55,7 @@ export async function startPostgres() {
 
   const port = await freePort();
   // Without fsync a commit still outlives PostgreSQL, though not the machine.
-  const options = `-h 127.0.0.1 -p ${port} -k "" -c fsync=off -c max_connections=300`;
+  const options = `-h 127.0.0.1 -p ${port} -k "" -c fsync=${fsync} -c max_connections=300`;
   const start = () => program('pg_ctl', 'start', '--log=log', `--options=${options}`);
   const crash = () => program('pg_ctl', 'stop', '--mode=immediate');
   await start();

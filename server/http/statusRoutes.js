@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { PUBLIC } from '../../rules/access.js';
 import { reachOf } from '../../rules/reach.js';
 import { needs } from './guard.js';
@@ -8,12 +7,7 @@ const isFromThisComputer = ({ ip, hostname, headers }) =>
   reachOf({ hostname }) === 'never' &&
   !headers['x-forwarded-for'];
 
-export default async function statusRoutes(app, { db, settings, mail }) {
-  app.get('/health', needs(PUBLIC), async () => {
-    await sql`select 1`.execute(db);
-    return { status: 'ready' };
-  });
-
+export default async function statusRoutes(app, { settings, mail }) {
   // What this server has been set up for, so that screens can say so instead of pretending.
   app.get('/features', needs(PUBLIC), async (request) => ({
     publicUrl: settings.PUBLIC_URL || null,

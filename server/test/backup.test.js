@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { scratchDatabase } from '../../testing/database.js';
-import { caller, setUpFirm } from '../../testing/firm.js';
+import { caller, rideForm, setUpFirm } from '../../testing/firm.js';
 import { outboxIdle } from '../../testing/outbox.js';
 import { freePort } from '../../testing/postgres.js';
 import { startServer } from '../../testing/server.js';
@@ -38,7 +38,13 @@ async function busyFirm() {
   const { cursor } = await cast.driver.get('/changes');
   await outboxIdle(server);
   await server.stop();
-  return { ride, cursor, driver: cast.driver };
+  return {
+    ride,
+    cursor,
+    driver: cast.driver,
+    operator: cast.operator,
+    company: cast.operator.company,
+  };
 }
 const firm = await busyFirm();
 const BACKUP = inFolder('firm.backup');
@@ -112,6 +118,31 @@ test('a backup made while rides pour in is of one moment', async (t) => {
   assert.deepEqual(valuesOf('log', 'reservationId'), valuesOf('reservations', 'id'));
   assert.deepEqual(valuesOf('companies', 'seq'), new Set([contents.log.length]));
   assert.equal(valuesOf('reservations', 'id').has(tooLate.id), false);
+});
+
+test('numbers issued after a backup are never issued again once it is restored', async (t) => {
+  const place = await restored(t);
+  const { operator, company } = firm;
+  async function issueNumbers() {
+    const server = await place.serve();
+    const office = caller(server.url, operator.accessToken);
+    const ride = await office.post('/reservations', rideForm());
+    const [{ id: customerId }] = (await office.get('/customers')).customers;
+    const lines = [{ description: 'Transfer', amount: 9500 }];
+    const invoice = await office.post('/invoices', { customerId, lines }).finally(server.stop);
+    return [ride.number, invoice.number];
+  }
+  const restoreWith = (...options) => runCommand(place, ['restore', BACKUP, ...options]);
+  const [ride, invoice] = await issueNumbers();
+  await restore(place, BACKUP);
+  assert.doesNotMatch((await restoreWith()).stdout, /unknown/);
+  assert.deepEqual(await issueNumbers(), [ride + 1, invoice + 1]);
+
+  await replaceDatabase(place, migrate);
+  assert.match((await restoreWith()).stdout, new RegExp(`unknown.* ride ${ride - 1} and invoice`));
+  await assert.rejects(restore(place, BACKUP, { nextRide: 7000 }), /--company/);
+  await restoreWith('--next-ride', '7000', '--next-invoice', '5000', '--company', company.id);
+  assert.deepEqual(await issueNumbers(), [7000, 5000]);
 });
 
 test('restore refuses to run under a server, but not after one was killed', async (t) => {

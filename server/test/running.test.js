@@ -64,7 +64,7 @@ test('a refused mail password is logged in words, without the password or the re
   const mailbox = await startMailbox();
   t.after(mailbox.stop);
   const { href } = Object.assign(new URL(mailbox.url), { password: 'hunter2' });
-  const server = await loggedServer(t, { environment: { SMTP_URL: href } });
+  const server = await loggedServer(t, { environment: { SMTP_URL: href, LOG_LEVEL: 'warn' } });
   const { operator } = await server.addFirm();
   await server.visitor.post('/auth/forgot', { email: operator.email });
   await eventually(() => server.errors().length > 0);
@@ -97,8 +97,10 @@ test(
         .map(({ err }) => err),
       [{ type: 'SqliteError', code: 'SQLITE_FULL', reason: 'The disk is full.' }],
     );
+    assert.equal((await server.visitor.call('GET', '/health')).status, 503);
 
     await limitPages(1_000_000);
+    await server.visitor.get('/health');
     await operator.book();
   },
 );
@@ -111,6 +113,7 @@ test(
     const { operator } = await server.addFirm();
     const ride = await operator.book();
     await sql`pragma query_only = on`.execute(server.db);
+    assert.equal((await server.visitor.call('GET', '/health')).status, 503);
 
     const { accessToken } = await server.visitor.post('/auth/refresh', {
       refreshToken: operator.refreshToken,
