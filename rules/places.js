@@ -13,7 +13,12 @@ export const splitOffTerminal = (text) => ({
     .replace(/\b[a-z]/g, (letter) => letter.toUpperCase()),
 });
 
-export const isAirport = ({ text }) => /\([A-Z0-9]{3,4}\)$/.test(text);
+const AIRPORT_CODE = /\(([A-Z0-9]{3,4})\)$/;
+
+export const isAirport = ({ text }) => AIRPORT_CODE.test(text);
+
+/** An airport's code, or else an address without its town. */
+export const shortPlaceOf = ({ text }) => AIRPORT_CODE.exec(text)?.[1] ?? text.split(',')[0];
 
 export const hasPosition = (place) => Boolean(place) && place.lat !== null;
 

@@ -73,9 +73,13 @@ export default {
     earlier: 'Earlier date',
     later: 'Later date',
     now: 'Go to the present',
+    layout: 'List or schedule',
     search: 'Search',
     book: 'Book a ride',
     assign: 'Pick the ride’s driver',
+    tick: 'Select the ride, in the list',
+    move: 'Move the ride, on the schedule',
+    undo: 'Undo the move',
     close: 'Close the ride',
   },
   picker: {

@@ -75,9 +75,13 @@ export default {
     earlier: 'Fecha anterior',
     later: 'Fecha siguiente',
     now: 'Ir al momento actual',
+    layout: 'Lista o agenda',
     search: 'Buscar',
     book: 'Reservar un viaje',
     assign: 'Elegir el conductor del viaje',
+    tick: 'Seleccionar el viaje, en la lista',
+    move: 'Mover el viaje, en la agenda',
+    undo: 'Deshacer el movimiento',
     close: 'Cerrar el viaje',
   },
   picker: {

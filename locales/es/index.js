@@ -19,6 +19,7 @@ export { default as ride } from './ride.js';
 export { default as saving } from './saving.js';
 export { default as series } from './series.js';
 export { default as seen } from './seen.js';
+export { default as schedule } from './schedule.js';
 export { default as settings } from './settings.js';
 export { default as team } from './team.js';
 export { default as times } from './times.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
-import { isClash } from '../../../../rules/availability';
+import { isClash, obstaclesTo } from '../../../../rules/availability';
 import { carInstead, fitOf } from '../../../../rules/fit';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
@@ -48,4 +48,14 @@ export async function confirmDriver(ask, rides, driverId, plan) {
   const namesRides = rides.length > 1;
   const otherCar = !namesRides && carInstead(rides[0], obstacles, plan);
   return ask(ClashQuestion, { driverId, obstacles, namesRides, otherCar });
+}
+
+/** The same for giving a ride a `{carId}`. */
+export async function confirmCar(ask, ride, carId, plan) {
+  const obstacles = obstaclesTo(ride, { carId }, plan).map((obstacle) => ({
+    ...obstacle,
+    to: ride,
+  }));
+  if (obstacles.some(isClash)) await ask(ClashQuestion, { obstacles });
+  return { carId };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { isClash } from '../../../../rules/availability';
 import { spanOf } from '../../../../rules/overlap';
+import { shortPlaceOf } from '../../../../rules/places';
 import { shorten } from '../../../../rules/text';
 import AppText from '../../../components/AppText';
 import { useFormats } from '../../../services/language';
@@ -9,8 +10,8 @@ import useObstacleText from './useObstacleText';
 
 const PLACE_LENGTH = 16;
 
-function placeOf({ text }) {
-  const [street] = text.split(',');
+function placeOf(address) {
+  const street = shortPlaceOf(address);
   const short = shorten(street, PLACE_LENGTH);
   return short === street ? street : `${short.trimEnd()}…`;
 }
