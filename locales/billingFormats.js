@@ -1,5 +1,6 @@
 import { standingPayments } from '../rules/billing/invoice.js';
-import { createFormats, line } from './formats.js';
+import { startOfDay } from '../rules/time.js';
+import { createFormats, fromTo, line } from './formats.js';
 import { createMoneyFormats } from './moneyFormats.js';
 
 /** Money, dates and an invoice's figures, in a reader's language as a company's country writes it. */
@@ -11,15 +12,32 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
   const span = (start, minutes) =>
     minutes === null ? start : `${start} (${formats.duration(minutes)})`;
 
-  const tripTimes = ({ number, pickupAt, durationMin, startedAt, drivenMin, waitMin }) =>
+  const tripTimes = ({ number, reference, pickupAt, durationMin, startedAt, drivenMin, waitMin }) =>
     line(
       t('ride.trip', { number }),
+      reference && t('invoices.reference', { reference }),
       formats.fullDate(pickupAt),
       t('invoices.booked', { time: span(formats.time(pickupAt), durationMin) }),
       startedAt &&
         t('invoices.actual', { time: span(formats.timeBeside(startedAt, pickupAt), drivenMin) }),
       waitMin !== null && t('invoices.wait', { time: formats.duration(waitMin) }),
     );
+
+  const lineDetail = ({ trip, untaxed }) =>
+    line(trip && tripTimes(trip), untaxed && t('invoices.untaxed'));
+
+  const extra = ({ kind, minutes, note }) =>
+    minutes
+      ? t(`invoices.extra.${kind}`, { time: formats.duration(minutes) })
+      : line(t(`costs.kind.${kind}`), note);
+
+  const pricedFor = ({ vehicleType, durationMin, places }) =>
+    t('rates.pricedFor', {
+      ride: line(vehicleType, places ? fromTo(...places) : formats.duration(durationMin)),
+    });
+
+  const due = ({ dueOn }) =>
+    dueOn && t('invoices.due', { date: formats.fullDate(startOfDay(dueOn, timezone)) });
 
   const vehicleRate = ({ seats, hourly, minHours }) =>
     line(
@@ -43,11 +61,17 @@ export function createBillingFormats({ t, language, hour12 }, { timezone, countr
   return {
     ...amounts,
     tripTimes,
+    lineDetail,
+    extra,
+    pricedFor,
+    due,
     vehicleRate,
     payment,
     totalRows,
     balanceRow,
     paymentRows: (invoice) => standingPayments(invoice).map((it) => row(payment(it), -it.amount)),
     fullDate: formats.fullDate,
+    time: formats.time,
+    duration: formats.duration,
   };
 }

@@ -4,13 +4,14 @@ import { SECOND } from '../rules/time.js';
 import { within } from './timeLimit.js';
 
 const SILENCE_MS = 10 * SECOND;
-const SEND_WITHIN_MS = 25 * SECOND;
+const SEND_WITHIN_MS = 40 * SECOND;
 
 const TIME_LIMITS = {
   dnsTimeout: SILENCE_MS,
   connectionTimeout: SILENCE_MS,
   greetingTimeout: SILENCE_MS,
-  socketTimeout: SILENCE_MS,
+  // Longer, since a server that is slow to accept a message may still deliver it, and a retry with it.
+  socketTimeout: 3 * SILENCE_MS,
 };
 
 /** Most mail providers only send as the address that signed in. */

@@ -9,7 +9,11 @@ export const RATES = {
     { vehicleType: 'SUV', seats: 6, hourly: 12500, minHours: 3 },
   ],
   routes: [{ name: 'JFK to Manhattan', vehicleType: 'SUV', price: 18500 }],
+  waitingRate: null,
+  freeWaitMin: 15,
   taxPercent: 8.875,
+  dueDays: 30,
+  firstInvoiceNumber: 1,
   paymentLink: 'https://pay.example.com/harbor?amount={amount}&ref={number}',
   invoiceNote: 'Due in 30 days',
 };

@@ -16,6 +16,7 @@ export default {
   submit: 'Request this ride',
   received: 'Request received',
   receivedHint: 'Your reference is #{{number}}. {{company}} will get in touch to confirm the ride.',
+  another: 'Book another ride',
   tooSoon_zero: 'Pick a time that is still to come',
   tooSoon_one: 'Book at least {{count}} hour ahead',
   tooSoon_other: 'Book at least {{count}} hours ahead',

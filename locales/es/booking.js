@@ -17,6 +17,7 @@ export default {
   received: 'Solicitud recibida',
   receivedHint:
     'Tu referencia es la #{{number}}. {{company}} te contactará para confirmar el viaje.',
+  another: 'Reservar otro viaje',
   tooSoon_zero: 'Elige una hora que aún no haya pasado',
   tooSoon_one: 'Reserva con al menos {{count}} hora de antelación',
   tooSoon_other: 'Reserva con al menos {{count}} horas de antelación',

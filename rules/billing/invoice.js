@@ -6,24 +6,26 @@ import { MINUTE } from '../time.js';
 import { waitMinOf } from '../wait.js';
 import { shareOf, sumOf } from './money.js';
 
-export const PAYMENT_METHODS = ['card', 'cash', 'transfer'];
+export const PAYMENT_METHODS = ['card', 'cash', 'check', 'transfer'];
 export const TAX_DECIMALS = 4;
 
 const TAX_SCALE = 10 ** TAX_DECIMALS;
 
 export function totalsOf(lines, taxPercent) {
   const subtotal = sumOf(lines);
-  const tax = shareOf(subtotal, Math.round(taxPercent * TAX_SCALE), 100 * TAX_SCALE);
+  const taxed = Math.max(0, sumOf(lines.filter(({ untaxed }) => !untaxed)));
+  const tax = shareOf(taxed, Math.round(taxPercent * TAX_SCALE), 100 * TAX_SCALE);
   return { subtotal, taxPercent, tax, total: subtotal + tax };
 }
 
 /** What an invoice says of a ride: as booked, as driven, and the wait. Null where unknown. */
 export function tripTimesOf(ride) {
-  const { number, pickupAt, durationMin, statusTimes } = ride;
+  const { number, reference, pickupAt, durationMin, statusTimes } = ride;
   const startedAt = firstTimeOf(ride, 'in_progress') ?? null;
   const driven = Math.round((Date.parse(statusTimes.completed) - Date.parse(startedAt)) / MINUTE);
   return {
     number,
+    ...(reference && { reference }),
     pickupAt,
     durationMin,
     startedAt,
@@ -38,6 +40,10 @@ export function stateOf({ voidedAt, balance }) {
   if (voidedAt) return 'void';
   return balance > 0 ? 'unpaid' : 'paid';
 }
+
+/** An invoice of the first release has no due date. */
+export const isOverdue = ({ balance, dueOn }, today) =>
+  balance > 0 && Boolean(dueOn) && dueOn < today;
 
 const withPayments = (invoice, payments) => ({
   ...invoice,

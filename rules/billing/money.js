@@ -5,6 +5,7 @@ const WITHOUT_DECIMALS = /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XA
 const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
 
 const SYMBOL = '[a-z]{0,3}\\p{Sc}';
+const NEGATIVE = /^(\D*)[-−–](.*)$|^\((.*)\)$/;
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(\d{2,3}\1)*\d{3}$/;
 
 export function decimalsOf(currency) {
@@ -33,11 +34,10 @@ function readWithMark(figure, mark, decimals) {
 }
 
 /**
- * An amount as people type it: "85", "$1,250.50", "1.250,50 €". Null if blank, NaN if unreadable.
+ * An amount as people type it: "85", "$1,250.50", "1.250,50 €". NaN if unreadable.
  * The reader's `decimalMark` settles the one doubtful case, a single mark before three digits.
  */
-export function parseAmount(text, currency, decimalMark) {
-  if (text.trim() === '') return null;
+function readUnsigned(text, currency, decimalMark) {
   const sign = `(${SYMBOL}|${currency})`;
   const figure = text
     .normalize('NFKC')
@@ -49,4 +49,12 @@ export function parseAmount(text, currency, decimalMark) {
   const marks = /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure) ? [decimalMark] : ['.', ','];
   const readings = marks.map((mark) => readWithMark(figure, mark, decimalsOf(currency)));
   return readings.find(Number.isFinite) ?? NaN;
+}
+
+/** The same with a minus, as in "-$20" or "(20.00)". Null if blank. */
+export function parseAmount(text, currency, decimalMark) {
+  const typed = text.trim();
+  if (typed === '') return null;
+  const amount = readUnsigned(typed.replace(NEGATIVE, '$1$2$3'), currency, decimalMark);
+  return NEGATIVE.test(typed) ? 0 - amount : amount;
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { PAYMENT_METHODS, TAX_DECIMALS } from '../billing/invoice.js';
 import { hasKnownBlanks } from '../billing/paymentLink.js';
-import { nameKey } from '../billing/quote.js';
+import { rateKey } from '../billing/quote.js';
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 import { searchPageInput } from './page.js';
@@ -12,22 +12,27 @@ export const DEFAULT_RATES = {
   minNoticeHours: 12,
   vehicles: [],
   routes: [],
+  waitingRate: null,
+  freeWaitMin: 15,
   taxPercent: 0,
+  dueDays: 30,
+  firstInvoiceNumber: 1,
   paymentLink: '',
   invoiceNote: '',
 };
 
 /** NaN is what a form makes of an amount that it can't read. */
-const amount = v.pipe(
+const signedAmount = v.pipe(
   v.unknown(),
   v.check((value) => !Number.isNaN(value), 'rates.faults.amount'),
   v.number(),
-  v.minValue(0, 'input.tooSmall'),
-  v.maxValue(LIMITS.amount, 'rates.faults.hugeAmount'),
+  v.check((value) => Math.abs(value) <= LIMITS.amount, 'rates.faults.hugeAmount'),
   v.integer('rates.faults.minorUnits'),
 );
 
-const positiveAmount = v.pipe(amount, v.minValue(1, 'rates.faults.zero'));
+const amount = v.pipe(signedAmount, v.minValue(0, 'input.tooSmall'));
+
+const positiveAmount = v.pipe(signedAmount, v.minValue(1, 'rates.faults.zero'));
 
 /** Also as typed: "8.875", "8,875 %". */
 const decimal = (max, decimals) =>
@@ -80,18 +85,19 @@ export const ratesInput = v.object({
   minNoticeHours: v.optional(field.wholeNumber(0, LIMITS.noticeHours)),
   vehicles: v.pipe(
     field.list(vehicleRateInput, LIMITS.vehicleTypes),
-    withoutRepeats((rate) => nameKey(rate.vehicleType), 'rates.faults.repeatedVehicle'),
+    withoutRepeats(rateKey, 'rates.faults.repeatedVehicle'),
   ),
   routes: v.optional(
     v.pipe(
       field.list(routeRateInput, LIMITS.routes),
-      withoutRepeats(
-        (rate) => `${nameKey(rate.name)}\n${nameKey(rate.vehicleType)}`,
-        'rates.faults.repeatedRoute',
-      ),
+      withoutRepeats(rateKey, 'rates.faults.repeatedRoute'),
     ),
   ),
+  waitingRate: v.nullish(amount),
+  freeWaitMin: v.optional(field.wholeNumber(0, 24 * 60)),
   taxPercent: v.optional(taxPercent),
+  dueDays: v.optional(field.wholeNumber(0, 365)),
+  firstInvoiceNumber: v.optional(field.wholeNumber(1, 999_999_999)),
   paymentLink: v.optional(v.pipe(field.linkOrBlank, v.check(hasKnownBlanks, 'rates.faults.blank'))),
   invoiceNote: v.optional(field.text(LIMITS.notes)),
 });
@@ -104,18 +110,24 @@ export const ridePriceInput = v.object({ price: v.nullish(priceInput) });
 
 const line = v.object({
   description: field.requiredText(LIMITS.address),
-  amount,
+  amount: signedAmount,
+  untaxed: v.optional(v.boolean()),
   reservationId: v.nullish(field.uuid, null),
 });
 
 /** As much of an invoice as its total depends on. */
-export const sumsInput = v.object({ taxPercent, lines: v.array(v.pick(line, ['amount'])) });
+export const sumsInput = v.object({
+  taxPercent,
+  lines: v.array(v.pick(line, ['amount', 'untaxed'])),
+});
 
 export const invoiceInput = v.object({
   id: v.nullish(field.uuid),
   customerId: field.id,
   currency: v.nullish(currency),
   taxPercent: v.nullish(taxPercent),
+  dueOn: field.orBlank(field.day),
+  billTo: field.optionalText(LIMITS.address),
   lines: v.pipe(
     field.list(line, LIMITS.invoiceLines),
     v.minLength(1, 'invoices.faults.noLines'),
@@ -134,5 +146,6 @@ export const invoiceEmailInput = v.object({ to: field.email });
 export const invoiceListInput = v.object({
   ...searchPageInput.entries,
   unpaid: v.optional(field.choice(['true'])),
+  overdue: v.optional(field.choice(['true'])),
   customerId: v.optional(v.pipe(field.id, v.toLowerCase())),
 });

@@ -44,7 +44,11 @@ const entries = {
   shiftHours: field.wholeNumber(1, 48),
 };
 
-export const companyChangeInput = v.partial(v.object(entries));
+const rename = v.object({ from: field.text(LIMITS.name), to: field.text(LIMITS.name) });
+
+export const companyChangeInput = v.partial(
+  v.object({ ...entries, renamedTypes: field.list(rename, LIMITS.vehicleTypes) }),
+);
 
 export const newCompanyInput = v.object({
   name: entries.name,

@@ -1,16 +1,21 @@
-import { quoteFor } from '../../rules/billing/quote.js';
+import { dequal } from 'dequal/lite';
+import { priceBasisOf, quoteFor } from '../../rules/billing/quote.js';
 
-export const PRICE_COLUMNS = ['prices.total', 'prices.currency', 'prices.route'];
+export const PRICE_COLUMNS = ['prices.total', 'prices.currency', 'prices.route', 'pricedFor'];
 
 /**
  * A ride's price as the office gets it. `route` is the named route that a visitor was quoted for.
  * `suggested` is what to charge in today's currency: the price, or else what the rates ask.
+ * A ride that has changed since it was priced has `pricedFor`, and its price is not suggested.
  */
 export function priceFrom(row, ride, rates) {
   const { total = null, route = null } = row ?? {};
   const currency = total === null ? rates.currency : row.currency;
-  const isUsable = total !== null && currency === rates.currency;
-  return { total, currency, route, suggested: isUsable ? total : quoteFor(rates, ride).total };
+  const basis = total !== null && JSON.parse(row.pricedFor ?? null);
+  const isOutdated = basis && !dequal(basis, priceBasisOf(ride));
+  const isUsable = total !== null && currency === rates.currency && !isOutdated;
+  const suggested = isUsable ? total : quoteFor(rates, ride).total;
+  return { total, currency, route, suggested, ...(isOutdated && { pricedFor: basis }) };
 }
 
 export const findPriceRow = (db, { companyId, number }) =>
@@ -20,5 +25,3 @@ export const findPriceRow = (db, { companyId, number }) =>
     .where('companyId', '=', companyId)
     .where('number', '=', number)
     .executeTakeFirst();
-
-export { storePrice } from '../rows/prices.js';

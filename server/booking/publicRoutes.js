@@ -9,9 +9,9 @@ import { needs } from '../http/guard.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { createRide } from '../reservations/forms.js';
+import { storePrice } from '../rows/prices.js';
+import { ratesOf } from '../rows/rates.js';
 import { findRide } from '../rows/rides.js';
-import { storePrice } from './prices.js';
-import { ratesOf } from './rates.js';
 
 const VISITOR = { id: null, displayName: null };
 

@@ -2,9 +2,11 @@ import { priceInput, ratesChangeInput } from '../../rules/input/billing.js';
 import { refuse } from '../../rules/refusal.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
+import { storePrice } from '../rows/prices.js';
+import { ratesOf } from '../rows/rates.js';
 import { findRide } from '../rows/rides.js';
-import { findPriceRow, priceFrom, storePrice } from './prices.js';
-import { changeRates, ratesOf } from './rates.js';
+import { findPriceRow, priceFrom } from './prices.js';
+import { changeRates } from './rates.js';
 
 export default async function rateRoutes(app, { db, log }) {
   const requestedRide = async ({ caller, params }) =>
@@ -14,7 +16,8 @@ export default async function rateRoutes(app, { db, log }) {
 
   app.put('/rates', needs('manageCompany'), async ({ caller, body }) => {
     const changes = parse(ratesChangeInput, body);
-    return log.write(caller.company.id, (transaction) => changeRates(transaction, changes));
+    const change = (transaction) => changeRates(transaction, changes);
+    return accepted(await log.write(caller.company.id, change));
   });
 
   app.get('/reservations/:id/price', needs('manageBilling'), async (request) => {

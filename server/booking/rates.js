@@ -1,25 +1,18 @@
-import { DEFAULT_RATES } from '../../rules/input/billing.js';
+import { refuseField } from '../../rules/refusal.js';
 import { changeCompany } from '../company/companies.js';
-
-export async function ratesOf(db, companyId) {
-  const row = await db
-    .selectFrom('rates')
-    .select('data')
-    .where('companyId', '=', companyId)
-    .executeTakeFirst();
-  return { ...DEFAULT_RATES, ...(row && JSON.parse(row.data)) };
-}
+import { lastNumber } from '../rows/numbers.js';
+import { ratesOf, storeRates } from '../rows/rates.js';
 
 /** What `changes` leaves out stays as it is. Runs inside `log.write`. */
 export async function changeRates(transaction, changes) {
   const { db, company } = transaction;
-  const rates = { ...(await ratesOf(db, company.id)), ...changes };
-  const data = JSON.stringify(rates);
-  await db
-    .insertInto('rates')
-    .values({ companyId: company.id, data })
-    .onConflict((conflict) => conflict.column('companyId').doUpdateSet({ data }))
-    .execute();
+  const before = await ratesOf(db, company.id);
+  const rates = { ...before, ...changes };
+  const last = await lastNumber(db, company.id, 'invoices');
+  if (rates.firstInvoiceNumber !== before.firstInvoiceNumber && rates.firstInvoiceNumber <= last) {
+    return refuseField('firstInvoiceNumber', 'rates.faults.numberUsed', { last });
+  }
+  await storeRates(db, company.id, rates);
   // Drivers can't read the rates, and need the currency for their costs.
   if (rates.currency !== company.currency)
     await changeCompany(transaction, { id: null }, { currency: rates.currency });

@@ -9,6 +9,7 @@ import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
 import { lockLogins } from '../rows/members.js';
 import { changeCompany, insertCompany } from './companies.js';
+import { changeRatesAndCars, renameOnRides } from './vehicleTypes.js';
 
 export default async function companyRoutes(app, { db, log, callers, now }) {
   // Whether a link still works, without spending it.
@@ -35,10 +36,13 @@ export default async function companyRoutes(app, { db, log, callers, now }) {
     return reply.code(201).send(accepted(await callers.grant(signIn)));
   });
 
-  app.patch('/company', needs('manageCompany'), ({ caller, body }) => {
-    const changes = parse(companyChangeInput, body);
-    return log.write(caller.company.id, (transaction) =>
-      changeCompany(transaction, caller.member, changes),
-    );
+  app.patch('/company', needs('manageCompany'), async ({ caller: { member }, body }) => {
+    const { renamedTypes, ...changes } = parse(companyChangeInput, body);
+    const { renames, company } = await log.write(member.companyId, async (transaction) => ({
+      renames: await changeRatesAndCars(transaction, member, changes.vehicleTypes, renamedTypes),
+      company: await changeCompany(transaction, member, changes),
+    }));
+    await renameOnRides({ db, log }, member, renames);
+    return company;
   });
 }

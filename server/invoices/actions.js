@@ -1,18 +1,14 @@
 // Each function runs inside `log.write`, and adds nothing to the log, which feeds drivers.
 import { totalsOf, tripTimesOf } from '../../rules/billing/invoice.js';
 import { refuse, refuseField, refuseFields } from '../../rules/refusal.js';
-import { ratesOf } from '../booking/rates.js';
+import { addDays, dayOf } from '../../rules/time.js';
 import { customerOfRide, findCustomer } from '../customers/customers.js';
+import { lastNumber } from '../rows/numbers.js';
+import { ratesOf } from '../rows/rates.js';
 import { findRide } from '../rows/rides.js';
 import { randomToken } from '../secrets.js';
 import { findBilling, markBilled, releaseRides } from './billedRides.js';
-import {
-  findInvoice,
-  insertInvoice,
-  nextInvoiceNumber,
-  pagePathOf,
-  updateInvoice,
-} from './invoices.js';
+import { findInvoice, insertInvoice, pagePathOf, updateInvoice } from './invoices.js';
 
 /** `{trip}` for a ride that can be billed to this customer, or else `{fault}`. */
 async function billableTrip({ db, company }, customer, reservationId) {
@@ -51,16 +47,19 @@ export async function issueInvoice(transaction, input) {
   if (input.currency && input.currency !== rates.currency)
     return refuse('stale_version', 'saving.otherCurrency', { currency: rates.currency });
   const totals = totalsOf(lines, input.taxPercent ?? rates.taxPercent);
+  if (totals.total < 0) return refuseField('lines', 'invoices.faults.negative');
   const { name, timezone, country, dispatchPhone } = company;
   const invoice = {
     id: input.id,
     companyId: company.id,
-    number: await nextInvoiceNumber(db, company.id),
+    number: Math.max(rates.firstInvoiceNumber, (await lastNumber(db, company.id, 'invoices')) + 1),
     path: pagePathOf(randomToken(24)),
     issuedAt: now,
+    dueOn: input.dueOn ?? addDays(dayOf(now, timezone), rates.dueDays),
     issuer: { name, timezone, country, dispatchPhone },
     customerId: customer.id,
     customerName: customer.name,
+    billTo: input.billTo,
     note: rates.invoiceNote,
     currency: rates.currency,
     lines,

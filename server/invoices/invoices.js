@@ -2,7 +2,6 @@ import { refuse } from '../../rules/refusal.js';
 import { wordsOf } from '../../rules/search.js';
 import { matching } from '../customers/lists.js';
 import { pageOf } from '../db/pageOf.js';
-import { lastNumber } from '../rows/numbers.js';
 
 async function findWhere(db, columns) {
   const row = await db
@@ -21,11 +20,17 @@ export const pagePathOf = (token) => `/invoice/${token}`;
 export const findInvoiceByToken = (db, token) => findWhere(db, { path: pagePathOf(token) });
 
 /** The latest first, without their lines. */
-export async function listInvoices(db, company, { q, unpaid, customerId, ...page }) {
+export async function listInvoices(
+  db,
+  company,
+  { q, unpaid, overdue, customerId, ...page },
+  today,
+) {
   const query = db
     .selectFrom('invoices')
     .select('data')
-    .where((eb) => eb.and({ companyId: company.id, customerId, unpaid: unpaid && 1 }))
+    .where((eb) => eb.and({ companyId: company.id, customerId, unpaid: (unpaid || overdue) && 1 }))
+    .$if(Boolean(overdue), (it) => it.where('dueOn', '<', today))
     .where(matching(q, company.country))
     .orderBy('number', 'desc');
   const { rows, next } = await pageOf(query, page);
@@ -42,12 +47,22 @@ const searchWordsOf = ({ number, customerName }, nameToday = '') =>
   ` ${number} ${wordsOf(`${customerName} ${nameToday}`).join(' ')}`;
 
 export function insertInvoice(db, invoice) {
-  const { companyId, number, id, path, customerId } = invoice;
+  const { companyId, number, id, path, customerId, dueOn } = invoice;
   const words = searchWordsOf(invoice);
   const lines = JSON.stringify(invoice.lines);
   return db
     .insertInto('invoices')
-    .values({ companyId, number, id, path, customerId, words, lines, ...changingColumns(invoice) })
+    .values({
+      companyId,
+      number,
+      id,
+      path,
+      customerId,
+      dueOn,
+      words,
+      lines,
+      ...changingColumns(invoice),
+    })
     .execute();
 }
 
@@ -71,7 +86,3 @@ export async function refileInvoices({ db, company }, from, { id: customerId, na
     await updateInvoice(db, invoice, { customerId, words: searchWordsOf(invoice, name) });
   }
 }
-
-/** Call it inside `log.write`, whose lock on the company leaves no gaps and no doubles. */
-export const nextInvoiceNumber = async (db, companyId) =>
-  (await lastNumber(db, companyId, 'invoices')) + 1;

@@ -11,18 +11,45 @@ export const STYLE = readFileSync(new URL('./page.css', import.meta.url), 'utf8'
   '',
 );
 
+const pageWith = (language, title, body) =>
+  html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${title}</title>
+        !${`<style>${STYLE}</style>`}
+      </head>
+      <body>
+        !${body}
+      </body>
+    </html>`;
+
+export function missingInvoicePage({ t, language }) {
+  const title = t('invoices.missing');
+  const body = html`<main>
+    <h1>${title}</h1>
+    <p class="note">${t('invoices.missingHint')}</p>
+  </main>`;
+  return pageWith(language, title, body);
+}
+
+const linesBelow = (text) => (text ? text.split('\n').map((row) => html`<br />${row}`) : '');
+
 export function invoicePage(invoice, paymentLink, locale) {
   const { t, language } = locale;
-  const { issuer, currency, number } = invoice;
+  const { issuer, currency, number, customerName } = invoice;
   const formats = createBillingFormats(locale, issuer, currency);
   const title = t('invoices.numbered', { number });
   const state = stateOf(invoice);
+  const address = linesBelow(invoice.billTo);
 
   const lines = invoice.lines.map(
-    ({ description, trip, amount }) =>
+    (line) =>
       html`<tr>
-        <td>${description}<small>${trip ? formats.tripTimes(trip) : ''}</small></td>
-        <td>${formats.money(amount)}</td>
+        <td>${line.description}<small>${formats.lineDetail(line)}</small></td>
+        <td>${formats.money(line.amount)}</td>
       </tr>`,
   );
   const sums = [
@@ -41,48 +68,40 @@ export function invoicePage(invoice, paymentLink, locale) {
       ? html`<a href="${paymentUrl(paymentLink, invoice)}">${t('invoices.payByCard')}</a>`
       : '';
 
-  return html`<!doctype html>
-    <html lang="${language}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="robots" content="noindex" />
-        <title>${title} · ${issuer.name}</title>
-        !${`<style>${STYLE}</style>`}
-      </head>
-      <body>
-        <header>
-          <div>
-            <h1>${title}</h1>
-            <p>${formats.fullDate(invoice.issuedAt)}</p>
-          </div>
-          <div>
-            <h2>${issuer.name}</h2>
-            <p>${issuer.dispatchPhone}</p>
-          </div>
-        </header>
-        <main>
-          <section>
-            <p><small>${t('invoices.billTo')}</small><strong>${invoice.customerName}</strong></p>
-            <strong class="state ${state}">${t(`invoices.state.${state}`)}</strong>
-          </section>
-          <table>
-            <thead>
-              <tr>
-                <th scope="col">${t('invoices.description')}</th>
-                <th scope="col">${t('invoices.amount', { currency })}</th>
-              </tr>
-            </thead>
-            <tbody>
-              !${lines}
-            </tbody>
-            <tfoot>
-              !${sums}
-            </tfoot>
-          </table>
-          !${payButton}
-          <p class="note">${invoice.note}</p>
-        </main>
-      </body>
-    </html>`;
+  return pageWith(
+    language,
+    `${title} · ${issuer.name}`,
+    html`<header>
+        <div>
+          <h1>${title}</h1>
+          <p>${formats.fullDate(invoice.issuedAt)}!${linesBelow(formats.due(invoice))}</p>
+        </div>
+        <div>
+          <h2>${issuer.name}</h2>
+          <p>${issuer.dispatchPhone}</p>
+        </div>
+      </header>
+      <main>
+        <section>
+          <p><small>${t('invoices.billTo')}</small><strong>${customerName}</strong>!${address}</p>
+          <strong class="state ${state}">${t(`invoices.state.${state}`)}</strong>
+        </section>
+        <table>
+          <thead>
+            <tr>
+              <th scope="col">${t('invoices.description')}</th>
+              <th scope="col">${t('invoices.amount', { currency })}</th>
+            </tr>
+          </thead>
+          <tbody>
+            !${lines}
+          </tbody>
+          <tfoot>
+            !${sums}
+          </tfoot>
+        </table>
+        !${payButton}
+        <p class="note">${invoice.note}</p>
+      </main>`,
+  );
 }

@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import { PUBLIC } from '../../rules/access.js';
-import { ratesOf } from '../booking/rates.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
-import { accepted } from '../http/refusals.js';
+import { ratesOf } from '../rows/rates.js';
 import { findInvoiceByToken, pagePathOf } from './invoices.js';
-import { invoicePage, STYLE } from './page.js';
+import { invoicePage, missingInvoicePage, STYLE } from './page.js';
 
 const directives = {
   defaultSrc: ["'none'"],
@@ -24,9 +23,10 @@ export default async function invoicePageRoutes(app, { db }) {
   });
 
   app.get(pagePathOf(':token'), needs(PUBLIC), async (request, reply) => {
-    const invoice = accepted(await findInvoiceByToken(db, request.params.token));
-    const { paymentLink } = await ratesOf(db, invoice.companyId);
+    const invoice = await findInvoiceByToken(db, request.params.token);
     reply.type('text/html; charset=utf-8');
+    if (invoice.refusal) return reply.code(404).send(missingInvoicePage(localeOf(request)));
+    const { paymentLink } = await ratesOf(db, invoice.companyId);
     return invoicePage(invoice, paymentLink, localeOf(request));
   });
 }

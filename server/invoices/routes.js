@@ -11,20 +11,21 @@ import {
   invoiceListInput,
   paymentInput,
 } from '../../rules/input/billing.js';
-import { pageInput } from '../../rules/input/page.js';
+import { pageInput, searchPageInput } from '../../rules/input/page.js';
 import { refuse } from '../../rules/refusal.js';
+import { dayOf } from '../../rules/time.js';
 import { requestedCustomer } from '../customers/routes.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { changeInvoice, issueInvoice } from './actions.js';
-import { unbilledRides } from './billedRides.js';
 import { invoiceEmail } from './email.js';
 import { findInvoice, listInvoices } from './invoices.js';
+import { unbilledCustomers, unbilledRides } from './unbilled.js';
 
 const withId = (input) => ({ ...input, id: input.id ?? randomUUID() });
 
-export default async function invoiceRoutes(app, { db, log, mail, settings, linkTo }) {
+export default async function invoiceRoutes(app, { db, log, mail, settings, linkTo, now }) {
   const forOffice = needs('manageBilling');
 
   const requestedInvoice = async ({ caller, params }) =>
@@ -35,13 +36,17 @@ export default async function invoiceRoutes(app, { db, log, mail, settings, link
     return accepted(await log.write(company.id, work));
   }
 
+  app.get('/unbilled', forOffice, ({ caller, query }) =>
+    unbilledCustomers(db, caller.company, parse(searchPageInput, query)),
+  );
+
   app.get('/customers/:id/unbilled', forOffice, async (request) => {
     const { id } = await requestedCustomer(db, request);
     return unbilledRides(db, request.caller.company.id, id, parse(pageInput, request.query));
   });
 
-  app.get('/invoices', forOffice, ({ caller, query }) =>
-    listInvoices(db, caller.company, parse(invoiceListInput, query)),
+  app.get('/invoices', forOffice, ({ caller: { company }, query }) =>
+    listInvoices(db, company, parse(invoiceListInput, query), dayOf(now(), company.timezone)),
   );
 
   app.post('/invoices', forOffice, async ({ caller, body }, reply) => {
@@ -75,7 +80,8 @@ export default async function invoiceRoutes(app, { db, log, mail, settings, link
       await mail.send({ to, ...invoiceEmail(invoice, linkTo(invoice.path), localeOf(request)) });
     } catch (err) {
       request.log.warn({ err }, 'Could not email an invoice');
-      throw new Refused(refuse('server_error', 'invoices.faults.notSent'));
+      const fault = ['ETIMEDOUT', 'OUT_OF_TIME'].includes(err.code) ? 'maybeSent' : 'notSent';
+      throw new Refused(refuse('server_error', `invoices.faults.${fault}`));
     }
     return change(request, noteEmailed, to);
   });

@@ -8,7 +8,7 @@ import { bookRide, editRide } from '../../rules/ride/office.js';
 import { fileUnderCustomer } from '../customers/filing.js';
 import { recordChange } from '../log/rideChanges.js';
 import { lastNumber } from '../rows/numbers.js';
-import { storePrice } from '../rows/prices.js';
+import { notePricedFor, storePrice } from '../rows/prices.js';
 import { findRide } from '../rows/rides.js';
 import { indexWords } from '../rows/searchWords.js';
 import { readDriverAndCar } from './driverAndCar.js';
@@ -38,6 +38,7 @@ export async function priceRide({ db, company }, ride, input) {
 
 async function recordForm(transaction, by, before, change, input) {
   await fileUnderCustomer(transaction, before, change.ride, input);
+  if (before) await notePricedFor(transaction.db, before, change.ride);
   await priceRide(transaction, change.ride, input);
   const words = await indexWords(transaction, before, change.ride);
   return recordChange(transaction, by, before, change, words);

@@ -180,3 +180,39 @@ test('a ride’s price keeps its currency, and never enters the ride or its log'
     suggested: null,
   });
 });
+
+test('rates, the booking page, cars and unfinished rides follow a renamed or deleted vehicle type', async () => {
+  const { operator, page, quote } = await openFirm();
+  await operator.post('/cars', { name: 'Car 4', vehicleType: 'SUV', seats: 6 });
+  const ride = await operator.book();
+  const offered = async () =>
+    (await server.visitor.get(page)).vehicles.map(({ vehicleType }) => vehicleType);
+
+  await operator.patch('/company', { vehicleTypes: ['Saloon', 'SUV'] });
+  assert.deepEqual(await offered(), ['Saloon', 'SUV']);
+  await operator.patch('/company', {
+    vehicleTypes: ['Large SUV', 'Coach'],
+    renamedTypes: [{ from: 'SUV', to: 'Large SUV' }],
+  });
+  assert.deepEqual(await offered(), ['Large SUV']);
+  assert.equal(await quote({ vehicleType: 'Large SUV', route: 'JFK to Manhattan' }), 18500);
+  assert.equal((await operator.get('/cars')).cars[0].vehicleType, 'Large SUV');
+  assert.equal((await operator.ride(ride)).vehicleType, 'Large SUV');
+});
+
+test('a price is flagged, and no longer offered, while the ride is not what it was set for', async () => {
+  const { operator } = await openFirm();
+  const sedan = { vehicleType: 'Sedan', durationMin: 180 };
+  const suv = { vehicleType: 'SUV', durationMin: 480 };
+  const ride = await operator.book({ serviceType: 'hourly', ...sedan });
+  const path = `/reservations/${ride.id}/price`;
+  const priceAfter = (changes) => operator.edit(ride, changes).then(() => operator.get(path));
+  const price = await operator.put(path, { total: 25000 });
+
+  assert.deepEqual(await priceAfter({ passengerCount: 3 }), price);
+  assert.deepEqual(await priceAfter(suv), { ...price, suggested: 100000, pricedFor: sedan });
+  assert.deepEqual(await priceAfter(sedan), price);
+  await operator.edit(ride, suv);
+  await operator.put(path, { total: 25000 });
+  assert.deepEqual(await operator.get(path), price);
+});

@@ -9,7 +9,14 @@ async function draft({ operator }) {
     customerPhone: '',
   });
   const lines = [{ description: 'Transfer', amount: 1250, reservationId: ride.id }];
-  return { id: randomUUID(), customerId: customer.id, taxPercent: 8.875, lines };
+  return {
+    id: randomUUID(),
+    customerId: customer.id,
+    taxPercent: 8.875,
+    dueOn: '2090-06-20',
+    billTo: '1 Main St',
+    lines,
+  };
 }
 
 const issue = async (cast) => cast.operator.post('/invoices', await draft(cast));
@@ -20,6 +27,10 @@ const onInvoice = (body) => async (cast) => ({
 });
 
 export default {
+  'GET /unbilled': {
+    outcomes: forOffice(200),
+    sample: () => ({ query: { q: 'n', limit: 5, after: 0 } }),
+  },
   'GET /customers/:id/unbilled': {
     outcomes: forOwnOffice(200),
     sample: async (cast) => ({
@@ -36,7 +47,9 @@ export default {
     async sample(cast) {
       const ride = await cast.operator.book();
       const { customers } = await cast.operator.get('/customers?q=2125550148');
-      const lines = [{ description: 'Airport', amount: 18500, reservationId: ride.id }];
+      const lines = [
+        { description: 'Airport', amount: 18500, untaxed: true, reservationId: ride.id },
+      ];
       return { body: { ...(await draft(cast)), customerId: customers[0].id, lines } };
     },
   },
