@@ -76,6 +76,11 @@ export default function useForm({
       readOnly: isSubmitting,
       onChange: (value) => setValue(name, value),
     }),
+    /** Adds values that were still loading when the form opened. */
+    addValues(more) {
+      saving.addToBase(more);
+      formik.setFormikState((state) => ({ ...state, values: { ...more, ...state.values } }));
+    },
     choose,
     submit,
     /** For a choice that is saved as soon as it is made. */

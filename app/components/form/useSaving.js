@@ -18,10 +18,10 @@ const mayHaveArrived = ({ code }) => code === 'unreachable' || code === 'server_
  * - `stored`: the record that `initialValues` came from, unless it is a new one.
  * - `load({id, stored, unanswered, isInDoubt})`: the `{stored, values}` that the form would open with
  *   now. A live copy will do unless `isInDoubt`. A ride adds what `editsSince` finds in its history.
- * - `confirm(value, {stored, ask})`: asks any questions, and gives the value to save.
- * - `onSubmit(value, {id, stored, changes, wasCorrected})`: saves. `id` is for a new record, and is
- *   the same at every try. `changes` is the part of the value that was edited. `wasCorrected` says
- *   that a try with another value got no answer.
+ * - `confirm(value, {...context, ask})`: asks any questions, and gives the value to save.
+ * - `onSubmit(value, context)`: saves. The context has `stored`; an `id` for a new record, the
+ *   same at every try; `changes`, the part of the value that was edited; the `earlier` values that
+ *   got no answer; and `wasCorrected` if any of those differs.
  * - `labelOf(name)` and `textOf(name, value)`: a value in words, for when someone else changed it.
  */
 export default function useSaving({
@@ -64,10 +64,11 @@ export default function useSaving({
 
   async function send({ id, stored, values: before, unanswered }, values) {
     const meaning = (it) => read(it, stored).value;
-    const value = await confirm(meaning(values), { stored, ask });
-    const changes = changedValues(meaning(before) ?? {}, value);
-    const wasCorrected = unanswered.some((sent) => !dequal(meaning(sent), meaning(values)));
-    return onSubmit(value, { id, stored, changes, wasCorrected });
+    const changes = changedValues(meaning(before) ?? {}, meaning(values));
+    const earlier = unanswered.map(meaning);
+    const wasCorrected = earlier.some((sent) => !dequal(sent, meaning(values)));
+    const context = { id, stored, changes, earlier, wasCorrected };
+    return onSubmit(await confirm(meaning(values), { ...context, ask }), context);
   }
 
   async function save(mine, setValues, from = base, isLastTry = false) {
@@ -120,6 +121,7 @@ export default function useSaving({
     base,
     stored: base.stored,
     save,
+    addToBase: (more) => setBase((last) => ({ ...last, values: { ...more, ...last.values } })),
     /** `{result}` once it is saved. */
     saved,
     /** Why the last save stopped: `{changes, edits}`, and the `clashes` that await a choice. */

@@ -63,7 +63,13 @@ export const SCREENS = [
     needs: 'readRides',
     options: SIGN_OPTIONS,
   },
-  { name: 'Reservation', component: Reservation, path: 'reservation/:id?', needs: 'manageRides' },
+  {
+    name: 'Reservation',
+    component: Reservation,
+    path: 'reservation/:id?',
+    needs: 'manageRides',
+    tab: 'Rides',
+  },
   { name: 'TimeOff', component: TimeOff, path: 'time-off', needs: 'manageRides' },
   ...web.SCREENS,
 ];

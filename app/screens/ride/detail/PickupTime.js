@@ -22,6 +22,9 @@ export default function PickupTime({ ride }) {
           formats.date(pickupAt),
           formats.zone(pickupAt),
           t('detail.about', { duration: formats.duration(durationMin) }),
+          ride.carInGroup
+            ? t('series.carInGroup', ride.carInGroup)
+            : ride.seriesId && t('series.repeats'),
         )}
       </AppText>
       <HourlyClock ride={ride} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { signTextFor } from '../../../../rules/input/reservation';
+import { useIsDense } from '../../../components/form/dense';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
@@ -9,7 +10,7 @@ export default function PassengerFields({ form: { field, values } }) {
   const followedSign = signTextFor(values.passengerName.trim() || values.customerName.trim());
   return (
     <FormSection title={t('form.passenger')}>
-      <FieldRow>
+      <FieldRow least={useIsDense() ? [160, 125, 115, 50, 140] : [240, 240, 130, 130, 240]}>
         <TextField
           label={t('form.passengerName')}
           icon="account-star-outline"
@@ -18,15 +19,11 @@ export default function PassengerFields({ form: { field, values } }) {
           {...field('passengerName')}
         />
         <TextField
-          label={t('form.signText')}
-          icon="card-text-outline"
-          kind="name"
-          placeholder={followedSign}
-          {...field('signText')}
-          value={values.signText ?? followedSign}
+          label={t('form.passengerPhone')}
+          icon="phone-outline"
+          kind="phone"
+          {...field('passengerPhone')}
         />
-      </FieldRow>
-      <FieldRow least={150}>
         <TextField
           label={t('form.passengerCount')}
           icon="account-multiple-outline"
@@ -41,10 +38,12 @@ export default function PassengerFields({ form: { field, values } }) {
           {...field('bags')}
         />
         <TextField
-          label={t('form.passengerPhone')}
-          icon="phone-outline"
-          kind="phone"
-          {...field('passengerPhone')}
+          label={t('form.signText')}
+          icon="card-text-outline"
+          kind="name"
+          placeholder={followedSign}
+          {...field('signText')}
+          value={values.signText ?? followedSign}
         />
       </FieldRow>
       <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />

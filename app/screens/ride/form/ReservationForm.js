@@ -1,28 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import FormFooter from '../../../components/form/FormFooter';
 import Scroll from '../../../components/Scroll';
+import useIsWide from '../../../components/useIsWide';
+import { space } from '../../../constants/theme';
 import CarFields from './CarFields';
 import CustomerFields from './CustomerFields';
+import FormPane from './FormPane';
 import OfficeFields from './OfficeFields';
 import PassengerFields from './PassengerFields';
+import RepeatFields from './RepeatFields';
 import RouteFields from './RouteFields';
+import { readSeries } from './seriesValues';
 import useReservationForm from './useReservationForm';
 import useShowSaved from './useShowSaved';
 import WhenFields from './WhenFields';
 
-export default function ReservationForm(start) {
+export default function ReservationForm({ title, ...start }) {
+  const { t } = useTranslation();
   const form = useReservationForm(start);
-  const { scroller } = form;
+  const { scroller, values, stored } = form;
+  const { places = [] } = readSeries(values);
   return (
-    <>
-      <Scroll ref={scroller}>
-        <CustomerFields form={form} ride={form.stored} />
-        <PassengerFields form={form} />
+    <FormPane title={title} day={values.pickupAt.day}>
+      <Scroll ref={scroller} contentStyle={useIsWide() && styles.dense}>
+        <CustomerFields form={form} ride={stored} />
         <WhenFields form={form} />
         <RouteFields form={form} />
-        <CarFields form={form} ride={form.stored} />
+        <PassengerFields form={form} />
+        <CarFields form={form} ride={stored} />
         <OfficeFields form={form} />
+        {values.repeat && <RepeatFields form={form} places={places} />}
       </Scroll>
-      <FormFooter form={form} onSaved={useShowSaved()} />
-    </>
+      <FormFooter
+        form={form}
+        submitLabel={places.length > 1 ? t('series.save', { count: places.length }) : undefined}
+        onSaved={useShowSaved()}
+      />
+    </FormPane>
   );
 }
+
+const styles = StyleSheet.create({
+  dense: { gap: space.small, paddingTop: 0, paddingBottom: 0 },
+});

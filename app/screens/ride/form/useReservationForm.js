@@ -1,41 +1,70 @@
 import { dequal } from 'dequal/lite';
+import { useTranslation } from 'react-i18next';
 import { doubtsAbout } from '../../../../rules/ride/doubts';
+import { dayOf } from '../../../../rules/time';
 import { useCompany } from '../../../services/account.service';
+import { clock } from '../../../services/client';
 import { useRideCalls } from '../../../services/rides.service';
+import { useFormPrice } from '../../office/rates/formPrice';
 import { confirmDriverChange } from '../driverChange';
 import useRideForm from '../useRideForm';
 import { useDraft, useKeepDraft } from './drafts';
 import PickupQuestion from './PickupQuestion';
+import readForm from './readForm';
+import ScopeQuestion from './ScopeQuestion';
+import { ONE_RIDE } from './seriesValues';
 import useValueWords from './useValueWords';
-import { readValues, valuesOf } from './values';
+import { valuesOf } from './values';
 
 /** Edits `ride`, or without one books a ride, which may be the way back from `outward`. */
 export default function useReservationForm({ ride, outward, initialValues }) {
+  const { t } = useTranslation();
   const company = useCompany();
   const { timezone } = company;
   const calls = useRideCalls();
+  const price = useFormPrice();
 
-  async function confirm(fields, { stored, ask }) {
+  async function confirm(fields, { stored, changes, ask }) {
     const { pickupAt } = fields;
     const answers = {};
-    const doubts = doubtsAbout(pickupAt, { now: Date.now(), timezone, outward });
+    const doubts = doubtsAbout(pickupAt, { now: clock.now(), timezone, outward });
     if (doubts.length > 0 && pickupAt !== stored?.pickupAt)
       answers.pickupAt = await ask(PickupQuestion, { pickupAt, doubts, outward });
     if (stored) Object.assign(answers, await confirmDriverChange(ask, stored, fields.driverId));
+    if (ride?.seriesId && !dequal(changes, {})) answers.following = await ask(ScopeQuestion);
     return { ...fields, ...answers };
+  }
+
+  // A price that wasn't touched stays as it is, on the rides that follow too.
+  const edit = (fields, { stored, changes }) =>
+    dequal(changes, {}) ? stored : calls.edit(stored, { ...fields, price: changes.price });
+
+  const ridesMadeBy = ({ repeat, cars, pickupAt }) => [
+    repeat,
+    cars,
+    (repeat || cars > 1) && dayOf(pickupAt, timezone),
+  ];
+
+  /** With `stored`, an earlier try arrived: what it left unbooked is booked, and then corrected. */
+  async function book(fields, context) {
+    const { id, stored, earlier } = context;
+    if (stored && !dequal(ridesMadeBy(earlier.at(-1)), ridesMadeBy(fields)))
+      throw new Error(t('series.notApplied', { number: stored.number }));
+    const first = await calls.create({ ...fields, id });
+    return stored ? edit({ ...fields, following: true }, context) : first;
   }
 
   const form = useRideForm(ride, {
     ...useValueWords(),
     ...useDraft(),
-    initialValues,
-    valuesOf: (latest) => (latest ? valuesOf(latest, company) : { timezone }),
-    read: readValues,
+    initialValues: { ...(!ride && ONE_RIDE), ...initialValues },
+    valuesOf: async (latest, before) => ({
+      ...(latest ? valuesOf(latest, company) : { timezone }),
+      ...(await price.valuesOf(latest, before)),
+    }),
+    read: (values, stored) => readForm(values, stored, price.read),
     confirm,
-    onSubmit(fields, { id, stored, changes }) {
-      if (!stored) return calls.create({ ...fields, id });
-      return dequal(changes, {}) ? stored : calls.edit(stored, fields);
-    },
+    onSubmit: ride ? edit : book,
   });
   useKeepDraft(form);
   return form;

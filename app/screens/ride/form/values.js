@@ -1,12 +1,14 @@
 // Between a ride and what the form's fields hold, going by the ride's table of fields.
 import { dequal } from 'dequal/lite';
-import { checkReservation, signTextFor } from '../../../../rules/input/reservation';
+import { parseDuration, typedDuration } from '../../../../rules/duration';
+import { signTextFor } from '../../../../rules/input/reservation';
 import { LIMITS } from '../../../../rules/limits';
 import { refuseFields } from '../../../../rules/refusal';
 import { DEFAULT_DURATION_MIN, FORM_FIELDS, withBlanks } from '../../../../rules/ride/fields';
 import { clockOf, dayOf, instantAt, isDay } from '../../../../rules/time';
 import { BLANK_ADDRESS } from '../../../components/form/AddressField';
 import { asTyped } from '../../../components/form/useRecordForm';
+import { clock as serverClock } from '../../../services/client';
 
 const dayAndClockOf = (instant, timezone) => ({
   day: dayOf(instant, timezone),
@@ -17,6 +19,7 @@ const address = (value) => value ?? BLANK_ADDRESS;
 
 const NOT_PLAIN = {
   pickupAt: (instant, ride, timezone) => instant && dayAndClockOf(instant, timezone),
+  durationMin: typedDuration,
   pickup: address,
   dropoff: address,
   // Left blank it follows the customer's name, so that a corrected spelling reaches the sign.
@@ -72,7 +75,7 @@ function pickupTimeOf({ pickupAt, timezone }, saved) {
 
 /** When the ride would keep a driver, as far as the form says yet. */
 export function bookedTimeOf(values, saved) {
-  const minutes = Number(values.durationMin);
+  const minutes = parseDuration(values.durationMin);
   return {
     pickupAt: isDay(values.pickupAt.day) ? pickupTimeOf(values, saved) : null,
     durationMin: minutes > 0 && minutes <= LIMITS.durationMin ? minutes : DEFAULT_DURATION_MIN,
@@ -86,16 +89,10 @@ function pickupFaults({ day, clock }, instant, fault) {
   return instant ? { 'pickupAt.day': fault } : { 'pickupAt.clock': { key: 'form.skippedTime' } };
 }
 
-function checkOfficeForm(input, context) {
-  const { value, refusal } = checkReservation(input, context);
-  const { customerId, copiedFrom } = input;
-  return refusal ? { refusal } : { value: { ...value, customerId, copiedFrom, keepSign: true } };
-}
-
 /** The form as the server takes it, or a refusal that names the form's own fields. */
-export function readValues(values, saved, checkForm = checkOfficeForm) {
+export function readValues(values, saved, checkForm) {
   const pickupAt = pickupTimeOf(values, saved);
-  const result = checkForm({ ...values, pickupAt }, { now: Date.now(), saved });
+  const result = checkForm({ ...values, pickupAt }, { now: serverClock.now(), saved });
   const { pickupAt: fault, ...others } = result.refusal?.fields ?? {};
   if (!fault) return result;
   return refuseFields({ ...others, ...pickupFaults(values.pickupAt, pickupAt, fault) });
