@@ -37,6 +37,8 @@ const SERVER_ORDER = [
   'booking',
   'invoices',
   'profiles',
+  'import',
+  'export',
   'backup',
   'commands',
 ];

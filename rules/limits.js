@@ -32,4 +32,7 @@ export const LIMITS = {
   routes: 500,
   noticeHours: 30 * 24,
   invoiceLines: 500,
+  importMegabytes: 20,
+  importRows: 50_000,
+  importColumns: 200,
 };

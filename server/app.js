@@ -11,6 +11,7 @@ import rateRoutes from './booking/rateRoutes.js';
 import carRoutes from './cars/routes.js';
 import companyRoutes from './company/routes.js';
 import customerRoutes from './customers/routes.js';
+import exportRoutes from './export/routes.js';
 import { drainOnClose } from './http/drain.js';
 import { createGuard } from './http/guard.js';
 import { loggerOptions } from './http/logging.js';
@@ -19,6 +20,7 @@ import { readRequests, REQUEST_OPTIONS } from './http/requests.js';
 import { tellTime, TIME_HEADER } from './http/serverTime.js';
 import statusRoutes from './http/statusRoutes.js';
 import webApp from './http/webApp.js';
+import importRoutes from './import/routes.js';
 import invoicePageRoutes from './invoices/pageRoutes.js';
 import invoiceRoutes from './invoices/routes.js';
 import liveRoutes from './live/routes.js';
@@ -65,6 +67,8 @@ const SUBJECTS = [
   invoicePageRoutes,
   profileRoutes,
   placeRoutes,
+  importRoutes,
+  exportRoutes,
   webApp,
 ];
 

@@ -6,6 +6,7 @@ export { default as costs } from './costs.js';
 export { default as customers } from './customers.js';
 export { default as detail } from './detail.js';
 export { default as errors } from './errors.js';
+export { default as files } from './files.js';
 export { default as form } from './form.js';
 export { default as input } from './input.js';
 export { default as invoices } from './invoices.js';

@@ -129,6 +129,7 @@ export const RIDE_FIELDS = {
   seriesId: { blank: null },
   carInGroup: { blank: null, shownTo: [DRIVER] },
   bookedOnline: { blank: false },
+  imported: { blank: false },
 };
 
 /** The names of the fields whose row passes a test. */
