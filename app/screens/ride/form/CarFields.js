@@ -33,7 +33,7 @@ function useRidesAsTyped({ values, base }, saved) {
   return { rides, orderKey };
 }
 
-export default function CarFields({ form, ride: saved }) {
+export default function CarFields({ form, ride: saved, beside }) {
   const { t } = useTranslation();
   const { field, values } = form;
   const company = useCompany();
@@ -57,7 +57,7 @@ export default function CarFields({ form, ride: saved }) {
 
   return (
     <FormSection title={t('form.car')}>
-      <FieldRow least={180}>
+      <FieldRow least={beside ? [115, 160, 140, 250] : 180}>
         <VehicleTypeField types={company.vehicleTypes} {...field('vehicleType')} />
         <SelectField
           label={t('common.driver')}
@@ -77,6 +77,7 @@ export default function CarFields({ form, ride: saved }) {
             {...field('carId')}
           />
         )}
+        {beside}
       </FieldRow>
       {obstacles.length > 0 && (
         <Callout role="status">

@@ -5,7 +5,7 @@ import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
 import TextField from '../../../components/form/TextField';
 
-export default function PassengerFields({ form: { field, values } }) {
+export default function PassengerFields({ form: { field, values }, besideNotes }) {
   const { t } = useTranslation();
   const followedSign = signTextFor(values.passengerName.trim() || values.customerName.trim());
   return (
@@ -46,7 +46,10 @@ export default function PassengerFields({ form: { field, values } }) {
           value={values.signText ?? followedSign}
         />
       </FieldRow>
-      <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />
+      <FieldRow>
+        <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />
+        {besideNotes}
+      </FieldRow>
     </FormSection>
   );
 }
