@@ -1,6 +1,8 @@
 export { default as BookOnline } from './booking/BookOnline';
 export { default as Customer } from './customers/Customer';
 export { default as Customers } from './customers/Customers';
+export { default as Export } from './files/Export';
+export { default as Import } from './files/Import';
 export { default as Invoice } from './invoices/Invoice';
 export { default as Invoices } from './invoices/Invoices';
 export { default as NewInvoice } from './invoices/NewInvoice';

@@ -37,6 +37,8 @@ export const SCREENS = [
   business('Customer', 'customers/:id', 'manageCustomers'),
   business('NewInvoice', 'customers/:id/invoice', 'manageBilling'),
   business('Invoice', 'invoices/:id', 'manageBilling'),
+  business('Import', 'import', 'manageCompany'),
+  business('Export', 'export', 'manageBilling'),
   business('Rates', 'rates', 'manageCompany'),
   business('BookOnline', 'book/:companyId', PUBLIC),
   {

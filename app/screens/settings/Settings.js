@@ -74,6 +74,24 @@ export default function Settings({ navigation }) {
             />
           </SettingsGroup>
         )}
+        {managesRides && Platform.OS === 'web' && (
+          <SettingsGroup>
+            {managesCompany && (
+              <SettingsRow
+                icon="file-upload-outline"
+                label={t('files.import.title')}
+                hint={t('files.import.hint')}
+                onPress={() => navigation.navigate('Import')}
+              />
+            )}
+            <SettingsRow
+              icon="file-download-outline"
+              label={t('files.export.title')}
+              hint={t('files.export.hint')}
+              onPress={() => navigation.navigate('Export')}
+            />
+          </SettingsGroup>
+        )}
         <SettingsGroup>
           <SignOutRow />
         </SettingsGroup>

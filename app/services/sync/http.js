@@ -43,7 +43,11 @@ export function createHttp({ adapter, languageTag, clock, onReachability }) {
     const serverTime = Number(response.headers['x-server-time']);
     if (serverTime) correctClock?.(serverTime);
     onReachability?.(true);
-    if (response.status >= 400) throw new ApiError(response.data, response.status);
-    return response.data;
+    const { status, data } = response;
+    if (status < 400) return data;
+    throw new ApiError(
+      config.responseType === 'blob' ? JSON.parse(await data.text()) : data,
+      status,
+    );
   };
 }

@@ -20,6 +20,13 @@ function NoRides({ span, onBook }) {
         <Button label={t('board.firstDriver')} onPress={() => navigation.navigate('Team')} />
       )}
       <Button kind={canHire ? 'outline' : 'primary'} label={t('board.schedule')} onPress={onBook} />
+      {canHire && (
+        <Button
+          kind="text"
+          label={t('files.import.offer')}
+          onPress={() => navigation.navigate('Import', { kind: 'drivers' })}
+        />
+      )}
     </EmptyState>
   );
 }
