@@ -7,8 +7,8 @@ import AppText from './AppText';
 import Callout from './Callout';
 import Fill from './Fill';
 import IconButton from './IconButton';
+import useSentText, { sentOf } from './useSentText';
 import useTripName from './useTripName';
-import useUpdatesText from './useUpdatesText';
 
 /** A trip that was cancelled while it was driven offline is one piece of news, not four. */
 function byTripAndReason(refused) {
@@ -19,10 +19,16 @@ function byTripAndReason(refused) {
 
 function Refusal({ items }) {
   const { t } = useTranslation();
+  const formats = useFormats();
+  const sentText = useSentText();
   const queue = useQueue();
   const [{ reservationId: id, number, message: reason }] = items;
   const trip = useTripName({ id, number });
-  const attempts = useUpdatesText(items, useFormats());
+  const attempts = items
+    .map((item) =>
+      t('trips.attempt', { what: sentText(sentOf(item)), time: formats.time(item.at) }),
+    )
+    .join(', ');
   const dismiss = () => items.forEach((item) => queue.dismissRefusal(item.id));
   return (
     <Callout urgent role="alert" style={styles.alert}>

@@ -4,6 +4,12 @@ import { reportName } from '../../locales/reportText';
 import { useFormats } from '../services/language';
 import useMoneyFormats from './costs/useMoneyFormats';
 
+const SENT_AS = { report: 'report', stops: 'stop', costs: 'cost' };
+
+/** An item of a driver's queue, in the shape that a log entry gives it. */
+export const sentOf = (item) =>
+  item.type === 'status' ? { status: item.newStatus } : { [SENT_AS[item.type]]: item };
+
 /** Puts in words what a driver sent: a `status`, a `report`, a `stop` or a `cost`. */
 export default function useSentText() {
   const { t } = useTranslation();

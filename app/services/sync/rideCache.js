@@ -69,15 +69,18 @@ export function createRideCache({ memberId, records, clock, store }) {
     return { keys, from: now - Math.min(reach, DAY), until: now + reach };
   }
 
+  // A save that has yet to start will take in every change until then.
+  const unstarted = {};
   const save = (group, contents = () => mostNeededFirst(group)) =>
-    inTurn(async () => {
+    (unstarted[group] ??= inTurn(async () => {
+      unstarted[group] = null;
       const { rows, firstLeftOut } = packRows(contents(), ROWS[group]);
       const texts = rows.map((text, index) => [`${group}.${index}`, text]);
       if (group === 'others') texts.push(['lists', JSON.stringify(savedLists(firstLeftOut))]);
       for (const [name, text] of texts) {
         if (!isStopped) await records.writeCacheRow(prefix + name, text);
       }
-    }).catch(ignoreFailure);
+    }).catch(ignoreFailure));
 
   const read = async (group) =>
     (await records.readAll(prefix + group).catch(() => [])).flat().filter((ride) => ride?.id);

@@ -107,7 +107,7 @@ export default {
     sample: onNewRide(({ driverId, version }) => ({ memberId: driverId, version })),
   },
   'GET /lost-trips': {
-    outcomes: { ...forMembers('forbidden'), driver: 200, formerDriver: 200, otherDriver: 200 },
+    outcomes: { ...forMembers(200), operator: 'forbidden', dispatcher: 'forbidden' },
   },
   'GET /pending-rides': { outcomes: forMembers(200) },
   'POST /reservations/:id/answer': {

@@ -4,13 +4,15 @@ import Callout from '../../../components/Callout';
 import { useBoardFacts, usePacedRides } from '../../../services/board.service';
 import useWarnings from '../useWarnings';
 
-/** For the office: every reason why the ride needs attention, but for a report, which has its own box. */
+const WITH_OWN_BOX = ['report', 'untold', 'tripUnseen', 'changeUnseen', 'cancellationUnseen'];
+
+/** For the office: every reason why the ride needs attention, but for those with a box of their own. */
 export default function Warnings({ ride }) {
   const sameDriver = [...usePacedRides().values()].filter(
     ({ driverId }) => driverId === ride.driverId,
   );
   const clash = doubleBookings(sameDriver).get(ride.id);
-  const warnings = useWarnings({ ...ride, report: null }, useBoardFacts(), clash?.number);
+  const warnings = useWarnings(ride, useBoardFacts(), clash?.number, WITH_OWN_BOX);
   if (warnings.length === 0) return null;
   return (
     <Callout urgent>
