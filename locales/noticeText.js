@@ -61,6 +61,12 @@ const WRITERS = {
     title: `${entry.byName}: ${phrase(t, `ride.status.${entry.status}`)}`,
     body: tripLabel(entry, t),
   }),
+  lateTaps: (entry, t) => ({
+    title: t(entry.attempt.cost ? 'times.late.costNotice' : 'times.late.notice', {
+      name: entry.byName,
+    }),
+    body: line(tripLabel(entry, t), t('times.late.noticeHint')),
+  }),
   report: (entry, t, formats) => ({
     title: `${entry.byName}: ${reportName(entry.report, t, formats)}`,
     body: line(tripLabel(entry, t), entry.report.note),

@@ -2,15 +2,16 @@ import { dequal } from 'dequal/lite';
 import { isOffice } from './access.js';
 import { DRIVER, OFFICE } from './ride/fields.js';
 import { newsFor } from './ride/readers.js';
-import { isFinished } from './status.js';
+import { isFinished, lateFlagOf } from './status.js';
 import { MINUTE } from './time.js';
 
-function noticesOfChange({ driverBefore, driverAfter, changes = {}, answer, trip }) {
+function noticesOfChange({ kind, driverBefore, driverAfter, changes = {}, answer, trip }) {
   const lost = { to: driverBefore, kind: 'unassigned' };
   const gained = { to: driverAfter, kind: 'assigned' };
   const handedOver = driverBefore !== driverAfter;
   // Its driver may not have heard of the cancellation yet, and now never will.
   if (handedOver && trip.status === 'cancelled') return [lost];
+  if (handedOver && kind === 'late_used' && isFinished(trip)) return [lost];
   if (isFinished(trip) && !changes.status && !answer) return [];
   if (handedOver) return [lost, gained];
   if (changes.status?.from === 'cancelled' && trip.status === 'assigned') return [gained];
@@ -56,6 +57,7 @@ export function noticesFor(entry) {
   if (entry.lot) return entry.kind === 'lot' ? [{ to: entry.driverAfter, kind: 'lot' }] : [];
   if (entry.kind === 'tapped') return [{ to: OFFICE, kind: 'status' }];
   if (entry.kind === 'reported') return [{ to: OFFICE, kind: 'report' }];
+  if (entry.raisesFlag) return [{ to: OFFICE, kind: 'lateTaps' }];
   if (entry.online) return [{ to: OFFICE, kind: 'booked' }];
   return driverNewsOf(entry);
 }
@@ -81,6 +83,7 @@ const STILL_HOLDS = {
     entry.answer
       ? ride.answers.some(({ kind }) => kind === entry.answer)
       : keepsChange(ride, entry, newsFor(DRIVER, entry.changes)),
+  lateTaps: (_, ride) => Boolean(lateFlagOf(ride)),
   status: ({ status }, ride) => status === ride.status,
   report: ({ report }, ride) => ride.reports.some(({ id }) => id === report.id),
 };

@@ -21,6 +21,8 @@ const KINDS = weighted([
   [30, { tap: DRIVER_MOVES.tap }, canDrive],
   [20, DRIVER_MOVES, canDrive],
   [32, OFFICE_MOVES, isOffice],
+  [5, { tickStop: DRIVER_MOVES.tickStop }, canDrive],
+  [8, { editStops: OFFICE_MOVES.editStops, decideLateTaps: OFFICE_MOVES.decideLateTaps }, isOffice],
   [6, READING_MOVES, Boolean],
   [2, ACCOUNT_MOVES, Boolean],
   [25, FAULTS, Boolean],

@@ -38,8 +38,11 @@ export default {
     useCosts: 'Add to the ride',
     drop: 'Keep as it is',
     becomes: 'Using them makes the ride {{status}}, driven by {{name}}.',
+    notice: '{{name}}: late taps',
+    costNotice: '{{name}}: a late cost',
+    noticeHint: 'Open the ride to compare',
     passedOn:
-      '{{trip}}: the office had already changed this trip. Your times were passed on: {{attempts}}.',
+      '{{trip}}: the trip had changed meanwhile. Your times were passed on to the office: {{attempts}}.',
     extrasPassedOn: '{{trip}}: passed on to the office: {{attempts}}.',
   },
   stop: {

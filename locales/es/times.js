@@ -38,8 +38,11 @@ export default {
     useCosts: 'Añadir al viaje',
     drop: 'Dejar como está',
     becomes: 'Al usarlas, el viaje queda como {{status}}, con {{name}} al volante.',
+    notice: '{{name}}: marcas tardías',
+    costNotice: '{{name}}: un gasto tardío',
+    noticeHint: 'Abre el viaje para comparar',
     passedOn:
-      '{{trip}}: la oficina ya había cambiado este viaje. Se le enviaron tus horas: {{attempts}}.',
+      '{{trip}}: el viaje cambió mientras tanto. Tus horas se enviaron a la oficina: {{attempts}}.',
     extrasPassedOn: '{{trip}}: enviado a la oficina: {{attempts}}.',
   },
   stop: {

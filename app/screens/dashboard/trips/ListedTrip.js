@@ -19,7 +19,7 @@ export default function ListedTrip({ ride }) {
       >
         <TripHeadline ride={ride} />
         <AppText variant="small" tone="muted" numberOfLines={2}>
-          {ride.pickup.text}
+          {(ride.handoverAddress ?? ride.pickup).text}
         </AppText>
       </Touch>
       {ride.status !== 'cancelled' && <OfficeNews ride={ride} />}
