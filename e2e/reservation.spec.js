@@ -1,5 +1,5 @@
 import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
-import { field } from './steps.js';
+import { field, loseAnswer } from './steps.js';
 
 const allRides = async ({ dispatcher }) => (await dispatcher.get('/reservations')).reservations;
 
@@ -50,11 +50,9 @@ test(
   async ({ firm, open }) => {
     const page = await open(firm.dispatcher, PHONE, 'reservation');
     await fillRide(page);
-    await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), {
-      times: 1,
-    });
+    await loseAnswer(page, '**/reservations');
     await button(page, 'Save').click();
-    await expect(shown(page, 'may have been saved')).toBeVisible();
+    await expect(shown(page, 'An earlier try did reach the server')).toBeVisible();
 
     await field(page, 'Passenger count').fill('4');
     await button(page, 'Save').click();

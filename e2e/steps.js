@@ -36,3 +36,7 @@ export async function driveTrip(phone, afterEach) {
     await afterEach(status);
   }
 }
+
+/** The next request to `url` arrives, and its answer doesn't. */
+export const loseAnswer = (page, url) =>
+  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -10,7 +10,7 @@ import useIsWide from '../../../components/useIsWide';
 import { colors, space } from '../../../constants/theme';
 import BoardBesideForm from '../../dashboard/board/BoardBesideForm';
 
-const BOARD_FROM = 1240;
+const BOARD_FROM = 1260;
 
 /** The form's screen. At a desk it is dense, and where there is room the board of `day` is beside it. */
 export default function FormPane({ title, day, children }) {
@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   alone: { flex: 1 },
   beside: {
     width: '56%',
+    minWidth: 724,
     maxWidth: 860,
     borderLeftWidth: 1,
     borderColor: colors.amber,
