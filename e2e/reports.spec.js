@@ -93,7 +93,7 @@ test('a change shows old and new until it is opened, and the office sees what ca
   await button(phone, 'Mark Waiting At Pickup').click();
   await regainSignal(phone);
   await expect(
-    shown(phone, /Not applied: “On The Way” at .*, “Waiting At Pickup” at /),
+    shown(phone, /passed on to the office: “On The Way” at .*, “Waiting At Pickup” at /),
   ).toBeVisible();
   await expect(phone.getByRole('main').getByText('Trip #1001 is no longer yours')).toBeVisible();
   await expect(history(board)).toContainText(

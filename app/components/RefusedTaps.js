@@ -13,7 +13,8 @@ import useTripName from './useTripName';
 /** A trip that was cancelled while it was driven offline is one piece of news, not four. */
 function byTripAndReason(refused) {
   const groups = {};
-  for (const item of refused) (groups[`${item.reservationId} ${item.message}`] ??= []).push(item);
+  for (const item of refused)
+    (groups[`${item.reservationId} ${item.passedOn || item.message}`] ??= []).push(item);
   return Object.values(groups);
 }
 
@@ -22,7 +23,7 @@ function Refusal({ items }) {
   const formats = useFormats();
   const sentText = useSentText();
   const queue = useQueue();
-  const [{ reservationId: id, number, message: reason }] = items;
+  const [{ reservationId: id, number, message: reason, passedOn }] = items;
   const trip = useTripName({ id, number });
   const attempts = items
     .map((item) =>
@@ -30,17 +31,22 @@ function Refusal({ items }) {
     )
     .join(', ');
   const dismiss = () => items.forEach((item) => queue.dismissRefusal(item.id));
+  const calmWords = items.some(({ newStatus }) => newStatus)
+    ? 'times.late.passedOn'
+    : 'times.late.extrasPassedOn';
   return (
-    <Callout urgent role="alert" style={styles.alert}>
+    <Callout urgent={!passedOn} role={passedOn ? 'status' : 'alert'} style={styles.alert}>
       <Fill>
-        <AppText variant="small">{t('trips.refused', { trip, reason, attempts })}</AppText>
+        <AppText variant="small">
+          {t(passedOn ? calmWords : 'trips.refused', { trip, reason, attempts })}
+        </AppText>
       </Fill>
       <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
     </Callout>
   );
 }
 
-/** What the server refused of a driver's queue. Each stays until dismissed. */
+/** What the server refused of a driver's queue, or passed on to the office. Each stays until dismissed. */
 export default function RefusedTaps({ refused }) {
   return byTripAndReason(refused).map((items) => <Refusal key={items[0].id} items={items} />);
 }
