@@ -1,7 +1,7 @@
 // The price in the reservation form. It is sent beside the ride, and stored outside it.
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { nameKey, quoteFor } from '../../../../rules/billing/quote';
 import { parseDuration } from '../../../../rules/duration';
 import { ridePriceInput } from '../../../../rules/input/billing';
@@ -9,47 +9,48 @@ import { check } from '../../../../rules/input/check';
 import { matchesTerms, termsOf, wordsOf } from '../../../../rules/search';
 import SuggestField from '../../../components/form/SuggestField';
 import { useCompany } from '../../../services/account.service';
-import { usePriceQuery, useRatesQuery } from '../../../services/booking.service';
+import { useRatesQuery } from '../../../services/booking.service';
 import { useLatest } from '../../../services/latest';
+import { selectIsOffline } from '../../../store/connection';
 import { useBillingFormatsFor } from '../useBillingFormats';
 
-const FRESH = { refetchOnMountOrArgChange: true };
-
-function useTypedPrice() {
+/** `priceOf(ride)` fetches its price as the form's values. A new ride's is blank. */
+function usePriceOf() {
   const formatsFor = useBillingFormatsFor();
   const company = useCompany();
-  return ({ total = null, currency = company.currency } = {}) =>
-    currency && { price: formatsFor(currency).typed(total), currency };
+  const latest = useLatest();
+  return async (ride) => {
+    const { total = null, currency } = ride
+      ? await latest(`/reservations/${ride.id}/price`)
+      : company;
+    return currency && { price: formatsFor(currency).typed(total), currency };
+  };
 }
 
 /** The form has a `currency` among its values from when its price is known. */
 export function useFormPrice() {
   const formatsFor = useBillingFormatsFor();
-  const typedPrice = useTypedPrice();
-  const latest = useLatest();
+  const priceOf = usePriceOf();
   return {
     read: ({ price, currency }) =>
       check(ridePriceInput, {
         price: currency && { total: formatsFor(currency).read(price), currency },
       }),
-    valuesOf: async (ride, { currency }) =>
-      currency && typedPrice(ride && (await latest(`/reservations/${ride.id}/price`))),
+    valuesOf: (ride, { currency }) => currency && priceOf(ride),
   };
 }
 
 /** Typing a route's name offers its flat price. */
 export function PriceField({ form: { field, values, stored, addValues } }) {
   const { t } = useTranslation();
-  const typedPrice = useTypedPrice();
+  const priceOf = usePriceOf();
   const formatsFor = useBillingFormatsFor();
-  const { data: rates } = useRatesQuery(undefined, FRESH);
-  const query = usePriceQuery(stored ? { id: stored.id } : skipToken, FRESH);
-  const known = (!stored || (query.data && !query.isFetching)) && typedPrice(query.data);
-  const isKnown = Boolean(known);
-  const start = useEffectEvent(() => addValues(known));
-  useEffect(() => {
-    if (isKnown) start();
-  }, [isKnown]);
+  const { data: rates } = useRatesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const company = useCompany();
+  const isOffline = useSelector(selectIsOffline);
+  // Until it has loaded, the field is locked and no price is sent.
+  const load = useEffectEvent(() => values.currency || priceOf(stored).then(addValues, () => {}));
+  useEffect(() => void load(), [isOffline, company]);
 
   const { price = '', currency, vehicleType } = values;
   const formats = currency && rates?.currency === currency && formatsFor(currency);
