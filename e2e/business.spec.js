@@ -141,7 +141,7 @@ test(
     const page = await open(firm.dispatcher, PHONE, 'reservation');
 
     await fill(page, {
-      'Pickup date': '2090-06-20',
+      'Pickup date': '2030-06-20',
       'Pickup time': '14:30',
       'Pickup address': '200 West St',
       'Drop-off address': '768 5th Ave',

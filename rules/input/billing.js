@@ -135,6 +135,12 @@ export const invoiceInput = v.object({
   ),
 });
 
+/** On screen a blank date is a half-typed one. */
+export const invoiceFormInput = v.object({
+  ...invoiceInput.entries,
+  dueOn: v.pipe(v.string(), v.nonEmpty('input.required'), field.day),
+});
+
 export const paymentInput = v.object({
   id: v.nullish(field.uuid),
   amount: positiveAmount,

@@ -47,7 +47,7 @@ export default function useBookingForm(companyId, offer, onBooked) {
       const { number, repeated } = await book({ ...request, companyId, id, quoted }).unwrap();
       if (repeated && wasCorrected)
         throw new Error(t('saving.notApplied.booking', { number, company: offer.company.name }));
-      onBooked(number);
+      onBooked({ ...request, number, quote: quote.currentData });
     },
   });
   const { value: trip } = check(quoteInput, asReservation(form.values, offer));

@@ -9,6 +9,21 @@ import Row from '../../../components/Row';
 export default function VehicleTypeFields({ field }) {
   const { t } = useTranslation();
   const { value: types, onChange: setTypes } = field('vehicleTypes');
+  const { value: renames = [], onChange: setRenames } = field('renamedTypes');
+
+  // Rates follow a renamed type, so the server is told which names were typed over and which removed.
+  function rename(index, to) {
+    const earlier = renames.find((it) => it.to === types[index]);
+    const from = earlier?.from ?? types[index];
+    setRenames([...renames.filter((it) => it !== earlier), { from, to }]);
+    setTypes(types.with(index, to));
+  }
+
+  function remove(index) {
+    setRenames(renames.filter(({ to }) => to !== types[index]));
+    setTypes(types.toSpliced(index, 1));
+  }
+
   return (
     <FormSection title={t('settings.company.vehicleTypes')}>
       {types.map((type, index) => (
@@ -22,10 +37,11 @@ export default function VehicleTypeFields({ field }) {
               icon="close"
               tone="muted"
               label={t('settings.company.removeVehicleType', { number: index + 1 })}
-              onPress={() => setTypes(types.filter((_, other) => other !== index))}
+              onPress={() => remove(index)}
             />
           }
           {...field(`vehicleTypes.${index}`)}
+          onChange={(to) => rename(index, to)}
         />
       ))}
       {types.length < LIMITS.vehicleTypes && (

@@ -27,19 +27,20 @@ export default function CustomerDialog({ customer, onSaved, onClose }) {
         .then(onClose),
   });
   const { field } = form;
+  const text = (name) => ({ ...field(name), onSubmitEditing: form.submit });
   return (
     <FormDialog
       title={t(customer ? 'customers.edit' : 'customers.add')}
       form={form}
       onClose={onClose}
     >
-      <TextField autoFocus label={t('customers.name')} kind="name" {...field('name')} />
-      <TextField label={t('customers.phone')} kind="phone" {...field('phone')} />
+      <TextField autoFocus label={t('customers.name')} kind="name" {...text('name')} />
+      <TextField label={t('customers.phone')} kind="phone" {...text('phone')} />
       <TextField
         label={t('customers.email')}
         kind="email"
         hint={customer && t('customers.editHint')}
-        {...field('email')}
+        {...text('email')}
       />
       <TextField label={t('customers.notes')} multiline {...field('notes')} />
       <CheckField label={t('customers.optedOut')} {...field('optedOut')} />

@@ -29,7 +29,13 @@ export default function EmailDialog({ invoice, to = '', onClose }) {
   }
   return (
     <FormDialog {...frame} form={form} submitLabel={t('invoices.send')}>
-      <TextField autoFocus label={t('customers.email')} kind="email" {...form.field('to')} />
+      <TextField
+        autoFocus
+        label={t('customers.email')}
+        kind="email"
+        onSubmitEditing={form.submit}
+        {...form.field('to')}
+      />
     </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
+import { line } from '../../../../locales/formats';
 import AppText from '../../../components/AppText';
 import BackBar from '../../../components/BackBar';
 import Loading from '../../../components/Loading';
@@ -20,6 +21,7 @@ function InvoiceSheet({ invoice, onOpenCustomer }) {
   const { t } = useTranslation();
   const { emailed, voidedAt, voidedByName } = invoice;
   const formats = useBillingFormats(invoice.currency, invoice.issuer);
+  const dates = line(formats.fullDate(invoice.issuedAt), formats.due(invoice));
   const events = [
     emailed && t('invoices.emailed', { to: emailed.to, date: formats.fullDate(emailed.at) }),
     voidedAt && t('invoices.voided', { name: voidedByName, date: formats.fullDate(voidedAt) }),
@@ -31,17 +33,17 @@ function InvoiceSheet({ invoice, onOpenCustomer }) {
           <SettingsRow
             icon="account-box-outline"
             label={invoice.customerName}
-            hint={formats.fullDate(invoice.issuedAt)}
+            hint={[invoice.billTo, dates].filter(Boolean).join('\n')}
             onPress={onOpenCustomer}
           />
           <PublicLink label={t('invoices.view')} path={invoice.path} />
         </SettingsGroup>
-        {invoice.lines.map(({ description, trip, amount }, index) => (
+        {invoice.lines.map((item, index) => (
           <AmountRow
             key={index}
-            label={description}
-            detail={trip && formats.tripTimes(trip)}
-            text={formats.money(amount)}
+            label={item.description}
+            detail={formats.lineDetail(item)}
+            text={formats.money(item.amount)}
           />
         ))}
         <Divider />

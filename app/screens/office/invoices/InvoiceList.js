@@ -13,7 +13,7 @@ import InvoiceState from './InvoiceState';
 function InvoiceRow({ item: invoice }) {
   const { id, number, total, balance } = invoice;
   const { t } = useTranslation();
-  const { money, fullDate } = useBillingFormats(invoice.currency, invoice.issuer);
+  const { money, fullDate, due } = useBillingFormats(invoice.currency, invoice.issuer);
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Invoice', { id })}>
@@ -23,7 +23,11 @@ function InvoiceRow({ item: invoice }) {
       </Row>
       <Row spread>
         <AppText variant="small" tone="muted">
-          {line(t('invoices.numbered', { number }), fullDate(invoice.issuedAt))}
+          {line(
+            t('invoices.numbered', { number }),
+            fullDate(invoice.issuedAt),
+            balance > 0 && due(invoice),
+          )}
         </AppText>
         <AppText>
           {balance > 0 && balance < total

@@ -8,8 +8,27 @@ import ScreenTitle from '../../../components/ScreenTitle';
 import useTypingPause from '../../../components/useTypingPause';
 import Inset from '../Inset';
 import InvoiceList from './InvoiceList';
+import UnbilledCustomers from './UnbilledCustomers';
 
-const NOTHING = { unpaid: 'invoices.noneUnpaid', all: 'invoices.empty' };
+const LISTS = {
+  unbilled: {
+    List: UnbilledCustomers,
+    label: 'invoices.toBill.title',
+    nothing: 'invoices.toBill.none',
+    hint: 'invoices.toBill.noneHint',
+  },
+  unpaid: {
+    label: 'invoices.state.unpaid',
+    nothing: 'invoices.noneUnpaid',
+    only: { unpaid: true },
+  },
+  overdue: {
+    label: 'invoices.state.overdue',
+    nothing: 'invoices.noneOverdue',
+    only: { overdue: true },
+  },
+  all: { label: 'invoices.all', nothing: 'invoices.empty' },
+};
 
 export default function Invoices() {
   const { t } = useTranslation();
@@ -17,10 +36,8 @@ export default function Invoices() {
   const [shown, setShown] = useState('unpaid');
   const [q, setQ] = useState('');
   useTypingPause(typed.trim(), setQ);
-  const lists = [
-    { value: 'unpaid', label: t('invoices.state.unpaid') },
-    { value: 'all', label: t('invoices.all') },
-  ];
+  const lists = Object.entries(LISTS).map(([value, { label }]) => ({ value, label: t(label) }));
+  const { List = InvoiceList, only, nothing, hint = 'invoices.emptyHint' } = LISTS[shown];
   return (
     <Screen>
       <ScreenTitle title={t('invoices.title')}>
@@ -29,13 +46,13 @@ export default function Invoices() {
       <Inset>
         <TextField label={t('invoices.search')} icon="magnify" value={typed} onChange={setTyped} />
       </Inset>
-      <InvoiceList
-        filters={{ q, unpaid: shown === 'unpaid' || undefined }}
+      <List
+        filters={{ q, ...only }}
         empty={
           <EmptyState
             icon="receipt-text-outline"
-            title={t(q ? 'customers.noMatch' : NOTHING[shown])}
-            hint={!q && t('invoices.emptyHint')}
+            title={t(q ? 'customers.noMatch' : nothing)}
+            hint={!q && t(hint)}
           />
         }
       />

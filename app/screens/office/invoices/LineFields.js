@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Fill from '../../../components/Fill';
+import CheckField from '../../../components/form/CheckField';
 import TextField from '../../../components/form/TextField';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
@@ -16,20 +17,30 @@ export default memo(function LineFields({
   formats,
   descriptionFault,
   amountFault,
+  hasTax,
   readOnly,
   setValues,
 }) {
   const { t } = useTranslation();
-  const replaceWith = (...lines) =>
+  const replaceWith = (changed) =>
+    readOnly || setValues((values) => ({ ...values, lines: values.lines.with(index, changed) }));
+  // A ride takes its waiting and costs with it.
+  const goesWith = ({ key, rideId }) => key === line.key || (line.trip && rideId === line.rideId);
+  const remove = () =>
     readOnly ||
-    setValues((values) => ({ ...values, lines: values.lines.toSpliced(index, 1, ...lines) }));
+    setValues((values) => ({ ...values, lines: values.lines.filter((it) => !goesWith(it)) }));
   return (
     <View style={styles.line}>
       {line.trip && <AppText variant="small">{formats.tripTimes(line.trip)}</AppText>}
+      {line.cautions ? (
+        <AppText variant="small" tone="amber">
+          {line.cautions}
+        </AppText>
+      ) : null}
       <Row wrap style={styles.fields}>
         <Fill least={400} style={styles.description}>
           <TextField
-            autoFocus={!line.trip}
+            autoFocus={!line.description}
             label={t('invoices.description')}
             value={line.description}
             error={descriptionFault}
@@ -39,6 +50,7 @@ export default memo(function LineFields({
         <Fill least={180}>
           <TextField
             label={t('invoices.amount', { currency })}
+            autoFocus={line.amount === '-'}
             kind="decimal"
             value={line.amount}
             error={amountFault}
@@ -48,12 +60,19 @@ export default memo(function LineFields({
                 icon="trash-can-outline"
                 tone="muted"
                 label={t('invoices.removeLine', { number: index + 1 })}
-                onPress={() => replaceWith()}
+                onPress={remove}
               />
             }
           />
         </Fill>
       </Row>
+      {(hasTax || line.untaxed) && (
+        <CheckField
+          label={t('invoices.untaxed')}
+          value={Boolean(line.untaxed)}
+          onChange={(untaxed) => replaceWith({ ...line, untaxed })}
+        />
+      )}
     </View>
   );
 });

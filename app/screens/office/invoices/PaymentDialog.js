@@ -44,6 +44,7 @@ export default function PaymentDialog({ invoice, formats, onClose }) {
         selectTextOnFocus
         label={t('invoices.amount', { currency: invoice.currency })}
         kind="decimal"
+        onSubmitEditing={form.submit}
         {...form.field('amount')}
       />
       <Choices label={t('invoices.method')} options={methods} {...form.field('method')} />

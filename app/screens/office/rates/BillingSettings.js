@@ -8,6 +8,7 @@ import TextField from '../../../components/form/TextField';
 import SettingsGroup from '../../settings/SettingsGroup';
 import useBillingFormats from '../useBillingFormats';
 import RatesRow from './RatesRow';
+import WaitingRate from './WaitingRate';
 
 function currenciesIn(language) {
   const names = new Intl.DisplayNames(language, { type: 'currency' });
@@ -31,8 +32,14 @@ export default function BillingSettings({ rates }) {
       rates={rates}
       valuesOf={(latest) => ({ [name]: textOf(latest[name]) })}
     >
-      {({ field }) => (
-        <TextField autoFocus label={t(`rates.${name}`)} {...input} {...field(name)} />
+      {({ field, submit }) => (
+        <TextField
+          autoFocus
+          onSubmitEditing={submit}
+          label={t(`rates.${name}`)}
+          {...input}
+          {...field(name)}
+        />
       )}
     </RatesRow>
   );
@@ -57,7 +64,13 @@ export default function BillingSettings({ rates }) {
             />
           )}
         </RatesRow>
+        <WaitingRate rates={rates} />
         {textRow('taxPercent', 'percent-outline', decimal, { kind: 'decimal' })}
+        {textRow('dueDays', 'calendar-clock-outline', String, { kind: 'number' })}
+        {textRow('firstInvoiceNumber', 'pound', String, {
+          kind: 'number',
+          hint: t('rates.firstNumberHint'),
+        })}
         {textRow('paymentLink', 'credit-card-outline', String, {
           kind: 'url',
           hint: t('rates.paymentLinkHint'),

@@ -1,10 +1,8 @@
-import { nameKey } from '../../../../rules/billing/quote';
+import { rateKey } from '../../../../rules/billing/quote';
 import FormSection from '../../../components/form/FormSection';
 import SettingsGroup from '../../settings/SettingsGroup';
 import { useBillingFormatsFor } from '../useBillingFormats';
 import RatesRow from './RatesRow';
-
-const keyOf = ({ name = '', vehicleType }) => `${nameKey(name)}\n${nameKey(vehicleType)}`;
 
 /**
  * The rates' list called `name`, with a last row that adds `blank`. `rowOf(rate)` gives a row's
@@ -26,7 +24,7 @@ export default function RateList({
 
   /** By name, since others may have changed the list. A rate that isn't in it goes at the end. */
   function placeOf(rate, latest) {
-    const index = latest[name].findIndex((it) => rate !== blank && keyOf(it) === keyOf(rate));
+    const index = latest[name].findIndex((it) => rate !== blank && rateKey(it) === rateKey(rate));
     return index < 0 ? latest[name].length : index;
   }
   const replacing = (rate, latest, ...others) => ({
@@ -54,7 +52,7 @@ export default function RateList({
       <SettingsGroup>
         {[...rates[name], blank].map((rate) => (
           <RatesRow
-            key={rate === blank ? 'new' : keyOf(rate)}
+            key={rate === blank ? 'new' : rateKey(rate)}
             {...(rate === blank ? { icon: 'plus', label: addLabel } : rowOf(rate))}
             rates={rates}
             valuesOf={(latest) => formValuesOf(rate, latest)}

@@ -51,12 +51,12 @@ function PriceDialog({ id, price, onClose }) {
 
 function Price({ id, price, heading }) {
   const { t } = useTranslation();
-  const { total, route, suggested } = price;
+  const { total, route, suggested, pricedFor } = price;
   const formats = useBillingFormats(price.currency);
   const [isEditing, setIsEditing] = useState(false);
   const note = route
     ? t('rates.quotedFor', { route })
-    : total === null &&
+    : (total === null || pricedFor) &&
       suggested !== null &&
       t('rates.suggested', { price: formats.money(suggested) });
   return (
@@ -64,6 +64,11 @@ function Price({ id, price, heading }) {
       <Fill>
         {heading}
         <AppText bold>{total === null ? t('rates.notSet') : formats.money(total)}</AppText>
+        {pricedFor && (
+          <AppText variant="small" tone="amber">
+            {formats.pricedFor(pricedFor)}
+          </AppText>
+        )}
         {note && (
           <AppText variant="small" tone="muted">
             {note}

@@ -8,6 +8,7 @@ import { useRideCalls } from '../../../services/rides.service';
 import { useFormPrice } from '../../office/rates/formPrice';
 import { confirmDriverChange } from '../driverChange';
 import useRideForm from '../useRideForm';
+import useBilledQuestion from './customer/useBilledQuestion';
 import { useDraft, useKeepDraft } from './drafts';
 import PickupQuestion from './PickupQuestion';
 import readForm from './readForm';
@@ -22,6 +23,7 @@ export default function useReservationForm({ ride, outward, initialValues }) {
   const company = useCompany();
   const { timezone } = company;
   const calls = useRideCalls();
+  const askIfBilled = useBilledQuestion();
   const price = useFormPrice();
 
   async function confirm(fields, { stored, changes, ask }) {
@@ -32,6 +34,7 @@ export default function useReservationForm({ ride, outward, initialValues }) {
       answers.pickupAt = await ask(PickupQuestion, { pickupAt, doubts, outward });
     if (stored) Object.assign(answers, await confirmDriverChange(ask, stored, fields.driverId));
     if (ride?.seriesId && !dequal(changes, {})) answers.following = await ask(ScopeQuestion);
+    await askIfBilled(fields, { stored, ask });
     return { ...fields, ...answers };
   }
 
