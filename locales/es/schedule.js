@@ -11,10 +11,10 @@ export default {
   elsewhere_one: '{{count}} más en otra fecha',
   elsewhere_other: '{{count}} más en otras fechas',
   off: {
-    allDay: 'No disponible en todo el día',
-    until: 'No disponible hasta {{until}}',
-    from: 'No disponible desde {{from}}',
-    between: 'No disponible {{from}} – {{until}}',
+    allDay: 'Ausente todo el día',
+    until: 'Ausente hasta {{until}}',
+    from: 'Ausente desde {{from}}',
+    between: 'Ausente {{from}} – {{until}}',
   },
   suggested: 'Sugerido',
   move: {

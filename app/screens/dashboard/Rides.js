@@ -24,7 +24,7 @@ export default function Rides({ route, navigation }) {
     <Screen fullWidth={isWide} placesOfflineBanner>
       <View style={styles.sideBySide}>
         <Board view={view} isWide={isWide} />
-        {isWide && <TripPane view={view} />}
+        {isWide && view.layout === 'list' && <TripPane view={view} />}
       </View>
     </Screen>
   );

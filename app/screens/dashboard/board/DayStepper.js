@@ -10,7 +10,7 @@ import { useFormats } from '../../../services/language';
 import DayPicker from './DayPicker';
 import Tool from './Tool';
 
-export default function DayStepper({ view: { today, days, span, browse, turnPage } }) {
+export default function DayStepper({ view: { today, days, span, layout, browse, turnPage } }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const [first] = days;
@@ -46,13 +46,15 @@ export default function DayStepper({ view: { today, days, span, browse, turnPage
           onPress={() => turnPage(1)}
         />
       </Fill>
-      <Tool
-        role="switch"
-        aria-checked={isWeek}
-        isOn={isWeek}
-        label={t('board.week')}
-        onPress={() => browse({ span: isWeek ? 'day' : 'week' })}
-      />
+      {layout === 'list' && (
+        <Tool
+          role="switch"
+          aria-checked={isWeek}
+          isOn={isWeek}
+          label={t('board.week')}
+          onPress={() => browse({ span: isWeek ? 'day' : 'week' })}
+        />
+      )}
     </Row>
   );
 }

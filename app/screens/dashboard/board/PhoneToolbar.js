@@ -7,15 +7,17 @@ import { space } from '../../../constants/theme';
 import BoardTitle from './BoardTitle';
 import DayStepper from './DayStepper';
 import DriverFilter from './DriverFilter';
+import PrintButton from './PrintButton';
 import SearchBox from './SearchBox';
+import { LanesSwitcher, LayoutSwitcher, SelectSwitch } from './ViewTools';
 
-function PhoneToolbar({ view, searchBox, onNow }) {
+function PhoneToolbar({ view, searchBox, isSelecting, onSelect, onNow }) {
   const { t } = useTranslation();
   const [wantsSearch, setWantsSearch] = useState(false);
   return (
     <View style={styles.toolbar}>
       <Row spread style={styles.tight}>
-        <BoardTitle />
+        <BoardTitle style={styles.title} />
         <Row style={[styles.tight, styles.icons]}>
           <IconButton icon="clock-outline" label={t('board.jumpToNow')} onPress={onNow} />
           <DriverFilter view={view} iconOnly />
@@ -36,6 +38,17 @@ function PhoneToolbar({ view, searchBox, onNow }) {
       ) : (
         <DayStepper view={view} />
       )}
+      <Row wrap style={styles.close}>
+        <LayoutSwitcher view={view} style={styles.grows} />
+        {view.layout === 'schedule' ? (
+          <LanesSwitcher view={view} />
+        ) : (
+          <>
+            <SelectSwitch isOn={isSelecting} onSelect={onSelect} />
+            <PrintButton view={view} />
+          </>
+        )}
+      </Row>
       {view.driverId && !view.query ? <DriverFilter view={view} /> : null}
     </View>
   );
@@ -46,5 +59,8 @@ export default memo(PhoneToolbar);
 const styles = StyleSheet.create({
   toolbar: { gap: space.small, paddingHorizontal: space.page, paddingVertical: space.small },
   tight: { columnGap: 0, rowGap: 0 },
+  title: { flexGrow: 1, minWidth: 0 },
+  close: { columnGap: space.small },
+  grows: { flexGrow: 1 },
   icons: { marginRight: -space.medium },
 });

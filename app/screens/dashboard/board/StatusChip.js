@@ -7,7 +7,7 @@ import Touch from '../../../components/Touch';
 import { colors, radius, size, space, statusColors } from '../../../constants/theme';
 import filterName from './filterName';
 
-/** A filter with its live count. Stacked, all nine fit a desk's screen and no count shifts them. */
+/** A filter with its live count. Stacked, they all fit a desk's screen and no count shifts them. */
 function StatusChip({ filter, count, isSelected, isStacked, browse }) {
   const { t } = useTranslation();
   const name = filterName(filter, t);
@@ -39,10 +39,10 @@ export default memo(StatusChip);
 const styles = StyleSheet.create({
   stacked: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 56,
     minHeight: size.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.small,
+    paddingHorizontal: space.tight,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,

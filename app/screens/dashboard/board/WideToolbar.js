@@ -8,22 +8,25 @@ import { space } from '../../../constants/theme';
 import BoardTitle from './BoardTitle';
 import DayStepper from './DayStepper';
 import DriverFilter from './DriverFilter';
+import PrintButton from './PrintButton';
 import SearchBox from './SearchBox';
 import Tool from './Tool';
+import { LanesSwitcher, LayoutSwitcher, SelectSwitch, ZoomSwitch } from './ViewTools';
 
-function WideToolbar({ view, searchBox, onNow, onBook }) {
+function WideToolbar({ view, searchBox, isSelecting, onSelect, onNow, onBook }) {
   const { t } = useTranslation();
   return (
     <View style={styles.toolbar}>
-      <Row>
+      <Row wrap style={styles.tools}>
         <BoardTitle />
-        <Fill>
+        <LayoutSwitcher view={view} />
+        <Fill least={200}>
           <SearchBox inputRef={searchBox} view={view} />
         </Fill>
         <Button icon="plus" label={t('board.newRide')} onPress={onBook} />
       </Row>
       <Row wrap style={styles.tools}>
-        <Fill least={320}>
+        <Fill least={300}>
           <DayStepper view={view} />
         </Fill>
         <Tool
@@ -33,6 +36,15 @@ function WideToolbar({ view, searchBox, onNow, onBook }) {
           onPress={onNow}
         />
         <DriverFilter view={view} />
+        {view.layout === 'schedule' ? (
+          <>
+            <ZoomSwitch view={view} />
+            <LanesSwitcher view={view} />
+          </>
+        ) : (
+          <SelectSwitch isOn={isSelecting} onSelect={onSelect} />
+        )}
+        <PrintButton view={view} />
       </Row>
     </View>
   );

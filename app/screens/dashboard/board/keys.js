@@ -5,9 +5,13 @@ export const KEYS = {
   earlier: ['arrowleft'],
   later: ['arrowright'],
   now: ['t'],
+  layout: ['s'],
   search: ['/'],
   book: ['n'],
   assign: ['a'],
+  tick: ['x'],
+  move: ['m'],
+  undo: ['u'],
   close: ['escape'],
 };
 

@@ -19,7 +19,8 @@ function useBoardIndex(rides, companyFacts) {
 }
 
 /** The view's rides as `boardOf` gives them, or a search's, and how far they have loaded. */
-export default function useBoardRides({ today, days, filter, driverId, query }, facts) {
+export default function useBoardRides(view, facts) {
+  const { today, days, filter, driverId, query } = view;
   const rides = usePacedRides();
   const indexed = useBoardIndex(rides, facts);
   const standing = useRideLists(boardQueries(today));
@@ -30,10 +31,10 @@ export default function useBoardRides({ today, days, filter, driverId, query }, 
   useRideLists(
     standing.isLoaded ? [{ open: true, from: addDays(today, 2), limit: LOOK_AHEAD }] : [],
   );
-  const search = useSearch(query, today, rides);
+  const search = useSearch(view, rides);
 
   const board = useMemo(
-    () => ({ ...boardOf(indexed, { days, filter, driverId }), clashes: indexed.clashes }),
+    () => ({ ...boardOf(indexed, { days, filter, driverId }), indexed, clashes: indexed.clashes }),
     [indexed, days, filter, driverId],
   );
 

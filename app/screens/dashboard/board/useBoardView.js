@@ -8,6 +8,9 @@ import { addDays } from '../../../../rules/time';
 import { useToday } from '../../../services/clock.service';
 import { stepTo } from '../../navigation/steps';
 
+export const LAYOUTS = ['list', 'schedule'];
+export const LANE_KINDS = ['driver', 'car'];
+
 // Anyone can type a link, so a param that makes no sense is left out.
 const linkParams = v.object({
   date: v.fallback(field.day, ''),
@@ -16,6 +19,9 @@ const linkParams = v.object({
   driver: v.fallback(field.id, ''),
   q: v.fallback(field.text(LIMITS.query), ''),
   ride: v.fallback(field.id, ''),
+  view: v.fallback(v.picklist(LAYOUTS), 'list'),
+  lanes: v.fallback(v.picklist(LANE_KINDS), 'driver'),
+  zoom: v.fallback(v.picklist(['hours', 'day']), 'hours'),
 });
 
 /**
@@ -26,12 +32,13 @@ const linkParams = v.object({
 export default function useBoardView(params = {}) {
   const navigation = useNavigation();
   const today = useToday();
-  const { date, span, filter, driver, q, ride } = v.parse(linkParams, params);
+  const { date, filter, driver, q, ride, view, lanes, zoom, ...link } = v.parse(linkParams, params);
+  const span = view === 'schedule' ? 'day' : link.span;
   const days = useMemo(() => daysFrom(date || today, SPAN_DAYS[span]), [date, today, span]);
 
   return useMemo(() => {
     const defaults = { ...v.getFallbacks(linkParams), date: today };
-    const current = { date: days[0], span, filter, driver, q, ride };
+    const current = { date: days[0], span, filter, driver, q, ride, view, lanes, zoom };
     const withoutDefaults = (changes) =>
       Object.fromEntries(
         Object.entries(changes).map(([name, value]) => [
@@ -57,10 +64,14 @@ export default function useBoardView(params = {}) {
       driverId: driver,
       query: q,
       rideId: ride,
+      layout: view,
+      lanes,
+      zoom,
+      show,
       browse,
       turnPage: (direction) => browse({ date: addDays(days[0], direction * days.length) }),
       search: (text) => (q ? amend : show)({ q: text }),
       select: (id) => (ride ? amend : show)({ ride: id }),
     };
-  }, [navigation, today, days, span, filter, driver, q, ride]);
+  }, [navigation, today, days, span, filter, driver, q, ride, view, lanes, zoom]);
 }

@@ -1,17 +1,21 @@
 import { useEffect, useMemo, useState } from 'react';
+import { LIMITS } from '../../../../rules/limits';
 import { createRideMatcher, inSearchOrder } from '../../../../rules/rideSearch';
 import { addDays, startOfDay } from '../../../../rules/time';
 import { useCompany } from '../../../services/account.service';
 import { useRideLists } from '../../../services/rides.service';
+import { dayQuery } from '../../../services/sync/standingLists';
 
 const PAGE = 50;
 
-/** The server's matches, a page at a time: those from today on, and then the earlier ones. */
-function useServerMatches(q, today) {
+/** The server's matches, a page at a time: those from today on, then the earlier ones, or `onlyOn` one day. */
+function useServerMatches(q, today, onlyOn) {
   const page = (range) => (q ? [{ q, limit: PAGE, ...range }] : []);
-  const coming = useRideLists(page({ from: today }));
-  const past = useRideLists(page({ to: addDays(today, -1), order: 'desc' }));
-  const reachesPast = coming.isLoaded && !coming.hasMore;
+  const coming = useRideLists(
+    page(onlyOn ? { ...dayQuery(onlyOn), limit: LIMITS.pageSize } : { from: today }),
+  );
+  const past = useRideLists(onlyOn ? [] : page({ to: addDays(today, -1), order: 'desc' }));
+  const reachesPast = !onlyOn && coming.isLoaded && !coming.hasMore;
   const ids = useMemo(
     () => (q ? [...coming.ids, ...(reachesPast ? past.ids : [])] : []),
     [q, coming.ids, past.ids, reachesPast],
@@ -23,9 +27,9 @@ function useServerMatches(q, today) {
  * The rides that a search has `found`, kept live. The server says which matched when it was asked,
  * and the device tests those that have changed since. Offline it tests all that it has.
  */
-export default function useSearch(query, today, rides) {
+export default function useSearch({ query, today, days, layout }, rides) {
   const { country, timezone } = useCompany();
-  const { ids, ...loading } = useServerMatches(query, today);
+  const { ids, ...loading } = useServerMatches(query, today, layout === 'schedule' && days[0]);
   const isOnDevice = loading.error?.code === 'unreachable';
   const hasAll = isOnDevice || (loading.isLoaded && !loading.hasMore);
 

@@ -1,0 +1,4 @@
+/** Printing is the browser's. */
+export default function PrintButton() {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isUnderWay } from '../../../../rules/status';
+import ConfirmDialog from '../../../components/ConfirmDialog';
+import useQuestions from '../../../components/form/useQuestions';
+import { usePlanningCalls } from '../../../services/planning.service';
+import { useRideCalls } from '../../../services/rides.service';
+import { confirmDriverChange } from '../../ride/driverChange';
+import { confirmCar, confirmDriver } from '../../ride/picker/ClashQuestion';
+
+/**
+ * Saves moves between lanes, or hands those of a `proposal`'s rides to its `change`. `choices` says
+ * where rides are drawn meanwhile, and `outcome` is the last move's `{ride, error, undo, isUndone}`.
+ */
+export default function useMoves(drawnRides, proposal) {
+  const { t } = useTranslation();
+  const { ask, question } = useQuestions();
+  const { assign } = usePlanningCalls();
+  const { edit } = useRideCalls();
+  const [saving, setSaving] = useState([]);
+  const [outcome, setOutcome] = useState(null);
+
+  async function send(ride, choice) {
+    if (choice.handoverAddress) return edit(ride, choice);
+    const assignment = { reservationId: ride.id, version: ride.version, ...choice };
+    const { reservations, refused } = await assign([assignment]);
+    if (refused.length > 0) throw refused[0];
+    return reservations[0];
+  }
+
+  async function save(ride, choice, isUndone) {
+    const entry = [ride.id, choice];
+    setSaving((others) => [...others, entry]);
+    try {
+      const saved = await send(ride, choice);
+      const { driverId, carId } = ride;
+      // A trip that was under way has started again, and moving it back wouldn't restore its steps.
+      const isFinal = isUndone || (isUnderWay(ride) && saved.driverId !== driverId);
+      const undo = isFinal ? null : () => save(saved, { driverId, carId }, true);
+      setOutcome({ ride: saved, undo, isUndone });
+    } catch (error) {
+      setOutcome({ ride, error });
+    }
+    setSaving((all) => all.filter((other) => other !== entry));
+  }
+
+  async function confirm(ride, { driverId, carId }, plan) {
+    if (driverId === undefined) return confirmCar(ask, ride, carId, plan);
+    const choice = await confirmDriver(ask, [ride], driverId, plan);
+    const handover = await confirmDriverChange(ask, ride, driverId);
+    if (isUnderWay(ride) && !handover?.handoverAddress)
+      await ask(ConfirmDialog, {
+        title: t('schedule.move.underWay', { name: ride.driverName }),
+        message: t('schedule.move.startsOver'),
+        confirmLabel: t('detail.reassign'),
+      });
+    return { ...choice, ...handover };
+  }
+
+  async function move(ride, wanted, plan) {
+    const choice = await confirm(ride, wanted, plan).catch((reason) => {
+      if (!reason.isDeclined) throw reason;
+    });
+    if (!choice) return;
+    if (proposal && !ride.driverId) proposal.change(ride, choice);
+    else await save(ride, choice);
+  }
+
+  const proposed = proposal?.choices;
+  // A big board takes in changes a moment after the store does.
+  const isOlder = ({ id, seq }) => id === outcome.ride.id && seq < outcome.ride.seq;
+  const undrawn = outcome && drawnRides.some(isOlder) && outcome.ride;
+  const choices = useMemo(
+    () => new Map([...(proposed ?? []), ...(undrawn ? [[undrawn.id, undrawn]] : []), ...saving]),
+    [proposed, undrawn, saving],
+  );
+  const isSaving = saving.length > 0;
+  return { move, choices, isSaving, outcome: isSaving ? null : outcome, question };
+}
