@@ -86,7 +86,40 @@ test('acceptance check 8: a tap made offline outlives the app and keeps its time
   expect(Date.parse(statusTimes.in_progress)).toBeLessThanOrEqual(afterTap);
 });
 
-test('addresses open the map app, and Call Passenger the dialer', async () => {
+test('a queue outlives the app’s being killed in mid-tap, and each item arrives once, in order', async () => {
+  const { dispatcher, sam } = await openFirm();
+  const ride = await dispatcher.book({ driverId: sam.id });
+  await launchAs(sam);
+  await stored('Amara Okafor');
+
+  network.cut();
+  await press('Mark On The Way');
+  await press('Details');
+  await press('Add a toll, parking or other cost');
+  await type('Amount (USD)', '11.19');
+  await press('Add cost');
+  await stored('1119');
+  gps.position = null;
+  await press('Mark Waiting At Pickup');
+  await shown('Mark In Progress');
+  kill();
+
+  network.restore();
+  launch();
+  await shown('Mark In Progress');
+  kill();
+  launch();
+  await eventually(async () => expect(await storedText()).not.toContain(`waiting/${sam.id}`));
+  const { history } = await dispatcher.get(`/reservations/${ride.id}/history`);
+  const sent = history.filter(({ byMemberId, kind }) => byMemberId === sam.id && kind !== 'seen');
+  expect(sent).toMatchObject([
+    { status: 'on_the_way' },
+    { kind: 'cost_added' },
+    { status: 'waiting_at_pickup', location: null },
+  ]);
+});
+
+test('addresses open the map app, Call Passenger the dialer, and Text the messages', async () => {
   const { dispatcher, sam } = await openFirm();
   await dispatcher.book({
     driverId: sam.id,
@@ -97,6 +130,7 @@ test('addresses open the map app, and Call Passenger the dialer', async () => {
   await launchAs(sam);
   await press('Details');
   await press('Call Passenger');
+  await press('Text');
   await press(/^Pickup: .*Get directions/, 'link');
   await press(/^Drop-off: .*Get directions/, 'link');
 
@@ -106,6 +140,7 @@ test('addresses open the map app, and Call Passenger the dialer', async () => {
   });
   expect(openURL.mock.calls.flat()).toEqual([
     'tel:+12125550199,12',
+    expect.stringContaining("sms:+12125550199?&body=I'm%20here."),
     directionsTo('Park%20Ave%20%26%2042nd%20St%20%232'),
     directionsTo('40.7645%2C-73.9744'),
   ]);

@@ -97,6 +97,31 @@ test('a notice shows once whichever way it came, and a tap opens it from a cold 
   await shown('The office took it off your list.');
 });
 
+test('a push opens a closed app on a trip that it never had, once there is a signal, and only once', async () => {
+  const { dispatcher, sam } = await firmWithGateway();
+  setAppState('background');
+  kill();
+  await dispatcher.book({ driverId: sam.id, pickupAt: EVENING });
+  await tray.receivePush(await nextPush());
+
+  network.cut();
+  tray.tap(NEW_TRIP);
+  setAppState('active');
+  launch();
+  await shown('Trip Detail');
+  await shown('Offline');
+  network.restore();
+  await shown('Trip #1001');
+  await press('Back');
+  await shown('Live');
+
+  kill();
+  launch();
+  await shown('Live');
+  expect(screen.queryByText('Trip #1001')).toBe(null);
+  expect(tray.banners).toEqual([NEW_TRIP]);
+});
+
 test('field case 4: after an offline sign-out, the next driver gets none of those notifications', async () => {
   const { dispatcher, sam, hire, reaches } = await firmWithGateway();
   const dana = await hire('driver', 'Dana Cole');

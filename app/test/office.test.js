@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { Platform } from 'react-native';
 import DatePicker, { turnPickerTo } from './device/datePicker';
 import { network } from './device/network';
@@ -66,6 +67,27 @@ test('a dispatcher whose phone is in Tokyo books in New York time, and follows t
   await shown('Lincoln Tunnel toll plaza');
   expect(await dana.ride(reservations[0])).toMatchObject({ status: 'assigned' });
   expect(nativeSentry.initNativeSdk).not.toHaveBeenCalled();
+});
+
+test('the pickers open at the company’s date and time, in Tokyo and with outdated zone rules', async () => {
+  moment.tz.add('America/New_York|EST|50|0|');
+  const { dispatcher } = await openFirm();
+  // Already the next day in Tokyo and in UTC.
+  const booked = await dispatcher.book({ pickupAt: '2040-11-03T23:30-04:00' });
+  const ride = await dispatcher.setStatus(booked, 'on_the_way');
+  await launchAs(dispatcher);
+  await press(/Northgate Capital/);
+  await press('Edit');
+
+  // New York's clocks go back in between.
+  await press(/^Pickup date/);
+  expect(await turnPickerTo('2040-11-04')).toBe('2040-11-03');
+  await press(/^Pickup time/);
+  expect(await turnPickerTo('03:00')).toBe('23:30');
+  await press('Save');
+  await eventually(async () =>
+    expect((await dispatcher.ride(ride)).pickupAt).toBe('2040-11-04T08:00:00.000Z'),
+  );
 });
 
 if (Platform.OS === 'android') {

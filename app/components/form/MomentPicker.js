@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { clockOf, dayOf, instantAt } from '../../../rules/time';
-import { clock } from '../../services/client';
+import { useToday } from '../../services/clock.service';
 
 // A date or a time of day belongs to no zone. Picking it in UTC keeps the phone's zone and its
 // daylight saving out of it; the form joins the two in the company's zone.
@@ -10,7 +10,7 @@ const ZONE = 'UTC';
 
 const MODES = {
   date: {
-    toDate: (day) => (day ? new Date(instantAt(day, '12:00', ZONE)) : new Date(clock.now())),
+    toDate: (day, today) => new Date(instantAt(day || today, '12:00', ZONE)),
     fromDate: dayOf,
   },
   time: {
@@ -23,7 +23,8 @@ const MODES = {
 export default function MomentPicker({ mode, value, onChange, onClose }) {
   const { t } = useTranslation();
   const { toDate, fromDate } = MODES[mode];
-  const [openedAt] = useState(() => toDate(value));
+  const today = useToday();
+  const [openedAt] = useState(() => toDate(value, today));
   return (
     <DateTimePickerModal
       isVisible
