@@ -23,6 +23,7 @@ function project(platform) {
   const configFile = require.resolve('./babel.config');
   return {
     ...preset,
+    displayName: platform,
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/*.test.js'],
     resolver: require.resolve('react-native-worklets/jest/resolver'),
