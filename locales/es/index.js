@@ -25,3 +25,4 @@ export { default as settings } from './settings.js';
 export { default as team } from './team.js';
 export { default as times } from './times.js';
 export { default as trips } from './trips.js';
+export { default as waybill } from './waybill.js';
