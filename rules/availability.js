@@ -1,5 +1,6 @@
 // Why a driver or a car can't take a ride. The picker, the flags, the schedule and the suggestions all
 // ask here. An obstacle is `{reason}` with the `ride`, `timeOff`, `car` or `minutes` behind it.
+// Any other ride that touches the time that it `blocks` can't be taken either.
 import { carFor } from './fleet.js';
 import { slotFor } from './plan.js';
 import { isFinished } from './status.js';
@@ -41,19 +42,20 @@ function tooClose(slot, { slots }, gapMs) {
   return closest;
 }
 
-/** The length of the run of rides that the slot would be part of, or 0 if it would stand alone. */
-function shiftAround(slot, { slots }) {
+/** Looks at the run of rides that the slot would join. One ride alone is never over the shift. */
+function shiftObstacle(slot, calendar, { shiftMs }) {
+  const others = calendar.slots.filter(({ ride }) => ride.id !== slot.ride.id);
   let { start, end } = slot;
-  for (let index = slots.length - 1; index >= 0; index -= 1) {
-    const other = slots[index];
-    if (other.start < start && start - other.end < SHIFT_BREAK_MS && other.ride.id !== slot.ride.id)
-      ({ start } = other);
+  let lastEnd = -Infinity;
+  for (const other of others) if (other.start - end < SHIFT_BREAK_MS) end = Math.max(end, other.end);
+  for (const other of others.reverse()) {
+    if (other.start >= start || start - other.end >= SHIFT_BREAK_MS) continue;
+    ({ start } = other);
+    lastEnd = Math.max(lastEnd, other.end);
   }
-  for (const other of slots) {
-    if (other.end > end && other.start - end < SHIFT_BREAK_MS && other.ride.id !== slot.ride.id)
-      ({ end } = other);
-  }
-  return start === slot.start && end === slot.end ? 0 : end - start;
+  if (end - start <= shiftMs || (start === slot.start && end === slot.end)) return null;
+  const blocks = { start: Math.max(start + shiftMs, lastEnd), end: lastEnd + SHIFT_BREAK_MS };
+  return { reason: 'shift', minutes: Math.ceil((end - start) / MINUTE), blocks };
 }
 
 function rideObstacle(slot, calendar, plan, car) {
@@ -61,16 +63,14 @@ function rideObstacle(slot, calendar, plan, car) {
   if (!other) return null;
   const minutes = Math.floor(timeBetween(slot, other) / MINUTE);
   const overlap = car ? 'car_in_use' : 'busy';
-  return { reason: minutes < 0 ? overlap : 'gap', ride: other.ride, minutes, car };
+  const blocks = { start: other.start - plan.gapMs, end: other.end + plan.gapMs };
+  return { reason: minutes < 0 ? overlap : 'gap', ride: other.ride, minutes, car, blocks };
 }
 
 export function driverObstacle(slot, calendar, plan) {
   const timeOff = timeOffDuring(slot, calendar);
-  if (timeOff) return { reason: 'off', timeOff };
-  const obstacle = rideObstacle(slot, calendar, plan);
-  if (obstacle) return obstacle;
-  const shift = shiftAround(slot, calendar);
-  return shift > plan.shiftMs ? { reason: 'shift', minutes: Math.ceil(shift / MINUTE) } : null;
+  if (timeOff) return { reason: 'off', timeOff, blocks: timeOff };
+  return rideObstacle(slot, calendar, plan) ?? shiftObstacle(slot, calendar, plan);
 }
 
 /** What makes a car the wrong one at any time. */
@@ -82,7 +82,7 @@ export function misfitOf({ passengerCount, vehicleType }, car) {
 export function carObstacle(slot, car, plan) {
   const calendar = plan.calendarOf(car.id);
   const timeOff = timeOffDuring(slot, calendar);
-  if (timeOff || !car.active) return { reason: 'car_off', car, timeOff };
+  if (timeOff || !car.active) return { reason: 'car_off', car, timeOff, blocks: timeOff };
   const obstacle = rideObstacle(slot, calendar, plan, car);
   return obstacle && isClash(obstacle) ? obstacle : (misfitOf(slot.ride, car) ?? obstacle);
 }

@@ -1,60 +1,72 @@
-import { driverObstacle, freeCarFor, isCarFree } from '../availability.js';
-import { addSlot, planOf, removeSlot } from '../plan.js';
+import { misfitOf } from '../availability.js';
+import { planOf } from '../plan.js';
+import { Holder } from './holders.js';
 
 /**
  * A day's plan, in which rides are tried on drivers. `given` maps each slot that has been placed to
- * its `{driver, car, borrows}`. Nothing is placed against an obstacle.
+ * its offer, `{driver, car, borrows}`. Nothing is offered against an obstacle.
  */
 export function createDraft({ rides, fleet, driverIds, day, now }) {
   const plan = planOf(rides, fleet, now);
   const given = new Map();
-  const workOf = ({ start, end }) => end - start + plan.gapMs;
-  const drivers = driverIds.map((id) => {
-    const calendar = plan.calendarOf(id);
-    const today = calendar.slots.filter(({ start, end }) => start < day.end && end > day.start);
-    const work = today.reduce((sum, slot) => sum + workOf(slot), 0);
-    return { id, calendar, work, usualCar: plan.usualCars.get(id) };
-  });
+  const cars = new Map(Array.from(fleet.cars, ([id, car]) => [id, new Holder(plan, id, car)]));
+  const drivers = driverIds.map((id) => new Holder(plan, id));
+  for (const driver of drivers) {
+    driver.usualCar = cars.get(fleet.usualCars.get(driver.id)?.id) ?? null;
+    for (const slot of driver.calendar.slots)
+      if (slot.start < day.end && slot.end > day.start) driver.work += driver.workIn(slot);
+  }
 
+  const suitable = new Map();
+  /** The cars that a ride could have, if they are free. */
+  function carsFor(ride) {
+    const need = `${ride.carId} ${ride.passengerCount} ${ride.vehicleType}`;
+    if (!suitable.has(need)) {
+      const choices = ride.carId ? [fleet.cars.get(ride.carId)] : fleet.carsToLend;
+      suitable.set(need, choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id)));
+    }
+    return suitable.get(need);
+  }
+
+  /** The offer of the free driver who costs least. A car other than their own costs `borrowing` more. */
+  function bestOffer(slot, { costOf, borrowing }, candidates = drivers) {
+    const needsCar = fleet.carsToLend.length > 0 || slot.ride.carId;
+    const freeCar = carsFor(slot.ride).find((car) => !car.obstacleTo(slot));
+    if (needsCar && !freeCar) return null;
+    const isCarSettled = !needsCar || slot.ride.carId;
+
+    let best = null;
+    let least = Infinity;
+    for (const driver of candidates) {
+      const cost = costOf(driver, slot);
+      if (cost >= least) continue;
+      const borrows = !isCarSettled && (!driver.usualCar || driver.usualCar.obstacleTo(slot) !== null);
+      const total = borrows ? cost + borrowing : cost;
+      if (total >= least || driver.obstacleTo(slot)) continue;
+      best = { driver, car: borrows || isCarSettled ? freeCar : driver.usualCar, borrows };
+      least = total;
+      if (least <= 0) break;
+    }
+    return best;
+  }
+
+  /** Says whether there was an offer to take. */
   function give(slot, offer) {
+    if (!offer) return false;
     given.set(slot, offer);
-    offer.driver.work += workOf(slot);
-    addSlot(offer.driver.calendar, slot);
-    if (offer.car) addSlot(plan.calendarOf(offer.car.id), slot);
+    offer.driver.add(slot);
+    offer.car?.add(slot);
+    return true;
   }
 
   function takeBack(slot) {
     const offer = given.get(slot);
     given.delete(slot);
-    offer.driver.work -= workOf(slot);
-    removeSlot(offer.driver.calendar, slot);
-    if (offer.car) removeSlot(plan.calendarOf(offer.car.id), slot);
+    offer.driver.remove(slot);
+    offer.car?.remove(slot);
     return offer;
   }
 
-  /** Gives a slot to the driver who costs least, if any can take it. Another car costs `borrowing` more. */
-  function place(slot, { costOf, borrowing }, candidates = drivers) {
-    const chosenCar = plan.cars.get(slot.ride.carId);
-    let spareCar = chosenCar ? null : undefined;
-    let best = null;
-    let least = Infinity;
-    for (const driver of candidates) {
-      const cost = costOf(driver, slot);
-      if (cost >= least || driverObstacle(slot, driver.calendar, plan)) continue;
-      const car = chosenCar ?? driver.usualCar;
-      if (car ? isCarFree(slot, car, plan) : plan.carsToLend.length === 0) {
-        best = { driver, car, borrows: false };
-        least = cost;
-      } else if (cost + borrowing < least) {
-        if (spareCar === undefined) spareCar = freeCarFor(slot, plan);
-        if (!spareCar) continue;
-        best = { driver, car: spareCar, borrows: true };
-        least = cost + borrowing;
-      }
-    }
-    if (best) give(slot, best);
-    return Boolean(best);
-  }
-
-  return { plan, drivers, given, give, takeBack, place };
+  const place = (slot, way, candidates) => give(slot, bestOffer(slot, way, candidates));
+  return { plan, drivers, given, carsFor, bestOffer, give, takeBack, place };
 }

@@ -1,4 +1,3 @@
-import { driverObstacle } from '../availability.js';
 import { spanOf } from '../overlap.js';
 import { slotFor } from '../plan.js';
 import { DAY } from '../time.js';
@@ -21,10 +20,14 @@ const FIRST_FREE_IN_OWN_CAR = { ...FIRST_FREE, borrowing: Infinity };
 
 /** Places a ride that was left over by moving the one suggestion in its way to someone else. */
 function makeRoom(draft, slots) {
-  const movable = new Map([...draft.given.keys()].map((slot) => [slot.ride, slot]));
-  for (const slot of slots) {
-    for (const driver of draft.given.has(slot) ? [] : draft.drivers) {
-      const inTheWay = movable.get(driverObstacle(slot, driver.calendar, draft.plan)?.ride);
+  const movable = new Map();
+  for (const [slot, { driver }] of draft.given) {
+    const anyoneElse = { ...FIRST_FREE, costOf: (other) => (other === driver ? Infinity : 0) };
+    if (draft.bestOffer(slot, anyoneElse)) movable.set(slot.ride, slot);
+  }
+  for (const slot of slots.filter((it) => !draft.given.has(it))) {
+    for (const driver of draft.drivers) {
+      const inTheWay = movable.get(driver.obstacleTo(slot)?.ride);
       if (!inTheWay) continue;
       const offer = draft.takeBack(inTheWay);
       if (draft.place(slot, FIRST_FREE_IN_OWN_CAR, [driver])) {
