@@ -41,7 +41,7 @@ export function unseenKindOf(ride) {
  * Why the office should look at a ride, the most pressing reason first. `driverIds` is the set of
  * members who can be given rides, if that is known.
  */
-export function flagsOf(ride, { now, leadMinutes, driverIds }, isDoubleBooked) {
+export function flagsOf(ride, { now, leadMinutes, driverIds }, hasClash) {
   const { driverId, status } = ride;
   const { start, end } = spanOf(ride);
   const isAhead = !isFinished(ride);
@@ -57,7 +57,7 @@ export function flagsOf(ride, { now, leadMinutes, driverIds }, isDoubleBooked) {
   if (now >= start && (status === 'assigned' || status === 'on_the_way')) flags.push('notThere');
   else if (status === 'assigned' && start - now <= leadMinutes * MINUTE) flags.push('notOnTheWay');
   if (now - end >= WELL_PAST_END_MS && isUnderWay(ride)) flags.push('overrunning');
-  if (isDoubleBooked) flags.push('doubleBooked');
+  if (hasClash) flags.push('clash');
   if (unaware.some(({ id }) => id === driverId)) flags.push(unseenKindOf(ride));
   return flags;
 }

@@ -47,7 +47,8 @@ function shiftObstacle(slot, calendar, { shiftMs }) {
   const others = calendar.slots.filter(({ ride }) => ride.id !== slot.ride.id);
   let { start, end } = slot;
   let lastEnd = -Infinity;
-  for (const other of others) if (other.start - end < SHIFT_BREAK_MS) end = Math.max(end, other.end);
+  for (const other of others)
+    if (other.start - end < SHIFT_BREAK_MS) end = Math.max(end, other.end);
   for (const other of others.reverse()) {
     if (other.start >= start || start - other.end >= SHIFT_BREAK_MS) continue;
     ({ start } = other);

@@ -1,19 +1,21 @@
 import { flagsOf, uninformedOf } from './attention.js';
-import { doubleBookings, spanOf } from './overlap.js';
+import { clashesOf } from './availability.js';
+import { spanOf } from './overlap.js';
+import { planOf, sharesWith } from './plan.js';
 
 const inPickupOrder = (a, b) => a.start - b.start || a.number - b.number;
 
 const differing = (rides, others) => rides.filter((ride, index) => ride !== others[index]);
 
 function entryOf(ride) {
-  const { number, driverId, status } = ride;
-  return { ride, number, driverId, status, ...spanOf(ride), needsAttention: null };
+  const { number, driverId, usedCarId, status } = ride;
+  return { ride, number, driverId, usedCarId, status, ...spanOf(ride), needsAttention: null };
 }
 
 /**
  * Returns `indexRides(rides, facts)`, which gives those two with an entry for each ride, in pickup order,
- * and the double bookings (`clashes`). `facts` are those of `flagsOf`, with the company's timezone.
- * Few of a fleet's rides change between two calls, so only their drivers' are worked out again.
+ * and the `clashes` of each that has any, by id. `facts` are those of `flagsOf`, with the `timezone` and
+ * `fleet`. Few rides change between two calls, so only those of their drivers and cars are worked out again.
  */
 export function createBoardIndex() {
   let last = { rides: [], entries: [], clashes: new Map() };
@@ -21,26 +23,35 @@ export function createBoardIndex() {
   return function indexRides(rides, facts) {
     const gone = new Set(differing(last.rides, rides));
     const redone = differing(rides, last.rides);
-    const drivers = new Set([...gone, ...redone].map(({ driverId }) => driverId));
+    const isAffected =
+      facts.fleet === last.facts?.fleet ? sharesWith([...gone, ...redone]) : () => true;
 
     const entries = [];
     const clashes = new Map(last.clashes);
     for (const entry of last.entries) {
-      if (drivers.has(entry.driverId)) {
+      if (isAffected(entry) || gone.has(entry.ride)) {
         clashes.delete(entry.ride.id);
         if (!gone.has(entry.ride)) redone.push(entry.ride);
       } else entries.push(facts === last.facts ? entry : { ...entry, needsAttention: null });
     }
 
-    for (const [id, other] of doubleBookings(redone)) clashes.set(id, other);
     for (const ride of redone) entries.push(entryOf(ride));
+    const around = entries.sort(inPickupOrder).filter(sharesWith(redone));
+    const plan = planOf(
+      around.map(({ ride }) => ride),
+      facts.fleet,
+    );
+    for (const ride of redone) {
+      const found = clashesOf(ride, plan);
+      if (found.length > 0) clashes.set(ride.id, found);
+    }
     for (const entry of entries) {
       if (entry.needsAttention !== null) continue;
       entry.needsAttention = flagsOf(entry.ride, facts, clashes.has(entry.ride.id)).length > 0;
       entry.isNotSeen = uninformedOf(entry.ride, facts.now).length > 0;
     }
 
-    last = { rides, facts, clashes, entries: entries.sort(inPickupOrder) };
+    last = { rides, facts, clashes, entries };
     return last;
   };
 }

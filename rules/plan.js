@@ -23,6 +23,14 @@ export function addSlot({ slots }, added) {
 
 export const removeSlot = ({ slots }, removed) => slots.splice(slots.indexOf(removed), 1);
 
+/** A test of whether a ride has the driver or the car of one of these. */
+export function sharesWith(rides) {
+  const ids = new Set(
+    rides.flatMap(({ driverId, usedCarId }) => [driverId, usedCarId]).filter(Boolean),
+  );
+  return ({ driverId, usedCarId }) => ids.has(driverId) || ids.has(usedCarId);
+}
+
 /**
  * The fleet with `calendarOf(id)`: a driver's or a car's `timeOff`, and the `slots` of their rides in
  * order. Without `now` it goes by booked times alone.

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 import { selectRides } from '../store/shownRides';
 import { useCompany } from './account.service';
+import { useFleet } from './planning.service';
 import { useDrivers } from './team.service';
 
 // The pause grows with the fleet: none to speak of for 200 rides, a quarter second for 10,000.
@@ -34,8 +35,14 @@ export function usePacedRides() {
 export function useBoardFacts() {
   const { timezone, leadMinutes } = useCompany();
   const drivers = useDrivers();
+  const fleet = useFleet();
   return useMemo(
-    () => ({ timezone, leadMinutes, driverIds: drivers && new Set(drivers.map(({ id }) => id)) }),
-    [timezone, leadMinutes, drivers],
+    () => ({
+      timezone,
+      leadMinutes,
+      fleet,
+      driverIds: drivers && new Set(drivers.map(({ id }) => id)),
+    }),
+    [timezone, leadMinutes, fleet, drivers],
   );
 }

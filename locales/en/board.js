@@ -53,7 +53,6 @@ export default {
     notThere: 'Not at pickup · {{timing}}',
     notOnTheWay: 'Not on the way · {{timing}}',
     overrunning: 'Running {{overrun}} over',
-    doubleBooked: 'Double-booked with #{{clash}}',
     unconfirmed: 'Online request: assign a driver to confirm',
     untold: '{{untold}} doesn’t know yet',
     tripUnseen: 'Trip not seen',
@@ -81,15 +80,5 @@ export default {
     move: 'Move the ride, on the schedule',
     undo: 'Undo the move',
     close: 'Close the ride',
-  },
-  picker: {
-    busy: 'Busy {{from}} – {{until}} · #{{number}}',
-    checking: 'Checking who is busy…',
-    unchecked: 'Can’t check who is busy right now.',
-    noMatch: 'No driver has that name.',
-    overlapTitle: '{{name}} is busy then',
-    overlap: 'The two trips overlap. If you go ahead, one driver has both.',
-    override: 'Assign anyway',
-    another: 'Pick another',
   },
 };

@@ -55,7 +55,6 @@ export default {
     notThere: 'No ha llegado · {{timing}}',
     notOnTheWay: 'No ha salido · {{timing}}',
     overrunning: 'Lleva {{overrun}} de más',
-    doubleBooked: 'Se cruza con el #{{clash}}',
     unconfirmed: 'Solicitud en línea: asigna un conductor para confirmarla',
     untold: '{{untold}} aún no lo sabe',
     tripUnseen: 'Viaje sin ver',
@@ -83,15 +82,5 @@ export default {
     move: 'Mover el viaje, en la agenda',
     undo: 'Deshacer el movimiento',
     close: 'Cerrar el viaje',
-  },
-  picker: {
-    busy: 'En servicio {{from}} – {{until}} · #{{number}}',
-    checking: 'Comprobando quién está libre…',
-    unchecked: 'Ahora no se puede comprobar quién está libre.',
-    noMatch: 'Ningún conductor tiene ese nombre.',
-    overlapTitle: '{{name}} no está libre a esa hora',
-    overlap: 'Los dos viajes se cruzan. Si continúas, un solo conductor tendrá ambos.',
-    override: 'Asignar de todos modos',
-    another: 'Elegir otro',
   },
 };

@@ -23,7 +23,10 @@ export function createDraft({ rides, fleet, driverIds, day, now }) {
     const need = `${ride.carId} ${ride.passengerCount} ${ride.vehicleType}`;
     if (!suitable.has(need)) {
       const choices = ride.carId ? [fleet.cars.get(ride.carId)] : fleet.carsToLend;
-      suitable.set(need, choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id)));
+      suitable.set(
+        need,
+        choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id)),
+      );
     }
     return suitable.get(need);
   }
@@ -40,7 +43,8 @@ export function createDraft({ rides, fleet, driverIds, day, now }) {
     for (const driver of candidates) {
       const cost = costOf(driver, slot);
       if (cost >= least) continue;
-      const borrows = !isCarSettled && (!driver.usualCar || driver.usualCar.obstacleTo(slot) !== null);
+      const borrows =
+        !isCarSettled && (!driver.usualCar || driver.usualCar.obstacleTo(slot) !== null);
       const total = borrows ? cost + borrowing : cost;
       if (total >= least || driver.obstacleTo(slot)) continue;
       best = { driver, car: borrows || isCarSettled ? freeCar : driver.usualCar, borrows };

@@ -17,5 +17,7 @@ export function whyLeft(slot, { plan, drivers, carsFor }) {
     if (mildnessOf(obstacle) > mildnessOf(mildest)) [closest, mildest] = [driver, obstacle];
   }
   if (mildest) return (driverObstacle(slot, closest.calendar, plan) ?? mildest).reason;
-  return cars.every(({ car }) => carObstacle(slot, car, plan).reason === 'car_off') ? 'car_off' : 'car_in_use';
+  return cars.every(({ car }) => carObstacle(slot, car, plan).reason === 'car_off')
+    ? 'car_off'
+    : 'car_in_use';
 }

@@ -67,8 +67,8 @@ test('no driver is called disabled before the team has loaded', () => {
   assert.deepEqual(flagsOf(rideIn(60), { ...FACTS, driverIds: undefined }), []);
 });
 
-test('a double booking is flagged however far ahead it is', () => {
-  assert.deepEqual(flagsOf(rideIn(10_000), FACTS, true), ['doubleBooked']);
+test('a clash is flagged however far ahead it is', () => {
+  assert.deepEqual(flagsOf(rideIn(10_000), FACTS, true), ['clash']);
 });
 
 test('time alone never takes an unfinished ride off the list', () => {

@@ -1,5 +1,6 @@
 // Rides for the board's rules, placed in minutes from one fixed moment.
 import fc from 'fast-check';
+import { fleetOf } from '../fleet.js';
 import { STATUSES } from '../status.js';
 import { MINUTE, toInstant } from '../time.js';
 
@@ -11,6 +12,7 @@ export const FACTS = {
   timezone: 'America/New_York',
   leadMinutes: 30,
   driverIds: new Set(['sam', 'dana']),
+  fleet: fleetOf({ cars: ['a', 'b'].map((id) => ({ id, active: true })) }),
 };
 
 export const rideIn = (minutes, { number = 1, ...fields } = {}) => ({
@@ -37,6 +39,7 @@ export const anyRides = fc
       durationMin: fc.oneof(quarterHours(1, 8), quarterHours(1, 200)),
       status: fc.constantFrom(...STATUSES),
       driverId: fc.constantFrom('sam', 'dana', 'gone'),
+      usedCarId: fc.constantFrom(null, 'a', 'b'),
       seenAt: fc.constantFrom(null, toInstant(NOW)),
     }),
     { maxLength: 25 },

@@ -6,11 +6,12 @@ const SEASONS = [Date.UTC(YEAR, 0), Date.UTC(YEAR, 6)];
 
 const unique = (items) => [...new Set(items)];
 
-/** As people say it: "Pacific Time". A browser may not know the newest zones. */
-function spokenName(timeZone, language) {
+/** Like "Pacific Standard Time". The generic names take seconds to load, and a browser may lack a new zone. */
+function spokenName(zone, language) {
+  const [winter] = [...SEASONS].sort((a, b) => zone.utcOffset(b) - zone.utcOffset(a));
   try {
-    return new Intl.DateTimeFormat(language, { timeZone, timeZoneName: 'longGeneric' })
-      .formatToParts()
+    return new Intl.DateTimeFormat(language, { timeZone: zone.name, timeZoneName: 'long' })
+      .formatToParts(winter)
       .find(({ type }) => type === 'timeZoneName').value;
   } catch {
     return '';
@@ -19,7 +20,7 @@ function spokenName(timeZone, language) {
 
 function optionOf(zone, language) {
   const letters = unique(SEASONS.map((time) => zone.abbr(time))).filter((abbr) => /^\w/.test(abbr));
-  const names = unique([language, 'en']).map((tag) => spokenName(zone.name, tag));
+  const names = unique([language, 'en']).map((tag) => spokenName(zone, tag));
   return {
     value: zone.name,
     label: zone.name.replaceAll('_', ' '),

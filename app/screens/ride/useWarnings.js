@@ -6,13 +6,14 @@ import { untoldOf } from '../../../rules/ride/formerDrivers';
 import { MINUTE } from '../../../rules/time';
 import { useNow } from '../../services/clock.service';
 import { useFormats } from '../../services/language';
+import { clashText } from './picker/useObstacleText';
 
-/** Why a ride needs attention, in words. `clash` is the number of a ride that it overlaps. */
-export default function useWarnings(ride, facts, clash, leftOut = []) {
+/** Why a ride needs attention, in words. `clashes` are those of `clashesOf`. */
+export default function useWarnings(ride, facts, clashes = [], leftOut = []) {
   const { t } = useTranslation();
   const { duration } = useFormats();
   const now = useNow();
-  const flags = flagsOf(ride, { ...facts, now }, Boolean(clash)).filter(
+  const flags = flagsOf(ride, { ...facts, now }, clashes.length > 0).filter(
     (flag) => !leftOut.includes(flag),
   );
   if (flags.length === 0) return [];
@@ -21,11 +22,14 @@ export default function useWarnings(ride, facts, clash, leftOut = []) {
   const minutesAhead = Math.ceil((start - now) / MINUTE);
   const timing = ['late', 'due', 'ahead'][Math.sign(minutesAhead) + 1];
   const values = {
-    clash,
     timing: t(`board.timing.${timing}`, { duration: duration(Math.abs(minutesAhead)) }),
     overrun: now > end && duration(Math.floor((now - end) / MINUTE)),
     report: ride.reports.map((report) => reportName(report, t, { duration })).join(', '),
     untold: untoldOf(ride)[0]?.name,
   };
-  return flags.map((flag) => t(`board.flag.${flag}`, values));
+  return flags.flatMap((flag) =>
+    flag === 'clash'
+      ? clashes.map((clash) => clashText(clash, t))
+      : t(`board.flag.${flag}`, values),
+  );
 }

@@ -14,8 +14,8 @@ import useRideWords from './useRideWords';
 import Waiting from './Waiting';
 
 /** A warning takes the route's line, so that no change makes a card taller and moves the list. */
-export default function PhoneRow({ ride, facts, clash, leavesCorner, isTicked, touch }) {
-  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+export default function PhoneRow({ ride, facts, clashes, leavesCorner, isTicked, touch }) {
+  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clashes);
   return (
     <Card {...touch} style={styles.card}>
       <Row spread>

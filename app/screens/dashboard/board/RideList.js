@@ -37,7 +37,7 @@ function ListedRide({ id }) {
     <RideRow
       {...shared}
       id={id}
-      clash={clashes.get(id)?.number}
+      clashes={clashes.get(id)}
       isSelected={id === selectedId}
       isTicked={tickedIds?.has(id)}
       followsNow={id === nextId}

@@ -17,14 +17,14 @@ const Line = (props) => <AppText variant="small" numberOfLines={1} {...props} />
 export default function TableRow({
   ride,
   facts,
-  clash,
+  clashes,
   isSelected,
   followsNow,
   leavesCorner,
   isTicked,
   touch,
 }) {
-  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clash);
+  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clashes);
   const hasRoute = useHasRouteColumn();
   return (
     <Touch

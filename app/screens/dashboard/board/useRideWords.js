@@ -5,12 +5,12 @@ import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
 import useWarnings from '../../ride/useWarnings';
 
-/** What a card and a table row both say of a ride. `clash` is the number of one that it overlaps. */
-export default function useRideWords(ride, facts, clash) {
+/** What a card and a table row both say of a ride. */
+export default function useRideWords(ride, facts, clashes) {
   const { t } = useTranslation();
   const formats = useFormats();
   const wait = waitOf(ride, useNow());
-  const [warning, ...others] = useWarnings(ride, facts, clash);
+  const [warning, ...others] = useWarnings(ride, facts, clashes);
   return {
     time: formats.time(ride.pickupAt),
     passenger: ride.passengerName === ride.customerName ? '' : ride.passengerName,

@@ -1,4 +1,5 @@
-import { doubleBookings } from '../../../../rules/overlap';
+import { clashesOf } from '../../../../rules/availability';
+import { planOf, sharesWith } from '../../../../rules/plan';
 import AppText from '../../../components/AppText';
 import Callout from '../../../components/Callout';
 import { useBoardFacts, usePacedRides } from '../../../services/board.service';
@@ -8,11 +9,9 @@ const WITH_OWN_BOX = ['report', 'untold', 'tripUnseen', 'changeUnseen', 'cancell
 
 /** For the office: every reason why the ride needs attention, but for those with a box of their own. */
 export default function Warnings({ ride }) {
-  const sameDriver = [...usePacedRides().values()].filter(
-    ({ driverId }) => driverId === ride.driverId,
-  );
-  const clash = doubleBookings(sameDriver).get(ride.id);
-  const warnings = useWarnings(ride, useBoardFacts(), clash?.number, WITH_OWN_BOX);
+  const facts = useBoardFacts();
+  const plan = planOf([...usePacedRides().values()].filter(sharesWith([ride])), facts.fleet);
+  const warnings = useWarnings(ride, facts, clashesOf(ride, plan), WITH_OWN_BOX);
   if (warnings.length === 0) return null;
   return (
     <Callout urgent>
