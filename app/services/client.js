@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext } from 'react';
 import { SERVER_URL } from '../constants/config';
+import { isHandheld } from '../device/handheld';
 import { newId } from '../device/ids';
+import { largeCache } from '../device/largeCache';
 import { languageTagFor } from './language';
 import { locate } from '../device/location';
 import { createClient } from './sync/client';
@@ -16,6 +18,8 @@ export const createDeviceClient = () =>
   createClient({
     serverUrl: SERVER_URL,
     storage: AsyncStorage,
+    largeCache,
+    isHandheld,
     tokens,
     openSocket: (url) => new WebSocket(url),
     clock,

@@ -5,8 +5,10 @@ import { selectIsOffline } from '../store/connection';
 import { listKeyOf, selectList } from '../store/lists';
 import { selectRide } from '../store/shownRides';
 import { useClient } from './client';
+import { pagedQuery } from './pagedQuery';
 import { unlessMissing } from './latest';
 
+const HISTORY_PAGE = 50;
 const OFFLINE = { code: 'unreachable' };
 
 /**
@@ -68,12 +70,12 @@ export function useRideCalls() {
 /** `{tap, tickStop, addCost, report, markSeen, dismissRefusal}`: what a driver sends, online or not. */
 export const useQueue = () => useClient().sync().queue;
 
-export const { useHistoryQuery } = api.injectEndpoints({
+export const { useHistoryInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     // The argument also holds the ride's `seq`, so that each change fetches it again.
-    history: build.query({
-      query: ({ id }) => ({ url: `/reservations/${id}/history` }),
-      transformResponse: ({ history }) => history,
-    }),
+    history: pagedQuery(build, 'history', ({ id }) => ({
+      url: `/reservations/${id}/history`,
+      params: { limit: HISTORY_PAGE },
+    })),
   }),
 });

@@ -124,5 +124,9 @@ export const selectServerRides = (state) => state.rides.byId;
 
 export const selectLostTrips = (state) => state.rides.lost;
 
+/** Those that this server has vouched for since the lists last began to load. */
+export const selectConfirmedRides = ({ rides }) =>
+  [...rides.byId.values()].filter(({ id }) => !rides.doubted.has(id));
+
 export const selectIsRemoved = ({ rides }, id) =>
   (rides.removedAt.has(id) || rides.lost.has(id)) && !rides.byId.has(id);

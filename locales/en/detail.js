@@ -46,6 +46,7 @@ export default {
   report: { open: 'Report' },
   history: {
     title: 'History',
+    earlier: 'Show earlier',
     booked: 'Booked',
     edited: 'Edited',
     seen: 'Seen by the driver',

@@ -46,6 +46,7 @@ export default {
   report: { open: 'Avisar' },
   history: {
     title: 'Historial',
+    earlier: 'Mostrar anteriores',
     booked: 'Reservado',
     edited: 'Editado',
     seen: 'Visto por el conductor',

@@ -28,9 +28,14 @@ const socketMessage = v.pipe(
   ]),
 );
 
+/** Every browser offers compression, which costs some 300 kB and an encoding of its own for each socket. */
+async function compressOnlyIfAsked({ query, raw }) {
+  if (query.compress !== 'true') delete raw.headers['sec-websocket-extensions'];
+}
+
 export default async function liveRoutes(app, { db, log, callers, lastContact, now }) {
   await app.register(websocket, {
-    options: { maxPayload: MOST_MESSAGE_BYTES, closeTimeout: 2 * SECOND },
+    options: { maxPayload: MOST_MESSAGE_BYTES, closeTimeout: 2 * SECOND, perMessageDeflate: true },
     errorHandler: (_, socket) => socket.close(CLOSE.badMessage),
   });
   const hub = createHub({ db, log, logger: app.log });
@@ -85,5 +90,7 @@ export default async function liveRoutes(app, { db, log, callers, lastContact, n
   }
 
   // Public because a browser can't put a header on a socket: the first message signs it in.
-  app.get('/live', needs(PUBLIC, { wsHandler }), (_, reply) => reply.callNotFound());
+  app.get('/live', needs(PUBLIC, { wsHandler, onRequest: compressOnlyIfAsked }), (_, reply) =>
+    reply.callNotFound(),
+  );
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { batchedRows } from '../db/batches.js';
 import { prepared } from '../db/prepared.js';
 
@@ -40,13 +41,21 @@ const selectChain = prepared((db, $) => {
   return db
     .withRecursive('chain', () =>
       entries
+        .select(sql`1`.as('depth'))
         .where('log.seq', '=', $.seq)
-        .unionAll(entries.innerJoin('chain', 'chain.previousSeq', 'log.seq')),
+        .where('log.reservationId', '=', $.id)
+        .unionAll(
+          entries
+            .innerJoin('chain', 'chain.previousSeq', 'log.seq')
+            .select(sql`chain.depth + 1`.as('depth'))
+            .where('chain.depth', '<', $.most),
+        ),
     )
     .selectFrom('chain')
     .select(ENTRY_COLUMNS)
     .orderBy('seq');
 });
 
-/** The entries that led to this copy of a ride, whose `seq` is that of the last. */
-export const entriesOfRide = async (db, ride) => (await selectChain(db, ride)).map(entryFrom);
+/** The entries that led to this copy of a ride, whose `seq` is that of the last: the latest `most`. */
+export const entriesOfRide = async (db, { companyId, id, seq }, most = 2 ** 31 - 1) =>
+  (await selectChain(db, { companyId, id, seq, most })).map(entryFrom);

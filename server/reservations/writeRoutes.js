@@ -34,6 +34,7 @@ import {
 } from './actions.js';
 import { createRide, updateRide } from './forms.js';
 import { expectAction } from './outcomes.js';
+import { pruneOutcomesDaily } from './pruneOutcomes.js';
 import { bookSeries, cancelFollowing, editFollowing } from './series.js';
 
 const ACTION_ROUTES = [
@@ -57,6 +58,8 @@ const ACTION_ROUTES = [
 ];
 
 export default async function rideWriteRoutes(app, services) {
+  pruneOutcomesDaily(app, services);
+
   const { log } = services;
   const write = async ({ member, company }, action, ...input) =>
     accepted(await log.write(company.id, (transaction) => action(transaction, member, ...input)));

@@ -1,16 +1,17 @@
+import { sql } from 'kysely';
 import { canDrive } from '../../rules/access.js';
 import { SECOND, toInstant } from '../../rules/time.js';
-import { prepared } from '../db/prepared.js';
 
 const STORE_EVERY_MS = 15 * SECOND;
+const MOST_AT_ONCE = 500;
 
-const storeContact = prepared((db, $) =>
-  db
-    .updateTable('members')
-    .set({ lastContactAt: $.at })
-    .where('id', '=', $.id)
-    .where((eb) => eb('lastContactAt', 'is', null).or('lastContactAt', '<', $.at)),
-);
+function storeContacts(db, contacts) {
+  const rows = contacts.map(([id, time]) => sql`(${id}, ${toInstant(time)})`);
+  return sql`
+    update members set "lastContactAt" = contacts.column2 from (values ${sql.join(rows)}) as contacts
+    where id = contacts.column1 and coalesce("lastContactAt", '') < contacts.column2
+  `.execute(db);
+}
 
 /** When each driver's phone was last in touch. Stored in batches, so that a call costs no write. */
 export function createLastContact({ db, now, logger }) {
@@ -21,10 +22,8 @@ export function createLastContact({ db, now, logger }) {
     const batch = [...unstored].sort();
     if (batch.length === 0) return;
     try {
-      await db.transaction().execute(async (transaction) => {
-        for (const [id, time] of batch)
-          await storeContact(transaction, { id, at: toInstant(time) });
-      });
+      for (let start = 0; start < batch.length; start += MOST_AT_ONCE)
+        await storeContacts(db, batch.slice(start, start + MOST_AT_ONCE));
       for (const [id, time] of batch) if (unstored.get(id) === time) unstored.delete(id);
     } catch (err) {
       logger.error({ err }, 'Could not store when drivers were last in touch');

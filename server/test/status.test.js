@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DRIVER_STEPS } from '../../rules/status.js';
-import { inHours } from '../../testing/firm.js';
+import { DAY } from '../../rules/time.js';
+import { inHours, signIn } from '../../testing/firm.js';
+import { pruneOutcomes } from '../reservations/pruneOutcomes.js';
 import { assertRefused, serverForFile, staffedFirm } from './fixture.js';
 
 const server = await serverForFile();
@@ -187,4 +189,51 @@ test('asDriver holds an office member to the driver’s rules', async () => {
     (await owner.setStatus(ride, 'on_the_way', { asDriver: true })).status,
     'on_the_way',
   );
+});
+
+test('a ride’s history comes a page at a time, from the latest back', async () => {
+  const [ride, other] = [await samsRide(), await samsRide()];
+  for (const status of DRIVER_STEPS) await sam.setStatus(ride, status);
+  const read = (query) => operator.get(`/reservations/${ride.id}/history?${query}`);
+  const { history } = await read('');
+  const latest = await read('limit=3');
+  assert.deepEqual(latest.history, history.slice(2));
+  assert.deepEqual(await read(`limit=2&after=${latest.next}`), {
+    history: history.slice(0, 2),
+    next: null,
+  });
+  assert.deepEqual((await read(`after=${other.seq}`)).history, []);
+});
+
+test('a tap that is sent again after its outcome was pruned still changes nothing', async (t) => {
+  const [ride, later] = [
+    await samsRide(),
+    await dispatcher.book({ driverId: sam.id, pickupAt: inHours(100) }),
+  ];
+  async function tapAll(driver) {
+    const statuses = [];
+    for (const [trip, status] of [
+      [ride, 'on_the_way'],
+      [ride, 'completed'],
+      [later, 'on_the_way'],
+    ])
+      statuses.push(
+        (await attempt(driver, trip, { id: `${trip.number} ${status}`, status })).status,
+      );
+    return { statuses, seq: (await driver.ride(ride)).seq };
+  }
+  const first = await tapAll(sam);
+  server.advanceClock(9 * DAY);
+  t.after(() => server.advanceClock(-9 * DAY));
+  await pruneOutcomes(server);
+
+  const kept = server.db
+    .selectFrom('outcomes')
+    .select('id')
+    .where('reservationId', 'in', [ride.id, later.id]);
+  assert.deepEqual(await kept.orderBy('id').execute(), [
+    { id: `${ride.number} completed` },
+    { id: `${later.number} on_the_way` },
+  ]);
+  assert.deepEqual(await tapAll(await signIn(server.url, sam.email)), first);
 });

@@ -54,6 +54,12 @@ function createApp(device, { random }) {
     return {
       serverUrl: 'http://dispatch.test',
       storage: device.disk.storageFor(run, onChange),
+      largeCache: {
+        read: (name) => run.step(() => device.largeCache.get(name)),
+        write: (name, text) => run.step(() => device.largeCache.set(name, text)),
+        clear: () => run.step(() => device.largeCache.clear()),
+      },
+      isHandheld: () => false,
       tokens: {
         read: () => keychain.getItem('signIns'),
         write: (text) => keychain.setItem('signIns', text),
@@ -78,6 +84,7 @@ export function createDevice(world) {
   const device = {
     disk: createDisk(world.random),
     keychain: createDisk(world.random),
+    largeCache: new Map(),
     network: createNetwork(world),
     apps: [],
     clockLag: 0,

@@ -19,10 +19,10 @@ import { createSavedSignIns } from './savedSignIns.js';
  *
  * `storage` is AsyncStorage, `tokens` is `{read, write}` for one secret text, `openSocket(url)`
  * gives a WebSocket, `locate()` a `{lat, lng}` or null, and `languageTagFor(preferences)` a tag.
- * `clock` comes from `createCorrectedClock`.
+ * `clock` comes from `createCorrectedClock`, and `largeCache` and `isHandheld` are as in `device/`.
  */
 export function createClient({ serverUrl, storage, tokens, adapter, languageTagFor, ...given }) {
-  const records = createRecords(storage);
+  const records = createRecords(storage, given.largeCache);
   const savedSignIns = createSavedSignIns(tokens);
   const store = createStore({ request });
   const preferences = () => selectPreferences(store.getState());

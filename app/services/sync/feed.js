@@ -15,6 +15,7 @@ export function createFeed({
   clock,
   languageTag,
   isOffline,
+  savesData,
   onLive,
   onNewLog,
   onFrame,
@@ -72,6 +73,7 @@ export function createFeed({
       openSocket,
       clock,
       baseURL: authorization.baseURL,
+      compress: savesData(),
       hello: { token, since: cursor, language: languageTag() },
       onFrame(frame) {
         retry.reset();
@@ -92,6 +94,7 @@ export function createFeed({
 
   return {
     connect,
+    cursor: () => cursor,
     /** Catches up now: after a sleep or a change of network the socket may be dead unawares. */
     wake() {
       if (cursor) poll();

@@ -14,7 +14,7 @@ const freshProgress = () => ({ isLoading: false, isDone: false, next: null, ids:
  * A query is `{id}`, `{url}` or the parameters of GET /reservations. With a `limit` it loads one page at a
  * time, and otherwise whole.
  */
-export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
+export function createLists({ request, fetchChanged, dispatch, clock, onRides, onReloaded }) {
   const lists = new Map();
   const retry = createRetry(clock, loadWatched);
   // Nothing loads before the feed has its cursor, or a change could fall between the two.
@@ -29,10 +29,9 @@ export function createLists({ request, dispatch, clock, onRides, onReloaded }) {
         reservations: [await request({ url: `/reservations/${encodeURIComponent(query.id)}` })],
         next: null,
       };
-    return request({
-      url: '/reservations',
-      params: { limit: after ? LATER_PAGES : FIRST_PAGE, ...query, after },
-    });
+    const params = { limit: after ? LATER_PAGES : FIRST_PAGE, ...query, after };
+    const mayBeHeld = isReloading && after && !query.limit;
+    return mayBeHeld ? fetchChanged(params) : request({ url: '/reservations', params });
   }
 
   function receive({ key, query, progress }, { next, ...copies }) {

@@ -8,8 +8,10 @@ const PING = JSON.stringify({ type: 'ping' });
  * One socket to /live. A dead one may not report a close for many minutes, so a heartbeat that
  * gets no answer also calls `onDown`. Returns a function that closes it without calling back.
  */
-export function openLiveLink({ openSocket, clock, baseURL, hello, onFrame, onDown }) {
-  const socket = openSocket(`${baseURL.replace(/^http/, 'ws')}/live`);
+export function openLiveLink({ openSocket, clock, baseURL, compress, hello, onFrame, onDown }) {
+  const socket = openSocket(
+    `${baseURL.replace(/^http/, 'ws')}/live${compress ? '?compress=true' : ''}`,
+  );
   let hasHeard = false;
 
   const stopHeartbeat = every(clock, HEARTBEAT_MS, () => {

@@ -16,6 +16,7 @@ import { createFeed } from './feed.js';
 import { createLists } from './lists.js';
 import { createQueue } from './queue.js';
 import { createRideCache } from './rideCache.js';
+import { createRideCopies } from './rideCopies.js';
 import { standingQueries } from './standingLists.js';
 import { createRetry, every } from './timing.js';
 
@@ -41,15 +42,18 @@ export function createMemberSync({
   const dispatch = (action) => isStopped || store.dispatch(action);
 
   const cache = createRideCache({ ...device, memberId, store });
+  const copies = createRideCopies({ ...device, store, request, cursor: () => feed.cursor() });
 
   const lists = createLists({
     request,
+    fetchChanged: copies.fetchPage,
     dispatch,
     clock,
     onRides: receive,
     onReloaded() {
       dispatch(doubtedRidesDropped());
       cache.saveAll();
+      copies.save();
     },
   });
 
@@ -57,6 +61,8 @@ export function createMemberSync({
     ...device,
     authorization,
     isOffline: () => select(selectIsOffline),
+    // Compressing costs the server memory for each socket, and a driver gets little anyway.
+    savesData: () => isOffice(select(selectMember)) && device.isHandheld(),
     onLive: (socketIsLive) => dispatch(connectionChanged({ socketIsLive })),
     onNewLog() {
       lists.reload({ newLog: true });
@@ -157,7 +163,7 @@ export function createMemberSync({
       queue.stop();
       feed.stop();
       lists.stop();
-      return cache.stop();
+      return Promise.all([cache.stop(), copies.stop()]);
     },
   };
 }

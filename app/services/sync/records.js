@@ -14,12 +14,15 @@ function parseOrSkip(text) {
 }
 
 /** JSON records in AsyncStorage, among which cached rides give way to everything else. */
-export function createRecords(storage) {
+export function createRecords(storage, largeCache) {
   const keysUnder = async (prefix) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
   const clearCache = async () =>
-    Promise.all((await keysUnder(CACHE_PREFIX)).map((key) => storage.removeItem(key)));
+    Promise.all([
+      ...(await keysUnder(CACHE_PREFIX)).map((key) => storage.removeItem(key)),
+      largeCache.clear().catch(ignoreFailure),
+    ]);
 
   const read = async (key) => parseOrSkip(await storage.getItem(key))[0];
 
