@@ -2,10 +2,17 @@
 import { fold } from '../text.js';
 
 // What Excel would run as a formula, or spoil as a number.
-const NEEDS_APOSTROPHE = /^'*([=+\-@\t\r＝＋－＠]|0\d+$|\d{12,}$)/;
+const NEEDS_APOSTROPHE = /^'*([=+\-@\t\r＝＋－＠]|0\d+$|\d{12,}$|\d+\.0$|[\d.]+e\+?\d+$)/i;
 
 /** Users' text for an export, marked so that a spreadsheet keeps it as text. */
 export const asTextCell = (text) => (NEEDS_APOSTROPHE.test(text) ? `'${text}` : text);
+
+/** "20411.0" and "2.0411E+04" are a program's spellings of 20411. One that lost digits stays as it is. */
+function asWholeNumber(text) {
+  const [, fraction = '', exponent] = /^\d(?:\.(\d+))?e\+(\d+)$/i.exec(text) ?? [];
+  const isExact = exponent && (fraction.length >= exponent || exponent < 5);
+  return isExact ? String(Number(text)) : text.replace(/^(\d+)\.0$/, '$1');
+}
 
 /** A cell's text without that mark, or what exports and web pages leave in it. */
 export function cleanCell(cell) {
@@ -15,7 +22,7 @@ export function cleanCell(cell) {
     .replace(/[\u00a0\u202f]/g, ' ')
     .replaceAll('\0', '')
     .trim();
-  return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : text;
+  return text.startsWith("'") && NEEDS_APOSTROPHE.test(text) ? text.slice(1) : asWholeNumber(text);
 }
 
 export const saysNone = (text) => /^(#?n\/a|null|-+|—)$/i.test(text);

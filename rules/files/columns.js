@@ -29,7 +29,9 @@ export const IMPORT_FIELDS = {
 
 export const IMPORT_KINDS = Object.keys(IMPORT_FIELDS);
 
-const TAKE_SEVERAL = ['stop', 'passengerNotes', 'officeNotes', 'notes', 'phone'];
+// A second column of notes may not be meant for the driver, so only the operator can add it to theirs.
+const MATCH_SEVERAL = ['stop', 'officeNotes', 'notes', 'phone'];
+const TAKE_SEVERAL = [...MATCH_SEVERAL, 'passengerNotes'];
 
 // Here even "N/A" is what someone chose to write.
 const KEPT_AS_WRITTEN = [
@@ -74,7 +76,7 @@ export function createColumnMatcher(kind, labelsOf) {
   return function fieldsOf(headers) {
     const matches = headers.map(lookUp);
     const isBeaten = ({ field, rank }, place) =>
-      !TAKE_SEVERAL.includes(field) &&
+      !MATCH_SEVERAL.includes(field) &&
       matches.some(
         (other, index) => other?.field === field && (other.rank - rank || index - place) < 0,
       );

@@ -78,7 +78,8 @@ export function readMoment(cell, zoneNames = []) {
   const tokens = (rest.match(/\d+|\p{L}+/gu) ?? []).filter(
     (token) => !WEEKDAY.test(token) && !FILLER.test(token) && !zoneNames.includes(token),
   );
-  if (tokens.length === 0) return found ? time : null;
+  // Without a date, "09:00-11:00" is a range and no offset.
+  if (tokens.length === 0) return found && !/\d-/.test(text) ? time : null;
   const date = readDate(tokens);
   return time && date && { ...time, date };
 }

@@ -6,8 +6,8 @@ import { readYesOrNo } from './cells.js';
 
 /** Beside a column of last names, "Name" or "Nombre" may hold the first name alone. */
 export function fullName(name, first, last) {
-  if (name && (first || !last || name.includes(last))) return name;
-  return [name ?? first, last].filter(Boolean).join(' ');
+  const isWhole = name && (first || !last || name.includes(last));
+  return (isWhole ? name : [name ?? first, last].join(' ').trim()).replace(/[\n\t]+/g, ' ');
 }
 
 const nameIn = (row) => fullName(row.name?.[0], row.firstName?.[0], row.lastName?.[0]);

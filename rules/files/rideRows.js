@@ -10,7 +10,7 @@ import { fullName } from './peopleRows.js';
 const SERVICES = {
   airport: /airport|aeropuerto|arrival|departure/,
   hourly: /hour|hora|asdirected|charter/,
-  shuttle: /shuttle|lanzadera/,
+  shuttle: /shuttle|lanzadera|compartido/,
   tour: /tour|excursion/,
   point_to_point: /pointtopoint|p2p|ptp|transfer|oneway|puntoapunto|traslado/,
 };

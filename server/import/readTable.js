@@ -1,5 +1,6 @@
 // From a file's bytes to its header and rows. A row is `{row, cells}`, numbered as a spreadsheet would.
 import { parse } from 'csv-parse/sync';
+import { dequal } from 'dequal/lite';
 import { unzipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -15,13 +16,11 @@ const MOST_ROWS_ABOVE_HEADER = 30;
 const SEPARATORS = [',', ';', '\t', '|'];
 // What Excel saves. Given every code page, a short Western file is often taken for a rare one.
 const ENCODINGS =
-  'utf-8 utf-8-sig utf-16 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949 gb18030'.split(
-    ' ',
-  );
+  'utf-8 utf-16 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949 gb18030'.split(' ');
 
 function filledRow(cells, row) {
   const cleaned = cells.map(cleanCell);
-  return cleaned.some(Boolean) ? { row, cells: cleaned } : null;
+  return cleaned.some((cell) => /[\p{L}\p{N}]/u.test(cell)) ? { row, cells: cleaned } : null;
 }
 
 function csvRows(text, delimiter, count) {
@@ -100,7 +99,8 @@ function tableOf(readings, fieldsOf) {
   }
   const rows = header.reading
     .rows(MOST_ROWS_ABOVE_HEADER + LIMITS.importRows + 1)
-    .filter(({ row }) => row > header.row);
+    // A printed report repeats its header on each page.
+    .filter(({ row, cells }) => row > header.row && !dequal(cells, header.cells));
   if (rows.length > LIMITS.importRows) {
     return refuse('too_large', 'files.refused.tooLong', { limit: LIMITS.importRows });
   }

@@ -27,13 +27,17 @@ function rowNotes(records, t) {
   );
 }
 
-function fileNotes({ columns, sheet, hasOtherSheets, dayOrder }, t) {
+function notesOf({ records, columns, sheet, hasOtherSheets, dayOrder }, t) {
   const unused = columns.flatMap(({ header, field, example }, index) =>
     !field && (header || example) ? header || t('files.unnamed', { number: index + 1 }) : [],
   );
   return [
     hasOtherSheets && t('files.note.sheet', { sheet }),
     unused.length > 0 && t('files.note.unused', { texts: unused.join(', ') }),
+    ...rowNotes(
+      records.filter(({ isThere }) => !isThere),
+      t,
+    ),
     dayOrder?.isOpen && t(dayOrder.dayFirst ? 'files.note.dayFirst' : 'files.note.monthFirst'),
   ].filter(Boolean);
 }
@@ -59,13 +63,7 @@ export function reportOf(file, t) {
     skipped: records.filter(({ isThere }) => isThere).length,
     completed: records.filter(({ addsToIt }) => addsToIt).length,
     problems: problemsIn(records, t),
-    notes: [
-      ...fileNotes(file, t),
-      ...rowNotes(
-        records.filter(({ isThere }) => !isThere),
-        t,
-      ),
-    ],
+    notes: notesOf(file, t),
     columns,
     dayFirst: dayOrder?.isOpen ? dayOrder.dayFirst : null,
     rows: added.slice(0, PREVIEWED_ROWS).map(({ row, value, price }) => ({ row, ...value, price })),
