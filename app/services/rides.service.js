@@ -53,6 +53,8 @@ export function useRideCalls() {
       create: (form) => call('POST', '', form),
       find: (id) => call('GET', `/${id}`).catch(unlessMissing),
       edit: (ride, changes) => call('PUT', `/${ride.id}`, { ...ride, ...changes }),
+      cancel: ({ id, version }, { following }) =>
+        call('POST', `/${id}/status`, { status: 'cancelled', version, following }),
       setStatus: ({ id, version }, status, at) =>
         call('POST', `/${id}/status`, { status, at, version }),
       correctTimes: ({ id, version }, times) => call('PUT', `/${id}/times`, { version, ...times }),

@@ -8,6 +8,7 @@ import FormDialog from '../../../components/form/FormDialog';
 import Row from '../../../components/Row';
 import { space } from '../../../constants/theme';
 import { useRideCalls } from '../../../services/rides.service';
+import SeriesScope from '../SeriesScope';
 import useRideForm from '../useRideForm';
 import ReassignDialog from './ReassignDialog';
 import SetStatusDialog from './SetStatusDialog';
@@ -15,9 +16,10 @@ import Standing from './Standing';
 
 function CancelDialog({ ride, onClose }) {
   const { t } = useTranslation();
-  const { setStatus } = useRideCalls();
+  const { cancel } = useRideCalls();
   const form = useRideForm(ride, {
-    onSubmit: (_, { stored }) => setStatus(stored, 'cancelled').then(onClose),
+    initialValues: { following: false },
+    onSubmit: (scope, { stored }) => cancel(stored, scope).then(onClose),
   });
   return (
     <FormDialog
@@ -33,6 +35,8 @@ function CancelDialog({ ride, onClose }) {
           ? t('detail.cancel.driverTold', { name: ride.driverName })
           : t('detail.cancel.stays')}
       </AppText>
+      {ride.seriesId && <SeriesScope {...form.field('following')} />}
+      {form.values.following && <AppText tone="muted">{t('series.scope.cancel')}</AppText>}
     </FormDialog>
   );
 }
