@@ -2,7 +2,7 @@ import { spanOf } from './overlap.js';
 import { untoldOf } from './ride/formerDrivers.js';
 import { isUnconfirmed } from './ride/pending.js';
 import { changesOf, hasChanges, isUnseen } from './ride/seen.js';
-import { isFinished, isUnderWay } from './status.js';
+import { isFinished, isUnderWay, lateFlagOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
 const NEAR_PICKUP_MS = 2 * HOUR;
@@ -49,6 +49,7 @@ export function flagsOf(ride, { now, leadMinutes, driverIds }, hasClash) {
   const unaware = uninformedOf(ride, now).filter((driver) => mustBeTold(driver, ride, now));
 
   const flags = [];
+  if (lateFlagOf(ride)) flags.push('lateTaps');
   if (ride.report) flags.push('report');
   if (unaware.some(({ id }) => id !== driverId)) flags.push('untold');
   if (isAhead && !driverId && isNear(ride, now)) flags.push('noDriver');

@@ -47,6 +47,7 @@ export default {
   stops_one: '{{count}} stop',
   stops_other: '{{count}} stops',
   flag: {
+    lateTaps: 'Late taps from {{lateFrom}}',
     report: 'Report: {{report}}',
     noDriver: 'No driver · {{timing}}',
     driverDisabled: 'Driver disabled · {{timing}}',

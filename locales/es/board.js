@@ -49,6 +49,7 @@ export default {
   stops_one: '{{count}} parada',
   stops_other: '{{count}} paradas',
   flag: {
+    lateTaps: 'Marcas tardías de {{lateFrom}}',
     report: 'Aviso: {{report}}',
     noDriver: 'Sin conductor · {{timing}}',
     driverDisabled: 'Conductor desactivado · {{timing}}',

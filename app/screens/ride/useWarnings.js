@@ -3,6 +3,7 @@ import { reportName } from '../../../locales/reportText';
 import { flagsOf } from '../../../rules/attention';
 import { spanOf } from '../../../rules/overlap';
 import { untoldOf } from '../../../rules/ride/formerDrivers';
+import { lateFlagOf } from '../../../rules/status';
 import { MINUTE } from '../../../rules/time';
 import { useNow } from '../../services/clock.service';
 import { useFormats } from '../../services/language';
@@ -25,6 +26,7 @@ export default function useWarnings(ride, facts, clashes = [], leftOut = []) {
     timing: t(`board.timing.${timing}`, { duration: duration(Math.abs(minutesAhead)) }),
     overrun: now > end && duration(Math.floor((now - end) / MINUTE)),
     report: ride.reports.map((report) => reportName(report, t, { duration })).join(', '),
+    lateFrom: lateFlagOf(ride)?.byName,
     untold: untoldOf(ride)[0]?.name,
   };
   return flags.flatMap((flag) =>

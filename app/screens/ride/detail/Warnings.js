@@ -5,7 +5,14 @@ import Callout from '../../../components/Callout';
 import { useBoardFacts, usePacedRides } from '../../../services/board.service';
 import useWarnings from '../useWarnings';
 
-const WITH_OWN_BOX = ['report', 'untold', 'tripUnseen', 'changeUnseen', 'cancellationUnseen'];
+const WITH_OWN_BOX = [
+  'lateTaps',
+  'report',
+  'untold',
+  'tripUnseen',
+  'changeUnseen',
+  'cancellationUnseen',
+];
 
 /** For the office: every reason why the ride needs attention, but for those with a box of their own. */
 export default function Warnings({ ride }) {
