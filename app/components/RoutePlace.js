@@ -24,11 +24,8 @@ export default function RoutePlace({
   const Words = touch.onPress ? Touch : View;
   const disc = (
     <View style={[styles.disc, tick && styles.unticked, isReached && styles.reached]}>
-      <Icon
-        name={tick || isReached ? 'check' : icon}
-        tone={isReached ? 'onAmber' : 'text'}
-        size={18}
-      />
+      {isReached && <Icon name="check" tone="onAmber" size={18} />}
+      {!isReached && !tick && <Icon name={icon} tone="text" size={18} />}
     </View>
   );
   return (
@@ -46,13 +43,15 @@ export default function RoutePlace({
             <AppText variant="label" tone={isNext ? 'amber' : 'muted'}>
               {label}
             </AppText>
-            <AppText
-              tone={isReached ? 'muted' : 'text'}
-              bold={isNext}
-              numberOfLines={isBrief ? 2 : undefined}
-            >
-              {text}
-            </AppText>
+            {text !== '' && (
+              <AppText
+                tone={isReached ? 'muted' : 'text'}
+                bold={isNext}
+                numberOfLines={isBrief ? 2 : undefined}
+              >
+                {text}
+              </AppText>
+            )}
           </Fill>
           {action && <Icon name={action} />}
         </Words>

@@ -49,13 +49,14 @@ export default function RouteStops({ ride, tickFor, isBrief }) {
     };
   });
   const reached = stopTimes.filter(Boolean).length;
+  const later = stops.filter((_, index) => index !== next && !stopTimes[index]);
   const fold = {
     key: 'fold',
     icon: 'dots-vertical',
     label: reached
       ? t('times.stop.progress', { reached, total: stops.length })
       : t('board.stops', { count: stops.length }),
-    text: line(...stops.map(({ text }) => text)),
+    text: line(...later.map(({ text }) => text)),
     action: 'chevron-down',
     'aria-expanded': false,
     onPress: () => setIsFolded(false),
@@ -66,10 +67,15 @@ export default function RouteStops({ ride, tickFor, isBrief }) {
     ? place(handoverAddress, meeting.icon, meeting.label, !isAboard && !isFinished(ride))
     : { ...meeting, text: t('times.handover.noPlace') };
   const wasHandedOver = hasLeftPickup(ride);
+  const isShort = isFolded && stops.length > 1;
+  const shownStops = isShort ? [stopRows[next], fold] : stopRows;
+  const handedOverAt = ride.legs.at(-1)?.endedAt;
+  const meetingPlace = isShort ? 0 : stopTimes.findLastIndex((at) => at && at <= handedOverAt) + 1;
   const rows = [
     !(wasHandedOver && isBrief) && place(pickup, 'navigation-variant', t('common.pickup')),
+    ...shownStops.slice(0, meetingPlace),
     wasHandedOver && meetingRow,
-    ...(isFolded && stops.length > 1 ? [fold, stopRows[next]] : stopRows),
+    ...shownStops.slice(meetingPlace),
     dropoff && place(dropoff, 'map-marker', t('common.dropoff'), next === stops.length),
   ].filter(Boolean);
 

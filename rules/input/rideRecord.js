@@ -13,6 +13,7 @@ const timesBy = (keys) =>
 export const timesInput = v.pipe(
   v.object({
     version: field.version,
+    leg: v.nullish(field.wholeNumber(0, Number.MAX_SAFE_INTEGER), null),
     statusTimes: timesBy(STATUSES),
     stopTimes: timesBy(STOP_INDEXES),
   }),

@@ -9,36 +9,46 @@ const differences = (given, held) =>
     .map(([key, to]) => ({ key, from: held[key] ?? null, to }))
     .filter(({ from, to }) => from !== to);
 
-function refusalOf({ step, stop, to }, corrected, now) {
-  const field = step ? 'statusTimes' : 'stopTimes';
-  if (to && isInFuture(to, now)) return refuseTime(field, 'times.faults.future');
-  if (!step) return stop ? null : refuseTime(field, 'times.faults.noSuchStop');
-  if (rankOf(step) > rankOf(corrected.status)) {
-    return refuseTime(field, 'times.faults.notReached', { step });
-  }
-  if (!to && step === corrected.status) return refuseTime(field, 'times.faults.needed', { step });
-  return refuseIfOutOfOrder(corrected, step, field);
+/** `record` is the ride, or one of its legs, with every correction made. */
+function refuseStep(record, { key: step, to }, now) {
+  const refuse = (fault) => refuseTime('statusTimes', `times.faults.${fault}`, { step });
+  if (to && isInFuture(to, now)) return refuse('future');
+  if (rankOf(step) > rankOf(record.status ?? 'completed')) return refuse('notReached');
+  if (!to && step === record.status) return refuse('needed');
+  return refuseIfOutOfOrder(record, step, 'statusTimes');
+}
+
+function refuseStop({ stops }, { key: index, to }, now) {
+  if (to && isInFuture(to, now)) return refuseTime('stopTimes', 'times.faults.future');
+  return index in stops ? null : refuseTime('stopTimes', 'times.faults.noSuchStop');
 }
 
 /**
- * The office sets the times of the named steps, and of stops by their index. Null takes one away.
- * The status stays, and a time that is sent back as it was is still the driver's.
+ * The office sets the times of the named steps, on the ride or on its `leg` of that index, and of
+ * stops by their index. Null takes one away. The status stays, and a time that is sent back as it
+ * was is still the driver's.
  */
-export function correctTimes(ride, { statusTimes = {}, stopTimes = {} }, context) {
+export function correctTimes(ride, { statusTimes = {}, stopTimes = {}, leg = null }, context) {
   const { now } = context;
-  const corrections = [];
-  let after = ride;
-  for (const { key: step, ...times } of differences(statusTimes, ride.statusTimes)) {
-    after = timedByOffice(after, step, { at: times.to, now });
-    corrections.push({ step, ...times });
-  }
-  for (const { key: index, ...times } of differences(stopTimes, ride.stopTimes)) {
-    after = withStopTime(after, Number(index), times.to);
-    corrections.push({ stop: index in ride.stops && { index: Number(index) }, ...times });
-  }
-  if (corrections.length === 0) return { ride };
-  return (
-    corrections.map((correction) => refusalOf(correction, after, now)).find(Boolean) ??
-    officeChange(ride, after, { kind: 'times_corrected', corrections }, context)
-  );
+  const held = leg === null ? ride : ride.legs[leg];
+  if (!held) return refuseTime('leg', 'input.choice');
+  const steps = differences(statusTimes, held.statusTimes);
+  const stops = differences(stopTimes, ride.stopTimes);
+  if (steps.length + stops.length === 0) return { ride };
+
+  const record = steps.reduce((it, { key, to }) => timedByOffice(it, key, { at: to, now }), held);
+  const refusal = [
+    ...steps.map((step) => refuseStep(record, step, now)),
+    ...stops.map((stop) => refuseStop(ride, stop, now)),
+  ].find(Boolean);
+  if (refusal) return refusal;
+
+  const legs = ride.legs.map((other) => (other === held ? record : other));
+  const timed = held === ride ? record : { ...ride, legs };
+  const after = stops.reduce((it, { key, to }) => withStopTime(it, Number(key), to), timed);
+  const corrections = [
+    ...steps.map(({ key, ...times }) => ({ step: key, ...times })),
+    ...stops.map(({ key, ...times }) => ({ stop: { index: Number(key) }, ...times })),
+  ];
+  return officeChange(ride, after, { kind: 'times_corrected', corrections }, context);
 }

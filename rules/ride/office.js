@@ -50,11 +50,7 @@ export function bookRide(form, identity, { by, now }) {
 }
 
 /** `handoverAddress` counts only where an earlier driver has the passenger, and stays if left out. */
-export function editRide(
-  ride,
-  { handoverAddress = ride.handoverAddress, keepSign, ...form },
-  context,
-) {
+export function editRide(ride, { handoverAddress, keepSign, ...form }, context) {
   const signFollows =
     !keepSign &&
     form.signText === ride.signText &&
@@ -69,7 +65,10 @@ export function editRide(
   const after = startsOver ? restarted(edited, context.now, ride) : edited;
   return officeChange(
     ride,
-    { ...after, handoverAddress: hasLeftPickup(after) ? handoverAddress : null },
+    {
+      ...after,
+      handoverAddress: hasLeftPickup(after) ? (handoverAddress ?? after.handoverAddress) : null,
+    },
     { kind: 'edited' },
     context,
   );

@@ -45,6 +45,7 @@ export function restarted(ride, now, before = ride) {
     statusTimes: { ...upTo('scheduled', ride.statusTimes), [status]: now },
     officeSteps: {},
     legs: isUnderWay(before) ? legsAfterHandover(before, now) : ride.legs,
+    handoverAddress: before.status === 'in_progress' ? null : ride.handoverAddress,
     lastDriverLocation: null,
   };
 }

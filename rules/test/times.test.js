@@ -12,9 +12,13 @@ import { book, context, drive, edit, minute, minutesOf, rideAt, set, tap } from 
 // The pickup is at minute 60.
 const driven = drive(rideAt('assigned'), [20, 55, 119, 150]);
 
-function correct(ride, minutes) {
+function correct(ride, minutes, leg) {
   const times = Object.entries(minutes).map(([step, at]) => [step, at && minute(at)]);
-  return correctTimes(ride, { statusTimes: Object.fromEntries(times) }, context('office', 200));
+  return correctTimes(
+    ride,
+    { leg, statusTimes: Object.fromEntries(times) },
+    context('office', 200),
+  );
 }
 
 const officeSteps = (ride) => DRIVER_STEPS.filter((step) => isOfficeTime(ride, step));
@@ -39,7 +43,7 @@ test('a time that is out of order, still to come, or of a step not reached is re
     [correct(driven, { in_progress: 10 }), 'before', 'waiting_at_pickup'],
     [correct(driven, { on_the_way: 160 }), 'after', 'waiting_at_pickup'],
     [set(driven, 'completed', { at: 100, now: 200 }), 'before', 'in_progress'],
-    [correct(driven, { completed: 300 }), 'future'],
+    [correct(driven, { completed: 300 }), 'future', 'completed'],
     [correct(driven, { completed: null }), 'needed', 'completed'],
     [correct(rideAt('on_the_way'), { in_progress: 10 }), 'notReached', 'in_progress'],
   ]) {
@@ -70,12 +74,12 @@ test('a status set back with a time takes that time', () => {
   assert.deepEqual([minutesOf(ride).in_progress, waitMinOf(ride)], [65, 5]);
 });
 
-test('a tap just after the office set that step is no error, and leaves the ride as it is', () => {
+test('a tap just after the office set that step is no error, and changes no time', () => {
   const { ride } = set(rideAt('waiting_at_pickup'), 'in_progress', { now: 70 });
   const result = tap(ride, 'in_progress', { now: 71 });
   assert.deepEqual(
-    [result.refusal, result.ride, result.entry.status],
-    [undefined, ride, undefined],
+    [result.refusal, result.ride.statusTimes, result.entry.status],
+    [undefined, ride.statusTimes, undefined],
   );
 });
 
@@ -103,6 +107,24 @@ test('a handover keeps the first driver’s times, and each driver’s hours are
   }
   assert.deepEqual(edit(rideAt('assigned'), { driverId: 'dana' }).ride.legs, []);
   assert.equal(workedTimesOf(set(rideAt('assigned'), 'completed').ride)[0].minutes, null);
+});
+
+test('the office corrects an earlier driver’s time, and with it the wait', () => {
+  const { ride } = edit(
+    drive(rideAt('assigned'), [20, 55, 100]),
+    { driverId: 'dana' },
+    { now: 110 },
+  );
+  const corrected = correct(ride, { in_progress: 70 }, 0).ride;
+  assert.deepEqual([waitMinOf(corrected), corrected.statusTimes], [10, ride.statusTimes]);
+  assert.ok(correct(ride, { in_progress: 70 }, 1).refusal.fields.leg);
+});
+
+test('a second handover never sends the next driver to the first one’s meeting place', () => {
+  const first = edit(rideAt('in_progress'), { driverId: 'dana' }).ride;
+  const met = { ...first, handoverAddress: { text: 'Exit 4' } };
+  assert.equal(edit(met, { driverId: 'lee' }).ride.handoverAddress.text, 'Exit 4');
+  assert.equal(set(drive(met, [40, 50, 51], 'dana'), 'scheduled').ride.handoverAddress, null);
 });
 
 test('hourly time runs from the pickup time once the car is there, or from an earlier start', () => {

@@ -16,12 +16,12 @@ function stepsOf({ status, statusTimes, driverId }) {
   return [...steps.filter((step, index) => index < 3 || statusTimes[step]), status];
 }
 
-/** The steps of the ride's driver, after those of any earlier ones. The office can correct the first. */
+/** The steps of the ride's driver, after those of any earlier ones. The office can correct each. */
 export default function Timeline({ ride }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const mayCorrect = useMay('manageRides');
-  const [step, setStep] = useState(null);
+  const [corrected, setCorrected] = useState(null);
   const { pickupAt, legs } = ride;
 
   return (
@@ -29,13 +29,19 @@ export default function Timeline({ ride }) {
       {legs.map((leg, index) => {
         const time = formats.timeBeside(leg.endedAt, pickupAt);
         const label = t('times.handover.leg', { name: leg.driverName ?? t('ride.none'), time });
-        const steps = DRIVER_STEPS.filter((reached) => leg.statusTimes[reached]);
+        const steps = DRIVER_STEPS.filter((step) => step !== 'completed' || leg.statusTimes[step]);
         return (
           <View key={index} style={styles.timeline}>
             <AppText variant="small" tone="muted">
               {label}
             </AppText>
-            <Steps label={label} steps={steps} record={leg} pickupAt={pickupAt} />
+            <Steps
+              label={label}
+              steps={steps}
+              record={leg}
+              pickupAt={pickupAt}
+              onCorrect={mayCorrect && ((step) => setCorrected({ step, leg: index }))}
+            />
           </View>
         );
       })}
@@ -49,18 +55,18 @@ export default function Timeline({ ride }) {
         steps={stepsOf(ride)}
         record={ride}
         pickupAt={pickupAt}
-        onCorrect={mayCorrect && setStep}
+        onCorrect={mayCorrect && ((step) => setCorrected({ step }))}
       />
       {mayCorrect && DRIVER_STEPS.includes(ride.status) && (
         <AppText variant="caption" tone="muted">
           {t('times.correctHint')}
         </AppText>
       )}
-      {step && (
+      {corrected && (
         <TimeDialog
           ride={ride}
-          title={t(`ride.status.${step}`)}
-          step={step}
+          title={t(`ride.status.${corrected.step}`)}
+          {...corrected}
           onClose={() => setStep(null)}
         />
       )}

@@ -39,8 +39,9 @@ export default function Steps({ label, steps, record, pickupAt, onCorrect }) {
         const time = at && formats.timeBeside(at, pickupAt);
         const mark = isOfficeTime(record, step) && t('times.byOffice');
         const isReached = Boolean(at) || rankOf(step) <= rankOf(record.status);
+        // A leg is over, so any of its steps may be missing.
         const touch = onCorrect &&
-          isReached && {
+          (isReached || record.endedAt) && {
             'aria-label': t('times.correct', { what: line(name, time, mark) }),
             onPress: () => onCorrect(step),
           };

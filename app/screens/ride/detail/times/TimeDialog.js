@@ -11,12 +11,13 @@ import useRideForm from '../../useRideForm';
 import TimeFields from './TimeFields';
 import { askIfUnlikely, readTypedTime } from './typedTime';
 
-/** Corrects the time of a `step`, or of a `stop` (`{index, text}`). The status stays. */
-export default function TimeDialog({ ride, title, step, stop, onClose }) {
+/** Corrects the time of a `step` of the ride or of its `leg` (an index), or of a `stop` (`{index, text}`). */
+export default function TimeDialog({ ride, title, step, leg, stop, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useCompany();
   const { correctTimes } = useRideCalls();
-  const timeOf = ({ statusTimes, stopTimes }) => (stop ? stopTimes[stop.index] : statusTimes[step]);
+  const recordOf = (copy) => copy.legs[leg] ?? copy;
+  const timeOf = (copy) => (stop ? copy.stopTimes[stop.index] : recordOf(copy).statusTimes[step]);
   const typedOf = (copy, at = timeOf(copy)) => ({
     day: dayOf(at ?? copy.pickupAt, timezone),
     clock: at ? clockOf(at, timezone) : '',
@@ -30,11 +31,11 @@ export default function TimeDialog({ ride, title, step, stop, onClose }) {
     // An untouched time keeps its seconds, and stays the driver's.
     if (clock && typed.day === day && typed.clock === clock)
       return { value: { at: timeOf(stored) } };
-    return readTypedTime(typed, timezone, stored, step);
+    return readTypedTime(typed, timezone, recordOf(stored), step);
   }
 
   function save(stored, at) {
-    const times = stop ? { stopTimes: { [stop.index]: at } } : { statusTimes: { [step]: at } };
+    const times = stop ? { stopTimes: { [stop.index]: at } } : { leg, statusTimes: { [step]: at } };
     return correctTimes(stored, times).then(onClose);
   }
 
@@ -49,7 +50,7 @@ export default function TimeDialog({ ride, title, step, stop, onClose }) {
   return (
     <FormDialog title={title} form={form} onClose={onClose}>
       <TimeFields form={form} />
-      {timeOf(ride) && step !== ride.status && (
+      {timeOf(ride) && step !== recordOf(ride).status && (
         <Button
           kind="danger"
           label={t('times.clear')}
