@@ -22,5 +22,12 @@ function refuseLinkToClone() {
 
 if (!isInside(ROOT, INIT_CWD)) {
   if (npm_config_global) refuseLinkToClone();
-  run('npm run build', { env: { npm_config_global: 'false' } });
+  // The outer install's options would reach the build's own, which refuses --allow-scripts
+  // (npm/cli#9783) and needs no package compiled.
+  const env = {
+    npm_config_global: 'false',
+    npm_config_allow_scripts: undefined,
+    npm_config_ignore_scripts: 'true',
+  };
+  run('npm run build', { env });
 }

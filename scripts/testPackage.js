@@ -1,7 +1,7 @@
 // Installs the product outside the checkout, as a host would. The git install takes the last commit.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -19,6 +19,16 @@ const outside = await mkdtemp(join(tmpdir(), 'limo-dispatch-package-'));
 after(() => rm(outside, { recursive: true, force: true }));
 
 const run = (program, ...args) => promisify(execFile)(program, args, { cwd: outside, env });
+
+const manual = await readFile(join(ROOT, 'docs/hosting.md'), 'utf8');
+
+/** Installs with the options that the manual gives before `sourceInManual`. */
+async function installAsDocumented(sourceInManual, source) {
+  const [, options] = new RegExp(`^npm install (.*) ${sourceInManual.source}`, 'm').exec(manual);
+  const prefix = await mkdtemp(join(outside, 'prefix-'));
+  await run('npm', 'install', ...options.split(' '), '--prefix', prefix, source);
+  return prefix;
+}
 
 async function assertServesWebApp(url) {
   const visitor = caller(url);
@@ -39,7 +49,8 @@ async function assertDispatches({ url, setupToken }) {
   assert.equal((await board.next()).reservations[0].status, 'on_the_way');
 }
 
-async function assertWholeProduct(t, prefix, command) {
+async function assertWholeProduct(t, prefix) {
+  const command = join(prefix, 'bin/limo-dispatch');
   const paths = await readdir(prefix, { recursive: true });
   assert.deepEqual(
     paths.filter((path) => /node_modules\/(expo|react|react-native)$/.test(path)),
@@ -56,15 +67,12 @@ async function assertWholeProduct(t, prefix, command) {
 }
 
 test('installed from npm pack, limo-dispatch runs the whole product', async (t) => {
-  const prefix = join(outside, 'packed');
   const { stdout } = await run('npm', 'pack', ROOT);
   const tarball = join(outside, stdout.trim().split('\n').at(-1));
-  await run('npm', 'install', '--global', '--prefix', prefix, tarball);
-  await assertWholeProduct(t, prefix, join(prefix, 'bin/limo-dispatch'));
+  await assertWholeProduct(t, await installAsDocumented(/\S+\.tgz/, tarball));
 });
 
 test('installed from a git URL, limo-dispatch runs the whole product', async (t) => {
-  const prefix = join(outside, 'cloned');
-  await run('npm', 'install', '--prefix', prefix, `git+${pathToFileURL(ROOT)}`);
-  await assertWholeProduct(t, prefix, join(prefix, 'node_modules/.bin/limo-dispatch'));
+  const url = `git+${pathToFileURL(ROOT)}`;
+  await assertWholeProduct(t, await installAsDocumented(/git\+URL/, url));
 });

@@ -2,6 +2,9 @@ export const DISK_FULL = 'The disk is full.';
 export const DAMAGED = 'The database is damaged. Restore a backup.';
 export const IN_USE = 'A running server or command is using it. Stop that first.';
 
+const NOT_BUILT =
+  'npm did not build better-sqlite3. Install again with --allow-scripts=better-sqlite3.';
+
 // By the error codes of Node, SQLite, PostgreSQL and Nodemailer.
 const PLAIN_CAUSES = [
   [/^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/, DISK_FULL],
@@ -30,7 +33,10 @@ const PLAIN_CAUSES = [
  * What is wrong around the server, in words for whoever runs it; undefined for any other error.
  * An error's own message can quote a password or a customer, and these never do.
  */
-export const plainCauseOf = ({ code }) => PLAIN_CAUSES.find(([codes]) => codes.test(code))?.[1];
+export const plainCauseOf = ({ code, message }) =>
+  /^Could not locate the bindings file/.test(message)
+    ? NOT_BUILT
+    : PLAIN_CAUSES.find(([codes]) => codes.test(code))?.[1];
 
 /** For `catch`: throws the error again, after saying what could not be done. */
 export const failedTo = (action) => (cause) => {
