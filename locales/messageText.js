@@ -53,7 +53,7 @@ export function messageText(kind, { entry, ride, company }, t, formats) {
     duration: formats.duration(ride.durationMin),
     number: ride.number,
     driver: ride.driverName,
-    pickup: formats.value('pickup', ride.pickup),
+    pickup: formats.value('pickup', ride.handoverAddress ?? ride.pickup),
     changes: changes.join('; '),
   };
   const news = [t(`messages.body.${kind}`, values), seriesText(entry, t, formats)]

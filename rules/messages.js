@@ -16,7 +16,8 @@ const isAhead = ({ ride, now }) => !isFinished(ride) && Date.parse(ride.pickupAt
 const wasConfirmedBefore = ({ entry, ride, history }) =>
   !ride.bookedOnline || history.some(({ seq, driverAfter }) => seq < entry.seq && driverAfter);
 
-const reinstates = ({ changes }) => changes?.status?.from === 'cancelled';
+const reinstates = ({ kind, changes }) =>
+  changes?.status?.from === 'cancelled' && kind !== 'late_used';
 
 const carReaches = (status) => ({
   to: 'passenger',

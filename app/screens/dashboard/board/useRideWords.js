@@ -11,11 +11,12 @@ export default function useRideWords(ride, facts, clashes) {
   const formats = useFormats();
   const wait = waitOf(ride, useNow());
   const [warning, ...others] = useWarnings(ride, facts, clashes);
+  const isUnknown = ride.status === 'waiting_at_pickup' && wait?.minutes === null;
   return {
     time: formats.time(ride.pickupAt),
     passenger: ride.passengerName === ride.customerName ? '' : ride.passengerName,
     warning: warning && line(warning, others.length > 0 && `+${others.length}`),
-    waiting: wait?.running ? formats.duration(wait.minutes) : undefined,
+    waiting: wait?.running ? formats.duration(wait.minutes) : isUnknown && t('times.waitUnknown'),
     from: line(ride.flightNumber, ride.pickup.text),
     to: line(
       ride.stops.length > 0 && t('board.stops', { count: ride.stops.length }),
