@@ -12,4 +12,12 @@ config.cacheVersion += Object.entries(process.env)
   .sort()
   .join();
 
+// The web build's own icon set takes the whole one's place, in Paper too.
+if (process.env.ICON_SUBSET) {
+  config.resolver.resolveRequest = (context, name, platform) =>
+    name === '@expo/vector-icons/MaterialCommunityIcons'
+      ? { type: 'sourceFile', filePath: process.env.ICON_SUBSET }
+      : context.resolveRequest(context, name, platform);
+}
+
 module.exports = config;

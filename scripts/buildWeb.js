@@ -7,10 +7,11 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { ROOT, run } from './run.js';
+import { subsetIcons } from './subsetIcons.js';
 
 const OUTPUT = join(ROOT, 'web');
 const STAMP = join(OUTPUT, '.built-from');
-const NOT_SOURCE = /^(\..*|node_modules|test|dist|android|ios)$/;
+const NOT_SOURCE = /^(\..*|node_modules|test|dist|generated|android|ios)$/;
 const ENCODINGS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 const filesIn = (folder, isSkipped = () => false) =>
@@ -20,11 +21,12 @@ const filesIn = (folder, isSkipped = () => false) =>
     return isSkipped(entry.name) ? [] : filesIn(path, isSkipped);
   });
 
+const sourcesIn = (...folders) =>
+  folders.flatMap((folder) => filesIn(join(ROOT, folder), (name) => NOT_SOURCE.test(name)));
+
 function fingerprint() {
   const hash = createHash('sha256');
-  const sources = ['app', 'rules', 'locales', 'scripts'].flatMap((folder) =>
-    filesIn(join(ROOT, folder), (name) => NOT_SOURCE.test(name)),
-  );
+  const sources = sourcesIn('app', 'rules', 'locales', 'scripts');
   for (const file of [...sources, join(ROOT, 'package-lock.json')])
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   return hash.digest('hex');
@@ -44,12 +46,13 @@ function crashReporterChunks() {
     .map((file) => `**/${basename(file)}`);
 }
 
-async function writeServiceWorker() {
+async function writeServiceWorker(name, ...leftOut) {
   const { warnings } = await generateSW({
-    swDest: join(OUTPUT, 'service-worker.js'),
+    swDest: join(OUTPUT, name),
     globDirectory: OUTPUT,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
-    globIgnores: crashReporterChunks(),
+    // Not the home screen's icons, which the phone keeps by itself.
+    globPatterns: ['index.html', '*.webmanifest', '{_expo,assets}/**/*.{js,css,ttf,png}'],
+    globIgnores: [...crashReporterChunks(), ...leftOut],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',
@@ -67,12 +70,15 @@ async function writeServiceWorker() {
 const sources = fingerprint();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the web app. The first time, this can take a minute or two.');
+  const scripts = sourcesIn('app', 'rules').filter((file) => file.endsWith('.js'));
+  const ICON_SUBSET = await subsetIcons(scripts, join(ROOT, 'app/generated'));
   run('npx expo export --platform web --output-dir ../web', {
     cwd: join(ROOT, 'app'),
     // The web app calls the server that served it, whatever is set for a phone build.
-    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined, ICON_SUBSET },
   });
-  await writeServiceWorker();
+  await writeServiceWorker('service-worker.js');
+  await writeServiceWorker('driver-worker.js', '**/officeScript-*.js');
   await Promise.all(
     filesIn(OUTPUT)
       .filter((file) => /\.(js|html|ttf)$/.test(file))

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { MINUTE } from '../../rules/time';
 
 const CHECK_EVERY_MS = 15 * MINUTE;
@@ -6,19 +6,42 @@ const CHECK_EVERY_MS = 15 * MINUTE;
 // Browsers offer service workers only over HTTPS and on localhost.
 const { serviceWorker } = navigator;
 let servedBy = serviceWorker?.controller;
+let wasReplaced = false;
+let isOutdated = false;
 
-// Offline a check fails, and the next one tries again.
-const check = () =>
-  serviceWorker
-    .register('/app/service-worker.js')
-    .then((registration) => registration.active && registration.update())
-    .catch(() => {});
+serviceWorker?.addEventListener('controllerchange', () => {
+  wasReplaced = Boolean(servedBy);
+  // A worker of the other name means that another role has signed in.
+  isOutdated ||= servedBy?.scriptURL === serviceWorker.controller.scriptURL;
+  servedBy = serviceWorker.controller;
+});
 
-if (serviceWorker && !__DEV__) {
-  check();
-  setInterval(check, CHECK_EVERY_MS);
-  window.addEventListener('online', check);
-  serviceWorker.addEventListener('controllerchange', () => (servedBy ??= serviceWorker.controller));
+/** Keeps the newest release stored for opening offline, with the office's screens only `forOffice`. */
+export function useStoredApp(forOffice) {
+  useEffect(() => {
+    if (!serviceWorker || __DEV__) return undefined;
+    // Offline a check fails, and the next one tries again.
+    const check = () =>
+      serviceWorker
+        .register(forOffice ? '/app/service-worker.js' : '/app/driver-worker.js')
+        .then((registration) => registration.active && registration.update())
+        .catch(() => {});
+    check();
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    window.addEventListener('online', check);
+    return () => {
+      clearInterval(timer);
+      window.removeEventListener('online', check);
+    };
+  }, [forOffice]);
+}
+
+const reload = () => window.location.reload();
+
+/** Reloads if what is stored is no longer what this page started with, and else looks for a release. */
+export async function reloadIfReplaced() {
+  if (wasReplaced) reload();
+  else (await serviceWorker?.getRegistration())?.update().catch(() => {});
 }
 
 function subscribe(onChange) {
@@ -26,8 +49,6 @@ function subscribe(onChange) {
   return () => serviceWorker?.removeEventListener('controllerchange', onChange);
 }
 
-const isOutdated = () => Boolean(servedBy) && servedBy !== serviceWorker.controller;
-
 /** A function that opens the new release, once one has been downloaded; until then null. */
 export const useNewRelease = () =>
-  useSyncExternalStore(subscribe, isOutdated) ? () => window.location.reload() : null;
+  useSyncExternalStore(subscribe, () => isOutdated) ? reload : null;

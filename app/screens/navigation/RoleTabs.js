@@ -3,7 +3,6 @@ import useIsWide from '../../components/useIsWide';
 import { useReopenDraft } from '../ride/form/drafts';
 import { withSteps } from './steps';
 import TabBar, { useTabs } from './TabBar';
-import whileLoading from './whileLoading';
 
 const Tabs = createBottomTabNavigator();
 
@@ -15,7 +14,6 @@ export default function RoleTabs() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       UNSTABLE_router={withSteps}
-      screenLayout={whileLoading}
       tabBar={({ state: { routes, index }, navigation }) => (
         <TabBar
           isRail={isWide}

@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { may } from '../../../rules/access';
+import { useStoredApp } from '../../device/releases';
 import { useMember } from '../../services/account.service';
 import BesideRail from './BesideRail';
 import { SCREENS } from './destinations';
 import RoleTabs from './RoleTabs';
-import whileLoading from './whileLoading';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,13 +25,13 @@ function useSignInKey(memberId) {
 export default function RootStack() {
   const member = useMember();
   const signInKey = useSignInKey(member?.id);
+  useStoredApp(may(member, 'manageRides'));
   const screens = SCREENS.filter(
     ({ needs, signedOutOnly }) => may(member, needs) && !(member && signedOutOnly),
   );
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={whileLoading}
       // A link that was opened while signed out is followed after signing in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >

@@ -3,10 +3,9 @@ import { PUBLIC } from '../../../rules/access';
 import ForgotPassword from '../auth/ForgotPassword';
 import SignIn from '../auth/SignIn';
 import MyTrips from '../dashboard/MyTrips';
-import Rides from '../dashboard/Rides';
 import * as web from '../office/destinations';
+import officePart from '../officePart';
 import PickupSign from '../ride/PickupSign';
-import Reservation from '../ride/Reservation';
 import TripDetail from '../ride/TripDetail';
 import Settings from '../settings/Settings';
 import TimeOff from '../timeOff/TimeOff';
@@ -14,7 +13,7 @@ import TimeOff from '../timeOff/TimeOff';
 export const TABS = [
   {
     name: 'Rides',
-    component: Rides,
+    component: officePart('Rides'),
     path: 'rides',
     needs: 'manageRides',
     icon: 'format-list-bulleted',
@@ -65,7 +64,7 @@ export const SCREENS = [
   },
   {
     name: 'Reservation',
-    component: Reservation,
+    component: officePart('Reservation'),
     path: 'reservation/:id?',
     needs: 'manageRides',
     tab: 'Rides',

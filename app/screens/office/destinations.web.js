@@ -1,75 +1,47 @@
-import { lazy } from 'react';
 import { PUBLIC } from '../../../rules/access';
+import ChoosePassword from '../auth/ChoosePassword';
+import officePart from '../officePart';
 
-// One file for each group of screens: whatever two files share would move into the app's first load.
-const screenFrom = (load) => (name) => lazy(async () => ({ default: (await load())[name] }));
-const teamScreen = screenFrom(() => import('./team/screens'));
-const businessScreen = screenFrom(() => import('./businessScreens'));
-
-const business = (name, path, needs, tab) => ({
+const screen = (name, path, needs, tab) => ({
   name,
-  component: businessScreen(name),
+  component: officePart(name),
   path,
   needs,
   ...tab,
 });
 
 export const TABS = [
-  business('Customers', 'customers', 'manageCustomers', {
+  screen('Customers', 'customers', 'manageCustomers', {
     icon: 'account-box-outline',
     title: 'customers.title',
   }),
-  business('Invoices', 'invoices', 'manageBilling', {
+  screen('Invoices', 'invoices', 'manageBilling', {
     icon: 'receipt-text-outline',
     title: 'invoices.title',
   }),
-  {
-    name: 'Team',
-    component: teamScreen('Team'),
-    path: 'team',
-    needs: 'manageTeam',
+  screen('Team', 'team', 'manageTeam', {
     icon: 'account-group-outline',
     title: 'team.title',
-  },
+  }),
 ];
 
 export const SCREENS = [
-  business('Customer', 'customers/:id', 'manageCustomers'),
-  business('NewInvoice', 'customers/:id/invoice', 'manageBilling'),
-  business('Invoice', 'invoices/:id', 'manageBilling'),
-  business('Import', 'import', 'manageCompany'),
-  business('Export', 'export', 'manageBilling'),
-  business('Rates', 'rates', 'manageCompany'),
-  business('BookOnline', 'book/:companyId', PUBLIC),
-  {
-    name: 'SetUpCompany',
-    component: lazy(() => import('./SetUpCompany')),
-    path: 'setup',
-    needs: PUBLIC,
-  },
+  screen('Customer', 'customers/:id', 'manageCustomers'),
+  screen('NewInvoice', 'customers/:id/invoice', 'manageBilling'),
+  screen('Invoice', 'invoices/:id', 'manageBilling'),
+  screen('Import', 'import', 'manageCompany'),
+  screen('Export', 'export', 'manageBilling'),
+  screen('Rates', 'rates', 'manageCompany'),
+  screen('BookOnline', 'book/:companyId', PUBLIC),
+  screen('SetUpCompany', 'setup', PUBLIC),
   {
     name: 'ChoosePassword',
-    component: lazy(() => import('../auth/ChoosePassword')),
+    component: ChoosePassword,
     path: 'reset',
     needs: PUBLIC,
   },
-  {
-    name: 'TeamMember',
-    component: teamScreen('TeamMember'),
-    path: 'team/:id',
-    needs: 'manageTeam',
-  },
-  { name: 'Cars', component: teamScreen('Cars'), path: 'cars', needs: 'manageCompany' },
-  {
-    name: 'CompanySettings',
-    component: lazy(() => import('./company/CompanySettings')),
-    path: 'company',
-    needs: 'manageCompany',
-  },
-  {
-    name: 'MessageSettings',
-    component: lazy(() => import('./MessageSettings')),
-    path: 'notices',
-    needs: 'manageCompany',
-  },
+  screen('TeamMember', 'team/:id', 'manageTeam'),
+  screen('Cars', 'cars', 'manageCompany'),
+  screen('CompanySettings', 'company', 'manageCompany'),
+  screen('MessageSettings', 'notices', 'manageCompany'),
 ];

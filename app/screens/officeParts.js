@@ -1,0 +1,8 @@
+// What only the office sees, on a phone as on the web. Other screens reach these by `officePart`.
+export { default as Rides } from './dashboard/Rides';
+export { default as DriverContact } from './ride/detail/DriverContact';
+export { default as History } from './ride/detail/History';
+export { default as OfficeActions } from './ride/detail/OfficeActions';
+export { default as Rebook } from './ride/detail/Rebook';
+export { default as Warnings } from './ride/detail/Warnings';
+export { default as Reservation } from './ride/Reservation';
