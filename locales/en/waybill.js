@@ -1,5 +1,6 @@
 export default {
   title: 'Waybill',
+  atAirports: 'At airports',
   permit: 'Permit number',
   permitHint: 'Shown on each trip’s waybill, for airport and licensing inspectors.',
   booked: 'Booked',

@@ -1,5 +1,6 @@
 export default {
   title: 'Hoja de ruta',
+  atAirports: 'En los aeropuertos',
   permit: 'Número de licencia',
   permitHint: 'Aparece en la hoja de ruta de cada viaje, para los inspectores.',
   booked: 'Fecha de la reserva',

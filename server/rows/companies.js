@@ -1,3 +1,4 @@
+import { COMPANY_DEFAULTS } from '../../rules/input/company.js';
 import { PLANNING_DEFAULTS } from '../../rules/fleet.js';
 import { refuse } from '../../rules/refusal.js';
 import { randomToken } from '../secrets.js';
@@ -11,7 +12,12 @@ export async function renewEpochs(db) {
   }
 }
 
-export const companyFrom = ({ id, data }) => ({ id, ...PLANNING_DEFAULTS, ...JSON.parse(data) });
+export const companyFrom = ({ id, data }) => ({
+  id,
+  ...COMPANY_DEFAULTS,
+  ...PLANNING_DEFAULTS,
+  ...JSON.parse(data),
+});
 
 export async function findCompany(db, id) {
   const row = await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst();

@@ -11,6 +11,7 @@ import Screen from '../../../components/Screen';
 import Scroll from '../../../components/Scroll';
 import { useChangeCompanyMutation, useCompany } from '../../../services/account.service';
 import TimezoneField from '../TimezoneField';
+import AirportFields from './AirportFields';
 import CountryField from './CountryField';
 import VehicleTypeFields from './VehicleTypeFields';
 
@@ -19,6 +20,8 @@ const LABELS = {
   timezone: 'auth.timezone',
   country: 'settings.company.country',
   dispatchPhone: 'settings.company.phone',
+  permitNumber: 'waybill.permit',
+  flightLink: 'settings.company.flightLink',
   leadMinutes: 'settings.company.lead',
   gapMinutes: 'planning.settings.gap',
   shiftHours: 'planning.settings.shift',
@@ -96,6 +99,7 @@ export default function CompanySettings({ navigation }) {
             {t('planning.settings.hint')}
           </AppText>
         </FormSection>
+        <AirportFields field={form.field} />
         <VehicleTypeFields field={form.field} />
       </Scroll>
       <FormFooter form={form} onSaved={() => navigation.goBack()} />
