@@ -73,6 +73,10 @@ export function dialledFormsOf(text, country) {
   return (phone ? [phone.formatNational(), phone.number] : [text]).map(typedDigitsOf);
 }
 
+/** An `sms:` link. iOS wants `&` before the message and Android `?`, and each allows the other. */
+export const textLink = (text, country, message) =>
+  `sms:${numberOf(text, country)}?&body=${encodeURIComponent(message)}`;
+
 /** A `tel:` link. An extension follows a pause, the one form that both dialers keep. */
 export function dialLink(text, country) {
   const extension = readPhone(text, country)?.ext ?? extensionOf(text);

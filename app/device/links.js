@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { dialLink, phoneKey } from '../../rules/phone';
+import { dialLink, textLink } from '../../rules/phone';
 import { hasPosition, isAirport } from '../../rules/places';
 
 // On web, expo-linking would put the page in place of the board.
@@ -31,6 +31,4 @@ export const openPosition = (position) =>
 
 export const openDialer = (phone, country) => openURL(dialLink(phone, country));
 
-// iOS wants `&` before the text and Android `?`. Each passes over the other's.
-export const openMessages = (phone, country, text) =>
-  openURL(`sms:${phoneKey(phone, country)}?&body=${encodeURIComponent(text)}`);
+export const openMessages = (phone, country, text) => openURL(textLink(phone, country, text));
