@@ -12,22 +12,11 @@ const LISTED_FIELDS = [
 
 const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** Which of a kind's wordings fits the ride, and the changed fields that it names. */
-function variantOf(kind, entry, ride) {
-  if (kind === 'confirmed') return { context: ride.serviceType, fields: [] };
-  if (kind !== 'unseen') {
-    return { context: ride.driverName && 'named', fields: newsFor(CUSTOMER, entry.changes, ride) };
-  }
-  const fields = Object.keys(ride.unseenChanges);
-  const context = fields.length > 0 ? 'changed' : undefined;
-  return { context: ride.status === 'cancelled' ? 'cancelled' : context, fields };
-}
-
 const seriesText = ({ series }, t, formats) =>
   series &&
   t('messages.series', { count: series.count, when: formats.dateTime(series.lastPickupAt) });
 
-const detailsOf = (ride, t) =>
+export const detailsOf = (ride, t) =>
   LISTED_FIELDS.flatMap((field) =>
     [ride[field]]
       .flat()
@@ -35,16 +24,28 @@ const detailsOf = (ride, t) =>
       .map((value) => `${capitalized(t(`ride.field.${field}`))}: ${value.text ?? value}`),
   );
 
-/** One kind of message about a ride: as a `text`, and as an `email` with its `subject`. */
+/** One change in a message, where a time has nothing beside it to give its date. */
+export const changeText = (field, from, to, t, formats) =>
+  field === 'pickupAt'
+    ? t('notices.fieldNow', { field: t('ride.field.pickupAt'), value: formats.dateTime(to) })
+    : formats.news(field, from, to);
+
+/** A message from the company: as a `text`, and as an `email` with its `subject`. */
+export function signedMessage({ subject, text, email = text, details }, company, t) {
+  const contact = company.dispatchPhone && t('messages.contact', { phone: company.dispatchPhone });
+  return {
+    text: [`${company.name}:`, text, contact].filter(Boolean).join(' '),
+    subject: `${company.name}: ${subject}`,
+    email: [email, details, contact, company.name].filter(Boolean).join('\n\n'),
+  };
+}
+
+/** One kind of message to a ride's customer. */
 export function messageText(kind, { entry, ride, company }, t, formats) {
-  const { context, fields } = variantOf(kind, entry, ride);
+  const context = kind === 'confirmed' ? ride.serviceType : ride.driverName && 'named';
   const when = formats.dateTime(ride.pickupAt);
-  const earlier = (field) =>
-    kind === 'unseen' ? ride.unseenChanges[field] : entry.changes[field].from;
-  const changes = fields.map((field) =>
-    field === 'pickupAt'
-      ? t('notices.fieldNow', { field: t('ride.field.pickupAt'), value: when })
-      : formats.news(field, earlier(field), ride[field]),
+  const changes = newsFor(CUSTOMER, entry.changes, ride).map((field) =>
+    changeText(field, entry.changes[field].from, ride[field], t, formats),
   );
   const values = {
     context,
@@ -59,12 +60,6 @@ export function messageText(kind, { entry, ride, company }, t, formats) {
   const news = [t(`messages.body.${kind}`, values), seriesText(entry, t, formats)]
     .filter(Boolean)
     .join(' ');
-  const contact = company.dispatchPhone && t('messages.contact', { phone: company.dispatchPhone });
-  return {
-    text: [`${company.name}:`, news, contact].filter(Boolean).join(' '),
-    subject: `${company.name}: ${t(`messages.subject.${kind}`, values)}`,
-    email: [news, detailsOf(ride, t).join('\n'), contact, company.name]
-      .filter(Boolean)
-      .join('\n\n'),
-  };
+  const subject = t(`messages.subject.${kind}`, values);
+  return signedMessage({ subject, text: news, details: detailsOf(ride, t) }, company, t);
 }

@@ -5,7 +5,7 @@ import { changesOf, hasChanges, isUnseen } from './ride/seen.js';
 import { isFinished, isUnderWay, lateFlagOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
-const NEAR_PICKUP_MS = 2 * HOUR;
+export const NEAR_PICKUP_MS = 2 * HOUR;
 const WELL_PAST_END_MS = 30 * MINUTE;
 
 /**
@@ -26,7 +26,7 @@ export function uninformedOf(ride, now) {
   return drivers.length > 0 && now < spanOf(ride).end + DAY ? drivers : [];
 }
 
-export const isNear = ({ pickupAt }, now) => Date.parse(pickupAt) - now <= NEAR_PICKUP_MS;
+const isNear = ({ pickupAt }, now) => Date.parse(pickupAt) - now <= NEAR_PICKUP_MS;
 
 /** Whether one of those drivers must be reached now, rather than by the end of the day. */
 export const mustBeTold = (driver, ride, now) =>

@@ -13,6 +13,7 @@ export const LIMITS = {
   notes: 4000,
   reportNote: 500,
   openReports: 20,
+  receipts: 100,
   minutesLate: 12 * 60,
   stops: 25,
   series: 366,

@@ -1,14 +1,12 @@
-// Email and text notices: which a log entry calls for, and whether one is still worth sending.
+// Emails and texts to customers: which a log entry calls for, and whether one is still worth sending.
 // `history` is always the ride's log entries, oldest first.
-import { keepsChange, noticesFor } from './notices.js';
+import { keepsChange } from './notices.js';
 import { CUSTOMER } from './ride/fields.js';
 import { newsFor } from './ride/readers.js';
 import { isFinished, rankOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
 export const MESSAGE_CHANNELS = ['email', 'text'];
-
-const REMIND_AFTER_MS = 5 * MINUTE;
 
 const isAhead = ({ ride, now }) => !isFinished(ride) && Date.parse(ride.pickupAt) > now - HOUR;
 
@@ -60,33 +58,15 @@ const KINDS = {
   },
   on_the_way: carReaches('on_the_way'),
   arrived: carReaches('waiting_at_pickup'),
-  unseen: {
-    to: 'driver',
-    delayMs: REMIND_AFTER_MS,
-    follows: (entry) =>
-      noticesFor(entry).some(({ to }) => to === entry.driverAfter && to !== entry.byMemberId),
-    holds: ({ entry, ride, history, now }) =>
-      ride.driverId === entry.driverAfter &&
-      !ride.seenAt &&
-      unseenSince(history, Infinity) <= entry.seq &&
-      ride.status !== 'completed' &&
-      Date.parse(ride.pickupAt) + ride.durationMin * MINUTE > now - 6 * HOUR,
-  },
 };
 
-export const MESSAGE_KINDS = Object.keys(KINDS);
-
-/** The `seq` since which a ride's driver had looked at nothing, as of the entry `upTo`. */
-export const unseenSince = (history, upTo) =>
-  history.findLast(
-    ({ seq, kind, driverBefore, driverAfter }) =>
-      seq <= upTo && (kind === 'seen' || driverBefore !== driverAfter),
-  ).seq;
+/** What can be turned on for each channel: the customer's messages, and the driver's reminder. */
+export const MESSAGE_KINDS = [...Object.keys(KINDS), 'unseen'];
 
 /** The `{kind, dueAt, expiresAt}` of each message that may follow an entry, among `kinds`. */
 export const messagesFor = (entry, ride, kinds) =>
   kinds
-    .filter((kind) => (isForDriver(kind) || !entry.quiet) && KINDS[kind].follows(entry, ride))
+    .filter((kind) => !entry.quiet && KINDS[kind]?.follows(entry, ride))
     .map((kind) => {
       const { delayMs = 0, lifetimeMs = DAY, since } = KINDS[kind];
       const dueAt = Date.parse(entry.receivedAt) + delayMs;
@@ -96,11 +76,8 @@ export const messagesFor = (entry, ride, kinds) =>
 /** Asked at each try, with `{entry, ride, history, now}`. */
 export const isWorthSending = (kind, facts) => KINDS[kind].holds(facts);
 
-export const isForDriver = (kind) => KINDS[kind].to === 'driver';
-
-/** The `{email, text}` addresses for a message, given the ride's driver or customer. Either may be blank. */
+/** The `{email, text}` addresses for a message, given the ride's customer. Either may be blank. */
 export function addressesFor(kind, ride, person) {
-  if (isForDriver(kind)) return { email: person.email, text: person.phone };
   const passengerPhone = KINDS[kind].to === 'passenger' ? ride.passengerPhone : '';
   // Such a ride has a phone or an email only from its profile, which may be a namesake's.
   if (person.matchedOnlyBy === 'name') return { email: '', text: passengerPhone };

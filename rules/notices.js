@@ -5,10 +5,15 @@ import { newsFor } from './ride/readers.js';
 import { isFinished, lateFlagOf } from './status.js';
 import { MINUTE } from './time.js';
 
-function noticesOfChange({ kind, driverBefore, driverAfter, changes = {}, answer, trip }) {
+/** A former driver's "Got it" names them as `driverBefore` too, so that it reaches their devices. */
+export const isHandover = ({ kind, driverBefore, driverAfter }) =>
+  kind !== 'loss_seen' && driverBefore !== driverAfter;
+
+function noticesOfChange(entry) {
+  const { kind, driverBefore, driverAfter, changes = {}, answer, trip } = entry;
   const lost = { to: driverBefore, kind: 'unassigned' };
   const gained = { to: driverAfter, kind: 'assigned' };
-  const handedOver = driverBefore !== driverAfter;
+  const handedOver = isHandover(entry);
   // Its driver may not have heard of the cancellation yet, and now never will.
   if (handedOver && trip.status === 'cancelled') return [lost];
   if (handedOver && kind === 'late_used' && isFinished(trip)) return [lost];
@@ -23,9 +28,7 @@ function noticesOfChange({ kind, driverBefore, driverAfter, changes = {}, answer
 
 /** What a log entry means for the ride's driver and former driver, as a list of `{to, kind}`. */
 export const driverNewsOf = (entry) =>
-  entry.reservationId && entry.kind !== 'loss_seen'
-    ? noticesOfChange(entry).filter(({ to }) => to)
-    : [];
+  entry.reservationId ? noticesOfChange(entry).filter(({ to }) => to) : [];
 
 /**
  * The entries that close a lot, which is one act on many rides: one for each driver, with the
@@ -90,6 +93,9 @@ const STILL_HOLDS = {
 
 /** Whether what a notice says is still true of the ride. */
 export const stillHolds = (kind, entry, ride) => STILL_HOLDS[kind]?.(entry, ride) ?? true;
+
+export const isForDriver = ({ kind }) =>
+  ['assigned', 'unassigned', 'changed', 'cancelled', 'lot'].includes(kind);
 
 export const isRoutine = ({ kind }) => kind === 'status' || kind === 'burst';
 

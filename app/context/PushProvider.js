@@ -6,7 +6,7 @@ import { useClient } from '../services/client';
 import { PushContext } from '../services/push.service';
 import { present } from '../services/push/present';
 import PushService from '../services/push/PushService';
-import { selectPreferences } from '../store/preferences';
+import { selectPreferences, selectWantsAlerts } from '../store/preferences';
 import { selectMember } from '../store/session';
 
 const SIGN = 'PickupSign';
@@ -24,7 +24,8 @@ export default function PushProvider({ children }) {
   const client = useClient();
   const navigation = useNavigation();
   const memberId = useSelector((state) => selectMember(state)?.id);
-  const { language, notifications } = useSelector(selectPreferences);
+  const { language } = useSelector(selectPreferences);
+  const wantsAlerts = useSelector(selectWantsAlerts);
   const push = useRef(null);
   const screen = useSyncExternalStore(
     useCallback((onChange) => navigation.addListener('state', onChange), [navigation]),
@@ -38,7 +39,7 @@ export default function PushProvider({ children }) {
     service.onReceive((notice) => present(client.store, notice, screenOf(navigation) === SIGN));
     const stopOpening = service.onOpen((notice) => openNotice(navigation, notice));
     // Signing in to a dispatch app is when the question makes most sense.
-    if (selectPreferences(client.store.getState()).notifications) service.register();
+    if (selectWantsAlerts(client.store.getState())) service.register();
     return () => {
       push.current = null;
       stopOpening();
@@ -48,7 +49,7 @@ export default function PushProvider({ children }) {
 
   useEffect(() => {
     push.current?.refresh();
-  }, [memberId, language, notifications]);
+  }, [memberId, language, wantsAlerts]);
 
   return (
     <PushContext value={push}>

@@ -9,5 +9,7 @@ export function onAppState(handler) {
   return () => listening.remove();
 }
 
-export const useIsInForeground = () =>
-  useSyncExternalStore(onAppState, () => AppState.currentState === 'active');
+/** Unlike `isInFront`, false while the phone is being locked or a system sheet covers the app. */
+export const isInUse = () => AppState.currentState === 'active';
+
+export const useIsInForeground = () => useSyncExternalStore(onAppState, isInUse);

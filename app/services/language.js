@@ -1,6 +1,6 @@
 import 'intl-pluralrules';
 import { lruMemoize } from '@reduxjs/toolkit';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -10,6 +10,8 @@ import { selectCompany } from '../store/session';
 import { hour12 } from '../device/hourCycle';
 
 const deviceLanguage = pickLanguage(getLocales().map((locale) => locale.languageTag));
+
+const deviceTimezone = getCalendars()[0].timeZone;
 
 export const languageFor = (preferences) => preferences.language ?? deviceLanguage;
 
@@ -23,12 +25,12 @@ const formatsFor = lruMemoize((language, timezone, country) =>
   createFormats({ t: i18n.getFixedT(language), language, hour12, timezone, country }),
 );
 
-/** Times and ride values in the member's language, the device's clock and the company's zone. */
-export function useFormats() {
+/** Times and ride values in the member's language, the device's clock and the company's zone, unless one is given. */
+export function useFormats(timezone) {
   const { language } = useTranslation().i18n;
   return formatsFor(
     language,
-    useSelector((state) => selectCompany(state)?.timezone),
+    useSelector((state) => timezone ?? selectCompany(state)?.timezone ?? deviceTimezone),
     useSelector((state) => selectCompany(state)?.country),
   );
 }

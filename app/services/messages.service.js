@@ -6,6 +6,9 @@ export const { useMessageSettingsQuery, useSaveMessageSettingsMutation } = api.i
   endpoints: (build) => ({
     // Not kept, so that the form never starts from an old copy.
     messageSettings: build.query({ query: () => ({ url }), keepUnusedDataFor: 0 }),
-    saveMessageSettings: build.mutation({ query: (data) => ({ method: 'PATCH', url, data }) }),
+    saveMessageSettings: build.mutation({
+      query: (data) => ({ method: 'PATCH', url, data }),
+      invalidatesTags: ['team'],
+    }),
   }),
 });

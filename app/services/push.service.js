@@ -1,9 +1,8 @@
 import { createContext, useContext } from 'react';
 import { useSelector } from 'react-redux';
-import { MINUTE } from '../../rules/time';
 import { selectAlerts } from '../store/alerts';
-import { api } from '../store/api';
-import { selectPreferences } from '../store/preferences';
+import { selectPreferences, selectWantsAlerts } from '../store/preferences';
+import { selectMember } from '../store/session';
 import { useClient } from './client';
 import { notifier } from '../device/notifier';
 
@@ -15,29 +14,20 @@ export function useNotifications() {
   const client = useClient();
   const push = useContext(PushContext);
   const { permission, reachesClosedApp } = useSelector(selectAlerts);
-  const isWanted = useSelector((state) => selectPreferences(state).notifications);
+  const isWanted = useSelector(selectWantsAlerts);
   const isDenied = () => selectAlerts(client.store.getState()).permission === 'denied';
 
-  async function turn(notifications) {
+  async function turn(on) {
     const wasDenied = isDenied();
-    client.setPreferences({ notifications });
-    if (!notifications) return;
+    const state = client.store.getState();
+    const { id } = selectMember(state);
+    const others = selectPreferences(state).mutedBy.filter((other) => other !== id);
+    client.setPreferences({ mutedBy: on ? others : [...others, id] });
+    if (!on) return;
     await push.current.register();
     if (wasDenied && isDenied()) notifier.openSettings();
   }
 
   const isOn = isWanted && (permission === 'granted' || permission === 'unsupported');
   return { isOn, isWanted, permission, reachesClosedApp, turn };
-}
-
-const { usePushReachQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    pushReach: build.query({ query: () => ({ url: '/push-reach' }), providesTags: ['team'] }),
-  }),
-});
-
-/** For the office: whether it is known that no push can reach this member's closed app. */
-export function useIsOutOfReach(memberId) {
-  const { data } = usePushReachQuery(undefined, { pollingInterval: MINUTE });
-  return data?.memberIds.includes(memberId) === false;
 }

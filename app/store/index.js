@@ -8,6 +8,7 @@ import { queueSlice } from './queue.js';
 import { ridesSlice } from './rides.js';
 import { savedListsSlice } from './savedLists.js';
 import { sessionSlice, signedOut } from './session.js';
+import { strandedSlice } from './stranded.js';
 
 const slices = combineSlices(
   sessionSlice,
@@ -17,6 +18,7 @@ const slices = combineSlices(
   listsSlice,
   savedListsSlice,
   queueSlice,
+  strandedSlice,
   alertsSlice,
   api,
 );

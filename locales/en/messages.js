@@ -5,7 +5,6 @@ export default {
     cancelled: 'Ride #{{number}} is cancelled',
     on_the_way: 'Your driver is on the way',
     arrived: 'Your driver has arrived',
-    unseen: 'Please open trip #{{number}}',
   },
   body: {
     confirmed: 'Your ride #{{number}} is confirmed for {{when}}, from {{pickup}}.',
@@ -17,22 +16,40 @@ export default {
     on_the_way_named: 'Your driver, {{driver}}, is on the way to {{pickup}}.',
     arrived: 'Your driver has arrived at {{pickup}}.',
     arrived_named: 'Your driver, {{driver}}, has arrived at {{pickup}}.',
-    unseen: 'You have trip #{{number}} on {{when}}, from {{pickup}}. Please open it in the app.',
-    unseen_changed: 'Trip #{{number}} has changed: {{changes}}. Please open it in the app.',
-    unseen_cancelled: 'Trip #{{number}} on {{when}} is cancelled. Please open it in the app.',
   },
   series: 'This covers {{count}} rides, the last on {{when}}.',
+  toDriver: {
+    assigned: 'New trip #{{number}} on {{when}}: {{passenger}}, from {{pickup}}.',
+    changed: 'Trip #{{number}} on {{when}} ({{passenger}}) has changed: {{changes}}.',
+    changed_answered: 'Trip #{{number}} on {{when}} ({{passenger}}).',
+    cancelled: 'Trip #{{number}} on {{when}} ({{passenger}}) is cancelled.',
+    unassigned: 'Trip #{{number}} on {{when}} ({{passenger}}) is no longer yours.',
+    more: 'And {{number}} more.',
+    open: 'Please open the app: {{link}}',
+    open_unlinked: 'Please open the app.',
+  },
+  driverNews: 'Email and text drivers whose app is closed',
+  reach: { closed: 'With the app closed: {{ways}}', push: 'push', email: 'email', text: 'text' },
+  test: {
+    title: 'Send {{name}} a test',
+    send: 'Send test',
+    noWay:
+      'Nothing can reach this driver’s closed app. That takes mail, a text gateway or push on the server, and the drivers’ switch under Email and text notices.',
+    subject: 'Test message',
+    text: 'This is a test. News of your trips reaches you this way when the app is closed.',
+  },
   contact: 'Questions? Call {{phone}}.',
   title: 'Email and text notices',
   intro:
     'Choose what goes out by itself. A customer can be opted out on their profile, and each ride’s history shows what was sent.',
   language: 'Language of the notices',
-  channel: { email: 'Email', text: 'Text' },
+  channel: { push: 'Push', email: 'Email', text: 'Text' },
   notSetUp: {
     email: 'This server can’t send email yet. It needs the setting SMTP_URL.',
     text: 'This server can’t send texts yet. It needs the setting SMS_GATEWAY_URL.',
   },
   kind: {
+    news: 'News to the driver',
     confirmed: 'Ride confirmed',
     changed: 'Ride changed',
     cancelled: 'Ride cancelled',
@@ -41,6 +58,7 @@ export default {
     unseen: 'Reminder to the driver',
   },
   hint: {
+    news: 'When no push or open app has taken a new, changed, cancelled or lost trip within 5 seconds.',
     confirmed: 'When the office books a ride, or assigns an online request.',
     changed: 'A new time, address, flight, passenger or vehicle.',
     cancelled: 'Also for an online request that you turn down.',
@@ -50,6 +68,7 @@ export default {
     unseen: 'When an assignment, change or cancellation is still unseen after five minutes.',
   },
   outcome: {
+    queued: '{{channel}} handed to the gateway',
     sent: '{{channel}} sent',
     delayed: '{{channel}} failed, trying again',
     failed: '{{channel}} failed',

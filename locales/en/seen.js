@@ -11,6 +11,9 @@ export default {
   lost: 'No longer their trip',
   call: 'Phone {{name}} with the news',
   told: 'Told by phone',
+  text: 'Text driver',
+  copied: 'Copied. Paste it into a message to {{name}}:',
+  notCopied: 'This browser wouldn’t copy the text.',
   history: {
     told: '{{name}} was told by phone',
     loss_seen: 'The former driver saw that the ride was taken away',

@@ -40,6 +40,7 @@ export default {
   passwordHint: '{{name}} will be signed out everywhere. Tell them the new password yourself.',
 
   action: {
+    test: 'Send a test',
     edit: 'Edit details and role',
     link: 'Show a sign-in link',
     password: 'Set a password',

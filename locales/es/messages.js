@@ -5,7 +5,6 @@ export default {
     cancelled: 'Viaje #{{number}} cancelado',
     on_the_way: 'Su conductor va en camino',
     arrived: 'Su conductor ha llegado',
-    unseen: 'Abre el viaje #{{number}}',
   },
   body: {
     confirmed: 'Su viaje #{{number}} está confirmado para el {{when}}, desde {{pickup}}.',
@@ -17,22 +16,40 @@ export default {
     on_the_way_named: 'Su conductor, {{driver}}, va en camino a {{pickup}}.',
     arrived: 'Su conductor ha llegado a {{pickup}}.',
     arrived_named: 'Su conductor, {{driver}}, ha llegado a {{pickup}}.',
-    unseen: 'Tienes el viaje #{{number}} el {{when}}, desde {{pickup}}. Ábrelo en la app.',
-    unseen_changed: 'El viaje #{{number}} ha cambiado: {{changes}}. Ábrelo en la app.',
-    unseen_cancelled: 'El viaje #{{number}} del {{when}} fue cancelado. Ábrelo en la app.',
   },
   series: 'Esto abarca {{count}} viajes; el último es el {{when}}.',
+  toDriver: {
+    assigned: 'Viaje nuevo #{{number}} el {{when}}: {{passenger}}, desde {{pickup}}.',
+    changed: 'El viaje #{{number}} del {{when}} ({{passenger}}) ha cambiado: {{changes}}.',
+    changed_answered: 'Viaje #{{number}} del {{when}} ({{passenger}}).',
+    cancelled: 'El viaje #{{number}} del {{when}} ({{passenger}}) fue cancelado.',
+    unassigned: 'El viaje #{{number}} del {{when}} ({{passenger}}) ya no es tuyo.',
+    more: 'Y {{number}} más.',
+    open: 'Abre la app: {{link}}',
+    open_unlinked: 'Abre la app.',
+  },
+  driverNews: 'Correo y SMS a los conductores con la app cerrada',
+  reach: { closed: 'Con la app cerrada: {{ways}}', push: 'push', email: 'correo', text: 'SMS' },
+  test: {
+    title: 'Enviar una prueba a {{name}}',
+    send: 'Enviar prueba',
+    noWay:
+      'Nada llega a este conductor con la app cerrada. Hace falta correo, una pasarela de SMS o push en el servidor, y la opción de conductores en Avisos por correo y SMS.',
+    subject: 'Mensaje de prueba',
+    text: 'Esto es una prueba. Así te llegan las novedades de tus viajes cuando la app está cerrada.',
+  },
   contact: '¿Dudas? Teléfono: {{phone}}.',
   title: 'Avisos por correo y SMS',
   intro:
     'Elige qué se envía automáticamente. Puedes excluir a un cliente desde su perfil, y el historial de cada viaje muestra lo enviado.',
   language: 'Idioma de los avisos',
-  channel: { email: 'Correo', text: 'SMS' },
+  channel: { push: 'Aviso push', email: 'Correo', text: 'SMS' },
   notSetUp: {
     email: 'Este servidor aún no puede enviar correos. Necesita el ajuste SMTP_URL.',
     text: 'Este servidor aún no puede enviar SMS. Necesita el ajuste SMS_GATEWAY_URL.',
   },
   kind: {
+    news: 'Novedades al conductor',
     confirmed: 'Viaje confirmado',
     changed: 'Viaje modificado',
     cancelled: 'Viaje cancelado',
@@ -41,6 +58,7 @@ export default {
     unseen: 'Recordatorio al conductor',
   },
   hint: {
+    news: 'Cuando ni un push ni la app abierta han recibido en 5 segundos un viaje nuevo, modificado, cancelado o retirado.',
     confirmed: 'Cuando la oficina reserva un viaje o asigna una solicitud en línea.',
     changed: 'Un cambio de hora, dirección, vuelo, pasajero o vehículo.',
     cancelled: 'También si rechazas una solicitud en línea.',
@@ -51,6 +69,7 @@ export default {
     unseen: 'Si a los cinco minutos no ha visto una asignación, un cambio o una cancelación.',
   },
   outcome: {
+    queued: '{{channel}} entregado a la pasarela',
     sent: '{{channel}} enviado',
     delayed: '{{channel}} fallido, reintentando',
     failed: '{{channel}} fallido',

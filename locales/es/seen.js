@@ -11,6 +11,9 @@ export default {
   lost: 'El viaje ya no es suyo',
   call: 'Avisar por teléfono a {{name}}',
   told: 'Avisado por teléfono',
+  text: 'SMS al conductor',
+  copied: 'Copiado. Pégalo en un mensaje para {{name}}:',
+  notCopied: 'Este navegador no dejó copiar el texto.',
   history: {
     told: 'Se avisó por teléfono a {{name}}',
     loss_seen: 'El conductor anterior vio que se le quitó el viaje',

@@ -40,6 +40,7 @@ export default {
   passwordHint: 'Se cerrarán todas las sesiones de {{name}}. Dile tú la nueva contraseña.',
 
   action: {
+    test: 'Enviar una prueba',
     edit: 'Editar datos y rol',
     link: 'Mostrar un enlace de acceso',
     password: 'Asignar una contraseña',

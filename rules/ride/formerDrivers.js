@@ -55,7 +55,6 @@ export function markLossSeen(ride, { at, lost }, { by }) {
   const former = formerDriverOf(ride, by.id);
   if (!former) return { ...refuse('forbidden'), ride };
   if (!(lost ?? at >= former.lostAt)) return { ride };
-  // As `driverBefore`, their other devices hear of it.
   return { ride: without(ride, by.id), entry: { kind: 'loss_seen', at, driverBefore: by.id } };
 }
 

@@ -6,7 +6,7 @@ import { needs } from '../http/guard.js';
 import { localeFor, localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { parse } from '../http/refusals.js';
-import { addToOutbox } from '../outbox/reader.js';
+import { addToOutbox } from '../outbox/items.js';
 import { findLogin } from '../rows/members.js';
 import { createEmailCarrier } from './carriers.js';
 

@@ -1,13 +1,23 @@
 import * as v from 'valibot';
 import { check } from '../../rules/input/check.js';
+import * as field from '../../rules/input/fields.js';
+import { LIMITS } from '../../rules/limits.js';
 import { refuseField } from '../../rules/refusal.js';
 import { MESSAGE_CHANNELS } from '../../rules/messages.js';
 import { needs } from '../http/guard.js';
+import { createRateLimit } from '../http/rateLimit.js';
 import { accepted, parse } from '../http/refusals.js';
 import { startReading, stopReading } from '../outbox/reader.js';
+import { noteTaken } from '../outbox/receipts.js';
 import { createEmailCarrier, createTextCarrier } from './carriers.js';
 import { createMessageChannel } from './channel.js';
+import { createClosedAppChannel } from './closedApp.js';
+import reachRoutes from './reach.js';
 import { findSettings, settingsInput, storeSettings } from './settings.js';
+
+const LEFT_OUT_OF_A_PUT = { email: [], text: [], language: 'en' };
+
+const takenInput = v.object({ ids: field.list(field.requiredText(LIMITS.id), LIMITS.receipts) });
 
 export default async function messageRoutes(app, services) {
   const { db, log, mail, outbox } = services;
@@ -16,9 +26,19 @@ export default async function messageRoutes(app, services) {
     email: mail && createEmailCarrier(mail),
     text: SMS_GATEWAY_URL && createTextCarrier(SMS_GATEWAY_URL),
   };
-  for (const carrier of Object.values(carriers).filter(Boolean)) {
-    outbox.addChannel(createMessageChannel(services, carrier));
-  }
+  const setUp = Object.values(carriers).filter(Boolean);
+  if (setUp.length > 0) outbox.addChannel(createClosedAppChannel(services, setUp));
+  for (const carrier of setUp) outbox.addChannel(createMessageChannel(services, carrier));
+  app.register(reachRoutes, { ...services, carriers: setUp });
+
+  const receipts = createRateLimit({ count: 120, minutes: 1 });
+  app.post('/notices/taken', needs('drive'), async ({ caller: { company, member }, body }) => {
+    const { ids } = parse(takenInput, body);
+    if (setUp.length === 0) return {};
+    await receipts.spend(member.id);
+    await log.write(company.id, (it) => noteTaken(it.db, member.id, ids, 'app', services.now()));
+    return {};
+  });
 
   app.get('/message-settings', needs('manageCompany'), ({ caller }) =>
     findSettings(db, caller.company.id),
@@ -48,7 +68,7 @@ export default async function messageRoutes(app, services) {
     accepted(await log.write(company.id, (transaction) => work(transaction, input)));
 
   app.put('/message-settings', needs('manageCompany'), ({ caller, body }) =>
-    write(caller, change, body),
+    write(caller, changeSome, { ...LEFT_OUT_OF_A_PUT, ...parse(v.looseObject({}), body) }),
   );
 
   app.patch('/message-settings', needs('manageCompany'), ({ caller, body }) =>

@@ -8,10 +8,11 @@ const kinds = v.pipe(
   v.transform((chosen) => MESSAGE_KINDS.filter((kind) => chosen.includes(kind))),
 );
 
-/** The kinds of message that are on for each channel. All start off. */
+/** The kinds of message that are on for each channel. All start off but `driverNews`, for closed apps. */
 export const settingsInput = v.object({
   email: kinds,
   text: kinds,
+  driverNews: v.optional(v.boolean(), true),
   language: v.optional(field.choice(LANGUAGES), 'en'),
 });
 
@@ -21,7 +22,7 @@ export async function findSettings(db, companyId) {
     .select('data')
     .where('companyId', '=', companyId)
     .executeTakeFirst();
-  return row ? JSON.parse(row.data) : v.parse(settingsInput, {});
+  return { ...v.parse(settingsInput, {}), ...(row && JSON.parse(row.data)) };
 }
 
 export function storeSettings(db, companyId, settings) {

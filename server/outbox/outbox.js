@@ -6,9 +6,9 @@ const LOOK_EVERY_MS = 250;
 
 /**
  * Carries news from the log to the outside. A channel has:
- * - `name`, and `companies()`: the ids of the companies that have it on;
- * - `plan({company, head, page, memory})`: `{items, memory}` for a page of the log. An item is
- *   `{data, dueAt, expiresAt, mergeKey?}`, and gives its data to an untried one with its `mergeKey`;
+ * - `name`, and `companies()`: the ids of the companies that have it on, unless all do;
+ * - `plan({company, head, page, memory})`: `{items, memory}` for a page of the log. Items are
+ *   those of `addToOutbox`;
  * - `deliver(item)`: one try, which throws if another may go better. A result with `pending` is
  *   tried again too, with that added to its data;
  * - optionally `record(transaction, item, result)`, to note how a try ended;

@@ -1,18 +1,17 @@
 // A channel has a cursor in a company's log only while it is on there. A new cursor starts at the
 // end of the log, so turning a channel on sends no old news.
-import { randomUUID } from 'node:crypto';
-import { toInstant } from '../../rules/time.js';
 import { companyFrom } from '../rows/companies.js';
 import { columnSlots, prepared } from '../db/prepared.js';
 import { readPage } from '../log/pages.js';
+import { addToOutbox } from './items.js';
 
-export const startReading = (db, channel, companyId) =>
+export const startReading = (db, channel, companyId, seq) =>
   db
     .insertInto('outboxCursors')
     .values({
       channel,
       companyId,
-      seq: db.selectFrom('companies').select('seq').where('id', '=', companyId),
+      seq: seq ?? db.selectFrom('companies').select('seq').where('id', '=', companyId),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
@@ -24,13 +23,27 @@ export const stopReading = (db, channel, companyId) =>
     .where('companyId', '=', companyId)
     .execute();
 
+const selectWithoutCursor = prepared((db, $) =>
+  db
+    .selectFrom('companies')
+    .select('id')
+    .where(
+      'id',
+      'not in',
+      db.selectFrom('outboxCursors').select('companyId').where('channel', '=', $.channel),
+    ),
+);
+
+const companiesWithout = async (db, channel) =>
+  (await selectWithoutCursor(db, { channel })).map(({ id }) => id);
+
 /** Follows the server's settings, which may have gained or lost a channel since it last ran. */
 export async function alignCursors(db, channels) {
   await db
     .deleteFrom('outboxCursors')
     .where((eb) => eb.and(channels.map(({ name }) => eb('channel', '!=', name))))
     .execute();
-  for (const { name, companies } of channels) {
+  for (const { name, companies = () => companiesWithout(db, name) } of channels) {
     for (const companyId of await companies()) await startReading(db, name, companyId);
   }
 }
@@ -54,27 +67,6 @@ const moveCursor = prepared((db, $) =>
     .where('seq', '=', $.after)
     .returning('seq'),
 );
-
-const insertItem = prepared((db) =>
-  db
-    .insertInto('outbox')
-    .values({
-      ...columnSlots('id', 'channel', 'companyId', 'mergeKey', 'dueAt', 'expiresAt', 'data'),
-      attempts: 0,
-    })
-    .onConflict((conflict) => conflict.column('mergeKey').doUpdateSet(columnSlots('data'))),
-);
-
-export const addToOutbox = (db, { channel, companyId }, { data, dueAt, expiresAt, mergeKey }) =>
-  insertItem(db, {
-    id: randomUUID(),
-    channel,
-    companyId,
-    mergeKey: mergeKey ? `${channel} ${mergeKey}` : null,
-    dueAt: toInstant(dueAt),
-    expiresAt: toInstant(expiresAt),
-    data: JSON.stringify(data),
-  });
 
 /** False if another server has read this page first. */
 async function storePlan(db, cursor, { items, memory = null }) {
@@ -101,6 +93,10 @@ async function readLog({ db, log }, channel, row) {
 
 /** Turns what is new in each company's log into outbox rows. */
 export async function readLogs(services, channel) {
+  // These were made since the server started, perhaps by another process, so none of their news is old.
+  for (const id of channel.companies ? [] : await companiesWithout(services.db, channel.name))
+    await services.log.write(id, ({ db }) => startReading(db, channel.name, id, 0));
+
   for (const row of await selectBehind(services.db, { channel: channel.name })) {
     await readLog(services, channel, row).catch((err) =>
       services.logger.error({ err }, 'Could not read a log into the outbox'),

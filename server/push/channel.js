@@ -14,6 +14,7 @@ import { noticesOf } from '../live/frames.js';
 import { findRide } from '../rows/rides.js';
 import { companiesWithDevices, findDevice, forgetToken, listDevices } from './devices.js';
 import { GATEWAY_LEASE_MS } from '../outbox/gateway.js';
+import { noteTaken } from '../outbox/receipts.js';
 import { createGorush } from './gorush.js';
 
 export const PUSH = 'push';
@@ -72,6 +73,11 @@ export function createPushChannel({ db, settings, now }) {
 
     const { isTokenDead } = await push(device, { ...notice, memberId: device.memberId }, item);
     if (isTokenDead) await forgetToken(db, device.token);
+    return { isTaken: !isTokenDead };
+  }
+
+  async function record(transaction, { data: { to, notice } }, { isTaken }) {
+    if (isTaken && to !== OFFICE) await noteTaken(transaction.db, to, [notice.id], 'push', now());
   }
 
   return {
@@ -81,5 +87,6 @@ export function createPushChannel({ db, settings, now }) {
     companies: () => companiesWithDevices(db, toInstant(now())),
     plan,
     deliver,
+    record,
   };
 }

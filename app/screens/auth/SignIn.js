@@ -7,6 +7,7 @@ import ErrorMessage from '../../components/ErrorMessage';
 import PasswordField from '../../components/form/PasswordField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
+import StrandedUpdates from '../../components/StrandedUpdates';
 import { useSignIn } from '../../services/account.service';
 import { useChosenServer } from '../../services/server.service';
 import { selectSession } from '../../store/session';
@@ -65,6 +66,7 @@ export default function SignIn({ navigation }) {
           onPress={() => setIsChoosing(true)}
         />
       ) : null}
+      <StrandedUpdates />
       <LanguageSwitch />
     </Welcome>
   );

@@ -62,11 +62,13 @@ function SettingsForm({ saved, features }) {
       email: isSetUp.email ? settings.email : [],
       text: isSetUp.text ? settings.text : [],
     }),
-    labelOf: (name) => t(name === 'language' ? 'messages.language' : `messages.channel.${name}`),
-    textOf: (name, value) =>
-      name === 'language'
-        ? languageName(value)
-        : value.map((kind) => t(`messages.kind.${kind}`)).join(', '),
+    labelOf: (name) =>
+      t(MESSAGE_CHANNELS.includes(name) ? `messages.channel.${name}` : `messages.${name}`),
+    textOf(name, value) {
+      if (name === 'driverNews') return value ? t('messages.kind.news') : '';
+      if (name === 'language') return languageName(value);
+      return value.map((kind) => t(`messages.kind.${kind}`)).join(', ');
+    },
     read: (value) => ({ value }),
     onSubmit: (_, { changes }) => save(changes).unwrap(),
   });
@@ -75,6 +77,11 @@ function SettingsForm({ saved, features }) {
     <>
       <Scroll>
         <AppText tone="muted">{t('messages.intro')}</AppText>
+        <CheckField
+          label={t('messages.driverNews')}
+          hint={t('messages.hint.news')}
+          {...form.field('driverNews')}
+        />
         <FieldRow>
           {MESSAGE_CHANNELS.map((channel) => (
             <ChannelKinds

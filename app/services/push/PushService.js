@@ -5,6 +5,7 @@ import { i18n } from '../language';
 import { clock } from '../client';
 import { createInbox } from './inbox';
 import { notifier } from '../../device/notifier';
+import { createReceipts } from './receipts';
 import { createRegistration } from './registration';
 
 /**
@@ -28,7 +29,9 @@ export default class PushService {
     this.#inbox = createInbox(memberId, (notice) => {
       for (const receiver of this.#receivers) receiver({ ...notice, memberId });
     });
+    const receipts = createReceipts(client);
     this.#stops = [
+      client.onNotices(receipts.send),
       this.#registration.stop,
       this.#inbox.stop,
       client.onNotices((notices) => this.#inbox.receive(this.#withoutPushed(notices))),
@@ -39,6 +42,7 @@ export default class PushService {
       onAppState((state) => {
         if (state !== 'active') return;
         this.#inFrontSince = clock.now();
+        receipts.send();
         this.refresh();
       }),
     ];

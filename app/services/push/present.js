@@ -1,7 +1,7 @@
 import { isRoutine } from '../../../rules/notices';
 import { SECOND } from '../../../rules/time';
 import { inAppAlertAdded, selectAlerts } from '../../store/alerts';
-import { selectPreferences } from '../../store/preferences';
+import { selectWantsAlerts } from '../../store/preferences';
 import { isInFront } from '../../device/foreground';
 import { notifier } from '../../device/notifier';
 
@@ -21,7 +21,7 @@ function showInApp(store, notice) {
  */
 export function present(store, notice, isSignShowing) {
   const state = store.getState();
-  if (!selectPreferences(state).notifications) return;
+  if (!selectWantsAlerts(state)) return;
   if (selectAlerts(state).permission !== 'granted' || (isSignShowing && isInFront())) {
     showInApp(store, notice);
   } else {

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { alertingChanged } from '../../store/alerts';
-import { selectPreferences } from '../../store/preferences';
+import { selectPreferences, selectWantsAlerts } from '../../store/preferences';
 import { newId } from '../../device/ids';
 import { languageTagFor } from '../language';
 import { ApiError, isFinalRefusal } from '../sync/http';
@@ -20,7 +20,7 @@ export function createRegistration({ store, request }) {
 
   async function wantedRegistration(permission) {
     const preferences = selectPreferences(store.getState());
-    if (permission !== 'granted' || !preferences.notifications) return null;
+    if (permission !== 'granted' || !selectWantsAlerts(store.getState())) return null;
     // Apple and Google are asked for a token only where the server could use one.
     if (!pushDevice && (await request({ url: '/features' })).push) {
       pushDevice = await notifier.device();

@@ -6,12 +6,14 @@ import { connectionChanged, selectIsOffline } from '../../store/connection.js';
 import { createStore } from '../../store/index.js';
 import { preferencesChanged, selectPreferences } from '../../store/preferences.js';
 import { accountReceived, selectSession, signedOut } from '../../store/session.js';
+import { strandedChanged } from '../../store/stranded.js';
 import { createAuthorization } from './authorization.js';
 import { createPendingSignOut } from './pendingSignOut.js';
 import { createHttp } from './http.js';
 import { createMemberSync } from './memberSync.js';
 import { ignoreFailure, createRecords } from './records.js';
 import { createSavedSignIns } from './savedSignIns.js';
+import { createStrandedUpdates } from './strandedUpdates.js';
 
 /**
  * One device's store and everything that feeds it. It knows the device only through its
@@ -35,6 +37,16 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   const pendingSignOuts = new Map();
   let current = null;
   let clockWatches = [];
+
+  const stranded = createStrandedUpdates({
+    records,
+    onChange: (updates) => store.dispatch(strandedChanged(updates)),
+    waitsFor(memberId) {
+      if (current?.signIn.memberId === memberId) return null;
+      const isSending = [...pendingSignOuts.values()].some((it) => it.memberId === memberId);
+      return isSending ? 'connection' : 'signIn';
+    },
+  });
 
   /** As the member who is signed in, or as a visitor. */
   function request(config) {
@@ -79,6 +91,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     function onDone() {
       pendingSignOuts.delete(signIn.id);
       savedSignIns.remove(signIn.id).catch(ignoreFailure);
+      stranded.refresh();
     }
     const isBack = () => current?.signIn.memberId === signIn.memberId;
     const pending = createPendingSignOut({
@@ -87,9 +100,10 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       authorize,
       send: sendUnseen,
       isBack,
+      onChange: stranded.refresh,
       onDone,
     });
-    pendingSignOuts.set(signIn.id, pending);
+    pendingSignOuts.set(signIn.id, { ...pending, memberId: signIn.memberId });
     pending.wake();
   }
 
@@ -133,6 +147,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
   async function signOut(endedBecause) {
     if (!current) return;
     const { signIn, sync } = current;
+    const account = selectSession(store.getState());
     current = null;
     const stopping = sync.stop();
     store.dispatch(signedOut(endedBecause));
@@ -142,7 +157,15 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     if (!stored || stored.signIn.id === signIn.id)
       await records.remove('session').catch(ignoreFailure);
     await stopping.then(records.clearCache).catch(ignoreFailure);
+    stranded.noteOwner(account);
     seeOff(signIn);
+  }
+
+  async function setPreferences(changes) {
+    store.dispatch(preferencesChanged(changes));
+    // The socket's notices come in the language of its hello.
+    if ('language' in changes) current?.sync.reconnect();
+    await records.write('preferences', preferences()).catch(ignoreFailure);
   }
 
   return {
@@ -150,6 +173,8 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
     request,
     wake,
     signOut: () => signOut(),
+    setPreferences,
+    discardUpdatesOf: stranded.discard,
     /** The signed-in member's `{queue, lists}`. */
     sync: () => current?.sync,
 
@@ -160,8 +185,13 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
         clock.onJump(wake),
       ];
       clock.setOffset(Number(await records.read('clockOffset').catch(ignoreFailure)) || 0);
-      store.dispatch(preferencesChanged(await records.read('preferences').catch(ignoreFailure)));
+      const { notifications, ...saved } =
+        (await records.read('preferences').catch(ignoreFailure)) ?? {};
+      store.dispatch(preferencesChanged(saved));
       const session = await records.read('session').catch(ignoreFailure);
+      // The first release kept one switch for the device.
+      if (session && notifications === false)
+        await setPreferences({ mutedBy: [session.member.id] });
       if (session) await open(session.signIn, session);
       else {
         store.dispatch(signedOut());
@@ -171,6 +201,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       for (const signIn of await savedSignIns.list().catch(() => [])) {
         if (signIn.id !== current?.signIn.id && !pendingSignOuts.has(signIn.id)) seeOff(signIn);
       }
+      stranded.refresh();
     },
 
     /** Takes the server's answer to a sign-in or to setting up a company. */
@@ -185,13 +216,7 @@ export function createClient({ serverUrl, storage, tokens, adapter, languageTagF
       };
       await savedSignIns.add(signIn).catch(ignoreFailure);
       await open(signIn, grant, Boolean(await storeSession(signIn, grant)));
-    },
-
-    async setPreferences(changes) {
-      store.dispatch(preferencesChanged(changes));
-      // The socket's notices come in the language of its hello.
-      if ('language' in changes) current?.sync.reconnect();
-      await records.write('preferences', preferences()).catch(ignoreFailure);
+      stranded.refresh();
     },
 
     /** Calls `handler(notices)` with other people's notices, which may repeat. Returns how to stop. */

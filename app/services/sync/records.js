@@ -18,17 +18,18 @@ export function createRecords(storage, largeCache) {
   const keysUnder = async (prefix) =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
-  const clearCache = async () =>
-    Promise.all([
-      ...(await keysUnder(CACHE_PREFIX)).map((key) => storage.removeItem(key)),
-      largeCache.clear().catch(ignoreFailure),
-    ]);
+  const removeAll = async (prefix) =>
+    Promise.all((await keysUnder(prefix)).map((key) => storage.removeItem(key)));
+
+  const clearCache = () =>
+    Promise.all([removeAll(CACHE_PREFIX), largeCache.clear().catch(ignoreFailure)]);
 
   const read = async (key) => parseOrSkip(await storage.getItem(key))[0];
 
   return {
     read,
     clearCache,
+    removeAll,
     remove: (key) => storage.removeItem(key),
 
     /** The readable records whose keys start with `prefix`. */

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { line } from '../../../../locales/formats';
+import AlertReach from '../../../components/AlertReach';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
@@ -30,6 +31,7 @@ export default memo(function MemberRow({ member, isOpen, onOpen }) {
             <AppText variant="small" tone={tone}>
               {standing}
             </AppText>
+            <AlertReach memberId={member.id} />
           </Fill>
         </Row>
         <Icon name="chevron-right" />

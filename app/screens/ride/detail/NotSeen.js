@@ -13,15 +13,19 @@ import useHasSettled from '../../../components/useHasSettled';
 import { useMember } from '../../../services/account.service';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
+import { useReach } from '../../../services/reach.service';
 import { useRideCalls } from '../../../services/rides.service';
 import { useMembersQuery } from '../../../services/team.service';
 import useDialer from './useDialer';
+import useDriverText from './useDriverText';
 
 function Uninformed({ ride, driver: { id, name }, urgent }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const phone = useMembersQuery().data?.find((member) => member.id === id)?.phone;
   const dialer = useDialer();
+  const text = useDriverText(ride, id, phone);
+  const isTexted = useReach(id)?.includes('text');
   const told = useAttempt(useRideCalls().told);
   const hasSettled = useHasSettled(`${ride.changedVersion} ${ride.seenAt} ${ride.untold}`);
   const what = t(id === ride.driverId ? `board.flag.${unseenKindOf(ride)}` : 'seen.lost');
@@ -48,8 +52,17 @@ function Uninformed({ ride, driver: { id, name }, urgent }) {
           disabled={told.isRunning || !hasSettled}
           onPress={() => told.run(ride, id)}
         />
+        {!isTexted && <Button kind="outline" label={t('seen.text')} onPress={() => text.run()} />}
       </Row>
-      <ErrorMessage error={told.error ?? dialer.error} />
+      {text.copied && (
+        <AppText role="status" variant="small" selectable>
+          {t('seen.copied', { name })}{' '}
+          <AppText variant="small" tone="muted">
+            {text.copied}
+          </AppText>
+        </AppText>
+      )}
+      <ErrorMessage error={told.error ?? dialer.error ?? text.error} />
     </Callout>
   );
 }
