@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import moment from 'moment-timezone';
 import { columnLabel } from '../../locales/columnLabel.js';
-import { habitsOf } from '../../locales/countryHabits.js';
+import { habitsOf } from '../countryHabits.js';
 import { decimalsOf, majorUnits } from '../../rules/billing/money.js';
 import { asTextCell } from '../../rules/files/cells.js';
 import { instantsOfSameClock } from '../../rules/ride/doubts.js';

@@ -1,4 +1,4 @@
-import { habitsOf } from '../../locales/countryHabits.js';
+import { habitsOf } from '../countryHabits.js';
 import { accepted } from '../http/refusals.js';
 import { writeLot } from '../log/lots.js';
 import { customerImport, driverImport } from './people.js';

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
@@ -18,16 +18,16 @@ import ImportReport from './ImportReport';
 import PreviewRows from './PreviewRows';
 import useImport from './useImport';
 
-function pathAfter(kind, { rows }, { timezone }) {
-  if (kind !== 'rides') return kind === 'drivers' ? '/team' : '/customers';
+function tabAfter(kind, { rows }, { timezone }) {
+  if (kind !== 'rides') return { screen: kind === 'drivers' ? 'Team' : 'Customers' };
   const [first] = rows.map(({ pickupAt }) => pickupAt).sort();
-  return first ? `/rides?date=${dayOf(first, timezone)}` : '/rides';
+  return { screen: 'Rides', params: first && { date: dayOf(first, timezone) } };
 }
 
 /** A file's preview, its import, and how that went. */
 export default function ChosenFile({ kind, file, onAnother }) {
   const { t } = useTranslation();
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const company = useCompany();
   const [job, setJob] = useState({ kind, file });
   const { preview, previewError, isReading, run, isRunning, error, progress, result } =
@@ -89,7 +89,7 @@ export default function ChosenFile({ kind, file, onAnother }) {
           {result ? (
             <Button
               label={t(`files.import.see.${kind}`)}
-              onPress={() => linkTo(pathAfter(kind, result, company))}
+              onPress={() => navigation.popTo('Tabs', tabAfter(kind, result, company))}
             />
           ) : (
             <Button
