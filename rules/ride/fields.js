@@ -152,11 +152,13 @@ export const FORM_FIELDS = fieldsWhere(({ input }) => input);
 
 export const LOGGED_FIELDS = fieldsWhere(({ input, logged = input }) => logged);
 
-const BLANKS = columnOf('blank');
+const BLANKS = Object.entries(columnOf('blank'));
 
 /** A ride that was stored, or is being booked, without some of its fields. */
 export function withBlanks(ride) {
-  const whole = { ...BLANKS, ...ride };
+  // Spreading the ride over the blanks takes twenty times as long.
+  const whole = { ...ride };
+  for (const [name, blank] of BLANKS) if (whole[name] === undefined) whole[name] = blank;
   if (ride.report && !ride.reports) whole.reports = [ride.report];
   if (ride.answer && !ride.answers) whole.answers = [ride.answer];
   return whole;

@@ -33,11 +33,16 @@ export const newsFor = (reader, changes = {}, ride) =>
     (name) => name in changes && (RIDE_FIELDS[name].isNewsTo?.(reader, ride) ?? true),
   );
 
-/** The words by which a reader's search finds the ride. */
-export const rideWordsOf = (ride, country, reader = OFFICE) => [
+const wordsIn = (names, ride, country) => [
   ...new Set(
-    READABLE[reader].flatMap(
-      (name) => (ride[name] && RIDE_FIELDS[name].words?.(ride[name], country)) || [],
-    ),
+    names.flatMap((name) => (ride[name] && RIDE_FIELDS[name].words?.(ride[name], country)) || []),
   ),
 ];
+
+/** The words by which a reader's search finds the ride. */
+export const rideWordsOf = (ride, country, reader = OFFICE) =>
+  wordsIn(READABLE[reader], ride, country);
+
+const HIDDEN_FROM_DRIVER = READABLE[OFFICE].filter((name) => !READABLE[DRIVER].includes(name));
+
+export const officeOnlyWordsOf = (ride, country) => wordsIn(HIDDEN_FROM_DRIVER, ride, country);

@@ -44,6 +44,21 @@ export function preparedForList(build) {
   }
 }
 
+/** The same for storing a few hundred rows, which all have the same columns: `(db, rows)`. */
+export function preparedForRows(build) {
+  const byLength = [];
+  return (db, rows) => {
+    const names = Object.keys(rows[0]);
+    const slotsOf = (_, row) =>
+      Object.fromEntries(names.map((name, place) => [name, slots[row * names.length + place]]));
+    byLength[rows.length] ??= prepared((db) => build(db, rows.map(slotsOf)));
+    return byLength[rows.length](
+      db,
+      rows.flatMap((row) => names.map((name) => row[name])),
+    );
+  };
+}
+
 /** A slot for each of these columns, named after it. */
 export const columnSlots = (...names) =>
   Object.fromEntries(names.map((name) => [name, slots[name]]));

@@ -11,12 +11,20 @@ import { rideImport } from './rides.js';
  */
 const IMPORTS = { rides: rideImport, customers: customerImport, drivers: driverImport };
 
-const READ_AHEAD = 10;
+const READ_AHEAD = 50;
+
+// Rides are then numbered in the order that they are driven, and a commit's share their pages on disk.
+const inPickupOrder = ({ value: a }, { value: b }) =>
+  (a.pickupAt > b.pickupAt) - (a.pickupAt < b.pickupAt);
 
 async function saveAll({ save, expect }, records, { log, caller, onProgress }) {
+  let lastDb;
   async function saveOne(transaction, record, index) {
     onProgress(index / records.length);
-    for (const next of records.slice(index, index + READ_AHEAD)) expect?.(transaction, next);
+    if (transaction.db !== lastDb) {
+      for (const next of records.slice(index, index + READ_AHEAD)) expect?.(transaction, next);
+      lastDb = transaction.db;
+    }
     const { refusal, repeated } = await save(transaction, caller.member, record);
     return { isThere: repeated, faults: refusal && (refusal.fields ?? { row: refusal }) };
   }
@@ -32,7 +40,7 @@ export async function runImport(kind, bytes, { preview, columns, dayFirst }, con
   const facts = { ...habitsOf(country), companyId, timezone, currency, now, dayFirst, choices };
   const file = accepted(await readFile({ kind, bytes, chosenFields: columns, facts }));
 
-  const readable = file.records.filter(({ value }) => value);
+  const readable = file.records.filter(({ value }) => value).sort(inPickupOrder);
   await IMPORTS[kind].compare(readable, context);
   const wanted = readable.filter(
     ({ faults, isThere, addsToIt }) => !faults && (!isThere || addsToIt),

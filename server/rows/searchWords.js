@@ -2,10 +2,10 @@
 // a booking's rows close together, and lets a search stop at the day on which its page is full.
 import { sql } from 'kysely';
 import { DRIVER, OFFICE } from '../../rules/ride/fields.js';
-import { rideWordsOf } from '../../rules/ride/readers.js';
+import { officeOnlyWordsOf, rideWordsOf } from '../../rules/ride/readers.js';
 import { DAY } from '../../rules/time.js';
 import { batchedRows } from '../db/batches.js';
-import { prepared, preparedForList } from '../db/prepared.js';
+import { prepared, preparedForList, preparedForRows } from '../db/prepared.js';
 
 /** Days since 1970 in UTC, so that the index outlives a change of the company's zone. */
 export const indexDayOf = (instant) => Math.floor(Date.parse(instant) / DAY);
@@ -28,7 +28,7 @@ export function rideHasTerm(reader, spellings) {
 const wordRows = batchedRows({
   table: 'reservationWords',
   keyOf: (row) => row,
-  store: (db, rows) => db.insertInto('reservationWords').values(rows).execute(),
+  store: preparedForRows((db, rows) => db.insertInto('reservationWords').values(rows)),
 });
 
 const deleteWords = preparedForList((db, $, words) =>
@@ -71,10 +71,10 @@ async function dropStale(db, before, ride, words) {
 
 /** Brings the index into line with a ride's new text. Returns what goes in its `words` column. */
 export async function indexWords({ db, company }, before, ride) {
-  const words = rideWordsOf(ride, company.country);
+  const forDriver = new Set(rideWordsOf(ride, company.country, DRIVER));
+  const words = [...new Set([...forDriver, ...officeOnlyWordsOf(ride, company.country)])];
   const kept = new Set(before && (await dropStale(db, before, ride, words)));
   const place = placeOf(ride);
-  for (const word of words) if (!kept.has(word)) wordRows.put(db, { ...place, word });
-  const forDriver = new Set(rideWordsOf(ride, company.country, DRIVER));
+  for (const word of words) if (!kept.has(word)) wordRows.put(db, { word, ...place });
   return words.map((word) => (forDriver.has(word) ? ' ' : OFFICE_ONLY) + word).join('');
 }
