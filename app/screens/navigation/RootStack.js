@@ -42,7 +42,7 @@ export default function RootStack() {
           name={name}
           component={component}
           options={options}
-          layout={tab && ((screen) => <BesideRail tab={tab}>{whileLoading(screen)}</BesideRail>)}
+          layout={tab && (({ children }) => <BesideRail tab={tab}>{children}</BesideRail>)}
           navigationKey={signInKey}
         />
       ))}
