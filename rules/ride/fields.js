@@ -131,6 +131,7 @@ export const RIDE_FIELDS = {
   seq: { shownTo: [DRIVER] },
   updatedAt: { shownTo: [DRIVER] },
   updatedBy: {},
+  createdAt: { blank: null, shownTo: [DRIVER] },
   createdBy: {},
   seriesId: { blank: null },
   carInGroup: { blank: null, shownTo: [DRIVER] },

@@ -42,6 +42,7 @@ export function bookRide(form, identity, { by, now }) {
       seenAt: form.driverId && form.driverId === by.id ? now : null,
       updatedAt: now,
       updatedBy: by.id,
+      createdAt: now,
       createdBy: by.id,
     }),
     now,

@@ -40,3 +40,10 @@ test('saving a ride of the first release unchanged is news to nobody', async (t)
   }
   assert.deepEqual((await sam.get(`/changes?since=${cursor}`)).notices, []);
 });
+
+test('a trip that the first release booked has its booking time, for the waybill', async (t) => {
+  const { operator, sam, rides } = await releasedFirm(t);
+  const ride = rides.find(({ number }) => number === 1002);
+  const { history } = await operator.get(`/reservations/${ride.id}/history`);
+  assert.equal((await sam.ride(ride)).createdAt, history[0].at);
+});

@@ -7,6 +7,7 @@ import * as web from '../office/destinations';
 import officePart from '../officePart';
 import PickupSign from '../ride/PickupSign';
 import TripDetail from '../ride/TripDetail';
+import Waybill from '../ride/Waybill';
 import Settings from '../settings/Settings';
 import TimeOff from '../timeOff/TimeOff';
 

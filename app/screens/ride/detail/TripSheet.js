@@ -9,23 +9,26 @@ import { colors, radius, space } from '../../../constants/theme';
 import { useMay, useMember } from '../../../services/account.service';
 import RidePrice from '../../office/rates/RidePrice';
 import Costs from './Costs';
+import officePart from '../../officePart';
+import WaybillButton from '../waybill/WaybillButton';
 import DriverActions from './DriverActions';
-import DriverContact from './DriverContact';
 import DriverNews from './DriverNews';
-import History from './History';
 import NotSeen from './NotSeen';
-import OfficeActions from './OfficeActions';
 import OfficeRoute from './OfficeRoute';
 import OpenReports from './OpenReports';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
 import PinnedNews from './PinnedNews';
-import Rebook from './Rebook';
 import Timeline from './Timeline';
 import LateRecord from './times/LateRecord';
 import TripMap from './TripMap';
 import useSeenOnOpening from './useSeenOnOpening';
-import Warnings from './Warnings';
+
+const DriverContact = officePart('DriverContact');
+const History = officePart('History');
+const OfficeActions = officePart('OfficeActions');
+const Rebook = officePart('Rebook');
+const Warnings = officePart('Warnings');
 
 /** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
 export default function TripSheet({ ride, flush }) {
@@ -52,6 +55,7 @@ export default function TripSheet({ ride, flush }) {
           <OfficeRoute ride={ride} />
         )}
         <Passenger ride={ride} forOffice={forOffice} />
+        {forDriver && <WaybillButton ride={ride} />}
         <Timeline ride={ride} />
         <Costs ride={ride} forDriver={forDriver} forOffice={forOffice} />
         {forOffice && forDriver && <OfficeActions ride={ride} />}
