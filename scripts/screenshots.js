@@ -45,6 +45,8 @@ await shoot(driver, 'my-trips');
 const desk = await open(operator, { ...DESKTOP, deviceScaleFactor: 1.5 });
 await desk.goto(`rides?ride=${ride.id}`);
 await shoot(desk, 'board');
+await desk.goto('rides?view=schedule');
+await shoot(desk, 'schedule');
 
 const office = await open(operator, PHONE);
 await shoot(office, 'rides');
