@@ -1,7 +1,7 @@
 import { spanOf } from './overlap.js';
 import { untoldOf } from './ride/formerDrivers.js';
 import { isUnconfirmed } from './ride/pending.js';
-import { changesOf, hasChanges, isUnseen } from './ride/seen.js';
+import { hasChanges, isUnseen } from './ride/seen.js';
 import { isFinished, isUnderWay, lateFlagOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 
@@ -15,7 +15,8 @@ const WELL_PAST_END_MS = 30 * MINUTE;
 export function uninformedOf(ride, now) {
   const drivers = untoldOf(ride);
   if (isUnseen(ride)) {
-    const [pickupAt] = [ride.pickupAt, changesOf(ride).pickupAt].sort();
+    const lastSeen = ride.unseenChanges.pickupAt;
+    const pickupAt = lastSeen < ride.pickupAt ? lastSeen : ride.pickupAt;
     drivers.push({
       id: ride.driverId,
       name: ride.driverName,

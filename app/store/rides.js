@@ -1,5 +1,6 @@
 // Plain reducers rather than Immer's drafts, which would walk a whole day's rides at every tap.
 import { createAction } from '@reduxjs/toolkit';
+import { asLostTrip } from '../../rules/ride/formerDrivers.js';
 import LayeredMap from './LayeredMap.js';
 
 /**
@@ -71,6 +72,8 @@ function receive(state, { reservations = [], removed = [], lostTrips }) {
 
   for (const { id, seq } of removed) {
     if (seq <= heldSeq(id)) continue;
+    // Until the feed says, a trip that goes from the list counts as lost.
+    if (!lostTrips && next.byId.has(id)) set('lost', id, asLostTrip(next.byId.get(id)));
     set('removedAt', id, seq);
     remove('byId', id);
     remove('doubted', id);

@@ -36,12 +36,18 @@ export function withFormerDriver(before, after, { by, now }) {
 export const untoldOf = ({ formerDrivers, untold }) =>
   untold?.length > 0 ? formerDrivers.filter(({ id }) => untold.includes(id)) : [];
 
+export const asLostTrip = ({ id, version, number, pickupAt, passengerName }) => ({
+  id,
+  version,
+  number,
+  pickupAt,
+  passengerName,
+});
+
 /** The trip as this member last had it, if they have lost it and not yet said "Got it". */
 export function lostTripOf(ride, memberId) {
   const former = formerDriverOf(ride, memberId);
-  if (!former) return undefined;
-  const { version, pickupAt, passengerName } = former;
-  return { id: ride.id, version, number: ride.number, pickupAt, passengerName };
+  return former && asLostTrip({ ...former, id: ride.id, number: ride.number });
 }
 
 export const lostTripsOf = (rides, memberId) =>

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { changesOf, isUnseen } from '../ride/seen.js';
 import { book, edit, minute, rideAt, see, set, tap } from './rides.js';
 
 const seenRide = (status = 'assigned') => see(rideAt(status), { now: 10 }).ride;
@@ -76,4 +77,29 @@ test('unseen changes are exactly what differs from the copy that the driver last
     }
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('a change that is undone is still shown, since the driver may have read it', () => {
+  const moved = edit(seenRide('on_the_way'), { pickupAt: minute(90) }).ride;
+  const back = edit(moved, { pickupAt: minute(60) }).ride;
+  const { ride } = see(back, { version: moved.version });
+  assert.deepEqual([isUnseen(ride), changesOf(ride)], [true, { pickupAt: minute(90) }]);
+});
+
+test('a step settles a status that the office put back, and no other change', () => {
+  const putBack = set(seenRide('in_progress'), 'waiting_at_pickup').ride;
+  assert.equal(isUnseen(tap(putBack, 'in_progress').ride), false);
+  const { ride } = tap(edit(putBack, { passengerCount: 5 }).ride, 'in_progress');
+  assert.deepEqual([isUnseen(ride), ride.unseenChanges], [true, { passengerCount: 2 }]);
+});
+
+test('only a driver who may still expect a ride is untold of losing it', () => {
+  const untoldAfter = (ride, options) => edit(ride, { driverId: 'dana' }, options).ride.untold;
+  assert.deepEqual(untoldAfter(rideAt('on_the_way')), ['sam']);
+  assert.deepEqual(untoldAfter(rideAt('cancelled')), ['sam']);
+  assert.deepEqual(untoldAfter(seenRide('cancelled')), []);
+  assert.deepEqual(untoldAfter(rideAt('completed')), []);
+  assert.deepEqual(untoldAfter(rideAt('assigned'), { by: 'sam' }), []);
+  const danas = edit(rideAt('assigned'), { driverId: 'dana' }).ride;
+  assert.deepEqual(edit(danas, { driverId: 'sam' }).ride.untold, ['dana']);
 });
