@@ -79,8 +79,9 @@ export const storedText = async () =>
 export const stored = (text) => eventually(async () => expect(await storedText()).toContain(text));
 
 /** Waits until a control can be pressed, and presses it. */
-export const press = async (name, role = 'button') =>
+export async function press(name, role = 'button') {
   fireEvent.press(await find('Role', role, { name, disabled: false }));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await find('LabelText', label), text);

@@ -9,7 +9,6 @@ import PickupSign from '../ride/PickupSign';
 import TripDetail from '../ride/TripDetail';
 import Waybill from '../ride/Waybill';
 import Settings from '../settings/Settings';
-import TimeOff from '../timeOff/TimeOff';
 
 export const TABS = [
   {
@@ -63,6 +62,7 @@ export const SCREENS = [
     needs: 'readRides',
     options: SIGN_OPTIONS,
   },
+  { name: 'Waybill', component: Waybill, path: 'trip/:id/waybill', needs: 'readRides' },
   {
     name: 'Reservation',
     component: officePart('Reservation'),
@@ -70,6 +70,6 @@ export const SCREENS = [
     needs: 'manageRides',
     tab: 'Rides',
   },
-  { name: 'TimeOff', component: TimeOff, path: 'time-off', needs: 'manageRides' },
+  { name: 'TimeOff', component: officePart('TimeOff'), path: 'time-off', needs: 'manageRides' },
   ...web.SCREENS,
 ];

@@ -5,7 +5,9 @@ import AppText from '../../../components/AppText';
 import Callout from '../../../components/Callout';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
-import ReportAnswers from './ReportAnswers';
+import officePart from '../../officePart';
+
+const ReportAnswers = officePart('ReportAnswers');
 
 /** The driver's open reports, each with the office's answers to choose from. */
 export default function OpenReports({ ride, canAnswer }) {

@@ -7,27 +7,27 @@ import Footer from '../../../components/Footer';
 import Scroll from '../../../components/Scroll';
 import { colors, radius, space } from '../../../constants/theme';
 import { useMay, useMember } from '../../../services/account.service';
-import RidePrice from '../../office/rates/RidePrice';
-import Costs from './Costs';
 import officePart from '../../officePart';
 import WaybillButton from '../waybill/WaybillButton';
+import Costs from './Costs';
 import DriverActions from './DriverActions';
 import DriverNews from './DriverNews';
-import NotSeen from './NotSeen';
-import OfficeRoute from './OfficeRoute';
 import OpenReports from './OpenReports';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
 import PinnedNews from './PinnedNews';
 import Timeline from './Timeline';
-import LateRecord from './times/LateRecord';
 import TripMap from './TripMap';
 import useSeenOnOpening from './useSeenOnOpening';
 
 const DriverContact = officePart('DriverContact');
 const History = officePart('History');
+const LateRecord = officePart('LateRecord');
+const NotSeen = officePart('NotSeen');
 const OfficeActions = officePart('OfficeActions');
+const OfficeRoute = officePart('OfficeRoute');
 const Rebook = officePart('Rebook');
+const RidePrice = officePart('RidePrice');
 const Warnings = officePart('Warnings');
 
 /** All of a trip, as its reader's role sees it. It is `flush` beside the board, and rounded alone. */
