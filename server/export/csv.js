@@ -19,8 +19,9 @@ function localTimeOf(instant, timezone) {
 export function createCells({ timezone, country }, t) {
   const { decimalMark } = habitsOf(country);
   const decimal = (number, places) => figure(number.toFixed(places).replace('.', decimalMark));
+  const words = {};
   return {
-    t,
+    t: (key) => (words[key] ??= t(key)),
     decimal,
     money: (amount, currency) => decimal(majorUnits(amount, currency), decimalsOf(currency)),
     time: (instant) => instant && localTimeOf(instant, timezone),

@@ -33,10 +33,7 @@ export function costCells(costs, currency, { money }) {
 function rowOf(ride, { total = null, currency }, carNames, cells) {
   const { t, time, money } = cells;
   const [pickupDay, ...clock] = time(ride.pickupAt).split(' ');
-  return {
-    ...ride,
-    ...Object.fromEntries(DRIVER_STEPS.map((step) => [step, time(firstTimeOf(ride, step))])),
-    ...costCells(ride.costs, currency, cells),
+  const row = {
     status: t(`ride.status.${ride.status}`),
     serviceType: t(`ride.service.${ride.serviceType}`),
     pickupDay,
@@ -54,6 +51,9 @@ function rowOf(ride, { total = null, currency }, carNames, cells) {
     stopsPosition: stopPositionsOf(ride.stops),
     dropoffPosition: positionOf(ride.dropoff),
   };
+  for (const step of DRIVER_STEPS) row[step] = time(firstTimeOf(ride, step));
+  for (const name of ['number', ...FORM_COLUMNS]) if (!(name in row)) row[name] = ride[name];
+  return Object.assign(row, costCells(ride.costs, currency, cells));
 }
 
 async function pricesOf(db, companyId, rides) {
