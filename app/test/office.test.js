@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import DatePicker, { turnPickerTo } from './device/datePicker';
 import { network } from './device/network';
 import { nativeSentry, sentReports } from './device/sentry';
@@ -46,6 +46,7 @@ test('a dispatcher whose phone is in Tokyo books in New York time, and follows t
   await turnPickerTo('23:30');
   await choose('Driver', 'Sam Whitaker');
   await press('Save');
+  await press('Yes, save it');
   await shown('Reassign');
   await shown('23:30');
 
@@ -85,9 +86,22 @@ test('the pickers open at the company’s date and time, in Tokyo and with outda
   await press(/^Pickup time/);
   expect(await turnPickerTo('03:00')).toBe('23:30');
   await press('Save');
+  await press('Yes, save it');
   await eventually(async () =>
     expect((await dispatcher.ride(ride)).pickupAt).toBe('2040-11-04T08:00:00.000Z'),
   );
+});
+
+test('with a screen reader, each option of a picker can be reached and picked', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  const { dispatcher } = await openFirm();
+  await launchAs(dispatcher);
+  await press('Schedule a ride');
+  await press('Vehicle type: Sedan');
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  await press('Van', 'menuitem');
+  await gone('Minicoach');
+  await shown('Van');
 });
 
 if (Platform.OS === 'android') {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { line } from '../../../locales/formats';
 import CheckField from '../../components/form/CheckField';
 import FieldRow from '../../components/form/FieldRow';
 import FormDialog from '../../components/form/FormDialog';
@@ -7,10 +8,21 @@ import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import useForm from '../../components/form/useForm';
 import { useCompany } from '../../services/account.service';
+import { useFormats } from '../../services/language';
+import { useLatest } from '../../services/latest';
 import { useCarsQuery, usePlanningCalls } from '../../services/planning.service';
 import { useDrivers } from '../../services/team.service';
 import RidesDuring from './RidesDuring';
 import { blankValues, ownerValue, readValues, valuesOf } from './timeOffValues';
+
+const LABELS = {
+  timezone: 'form.timezone',
+  owner: 'planning.timeOff.who',
+  isWholeDays: 'planning.timeOff.wholeDays',
+  from: 'planning.timeOff.from',
+  to: 'planning.timeOff.until',
+  note: 'planning.timeOff.note',
+};
 
 function useOwnerOptions() {
   const drivers = useDrivers() ?? [];
@@ -35,10 +47,31 @@ export default function TimeOffDialog({ timeOff, day, owner, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useCompany();
   const { saveTimeOff } = usePlanningCalls();
+  const formats = useFormats();
+  const latest = useLatest();
   const owners = useOwnerOptions();
   const read = (values) => readValues(values, timezone);
   const form = useForm({
-    initialValues: timeOff ? valuesOf(timeOff, timezone) : blankValues(day, owner),
+    stored: timeOff,
+    initialValues: {
+      timezone,
+      ...(timeOff ? valuesOf(timeOff, timezone) : blankValues(day, owner)),
+    },
+    async load({ id, stored: known, isInDoubt }) {
+      const { timeOff: all } = known || isInDoubt ? await latest('/time-off') : {};
+      const stored = all?.find((other) => other.id === (known?.id ?? id));
+      const period = stored && {
+        ...stored,
+        start: Date.parse(stored.from),
+        end: Date.parse(stored.to),
+      };
+      return { stored, values: { timezone, ...(stored && valuesOf(period, timezone)) } };
+    },
+    labelOf: (name) => t(LABELS[name]),
+    textOf: (name, value) =>
+      value.day
+        ? line(formats.day(value.day), value.clock && formats.clock(value.clock))
+        : owners.find((option) => option.value === value)?.label,
     read,
     onSubmit: (value, { id }) => saveTimeOff({ ...value, id: timeOff?.id ?? id }).then(onClose),
   });

@@ -48,7 +48,12 @@ export default function BookingForm({ companyId, offer, onBooked }) {
         <TextField label={t('form.passengerNotes')} multiline {...field('passengerNotes')} />
       </FormSection>
       <SaveOutcome form={form} />
-      <Button label={t('booking.submit')} busy={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t('booking.submit')}
+        busy={form.isSubmitting}
+        disabled={form.mustWait}
+        onPress={form.submit}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { checkBooking, quoteInput } from '../../../../rules/input/booking';
 import { check } from '../../../../rules/input/check';
 import useForm from '../../../components/form/useForm';
-import { useBookMutation, useQuoteQuery } from '../../../services/booking.service';
+import { useBookMutation, useOfferQuery, useQuoteQuery } from '../../../services/booking.service';
 import { readValues } from '../../ride/form/values';
 
 const TEXTS = [
@@ -17,13 +17,15 @@ const TEXTS = [
   'customerEmail',
 ];
 
+const termsOf = ({ company: { timezone }, currency }) => ({ timezone, currency });
+
 /** `kind` is "hourly", "other", or the place of a named route in the offer. Null counts as "other". */
-const blankValues = ({ vehicles, company }) => ({
+const blankValues = (offer) => ({
   ...Object.fromEntries(TEXTS.map((name) => [name, ''])),
-  timezone: company.timezone,
+  ...termsOf(offer),
   pickupAt: { day: '', clock: '' },
   kind: null,
-  vehicleType: vehicles[0]?.vehicleType ?? '',
+  vehicleType: offer.vehicles[0]?.vehicleType ?? '',
   passengerCount: '1',
   durationMin: 180,
 });
@@ -38,10 +40,13 @@ function asReservation(values, { routes }) {
 export default function useBookingForm(companyId, offer, onBooked) {
   const [book] = useBookMutation();
   const { t } = useTranslation();
+  const { refetch } = useOfferQuery(companyId);
   const checkRequest = (input, { now }) => checkBooking(input, offer, now);
   const form = useForm({
     initialValues: blankValues(offer),
     read: (values) => readValues(asReservation(values, offer), null, checkRequest),
+    load: async () => ({ values: termsOf((await refetch()).data) }),
+    labelOf: (name) => t(`form.${name}`),
     async onSubmit(request, { id, wasCorrected }) {
       const quoted = quote.currentData?.total;
       const { number, repeated } = await book({ ...request, companyId, id, quoted }).unwrap();
