@@ -59,6 +59,32 @@ test('a trip is driven to its end, whatever location does', async () => {
   expect(impactAsync).toHaveBeenCalledTimes(4);
 });
 
+test('a stop and a toll entered offline outlive the app, and arrive once', async () => {
+  const { dispatcher, sam } = await openFirm();
+  const ride = await dispatcher.book({ driverId: sam.id, stops: ['The Plaza', 'Pier 17'] });
+  await dispatcher.setStatus(ride, 'in_progress');
+  await launchAs(sam);
+  await stored('Amara Okafor');
+
+  network.cut();
+  await press(/^Reached Stop 1/, 'checkbox');
+  await press('Mark Completed');
+  await press('Add a toll, parking or other cost');
+  await type('Amount (USD)', '11,19');
+  await press('Add cost');
+  await shown('$11.19');
+
+  kill();
+  launch();
+  await shown('Stop 2 · Next');
+  network.restore();
+  await gone(/not sent yet/);
+  expect(await dispatcher.ride(ride)).toMatchObject({
+    stopTimes: [expect.any(String), null],
+    costs: [{ kind: 'toll', amount: 1119 }],
+  });
+});
+
 test('acceptance check 8: a tap made offline outlives the app and keeps its time', async () => {
   const { dispatcher, sam } = await openFirm();
   const ride = await dispatcher.book({ driverId: sam.id });
