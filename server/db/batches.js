@@ -64,6 +64,7 @@ export function batchedRows(definition) {
     /** Also works outside a transaction. */
     find: async (db, like) =>
       batchesByDb.has(db) ? batchIn(db).find(like) : (await definition.select(db, [like]))[0],
+    /** Its fields go over those of an earlier row with the same key that is yet to be stored. */
     put: (db, row) => batchIn(db).put(row),
   };
 }

@@ -1,5 +1,5 @@
 import { noteRideNumber } from '../rows/numbers.js';
-import { rideRows } from '../rows/rides.js';
+import { storeRide } from '../rows/rides.js';
 import { madeBy } from './entries.js';
 import { indexPending } from './pendingRides.js';
 
@@ -21,7 +21,7 @@ export async function recordChange({ db, append, rides }, by, before, result, wo
     ...madeBy(by),
   });
   const ride = { ...result.ride, seq };
-  rideRows.put(db, words ? { ride, words } : { ride });
+  storeRide(db, before, ride, words);
   if (!before) noteRideNumber(db, ride);
   rides.set(id, ride);
   await indexPending(db, before, ride);

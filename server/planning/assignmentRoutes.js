@@ -7,9 +7,11 @@ import { parse } from '../http/refusals.js';
 import { writeLot } from '../log/lots.js';
 import { recordChange } from '../log/rideChanges.js';
 import { readDriverAndCar } from '../reservations/driverAndCar.js';
-import { findRide } from '../rows/rides.js';
+import { expectMember } from '../rows/members.js';
+import { expectRide, findRide } from '../rows/rides.js';
 
 const MOST_BODY_BYTES = 4 * 1024 * 1024;
+const READ_AHEAD = 20;
 
 async function assign(transaction, by, ride, assignment) {
   const { now } = transaction;
@@ -46,7 +48,11 @@ export default async function assignmentRoutes(app, { log }) {
     app.post(`/${name}`, needs('manageRides', { bodyLimit: MOST_BODY_BYTES }), async (request) => {
       const { member, company } = request.caller;
       const items = parse(schema, request.body)[name];
-      const results = await writeLot(log, company.id, items, async (transaction, item) => {
+      const results = await writeLot(log, company.id, items, async (transaction, item, index) => {
+        for (const { reservationId, driverId } of items.slice(index, index + READ_AHEAD)) {
+          expectRide(transaction.db, company.id, reservationId);
+          if (driverId) expectMember(transaction.db, company.id, driverId);
+        }
         const ride = await findRide(transaction.db, company.id, item.reservationId);
         return ride ? act(transaction, member, ride, item) : refuse('not_found');
       });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { batchedRows } from '../db/batches.js';
 
 /** What may leave the server. The password hash is not among them. */
 export const MEMBER_COLUMNS = [
@@ -41,8 +42,20 @@ export async function listMembers(db, companyId) {
   return members.sort((a, b) => a.displayName.localeCompare(b.displayName));
 }
 
+const memberRows = batchedRows({
+  table: 'members',
+  keyOf: ({ id }) => id,
+  select(db, likes) {
+    const ids = likes.map(({ id }) => id);
+    return teamOf(db, likes[0].companyId).where('id', 'in', ids).execute();
+  },
+});
+
+/** Inside a write: has this member read along with the next one that is looked for. */
+export const expectMember = (db, companyId, id) => memberRows.expect(db, { companyId, id });
+
 export async function findMember(db, companyId, id) {
-  const row = await teamOf(db, companyId).where('id', '=', id).executeTakeFirst();
+  const row = await memberRows.find(db, { companyId, id });
   return row && memberFrom(row);
 }
 

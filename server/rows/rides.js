@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import { spanOf } from '../../rules/overlap.js';
 import { withBlanks } from '../../rules/ride/fields.js';
@@ -15,29 +16,34 @@ export const selectRides = (db, reservations = 'reservations') =>
 export const rideFrom = ({ ride, driverName }) =>
   Object.assign(withBlanks(JSON.parse(ride)), { driverName });
 
-const columnsOf = ({ ride, words = '' }) => ({
-  companyId: ride.companyId,
-  id: ride.id,
-  number: ride.number,
-  status: ride.status,
+const indexedOf = (ride) => ({
   pickupAt: ride.pickupAt,
   endsAt: toInstant(spanOf(ride).end),
   driverId: ride.driverId,
   open: Number(isOpen(ride)),
   cancelled: Number(ride.status === 'cancelled'),
-  data: JSON.stringify({ ...ride, driverName: undefined }),
-  words,
 });
 
-const CHANGING = ['status', 'pickupAt', 'endsAt', 'driverId', 'open', 'cancelled', 'data'];
+function columnsOf({ ride, indexed, words = '' }) {
+  const { companyId, id, number, status } = ride;
+  const data = JSON.stringify({ ...ride, driverName: undefined });
+  return Object.assign({ companyId, id, number, status, data, words }, indexed);
+}
 
-const CHANGES = {
-  ...Object.fromEntries(CHANGING.map((name) => [name, sql.ref(`excluded.${name}`)])),
-  words: sql`coalesce(nullif(excluded.words, ''), reservations.words)`,
-};
+const NEW_WORDS = sql`coalesce(nullif(excluded.words, ''), reservations.words)`;
 
-/** Each is `{ride, words}`. One that is stored without `words` keeps those that it has. */
-export const rideRows = batchedRows({
+/** Adds the rides that are new, and sets these columns of the others. */
+function upsert(db, rows, columns) {
+  const newValueOf = (name) => (name === 'words' ? NEW_WORDS : sql.ref(`excluded.${name}`));
+  const changes = Object.fromEntries(columns.map((name) => [name, newValueOf(name)]));
+  return db
+    .insertInto('reservations')
+    .values(rows.map(columnsOf))
+    .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(changes))
+    .execute();
+}
+
+const rideRows = batchedRows({
   table: 'reservations',
   joins: ['members'],
   keyOf: ({ ride }) => ride.id,
@@ -49,13 +55,23 @@ export const rideRows = batchedRows({
       .execute();
     return rows.map((row) => ({ ride: rideFrom(row) }));
   },
-  store: (db, rows) =>
-    db
-      .insertInto('reservations')
-      .values(rows.map(columnsOf))
-      .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(CHANGES))
-      .execute(),
+  // SQLite rewrites the index entries of every column that is set, changed or not.
+  async store(db, rows) {
+    const moved = rows.filter(({ hasMoved }) => hasMoved);
+    const inPlace = rows.filter(({ hasMoved }) => !hasMoved);
+    if (moved.length > 0)
+      await upsert(db, moved, ['status', 'data', 'words', ...Object.keys(moved[0].indexed)]);
+    if (inPlace.length > 0) await upsert(db, inPlace, ['status', 'data']);
+  },
 });
+
+/** For `recordChange` alone. Without `words`, the ride keeps those that it has. */
+export function storeRide(db, before, ride, words) {
+  const row = { ride, indexed: indexedOf(ride) };
+  if (words) row.words = words;
+  if (words || !before || !dequal(row.indexed, indexedOf(before))) row.hasMoved = true;
+  rideRows.put(db, row);
+}
 
 const rowLike = (companyId, id) => ({ ride: { companyId, id: id.toLowerCase() } });
 
