@@ -22,6 +22,7 @@ const ACTIONS = new Map(
     readTeam: isOffice,
     manageCustomers: isOffice,
     manageBilling: isOffice,
+    eraseCustomers: isOperator,
     manageTeam: isOperator,
     manageCompany: isOperator,
   }),

@@ -1,9 +1,12 @@
 import axios from 'axios';
 import { contactOf } from '../../rules/customer/contact';
+import { MINUTE } from '../../rules/time';
 import { api } from '../store/api';
 import { pagedQuery } from './pagedQuery';
 
 const SUGGESTIONS = 5;
+// Years of an account's rides take a while.
+const ERASE_TIMEOUT_MS = 5 * MINUTE;
 
 /** Where to ask under whom a ride's form would be filed. `stored` is the ride that it edits. */
 export const matchUrlOf = ({ customerId, copiedFrom, ...values }, stored) =>
@@ -23,11 +26,14 @@ export const {
   useAddCustomerMutation,
   useChangeCustomerMutation,
   useMergeCustomerMutation,
+  useErasureQuery,
+  useEraseCustomerMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     customerSuggestions: build.query({
       query: (q) => ({ url: '/customers', params: { q, limit: SUGGESTIONS } }),
       transformResponse: ({ customers }) => customers,
+      providesTags: ['business'],
     }),
     customerMatch: build.query({ query: (url) => ({ url }) }),
     // Never from the cache, since a form starts from it.
@@ -47,6 +53,14 @@ export const {
     }),
     mergeCustomer: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/customers/${id}/merge`, data }),
+      invalidatesTags: ['business'],
+    }),
+    erasure: build.query({
+      query: (id) => ({ url: `/customers/${id}/erasure` }),
+      keepUnusedDataFor: 0,
+    }),
+    eraseCustomer: build.mutation({
+      query: (id) => ({ method: 'DELETE', url: `/customers/${id}`, timeout: ERASE_TIMEOUT_MS }),
       invalidatesTags: ['business'],
     }),
     changeCustomer: build.mutation({

@@ -30,6 +30,23 @@ export default {
       'It is on invoice {{invoiceNumber}} to {{customerName}}, which stays as it is. To bill the new customer, void that invoice.',
     move: 'Move it',
   },
+  erase: {
+    title: 'Erase customer',
+    question: 'Erase {{name}}?',
+    message:
+      'Their profile goes, and so do the names, phones, addresses, flights, notes and positions on their rides and in the history. Times, drivers and amounts stay. This can’t be undone.',
+    confirm: 'Erase',
+    unfinished_one: 'They have an unfinished ride. Complete or cancel it first.',
+    unfinished_other: 'They have {{count}} unfinished rides. Complete or cancel those first.',
+    unbilled_one: 'One of their rides is on no invoice. It can’t be billed afterwards.',
+    unbilled_other: '{{count}} of their rides are on no invoice. They can’t be billed afterwards.',
+    invoices_one: 'Their issued invoice stays as it is, with the name and addresses on it.',
+    invoices_other:
+      'Their {{count}} issued invoices stay as they are, with the names and addresses on them.',
+    optOutHolds: 'Their opt-out still holds.',
+    done: 'The customer’s details were erased on {{date}}.',
+    isClosed: 'This ride’s customer was erased, so it can’t be edited or reopened',
+  },
   merge: {
     title: 'Merge a duplicate',
     none: 'No other profile matches this search',

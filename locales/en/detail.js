@@ -48,6 +48,7 @@ export default {
     title: 'History',
     earlier: 'Show earlier',
     booked: 'Booked',
+    erased: 'Customer’s details erased',
     edited: 'Edited',
     seen: 'Seen by the driver',
     answered: 'Answered: {{what}}',

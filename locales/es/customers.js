@@ -30,6 +30,24 @@ export default {
       'Está en la factura {{invoiceNumber}} de {{customerName}}, que queda como está. Para facturarlo al nuevo cliente, anula esa factura.',
     move: 'Moverlo',
   },
+  erase: {
+    title: 'Borrar cliente',
+    question: '¿Borrar a {{name}}?',
+    message:
+      'Se borra su perfil, y también los nombres, teléfonos, direcciones, vuelos, notas y posiciones de sus viajes y del historial. Quedan las horas, los conductores y los importes. No se puede deshacer.',
+    confirm: 'Borrar',
+    unfinished_one: 'Tiene un viaje sin terminar. Complétalo o cancélalo primero.',
+    unfinished_other: 'Tiene {{count}} viajes sin terminar. Complétalos o cancélalos primero.',
+    unbilled_one: 'Uno de sus viajes no está en ninguna factura. Después no se podrá facturar.',
+    unbilled_other:
+      '{{count}} de sus viajes no están en ninguna factura. Después no se podrán facturar.',
+    invoices_one: 'Su factura emitida queda como está, con su nombre y sus direcciones.',
+    invoices_other:
+      'Sus {{count}} facturas emitidas quedan como están, con sus nombres y direcciones.',
+    optOutHolds: 'Su baja de los avisos sigue vigente.',
+    done: 'Los datos del cliente se borraron el {{date}}.',
+    isClosed: 'El cliente de este viaje se borró, así que no se puede editar ni reabrir',
+  },
   merge: {
     title: 'Fusionar un duplicado',
     none: 'Ningún otro perfil coincide con esta búsqueda',

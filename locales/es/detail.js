@@ -48,6 +48,7 @@ export default {
     title: 'Historial',
     earlier: 'Mostrar anteriores',
     booked: 'Reservado',
+    erased: 'Datos del cliente borrados',
     edited: 'Editado',
     seen: 'Visto por el conductor',
     answered: 'Respuesta: {{what}}',

@@ -6,15 +6,16 @@ export const PRICE_COLUMNS = ['prices.total', 'prices.currency', 'prices.route',
 /**
  * A ride's price as the office gets it. `route` is the named route that a visitor was quoted for.
  * `suggested` is what to charge in today's currency: the price, or else what the rates ask.
- * A ride that has changed since it was priced has `pricedFor`, and its price is not suggested.
+ * A ride that has changed since it was priced has `pricedFor`, and then the rates come first.
  */
 export function priceFrom(row, ride, rates) {
   const { total = null, route = null } = row ?? {};
   const currency = total === null ? rates.currency : row.currency;
   const basis = total !== null && JSON.parse(row.pricedFor ?? null);
   const isOutdated = basis && !dequal(basis, priceBasisOf(ride));
-  const isUsable = total !== null && currency === rates.currency && !isOutdated;
-  const suggested = isUsable ? total : quoteFor(rates, ride).total;
+  const stored = currency === rates.currency ? total : null;
+  const quoted = quoteFor(rates, ride).total;
+  const suggested = isOutdated ? (quoted ?? stored) : (stored ?? quoted);
   return { total, currency, route, suggested, ...(isOutdated && { pricedFor: basis }) };
 }
 

@@ -56,6 +56,8 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
+  // Or an erased customer could still be read in the file's free space.
+  sqlite.pragma('secure_delete = ON');
   // A day's rides are written again and again, so rarer checkpoints copy far fewer pages in all.
   sqlite.pragma('wal_autocheckpoint = 10000');
   // In kB: room for a large fleet's day.

@@ -28,10 +28,8 @@ const pageWith = (language, title, body) =>
 
 export function missingInvoicePage({ t, language }) {
   const title = t('invoices.missing');
-  const body = html`<main>
-    <h1>${title}</h1>
-    <p class="note">${t('invoices.missingHint')}</p>
-  </main>`;
+  const body = html`<header><h1>${title}</h1></header>
+    <main><p class="note">${t('invoices.missingHint')}</p></main>`;
   return pageWith(language, title, body);
 }
 

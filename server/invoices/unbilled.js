@@ -36,6 +36,9 @@ const isBillable = (eb) =>
 const selectUnbilled = (db, companyId, customerId) =>
   selectRidesOf(db, companyId, customerId).where((eb) => eb.not(isBilled(eb)));
 
+export const selectBillable = (db, companyId, customerId) =>
+  selectUnbilled(db, companyId, customerId).where(isBillable);
+
 const withPrices = (rides) => rides.leftJoin(...sameRideIn('prices')).select(PRICE_COLUMNS);
 
 /** A customer's rides that are on no invoice, the billable ones first. */
@@ -81,8 +84,8 @@ async function* customersToBill(db, company, q, after) {
     const rows = await db
       .selectFrom(some.as('customer'))
       .select(({ exists, ref }) => {
-        const rides = selectUnbilled(db, company.id, ref('customer.id')).clearOrderBy();
-        return ['id', 'name', exists(rides.where(isBillable)).as('hasRides')];
+        const rides = selectBillable(db, company.id, ref('customer.id')).clearOrderBy();
+        return ['id', 'name', exists(rides).as('hasRides')];
       })
       .orderBy('sortName')
       .orderBy('id')
@@ -95,7 +98,7 @@ async function* customersToBill(db, company, q, after) {
 }
 
 async function summaryOf(db, companyId, customer, rates) {
-  const query = withPrices(selectUnbilled(db, companyId, customer.id)).where(isBillable);
+  const query = withPrices(selectBillable(db, companyId, customer.id));
   const { rows, next } = await pageOf(query, { limit: MOST_RIDES_COUNTED, after: 0 });
   const unpriced = rows.flatMap((row) => {
     const ride = rideFrom(row);

@@ -56,6 +56,9 @@ const selectChain = prepared((db, $) => {
     .orderBy('seq');
 });
 
+export const entryRowsOfRide = (db, { companyId, id, seq }, most = 2 ** 31 - 1) =>
+  selectChain(db, { companyId, id, seq, most });
+
 /** The entries that led to this copy of a ride, whose `seq` is that of the last: the latest `most`. */
-export const entriesOfRide = async (db, { companyId, id, seq }, most = 2 ** 31 - 1) =>
-  (await selectChain(db, { companyId, id, seq, most })).map(entryFrom);
+export const entriesOfRide = async (db, ride, most) =>
+  (await entryRowsOfRide(db, ride, most)).map(entryFrom);

@@ -1,3 +1,4 @@
+import { keptErased } from '../../rules/ride/erasing.js';
 import { noteRideNumber } from '../rows/numbers.js';
 import { storeRide } from '../rows/rides.js';
 import { madeBy } from './entries.js';
@@ -8,7 +9,8 @@ import { indexPending } from './pendingRides.js';
  * entry. A result without an entry changes nothing. `before` is null for a new ride. `words`, from
  * `indexWords`, comes with any change to the ride's text or pickup time.
  */
-export async function recordChange({ db, append, rides }, by, before, result, words) {
+export async function recordChange({ db, append, rides }, by, before, change, words) {
+  const result = before?.erasedAt && change.entry ? keptErased(change) : change;
   if (!result.entry) return result;
   const { id, number, passengerName, pickupAt, status, driverId } = result.ride;
   const seq = append({

@@ -11,6 +11,7 @@ import { accepted, parse } from '../http/refusals.js';
 import { findBilling } from '../invoices/billedRides.js';
 import { findRide } from '../rows/rides.js';
 import { editProfile, mergeProfiles } from './editing.js';
+import { eraseCustomer, previewErasure } from './erasing.js';
 
 const MOST_NEAR_MATCHES = 3;
 
@@ -59,5 +60,14 @@ export default async function profileRoutes(app, { db, log }) {
     const { duplicateId } = parse(mergeInput, body);
     const merge = (transaction) => mergeProfiles(transaction, params.id, duplicateId);
     return accepted(await log.write(caller.company.id, merge));
+  });
+
+  app.get('/customers/:id/erasure', needs('eraseCustomers'), async (request) =>
+    previewErasure(db, request.caller.company.id, await requestedCustomer(db, request)),
+  );
+
+  app.delete('/customers/:id', needs('eraseCustomers'), async (request) => {
+    const customer = await requestedCustomer(db, request);
+    return accepted(await eraseCustomer({ db, log }, request.caller.member, customer));
   });
 }

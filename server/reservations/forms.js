@@ -4,6 +4,7 @@ import { check } from '../../rules/input/check.js';
 import { checkReservation } from '../../rules/input/reservation.js';
 import { editInput } from '../../rules/input/rideActions.js';
 import { refuse } from '../../rules/refusal.js';
+import { refuseErased } from '../../rules/ride/erasing.js';
 import { bookRide, editRide } from '../../rules/ride/office.js';
 import { fileUnderCustomer } from '../customers/filing.js';
 import { recordChange } from '../log/rideChanges.js';
@@ -69,6 +70,7 @@ export async function updateRide(transaction, by, id, input) {
   const { db, company, now } = transaction;
   const ride = await findRide(db, company.id, id);
   if (!ride) return refuse('not_found');
+  if (ride.erasedAt) return refuseErased();
   const edit = check(editInput, input);
   if (edit.refusal) return edit;
   if (edit.value.version !== ride.version) return refuse('stale_version');

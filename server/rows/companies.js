@@ -5,10 +5,13 @@ import { randomToken } from '../secrets.js';
 
 export const newEpoch = () => randomToken(9);
 
-/** Makes every device of every company drop its rides and load them again. */
+/** Makes every device of a company drop its rides and load them again. */
+export const renewEpoch = (db, id) =>
+  db.updateTable('companies').set({ epoch: newEpoch() }).where('id', '=', id).execute();
+
 export async function renewEpochs(db) {
   for (const { id } of await db.selectFrom('companies').select('id').execute()) {
-    await db.updateTable('companies').set({ epoch: newEpoch() }).where('id', '=', id).execute();
+    await renewEpoch(db, id);
   }
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { forOffice, forOwnOffice } from '../outcomes.js';
+import { forOffice, forOperators, forOwnOffice } from '../outcomes.js';
 
 const details = {
   name: 'Ines Duarte',
@@ -8,6 +8,7 @@ const details = {
   notes: 'Still water',
   optedOut: true,
 };
+const forOwnOperator = { ...forOperators(200), outsider: 'not_found' };
 const page = { limit: 5, after: 0 };
 
 const onNewCustomer =
@@ -25,6 +26,8 @@ export default {
   },
   'GET /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer() },
   'PATCH /customers/:id': { outcomes: forOwnOffice(200), sample: onNewCustomer({ body: details }) },
+  'GET /customers/:id/erasure': { outcomes: forOwnOperator, sample: onNewCustomer() },
+  'DELETE /customers/:id': { outcomes: forOwnOperator, sample: onNewCustomer() },
   'GET /customers/match': {
     outcomes: forOffice(200),
     sample: () => ({ query: { name: 'Ines', phone: '212 555 0148', email: details.email } }),

@@ -9,6 +9,7 @@ import EmptyState from '../../../components/EmptyState';
 import Loading from '../../../components/Loading';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
+import { useMay } from '../../../services/account.service';
 import { useCustomerQuery } from '../../../services/customers.service';
 import { useFormats } from '../../../services/language';
 import Identity from '../../settings/Identity';
@@ -17,10 +18,12 @@ import Inset from '../Inset';
 import useWhileShown from '../useWhileShown';
 import CustomerDialog from './CustomerDialog';
 import CustomerRides from './CustomerRides';
+import EraseDialog from './EraseDialog';
 import MergeDialog from './MergeDialog';
 
 export default function Customer({ route: { params }, navigation }) {
   const { t } = useTranslation();
+  const mayErase = useMay('eraseCustomers');
   const formats = useFormats();
   const { data: customer, error, refetch } = useCustomerQuery(params.id, useWhileShown());
   const [shown, setShown] = useState('rides');
@@ -53,6 +56,13 @@ export default function Customer({ route: { params }, navigation }) {
           label={t('customers.merge.title')}
           onPress={() => setDialog('merge')}
         />
+        {mayErase && (
+          <Button
+            kind="danger"
+            label={t('customers.erase.title')}
+            onPress={() => setDialog('erase')}
+          />
+        )}
       </Row>
       <Row spread>
         <Choices label={t('customers.show')} options={lists} value={shown} onChange={setShown} />
@@ -85,6 +95,9 @@ export default function Customer({ route: { params }, navigation }) {
       {customer ? list : <Loading error={error} onRetry={refetch} />}
       {dialog === 'edit' && <CustomerDialog customer={customer} onClose={close} />}
       {dialog === 'merge' && <MergeDialog customer={customer} onClose={close} />}
+      {dialog === 'erase' && (
+        <EraseDialog customer={customer} onErased={() => navigation.goBack()} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -40,10 +40,9 @@ export default function Invoices() {
   const { List = InvoiceList, only, nothing, hint = 'invoices.emptyHint' } = LISTS[shown];
   return (
     <Screen>
-      <ScreenTitle title={t('invoices.title')}>
-        <Choices label={t('customers.show')} options={lists} value={shown} onChange={setShown} />
-      </ScreenTitle>
+      <ScreenTitle title={t('invoices.title')} />
       <Inset>
+        <Choices label={t('customers.show')} options={lists} value={shown} onChange={setShown} />
         <TextField label={t('invoices.search')} icon="magnify" value={typed} onChange={setTyped} />
       </Inset>
       <List

@@ -12,6 +12,7 @@ import WaybillButton from '../waybill/WaybillButton';
 import Costs from './Costs';
 import DriverActions from './DriverActions';
 import DriverNews from './DriverNews';
+import Erased from './Erased';
 import OpenReports from './OpenReports';
 import Passenger from './Passenger';
 import PickupTime from './PickupTime';
@@ -35,12 +36,14 @@ export default function TripSheet({ ride, flush }) {
   const member = useMember();
   const forDriver = useMay('drive') && isDriverOf(member, ride);
   const forOffice = useMay('manageRides');
+  const mayChange = forOffice && !ride.erasedAt;
   const opened = useSeenOnOpening(ride, forDriver);
   return (
     <View style={[styles.sheet, !flush && styles.rounded]}>
       {forDriver && !opened && <PinnedNews ride={ride} />}
       <Scroll contentStyle={!flush && styles.content}>
         <PickupTime ride={ride} />
+        {ride.erasedAt && <Erased ride={ride} />}
         {forDriver && <DriverNews ride={ride} opened={opened} />}
         <OpenReports ride={ride} canAnswer={forOffice} />
         {forOffice &&
@@ -58,15 +61,15 @@ export default function TripSheet({ ride, flush }) {
         {forDriver && <WaybillButton ride={ride} />}
         <Timeline ride={ride} />
         <Costs ride={ride} forDriver={forDriver} forOffice={forOffice} />
-        {forOffice && forDriver && <OfficeActions ride={ride} />}
+        {mayChange && forDriver && <OfficeActions ride={ride} />}
         {forOffice && <DriverContact ride={ride} />}
         {forOffice && <RidePrice ride={ride} />}
         <TripMap ride={ride} />
-        {forOffice && <Rebook ride={ride} />}
+        {mayChange && <Rebook ride={ride} />}
         {forOffice && <History ride={ride} />}
       </Scroll>
       <Footer>
-        {forDriver ? <DriverActions ride={ride} /> : forOffice && <OfficeActions ride={ride} />}
+        {forDriver ? <DriverActions ride={ride} /> : mayChange && <OfficeActions ride={ride} />}
       </Footer>
     </View>
   );
