@@ -82,7 +82,15 @@ const runsOnHermes = {
 };
 
 export default defineConfig([
-  globalIgnores(['web', 'app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results']),
+  globalIgnores([
+    'web',
+    'app/dist',
+    'app/generated',
+    'app/.expo',
+    'app/android',
+    'app/ios',
+    'test-results',
+  ]),
   js.configs.recommended,
   { ignores: ['app/**', 'rules/**', 'locales/**'], languageOptions: { globals: globals.node } },
   { files: ['**/test/**', 'app/*.config.js'], languageOptions: { globals: globals.node } },

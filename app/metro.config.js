@@ -15,7 +15,7 @@ config.cacheVersion += Object.entries(process.env)
 // The web build's own icon set takes the whole one's place, in Paper too.
 if (process.env.ICON_SUBSET) {
   config.resolver.resolveRequest = (context, name, platform) =>
-    name === '@expo/vector-icons/MaterialCommunityIcons'
+    name.endsWith('vector-icons/MaterialCommunityIcons')
       ? { type: 'sourceFile', filePath: process.env.ICON_SUBSET }
       : context.resolveRequest(context, name, platform);
 }

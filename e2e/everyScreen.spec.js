@@ -24,6 +24,7 @@ const TOURS = {
     {
       trips: 'Amara Okafor',
       [`trip/${ride.id}`]: 'Call Passenger',
+      [`trip/${ride.id}/waybill`]: 'Booked by',
       [`trip/${ride.id}/sign`]: 'Okafor',
       settings: 'Sign Out',
     },

@@ -1,6 +1,6 @@
 // Two people's edits of one record, made from the same `base`, as one.
 import { dequal } from 'dequal/lite';
-import { diffArrays } from 'diff';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** Those of `values` that differ from `before`. */
 export const changedValues = (before, values) =>

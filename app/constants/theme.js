@@ -1,5 +1,4 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
 
 export const colors = {
   page: '#000000',
@@ -53,10 +52,10 @@ export const type = {
   },
 };
 
+// Not built on MD3DarkTheme, whose import would put all of Paper in the bundle.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.amber,
     onPrimary: colors.onAmber,
     primaryContainer: colors.amber,

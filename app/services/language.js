@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import '../device/pluralRules';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { getCalendars, getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
