@@ -1,4 +1,5 @@
 // Who and what is booked when. rules/availability.js says what follows from it.
+import { carFor } from './fleet.js';
 import { spanOf } from './overlap.js';
 import { isUnderWay } from './status.js';
 import { MINUTE } from './time.js';
@@ -22,6 +23,14 @@ export function addSlot({ slots }, added) {
 }
 
 export const removeSlot = ({ slots }, removed) => slots.splice(slots.indexOf(removed), 1);
+
+/** The rides as they would be with `choices`, each a `{driverId?, carId?}` by ride id. */
+export const withChoices = (rides, choices, fleet) =>
+  Array.from(rides, (ride) => {
+    if (!choices?.has(ride.id)) return ride;
+    const chosen = { ...ride, ...choices.get(ride.id) };
+    return { ...chosen, usedCarId: carFor(chosen, fleet)?.id };
+  });
 
 /** A test of whether a ride has the driver or the car of one of these. */
 export function sharesWith(rides) {

@@ -2,6 +2,20 @@ import { misfitOf } from '../availability.js';
 import { planOf } from '../plan.js';
 import { Holder } from './holders.js';
 
+function cheapestFree(drivers, slot, costOf, hasCar) {
+  let cheapest = null;
+  let least = Infinity;
+  for (let index = 0; index < drivers.length && least > 0; index += 1) {
+    const driver = drivers[index];
+    if (driver.isKnownToBeTaken(slot)) continue;
+    const cost = costOf(driver, slot);
+    if (cost >= least || (hasCar && !hasCar(driver)) || driver.obstacleTo(slot)) continue;
+    cheapest = driver;
+    least = cost;
+  }
+  return cheapest;
+}
+
 /**
  * A day's plan, in which rides are tried on drivers. `given` maps each slot that has been placed to
  * its offer, `{driver, car, borrows}`. Nothing is offered against an obstacle.
@@ -17,41 +31,36 @@ export function createDraft({ rides, fleet, driverIds, day, now }) {
       if (slot.start < day.end && slot.end > day.start) driver.work += driver.workIn(slot);
   }
 
-  const suitable = new Map();
-  /** The cars that a ride could have, if they are free. */
-  function carsFor(ride) {
+  const byNeed = new Map();
+  /** The `cars` that would suit a ride, and the `owners`: the drivers who need to borrow none for it. */
+  function suitedTo(ride) {
     const need = `${ride.carId} ${ride.passengerCount} ${ride.vehicleType}`;
-    if (!suitable.has(need)) {
+    if (!byNeed.has(need)) {
       const choices = ride.carId ? [fleet.cars.get(ride.carId)] : fleet.carsToLend;
-      suitable.set(
-        need,
-        choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id)),
-      );
+      const suited = choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id));
+      const isCarSettled = ride.carId || choices.length === 0;
+      const suitedCars = new Set(suited);
+      const owners = drivers.filter(({ usualCar }) => isCarSettled || suitedCars.has(usualCar));
+      byNeed.set(need, { choices, cars: suited, owners, isCarSettled });
     }
-    return suitable.get(need);
+    return byNeed.get(need);
   }
 
-  /** The offer of the free driver who costs least. A car other than their own costs `borrowing` more. */
-  function bestOffer(slot, { costOf, borrowing }, candidates = drivers) {
-    const needsCar = fleet.carsToLend.length > 0 || slot.ride.carId;
-    const freeCar = carsFor(slot.ride).find((car) => !car.obstacleTo(slot));
-    if (needsCar && !freeCar) return null;
-    const isCarSettled = !needsCar || slot.ride.carId;
+  /** The free driver who costs least: `inOwnCar` if there is one, or else, if they may, `borrowing`. */
+  function bestOffer(slot, { costOf, inOwnCar = true, borrowing = true }, only) {
+    const { choices, cars: suited, owners, isCarSettled } = suitedTo(slot.ride);
+    const isFree = (holder) => !holder.obstacleTo(slot);
+    const hasOwnCar = ({ usualCar }) => usualCar !== null && isFree(usualCar);
+    const owner =
+      inOwnCar && !isCarSettled && cheapestFree(only ?? owners, slot, costOf, hasOwnCar);
+    if (owner) return { driver: owner, car: owner.usualCar, borrows: false };
+    if (!borrowing && !isCarSettled) return null;
 
-    let best = null;
-    let least = Infinity;
-    for (const driver of candidates) {
-      const cost = costOf(driver, slot);
-      if (cost >= least) continue;
-      const borrows =
-        !isCarSettled && (!driver.usualCar || driver.usualCar.obstacleTo(slot) !== null);
-      const total = borrows ? cost + borrowing : cost;
-      if (total >= least || driver.obstacleTo(slot)) continue;
-      best = { driver, car: borrows || isCarSettled ? freeCar : driver.usualCar, borrows };
-      least = total;
-      if (least <= 0) break;
-    }
-    return best;
+    const spare = suited.find(isFree);
+    const driver = (spare || choices.length === 0) && cheapestFree(only ?? drivers, slot, costOf);
+    if (!driver) return null;
+    const borrows = !isCarSettled && !hasOwnCar(driver);
+    return { driver, car: borrows || isCarSettled ? spare : driver.usualCar, borrows };
   }
 
   /** Says whether there was an offer to take. */
@@ -71,6 +80,6 @@ export function createDraft({ rides, fleet, driverIds, day, now }) {
     return offer;
   }
 
-  const place = (slot, way, candidates) => give(slot, bestOffer(slot, way, candidates));
-  return { plan, drivers, given, carsFor, bestOffer, give, takeBack, place };
+  const place = (slot, way, only) => give(slot, bestOffer(slot, way, only));
+  return { plan, drivers, given, suitedTo, bestOffer, give, takeBack, place };
 }

@@ -1,12 +1,13 @@
 // A holder is a driver or a car in a draft. A big day asks the rule millions of times, nearly always
 // about a time that was just refused, so each holder remembers its last obstacle.
-import { carObstacle, driverObstacle, misfitOf } from '../availability.js';
+import { carObstacle, driverObstacle } from '../availability.js';
 import { addSlot, removeSlot } from '../plan.js';
 
 export class Holder {
   work = 0;
   usualCar = null;
   #obstacle = null;
+  #blocker = null;
   #blockedFrom = Infinity;
   #blockedUntil = -Infinity;
 
@@ -17,18 +18,20 @@ export class Holder {
     this.calendar = plan.calendarOf(id);
   }
 
-  /** Something that stands against the slot, though not always the most serious thing; else null. */
-  obstacleTo(slot) {
-    const isKnown = slot.end > this.#blockedFrom && slot.start < this.#blockedUntil;
-    if (isKnown && this.#obstacle.ride !== slot.ride) return this.#obstacle;
-    return (this.car && misfitOf(slot.ride, this.car)) || this.#ask(slot);
+  isKnownToBeTaken(slot) {
+    return (
+      slot.start < this.#blockedUntil && slot.end > this.#blockedFrom && this.#blocker !== slot.ride
+    );
   }
 
-  #ask(slot) {
+  /** Something that stands against the slot, though not always the most serious thing; else null. */
+  obstacleTo(slot) {
+    if (this.isKnownToBeTaken(slot)) return this.#obstacle;
     const { car, calendar, plan } = this;
     const obstacle = car ? carObstacle(slot, car, plan) : driverObstacle(slot, calendar, plan);
     if (obstacle?.blocks) {
       this.#obstacle = obstacle;
+      this.#blocker = obstacle.ride;
       this.#blockedFrom = obstacle.blocks.start;
       this.#blockedUntil = obstacle.blocks.end;
     }

@@ -4,8 +4,8 @@ import { DAY } from '../time.js';
 import { createDraft } from './draft.js';
 import { whyLeft } from './whyLeft.js';
 
-// Outweighs any other cost, so a car is borrowed only when no free driver's own will do.
-const LAST_RESORT = 1000 * DAY;
+// Keeps a big day quick, at the cost of very few rides.
+const MOST_TRIES = 10;
 
 function idleBefore({ calendar: { slots } }, { start }) {
   let index = slots.length - 1;
@@ -13,25 +13,26 @@ function idleBefore({ calendar: { slots } }, { start }) {
   return index < 0 ? 100 * DAY : start - slots[index].end;
 }
 
-const LEAST_WORKED = { costOf: ({ work }) => work, borrowing: LAST_RESORT };
-const LEAST_IDLE = { costOf: idleBefore, borrowing: LAST_RESORT };
-const FIRST_FREE = { costOf: () => 0, borrowing: 0 };
-const FIRST_FREE_IN_OWN_CAR = { ...FIRST_FREE, borrowing: Infinity };
+const LEAST_WORKED = { costOf: ({ work }) => work };
+const LEAST_IDLE = { costOf: idleBefore };
+const FIRST_FREE = { costOf: () => 0, inOwnCar: false };
+const FIRST_FREE_IN_OWN_CAR = { costOf: () => 0, borrowing: false };
 
 /** Places a ride that was left over by moving the one suggestion in its way to someone else. */
 function makeRoom(draft, slots) {
   const movable = new Map();
   for (const [slot, { driver }] of draft.given) {
-    const anyoneElse = { ...FIRST_FREE, costOf: (other) => (other === driver ? Infinity : 0) };
+    const anyoneElse = { costOf: (other) => (other === driver ? Infinity : 0) };
     if (draft.bestOffer(slot, anyoneElse)) movable.set(slot.ride, slot);
   }
   for (const slot of slots.filter((it) => !draft.given.has(it))) {
-    for (const driver of draft.drivers) {
+    let tries = 0;
+    for (const driver of draft.suitedTo(slot.ride).owners) {
       const inTheWay = movable.get(driver.obstacleTo(slot)?.ride);
       if (!inTheWay) continue;
+      if ((tries += 1) > MOST_TRIES) break;
       const offer = draft.takeBack(inTheWay);
       if (draft.place(slot, FIRST_FREE_IN_OWN_CAR, [driver])) {
-        // Each is offered round once, which keeps a big day quick.
         movable.delete(inTheWay.ride);
         if (draft.place(inTheWay, LEAST_IDLE)) break;
         draft.takeBack(slot);
@@ -47,28 +48,22 @@ function bestDraft(input, slots) {
     for (const slot of ordered) draft.place(slot, way);
     return draft;
   }
-  const fullest = (...drafts) => drafts.reduce((a, b) => (b.given.size > a.given.size ? b : a));
+  function sharedEvenly(ordered) {
+    const draft = createDraft(input);
+    return ordered.every((slot) => draft.place(slot, LEAST_WORKED)) && draft;
+  }
 
-  const even = draftOf(slots, LEAST_WORKED);
-  if (even.given.size === slots.length) return even;
-  const packed = fullest(
-    even,
+  const whole = sharedEvenly(slots);
+  if (whole) return whole;
+  const byEnd = [...slots].sort((a, b) => a.end - b.end);
+  const fullest = [
     // Where only times matter, no plan covers more than this one.
-    draftOf(
-      [...slots].sort((a, b) => a.end - b.end),
-      LEAST_IDLE,
-    ),
+    draftOf(byEnd, LEAST_IDLE),
     draftOf(slots, FIRST_FREE_IN_OWN_CAR),
     draftOf(slots, FIRST_FREE),
-  );
-  makeRoom(packed, slots);
-  return fullest(
-    draftOf(
-      slots.filter((slot) => packed.given.has(slot)),
-      LEAST_WORKED,
-    ),
-    packed,
-  );
+  ].reduce((a, b) => (b.given.size > a.given.size ? b : a));
+  makeRoom(fullest, slots);
+  return sharedEvenly(slots.filter((slot) => fullest.given.has(slot))) || fullest;
 }
 
 /**

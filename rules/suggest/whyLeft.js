@@ -1,22 +1,22 @@
-import { carObstacle, driverObstacle, mildnessOf } from '../availability.js';
+import { carObstacle, driverObstacle, REASONS } from '../availability.js';
 
 /** Why nobody can be given a slot: the reason of the driver, or else the car, that comes closest. */
-export function whyLeft(slot, { plan, drivers, carsFor }) {
+export function whyLeft(slot, { plan, drivers, suitedTo }) {
   if (drivers.length === 0) return 'no_drivers';
-  const { carId, passengerCount } = slot.ride;
-  const choices = carId ? [plan.cars.get(carId)] : plan.carsToLend;
-  const cars = carsFor(slot.ride);
+  const { choices, cars } = suitedTo(slot.ride);
   if (choices.length > 0 && cars.length === 0)
-    return choices.some(({ seats }) => seats >= passengerCount) ? 'type' : 'seats';
+    return choices.some(({ seats }) => seats >= slot.ride.passengerCount) ? 'type' : 'seats';
 
-  let closest = drivers[0];
-  let mildest = closest.obstacleTo(slot);
-  for (const driver of drivers) {
-    if (!mildest) break;
+  const byReason = new Map();
+  const isAnyFree = drivers.some((driver) => {
     const obstacle = driver.obstacleTo(slot);
-    if (mildnessOf(obstacle) > mildnessOf(mildest)) [closest, mildest] = [driver, obstacle];
+    if (obstacle && !byReason.has(obstacle.reason)) byReason.set(obstacle.reason, driver);
+    return !obstacle;
+  });
+  if (!isAnyFree) {
+    const mildest = REASONS.findLast((reason) => byReason.has(reason));
+    return driverObstacle(slot, byReason.get(mildest).calendar, plan)?.reason ?? mildest;
   }
-  if (mildest) return (driverObstacle(slot, closest.calendar, plan) ?? mildest).reason;
   return cars.every(({ car }) => carObstacle(slot, car, plan).reason === 'car_off')
     ? 'car_off'
     : 'car_in_use';

@@ -10,6 +10,8 @@ import { useBoardFacts } from '../../../services/board.service';
 import { selectRide } from '../../../store/shownRides';
 import ReassignDialog from '../../ride/detail/ReassignDialog';
 import Schedule from '../schedule/Schedule';
+import SuggestionBar from '../suggestions/SuggestionBar';
+import useSuggestions from '../suggestions/useSuggestions';
 import EmptyBoard from './EmptyBoard';
 import MissingRides from './MissingRides';
 import NewRideButton from './NewRideButton';
@@ -48,6 +50,7 @@ export default function Board({ view, isWide }) {
   const { name: listName, seekNow, ...placing } = useListGoal(view, isWide);
   const selection = useSelection(listName, listed);
   const isSelecting = Boolean(selection.ids);
+  const suggestions = useSuggestions(view.days[0], board.indexed);
   const [assigningId, setAssigningId] = useState('');
   const assigning = useSelector((state) => selectRide(state, assigningId));
 
@@ -93,6 +96,7 @@ export default function Board({ view, isWide }) {
         ref={schedule}
         view={view}
         board={board}
+        proposal={suggestions.proposal}
         facts={facts}
         isWide={isWide}
         onOpen={onOpen}
@@ -138,6 +142,7 @@ export default function Board({ view, isWide }) {
         searchBox={searchBox}
         isSelecting={isSelecting}
         onSelect={selection.select}
+        onSuggest={suggestions.suggest}
         onNow={jumpToNow}
         onBook={book}
       />
@@ -147,6 +152,9 @@ export default function Board({ view, isWide }) {
         {isSchedule ? asSchedule : asList}
       </Activity>
       {isSelecting && <SelectionBar ref={selectionBar} selection={selection} listed={listed} />}
+      {isSchedule && suggestions.isOpen && (
+        <SuggestionBar suggestions={suggestions} rideId={view.rideId} />
+      )}
       {isFromCache && <MissingRides days={view.days} />}
       {assigning && <ReassignDialog ride={assigning} onClose={() => setAssigningId('')} />}
     </Fill>

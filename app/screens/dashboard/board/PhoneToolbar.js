@@ -11,7 +11,7 @@ import PrintButton from './PrintButton';
 import SearchBox from './SearchBox';
 import { LanesSwitcher, LayoutSwitcher, SelectSwitch } from './ViewTools';
 
-function PhoneToolbar({ view, searchBox, isSelecting, onSelect, onNow }) {
+function PhoneToolbar({ view, searchBox, isSelecting, onSelect, onSuggest, onNow }) {
   const { t } = useTranslation();
   const [wantsSearch, setWantsSearch] = useState(false);
   return (
@@ -19,6 +19,14 @@ function PhoneToolbar({ view, searchBox, isSelecting, onSelect, onNow }) {
       <Row spread style={styles.tight}>
         <BoardTitle style={styles.title} />
         <Row style={[styles.tight, styles.icons]}>
+          {view.layout === 'schedule' && (
+            <IconButton
+              icon="auto-fix"
+              tone="amber"
+              label={t('planning.suggest.start')}
+              onPress={onSuggest}
+            />
+          )}
           <IconButton icon="clock-outline" label={t('board.jumpToNow')} onPress={onNow} />
           <DriverFilter view={view} iconOnly />
           <IconButton

@@ -13,7 +13,7 @@ import SearchBox from './SearchBox';
 import Tool from './Tool';
 import { LanesSwitcher, LayoutSwitcher, SelectSwitch, ZoomSwitch } from './ViewTools';
 
-function WideToolbar({ view, searchBox, isSelecting, onSelect, onNow, onBook }) {
+function WideToolbar({ view, searchBox, isSelecting, onSelect, onSuggest, onNow, onBook }) {
   const { t } = useTranslation();
   return (
     <View style={styles.toolbar}>
@@ -38,6 +38,7 @@ function WideToolbar({ view, searchBox, isSelecting, onSelect, onNow, onBook }) 
         <DriverFilter view={view} />
         {view.layout === 'schedule' ? (
           <>
+            <Tool icon="auto-fix" label={t('planning.suggest.start')} onPress={onSuggest} />
             <ZoomSwitch view={view} />
             <LanesSwitcher view={view} />
           </>

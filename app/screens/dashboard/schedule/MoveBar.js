@@ -18,7 +18,16 @@ function outcomeText({ ride, error, isUndone }, name, kind, t) {
 }
 
 /** Under the lanes: how to move a ride, which one is being moved, or what came of the last move. */
-export default function MoveBar({ kind, picking, moves, movable, isLoading, onOpen, children }) {
+export default function MoveBar({
+  kind,
+  picking,
+  moves,
+  movable,
+  isLoading,
+  showsHint,
+  onOpen,
+  children,
+}) {
   const { t } = useTranslation();
   const formats = useFormats();
   const hasMouse = useIsWide() && Platform.OS === 'web';
@@ -43,6 +52,7 @@ export default function MoveBar({ kind, picking, moves, movable, isLoading, onOp
     );
   }
 
+  if (!showsHint && !outcome) return null;
   const hint = hasMouse ? 'schedule.move.dragHint' : 'schedule.move.tapHint';
   const text = outcome && (
     <AppText variant="small" tone={outcome.error ? 'danger' : 'text'} bold>

@@ -157,6 +157,7 @@ export default function Schedule({ ref, view, board, facts, proposal, isWide, on
         picking={picking}
         moves={moves}
         isLoading={!isLoaded && !error}
+        showsHint={!proposal}
         movable={openRide && !isFinished(openRide) && openRide}
         onOpen={onOpen}
       >

@@ -1,20 +1,13 @@
 import { useMemo, useState } from 'react';
 import { obstaclesTo } from '../../../../rules/availability';
-import { carFor } from '../../../../rules/fleet';
-import { planOf } from '../../../../rules/plan';
+import { planOf, withChoices } from '../../../../rules/plan';
 import { isFinished } from '../../../../rules/status';
 import { useFleet } from '../../../services/planning.service';
 import { findBlock } from './useLanes';
 
 /** Who has what, once the moves that are being saved or proposed are counted. */
-function planWith(choices, { rides, facts }, fleet) {
-  function asChosen(ride) {
-    if (!choices.has(ride.id)) return ride;
-    const chosen = { ...ride, ...choices.get(ride.id) };
-    return { ...chosen, usedCarId: carFor(chosen, fleet)?.id };
-  }
-  return planOf(rides.map(asChosen), fleet, facts.now);
-}
+const planWith = (choices, { rides, facts }, fleet) =>
+  planOf(withChoices(rides, choices, fleet), fleet, facts.now);
 
 /**
  * The ride that was `picked` up `by` 'drag', 'keys' or 'tap', to be dropped in another lane. It is the

@@ -52,10 +52,7 @@ export async function confirmDriver(ask, rides, driverId, plan) {
 
 /** The same for giving a ride a `{carId}`. */
 export async function confirmCar(ask, ride, carId, plan) {
-  const obstacles = obstaclesTo(ride, { carId }, plan).map((obstacle) => ({
-    ...obstacle,
-    to: ride,
-  }));
+  const obstacles = obstaclesTo(ride, { carId }, plan);
   if (obstacles.some(isClash)) await ask(ClashQuestion, { obstacles });
   return { carId };
 }

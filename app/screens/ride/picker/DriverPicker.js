@@ -42,12 +42,12 @@ function RideSummary({ ride }) {
 
 /**
  * One tap on a name calls `onChoose({driverId, carId?})` for the rides, after asking about any clash.
- * `notice` says why the last choice wasn't saved, and `proposed` is that of `usePlan`.
+ * `notice` says why the last choice wasn't saved, and `choices` is that of `usePlan`.
  */
-export default function DriverPicker({ rides, proposed, disabled, notice, onChoose, onClose }) {
+export default function DriverPicker({ rides, choices, disabled, notice, onChoose, onClose }) {
   const { t } = useTranslation();
   const { ask, question } = useQuestions();
-  const { options, isOrdered, plan, check } = useDriverOptions(rides, { proposed });
+  const { options, isOrdered, plan, check } = useDriverOptions(rides, { choices });
   const isChange = ({ value }) => rides.some(({ driverId }) => (driverId ?? '') !== value);
   const choose = (driverId) =>
     confirmDriver(ask, rides, driverId || null, plan).then(onChoose, () => {});

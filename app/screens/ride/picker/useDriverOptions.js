@@ -22,10 +22,10 @@ function useSettledPlaces(fits, key) {
  * Nobody, and then each driver with their `fit` for `rides`, the best first. The order is worked out
  * again only when `orderKey` changes; `isOrdered` says that it has been once.
  */
-export default function useDriverOptions(rides, { orderKey = '', proposed } = {}) {
+export default function useDriverOptions(rides, { orderKey = '', choices } = {}) {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const { plan, check } = usePlan(rides, proposed);
+  const { plan, check } = usePlan(rides, choices);
   const fits = useMemo(
     () => (drivers ?? []).map(({ id }) => fitOf(rides, id, plan)),
     [drivers, rides, plan],

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { reachOfShifts } from '../../../../rules/availability';
 import { spanOf } from '../../../../rules/overlap';
-import { planOf } from '../../../../rules/plan';
+import { planOf, withChoices } from '../../../../rules/plan';
 import { addDays, dayOf } from '../../../../rules/time';
 import { useCompany } from '../../../services/account.service';
 import { usePacedRides } from '../../../services/board.service';
@@ -21,10 +21,10 @@ function queriesWithin(reach, rides, timezone) {
 }
 
 /**
- * The live `plan` around some rides on any date. `proposed` maps ids to copies that stand in for saved
- * rides. Its `check` is ready once the rides' own days are known, and loaded with the days around.
+ * The live `plan` around some rides on any date. It counts any `choices` that aren't saved yet.
+ * Its `check` is ready once the rides' own days are known, and loaded with the days around.
  */
-export default function usePlan(rides, proposed) {
+export default function usePlan(rides, choices) {
   const { timezone } = useCompany();
   const known = usePacedRides();
   const fleet = useFleet();
@@ -37,13 +37,8 @@ export default function usePlan(rides, proposed) {
   const own = useRideLists(ownDays);
   const near = useRideLists(nearDays);
   const plan = useMemo(
-    () =>
-      planOf(
-        Array.from(known.values(), (ride) => proposed?.get(ride.id) ?? ride),
-        fleet,
-        now,
-      ),
-    [known, proposed, fleet, now],
+    () => planOf(withChoices(known.values(), choices, fleet), fleet, now),
+    [known, choices, fleet, now],
   );
   return {
     plan,
