@@ -3,10 +3,11 @@ import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-// Editors and file managers leave files of their own in any folder.
-export const MIGRATIONS = readdirSync(FOLDER)
-  .flatMap((file) => /^(\d{3}-[\w-]+)\.js$/.exec(file)?.[1] ?? [])
-  .sort();
+/** In order, and without the files that editors and file managers leave in any folder. */
+export const migrationsAmong = (files) =>
+  files.flatMap((file) => /^(\d{3}-[\w-]+)\.js$/.exec(file)?.[1] ?? []).sort();
+
+export const MIGRATIONS = migrationsAmong(readdirSync(FOLDER));
 
 /** `subject` is the database or backup that these migrations made. */
 export function refuseIfNewer(subject, migrations) {
