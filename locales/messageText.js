@@ -16,6 +16,11 @@ const seriesText = ({ series }, t, formats) =>
   series &&
   t('messages.series', { count: series.count, when: formats.dateTime(series.lastPickupAt) });
 
+const carText = (kind, { car }, t, formats) =>
+  car &&
+  ['on_the_way', 'arrived'].includes(kind) &&
+  t('messages.car', { car: formats.value('car', car) });
+
 export const detailsOf = (ride, t) =>
   LISTED_FIELDS.flatMap((field) =>
     [ride[field]]
@@ -57,7 +62,11 @@ export function messageText(kind, { entry, ride, company }, t, formats) {
     pickup: formats.value('pickup', ride.handoverAddress ?? ride.pickup),
     changes: changes.join('; '),
   };
-  const news = [t(`messages.body.${kind}`, values), seriesText(entry, t, formats)]
+  const news = [
+    t(`messages.body.${kind}`, values),
+    carText(kind, ride, t, formats),
+    seriesText(entry, t, formats),
+  ]
     .filter(Boolean)
     .join(' ');
   const subject = t(`messages.subject.${kind}`, values);

@@ -38,6 +38,7 @@ export default {
     subject: 'Test message',
     text: 'This is a test. News of your trips reaches you this way when the app is closed.',
   },
+  car: 'The car is {{car}}.',
   contact: 'Questions? Call {{phone}}.',
   title: 'Email and text notices',
   intro:

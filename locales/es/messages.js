@@ -38,6 +38,7 @@ export default {
     subject: 'Mensaje de prueba',
     text: 'Esto es una prueba. Así te llegan las novedades de tus viajes cuando la app está cerrada.',
   },
+  car: 'El auto es {{car}}.',
   contact: '¿Dudas? Teléfono: {{phone}}.',
   title: 'Avisos por correo y SMS',
   intro:

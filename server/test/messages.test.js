@@ -39,6 +39,27 @@ async function firmThatSends(t, settings) {
   return { company, operator, sam, server, mailbox, gateway, idle, book, outcomesOf };
 }
 
+test('the passenger is told which car is on its way', async (t) => {
+  const { operator, sam, server, gateway, book } = await firmThatSends(t, {
+    email: [],
+    text: ['changed', 'on_the_way'],
+  });
+  const car = await operator.post('/cars', {
+    name: 'Black Escalade',
+    plate: 'T100400C',
+    vehicleType: 'SUV',
+    seats: 6,
+  });
+  const ride = await operator.edit(await book({ driverId: sam.id }), { carId: car.id });
+  await sam.setStatus(ride, 'on_the_way');
+  await outboxIdle(server);
+  assert.equal(gateway.texts.length, 1);
+  assert.match(
+    JSON.stringify(gateway.texts),
+    /Arrivals\. The car is Black Escalade \(T100400C\)\./,
+  );
+});
+
 test('the customer and the passenger hear of each turn of a ride, and its history says so', async (t) => {
   const firm = await firmThatSends(t, { email: ['confirmed'], text: MESSAGE_KINDS });
   const { operator, sam, server, mailbox, gateway, idle, book, outcomesOf } = firm;

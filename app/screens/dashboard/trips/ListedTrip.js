@@ -8,6 +8,7 @@ import UnsentMark from '../../../components/UnsentMark';
 import { radius, space } from '../../../constants/theme';
 import OpenReports from '../../ride/detail/OpenReports';
 import TripHeadline from './TripHeadline';
+import Vehicle from './Vehicle';
 
 export default function ListedTrip({ ride }) {
   const navigation = useNavigation();
@@ -21,6 +22,7 @@ export default function ListedTrip({ ride }) {
         <AppText variant="small" tone="muted" numberOfLines={2}>
           {(ride.handoverAddress ?? ride.pickup).text}
         </AppText>
+        {ride.car && <Vehicle ride={ride} />}
       </Touch>
       {ride.status !== 'cancelled' && <OfficeNews ride={ride} />}
       <OpenReports ride={ride} />
