@@ -27,7 +27,7 @@ export const detailsOf = (ride, t) =>
       .flat()
       .filter(Boolean)
       .map((value) => `${capitalized(t(`ride.field.${field}`))}: ${value.text ?? value}`),
-  );
+  ).join('\n');
 
 /** One change in a message, where a time has nothing beside it to give its date. */
 export const changeText = (field, from, to, t, formats) =>

@@ -57,9 +57,10 @@ export function withUnseenChanges(before, after, changes, context) {
     return { ...after, editedWhileFinished: earlier };
   }
 
-  const unseenChanges = { ...earlier, ...before.unseenChanges };
+  const unseenChanges = { ...before.unseenChanges };
   const changedBack = { ...before.changedBack };
   for (const name of Object.keys(earlier)) {
+    if (!(name in unseenChanges)) unseenChanges[name] = earlier[name];
     if (!dequal(unseenChanges[name], after[name])) continue;
     delete unseenChanges[name];
     // The driver may have read the value in between, on a card or in an alert.

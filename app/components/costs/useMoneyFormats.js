@@ -8,6 +8,7 @@ const formatsFor = lruMemoize(createMoneyFormats);
 /** Gives `formatsIn(currency)`, since each cost keeps the currency that it was paid in. */
 export default function useMoneyFormats() {
   const { language } = useTranslation().i18n;
-  const { country } = useCompany();
+  // Sign In has no company, and still lists the costs that wait on the device.
+  const country = useCompany()?.country ?? 'US';
   return (currency) => formatsFor(language, country, currency);
 }
