@@ -9,13 +9,15 @@ class Slot {
 const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
 
 /**
- * A hot query, compiled once, for the kind of database that first runs it. `build(db, slots)` puts
+ * A hot query, compiled once for each kind of database that runs it. `build(db, slots)` puts
  * `slots.name` where a value goes; the result is `(db, values) => rows`.
  */
 export function prepared(build) {
-  let compiled;
+  const byKind = new Map();
   return async (db, values) => {
-    compiled ??= build(db, slots).compile();
+    const kind = db.introspection.constructor;
+    if (!byKind.has(kind)) byKind.set(kind, build(db, slots).compile());
+    const compiled = byKind.get(kind);
     const { sql, query, queryId } = compiled;
     const parameters = compiled.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
     return (await db.executeQuery({ sql, query, queryId, parameters })).rows;
