@@ -97,6 +97,8 @@ test('with a screen reader, each option of a picker can be reached and picked', 
   const { dispatcher } = await openFirm();
   await launchAs(dispatcher);
   await press('Schedule a ride');
+  await type('Customer name', 'Halden');
+  await shown('New customer');
   await press('Vehicle type: Sedan');
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
   await press('Van', 'menuitem');
