@@ -72,6 +72,12 @@ export const DRIVER_MOVES = {
     },
   ),
   openTrip: onOwnTrip(awaitsDriver, see),
+  openTripAsItChanges: onOwnTrip(awaitsDriver, async (world, app, trip) => {
+    const changes = [{ pickupAt: anyPickup(world) }, { driverId: null }];
+    const change = world.random.helpers.arrayElement(changes);
+    await app.run.wait(() => world.office.edit(trip, change).catch(() => {}));
+    await see(world, app, trip);
+  }),
   async readAlerts(world, app) {
     const { dismissed } = app.device.record;
     for (const trip of app.select(selectCalledOffTrips)) await see(world, app, trip);

@@ -29,12 +29,12 @@ function Notice({ trip }) {
   const { t } = useTranslation();
   return (
     <View>
+      <AppText>{useTripName(trip)}</AppText>
       {trip.isLost ? (
         <AppText bold>{t('ride.noLongerYours', { number: trip.number })}</AppText>
       ) : (
         <NewsLines ride={trip} changes={changesOf(trip)} />
       )}
-      <AppText>{useTripName(trip)}</AppText>
     </View>
   );
 }

@@ -146,7 +146,7 @@ export const RIDE_FIELDS = {
   createdBy: {},
   seriesId: { blank: null },
   carInGroup: { blank: null, shownTo: [DRIVER] },
-  erasedAt: { shownTo: [DRIVER] },
+  erasedAt: { blank: null, shownTo: [DRIVER] },
   bookedOnline: { blank: false },
   imported: { blank: false },
 };

@@ -42,7 +42,22 @@ const without = (field, path) => (message) =>
       }
     : message;
 
+const seenWith = (change) => (message) =>
+  /\/seen$/.test(message.url)
+    ? { ...message, body: JSON.stringify(change(JSON.parse(message.body))) }
+    : message;
+
 const SABOTAGE = [
+  [
+    'the version that was seen',
+    seenWith((body) => ({ ...body, version: body.version + 1 })),
+    /seen but not shown/,
+  ],
+  [
+    'whose trip was seen',
+    seenWith((body) => ({ ...body, lost: true })),
+    /seen but not shown.*whose/,
+  ],
   ['de-duplication', without('id', /\/(status|report)$/), /doubled:/],
   ['catch-up', without('since', /^\/(changes|live)/), /view (lacks|differs)/],
   ['a tap’s own time', without('at', /\/status$/), /re-timed:/],

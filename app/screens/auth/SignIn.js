@@ -33,6 +33,7 @@ export default function SignIn({ navigation }) {
     return <ChooseServer serverUrl={serverUrl} onChosen={() => setIsChoosing(false)} />;
   return (
     <Welcome title={t('auth.signIn')} hint={t('auth.signInHint')}>
+      <StrandedUpdates />
       <HomeScreenTip beforeSignIn />
       <TextField
         label={t('auth.email')}
@@ -66,7 +67,6 @@ export default function SignIn({ navigation }) {
           onPress={() => setIsChoosing(true)}
         />
       ) : null}
-      <StrandedUpdates />
       <LanguageSwitch />
     </Welcome>
   );
