@@ -6,14 +6,18 @@ import { customerFrom, selectCustomers } from './customers.js';
 
 const MOST_PER_QUERY = 10;
 
+// The ids come first, from the index alone. Asked for whole rows, SQLite would rather walk the table.
 const sharing = (...columns) =>
-  prepared((db, $) =>
-    selectCustomers(db, $.companyId)
-      .where((eb) => eb.and(columns.map((column) => eb(column, '=', $[column]))))
+  prepared((db, $) => {
+    const found = db
+      .selectFrom('customers')
+      .select('id as foundId')
+      .where((eb) => eb.and(['companyId', ...columns].map((column) => eb(column, '=', $[column]))))
       .orderBy('sortName')
       .orderBy('id')
-      .limit(MOST_PER_QUERY),
-  );
+      .limit(MOST_PER_QUERY);
+    return selectCustomers(db, $.companyId).innerJoin(found.as('found'), 'foundId', 'id');
+  });
 
 const BY_PART = {
   name: sharing('sortName'),

@@ -71,6 +71,9 @@ export async function unbilledRides(db, companyId, customerId, page) {
 
 /** By name, each with their `place` among all who match. Other requests pass between the queries. */
 async function* customersToBill(db, company, q, after) {
+  let last;
+  const isAfterLast = (eb) =>
+    eb(eb.refTuple('sortName', 'id'), '>', eb.tuple(last.sortName, last.id));
   for (let start = after; ; start += CUSTOMERS_PER_QUERY) {
     const some = db
       .selectFrom('customers')
@@ -80,19 +83,20 @@ async function* customersToBill(db, company, q, after) {
       .orderBy('sortName')
       .orderBy('id')
       .limit(CUSTOMERS_PER_QUERY)
-      .offset(start);
+      .$call((query) => (last ? query.where(isAfterLast) : query.offset(start)));
     const rows = await db
       .selectFrom(some.as('customer'))
       .select(({ exists, ref }) => {
         const rides = selectBillable(db, company.id, ref('customer.id')).clearOrderBy();
-        return ['id', 'name', exists(rides).as('hasRides')];
+        return ['id', 'name', 'sortName', exists(rides).as('hasRides')];
       })
       .orderBy('sortName')
       .orderBy('id')
       .execute();
-    for (const [index, { hasRides, ...customer }] of rows.entries())
-      if (hasRides) yield { customer, place: start + index };
+    for (const [index, { hasRides, id, name }] of rows.entries())
+      if (hasRides) yield { customer: { id, name }, place: start + index };
     if (rows.length < CUSTOMERS_PER_QUERY) return;
+    last = rows.at(-1);
     await setImmediate();
   }
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CompiledQuery, SqliteQueryCompiler } from 'kysely';
 import { rideListInput } from '../../rules/input/rideActions.js';
+import { namesakesOf } from '../customers/lookup.js';
 import { parse } from '../http/refusals.js';
 import { entriesOfRide } from '../log/entries.js';
 import { listRides } from '../reservations/list.js';
@@ -59,4 +60,16 @@ test('a ride’s history reads only its own entries', { skip }, async () => {
     plan.match(/.* log .*/g),
     Array(2).fill('SEARCH log USING PRIMARY KEY (companyId=? AND seq=?)'),
   );
+});
+
+test('a ride’s customer is looked up by name and phone, or email, together', { skip }, async () => {
+  for (const [part, key] of [
+    [{ phone: '212 555 0148' }, 'phoneEnding=? AND sortName=?'],
+    [{ email: 'ana@example.com' }, 'email=? AND sortName=?'],
+    [{}, 'sortName=?'],
+  ]) {
+    const contact = { name: 'Ana', phone: '', email: '', ...part };
+    const plan = await planOf((db) => namesakesOf({ db, company: operator.company }, contact));
+    assert.deepEqual(plan.match(/(?<=\(companyId=\?).*(?=\))/g), [` AND ${key}`, ' AND id=?']);
+  }
 });
