@@ -5,3 +5,9 @@ export const within = (ms, promise) =>
     const timer = setTimeout(giveUp, ms);
     promise.then(resolve, reject).then(() => clearTimeout(timer));
   });
+
+/** Returns a function that is true until `ms` have passed. */
+export function hasTimeFor(ms) {
+  const end = performance.now() + ms;
+  return () => performance.now() < end;
+}

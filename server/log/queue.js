@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { hasTimeFor } from '../timeLimit.js';
 
 const MOST_WRITES_PER_COMMIT = 200;
+const LONGEST_GATHERING_MS = 50;
 
 /** One company's waiting writes. Urgent ones go first, and every commit has room for the others. */
 export function createQueue() {
@@ -13,13 +15,17 @@ export function createQueue() {
     add: (write) => (write.urgent ? urgent : others).push(write),
     putBack: (writes) => others.unshift(...writes),
 
-    /** Waits for a turn of the event loop that brings no more writes, so that they share one fsync. */
+    /**
+     * Waits for a turn of the event loop that brings no more writes, so that they share one fsync.
+     * Node accepts one connection a turn, so this is also how a tap gets in behind a flood of them.
+     */
     async gather() {
+      const hasTime = hasTimeFor(LONGEST_GATHERING_MS);
       let count;
       do {
         count = size();
         await setImmediate();
-      } while (size() > count && size() < MOST_WRITES_PER_COMMIT);
+      } while (size() > count && hasTime());
     },
 
     /** The next commit's `writes`, and `spare` ones to go on with if it has the time. */

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { SECOND, toInstant } from '../../rules/time.js';
-import { within } from '../timeLimit.js';
+import { hasTimeFor, within } from '../timeLimit.js';
 import { createQueue } from './queue.js';
 import { withCompanyLocked } from './transaction.js';
 
@@ -10,11 +10,6 @@ const TURN_MS = 25;
 // A write that has waited this long is dropped, so that it can't be stored after it was given up on.
 const START_WITHIN_MS = 25 * SECOND;
 const ANSWER_WITHIN_MS = 28 * SECOND;
-
-const hasTimeFor = (ms) => {
-  const end = performance.now() + ms;
-  return () => performance.now() < end;
-};
 
 /** Writes to a company's data, one commit at a time. Those that wait together share one. */
 export function createLog({ database, now }) {

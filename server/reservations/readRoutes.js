@@ -1,9 +1,9 @@
-import compress from '@fastify/compress';
 import { isOffice, mayReadRide } from '../../rules/access.js';
 import { heldCopiesInput, historyInput } from '../../rules/input/rideReads.js';
 import { rideListInput } from '../../rules/input/rideActions.js';
 import { refuse } from '../../rules/refusal.js';
 import { readerOf, rideFor } from '../../rules/ride/readers.js';
+import { compressAnswers } from '../http/compression.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { seqOf } from '../live/cursor.js';
@@ -28,11 +28,7 @@ const statusEventOf = (
 const unchanged = ({ number, seq, driverName }) => ({ number, seq, driverName });
 
 export default async function rideReadRoutes(app, { db }) {
-  await app.register(compress, {
-    encodings: ['gzip'],
-    threshold: 4096,
-    globalDecompression: false,
-  });
+  await compressAnswers(app);
 
   async function requestedRide({ caller, params }) {
     const ride = await findRide(db, caller.company.id, params.id);

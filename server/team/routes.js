@@ -5,6 +5,7 @@ import { toInstant } from '../../rules/time.js';
 import { createLink, HANDED_LINK_MS, listLinksMadeBy } from '../auth/links.js';
 import { hashPassword } from '../auth/passwords.js';
 import { updateCarsOfRides } from '../cars/rideCars.js';
+import { compressAnswers } from '../http/compression.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
 import { addMember, changeMember, removeMember } from './changes.js';
@@ -16,6 +17,7 @@ const withHashedPassword = async ({ password, ...login }) => ({
 });
 
 export default async function teamRoutes(app, { db, log, lastContact, now }) {
+  await compressAnswers(app);
   async function requestedMember({ caller, params }) {
     const member = await findMember(db, caller.company.id, params.id);
     if (!member) throw new Refused(refuse('not_found'));
