@@ -63,3 +63,12 @@ export function flagsOf(ride, { now, leadMinutes, driverIds }, hasClash) {
   if (unaware.some(({ id }) => id === driverId)) flags.push(unseenKindOf(ride));
   return flags;
 }
+
+/** The next time at which the clock alone can change the ride's flags, or who is uninformed of it. */
+export function nextReviewOf(ride, { now, leadMinutes }) {
+  const { start, end } = spanOf(ride);
+  const times = [start - leadMinutes * MINUTE, start, end + WELL_PAST_END_MS, end + DAY];
+  for (const { pickupAt } of [ride, ...uninformedOf(ride, now)])
+    times.push(Date.parse(pickupAt) - NEAR_PICKUP_MS);
+  return Math.min(...times.filter((time) => time > now));
+}

@@ -1,4 +1,4 @@
-import { flagsOf, uninformedOf } from './attention.js';
+import { flagsOf, nextReviewOf, uninformedOf } from './attention.js';
 import { clashesOf } from './availability.js';
 import { spanOf } from './overlap.js';
 import { planOf, sharesWith } from './plan.js';
@@ -26,13 +26,20 @@ export function createBoardIndex() {
     const isAffected =
       facts.fleet === last.facts?.fleet ? sharesWith([...gone, ...redone]) : () => true;
 
+    const isOnlyLater =
+      facts.now >= last.facts?.now &&
+      Object.keys(facts).every((name) => name === 'now' || facts[name] === last.facts[name]);
+
     const entries = [];
     const clashes = new Map(last.clashes);
     for (const entry of last.entries) {
       if (isAffected(entry) || gone.has(entry.ride)) {
         clashes.delete(entry.ride.id);
         if (!gone.has(entry.ride)) redone.push(entry.ride);
-      } else entries.push(facts === last.facts ? entry : { ...entry, needsAttention: null });
+      } else
+        entries.push(
+          isOnlyLater && facts.now < entry.reviewAt ? entry : { ...entry, needsAttention: null },
+        );
     }
 
     for (const ride of redone) entries.push(entryOf(ride));
@@ -49,6 +56,7 @@ export function createBoardIndex() {
       if (entry.needsAttention !== null) continue;
       entry.needsAttention = flagsOf(entry.ride, facts, clashes.has(entry.ride.id)).length > 0;
       entry.isNotSeen = uninformedOf(entry.ride, facts.now).length > 0;
+      entry.reviewAt = nextReviewOf(entry.ride, facts);
     }
 
     last = { rides, facts, clashes, entries };

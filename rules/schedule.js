@@ -1,5 +1,4 @@
 // A day laid out in lanes, one for each driver or car. Times are in milliseconds.
-import { spanOf } from './overlap.js';
 import { isUnderWay } from './status.js';
 import { MINUTE } from './time.js';
 
@@ -21,23 +20,24 @@ export function partOfDay({ start, end }, day) {
   };
 }
 
-/** Where a ride is drawn, or null. One that is still under way reaches to now. */
-export function blockOf(ride, day, now) {
-  const { start, end } = spanOf(ride);
-  return partOfDay({ start, end: isUnderWay(ride) ? Math.max(end, now) : end }, day);
+/** Where a board index's entry is drawn, or null. A ride that is still under way reaches to now. */
+export function blockOf(entry, day, now) {
+  const runsOver = entry.end < now && isUnderWay(entry);
+  return partOfDay(runsOver ? { start: entry.start, end: now } : entry, day);
 }
 
 const emptyLane = (id) => ({ id, blocks: [], rowEnds: [] });
 
 /**
  * A lane for each of `laneIds`, and for any other that `laneOf(ride)` names, so that no ride is
- * hidden. Rides come in pickup order, and each of a lane's `blocks` takes the first `row` that is free.
+ * hidden. Entries come in pickup order, and each of a lane's `blocks` takes the first `row` that is free.
  */
-export function lanesOf(rides, { laneIds, laneOf, day, now }) {
+export function lanesOf(entries, { laneIds, laneOf, day, now }) {
   const lanes = new Map([UNASSIGNED, ...laneIds].map((id) => [id, emptyLane(id)]));
-  for (const ride of rides) {
-    const block = blockOf(ride, day, now);
+  for (const entry of entries) {
+    const block = blockOf(entry, day, now);
     if (!block) continue;
+    const { ride } = entry;
     const id = laneOf(ride) ?? UNASSIGNED;
     if (!lanes.has(id)) lanes.set(id, emptyLane(id));
     const { blocks, rowEnds } = lanes.get(id);

@@ -61,7 +61,7 @@ test('a board index that is kept up says the same as a new one, whatever changes
     copies: anyRides,
     changed: fc.array(fc.nat(12), { maxLength: 3 }),
     dropped: fc.nat(30),
-    minutes: fc.constantFrom(0, 0, 45),
+    minutes: fc.constantFrom(0, 0, 15, 45, 700),
   });
   holds(anyRides, fc.array(anyChange), (first, changes) => {
     const indexRides = createBoardIndex();

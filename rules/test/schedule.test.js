@@ -1,19 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { spanOfDays } from '../board.js';
+import { createBoardIndex } from '../boardIndex.js';
 import { spanOf } from '../overlap.js';
 import { blockOf, lanesOf, UNASSIGNED } from '../schedule.js';
 import { HOUR } from '../time.js';
-import { byPickup } from '../trips.js';
 import { anyRides, FACTS, holds, rideIn } from './boardRides.js';
 
 const { now, timezone } = FACTS;
 const [day, nextDay] = ['2030-06-20', '2030-06-21'].map((date) => spanOfDays([date], timezone));
 
+const entriesOf = (rides) => createBoardIndex()(rides, FACTS).entries;
+const drawn = (ride, on) => blockOf(entriesOf([ride])[0], on, now);
+
 test('each of the day’s rides is in its own lane, and none covers another', () => {
   holds(anyRides, (rides) => {
     const laneOf = ({ driverId }) => driverId;
-    const lanes = lanesOf(rides.toSorted(byPickup), { laneIds: ['idle', 'sam'], laneOf, day, now });
+    const lanes = lanesOf(entriesOf(rides), { laneIds: ['idle', 'sam'], laneOf, day, now });
     assert.deepEqual(
       lanes.slice(0, 3).map(({ id }) => id),
       [UNASSIGNED, 'idle', 'sam'],
@@ -40,13 +43,13 @@ test('each of the day’s rides is in its own lane, and none covers another', ()
 test('a ride that crosses midnight is on both days, cut there', () => {
   const ride = { ...rideIn(0, { durationMin: 180 }), pickupAt: '2030-06-21T03:00:00.000Z' };
   const midnight = day.end;
-  assert.deepEqual(blockOf(ride, day, now), {
+  assert.deepEqual(drawn(ride, day), {
     start: midnight - HOUR,
     end: midnight,
     beganEarlier: false,
     endsLater: true,
   });
-  assert.deepEqual(blockOf(ride, nextDay, now), {
+  assert.deepEqual(drawn(ride, nextDay), {
     start: midnight,
     end: midnight + 2 * HOUR,
     beganEarlier: true,
@@ -56,6 +59,6 @@ test('a ride that crosses midnight is on both days, cut there', () => {
 
 test('a trip that runs over keeps its lane until now', () => {
   const booked = rideIn(-180, { durationMin: 60 });
-  assert.equal(blockOf({ ...booked, status: 'in_progress' }, day, now).end, now);
-  assert.equal(blockOf({ ...booked, status: 'completed' }, day, now).end, now - 2 * HOUR);
+  assert.equal(drawn({ ...booked, status: 'in_progress' }, day).end, now);
+  assert.equal(drawn({ ...booked, status: 'completed' }, day).end, now - 2 * HOUR);
 });

@@ -10,13 +10,9 @@ import { useFormats } from '../../services/language';
 import { clashText } from './picker/useObstacleText';
 
 /** Why a ride needs attention, in words. `clashes` are those of `clashesOf`. */
-export default function useWarnings(ride, facts, clashes = [], leftOut = []) {
-  const { t } = useTranslation();
-  const { duration } = useFormats();
-  const now = useNow();
-  const flags = flagsOf(ride, { ...facts, now }, clashes.length > 0).filter(
-    (flag) => !leftOut.includes(flag),
-  );
+export function warningsOf(ride, facts, { t, formats: { duration } }, clashes = [], leftOut = []) {
+  const { now } = facts;
+  const flags = flagsOf(ride, facts, clashes.length > 0).filter((flag) => !leftOut.includes(flag));
   if (flags.length === 0) return [];
 
   const { start, end } = spanOf(ride);
@@ -33,5 +29,16 @@ export default function useWarnings(ride, facts, clashes = [], leftOut = []) {
     flag === 'clash'
       ? clashes.map((clash) => clashText(clash, t))
       : t(`board.flag.${flag}`, values),
+  );
+}
+
+export default function useWarnings(ride, facts, clashes, leftOut) {
+  const { t } = useTranslation();
+  return warningsOf(
+    ride,
+    { ...facts, now: useNow() },
+    { t, formats: useFormats() },
+    clashes,
+    leftOut,
   );
 }

@@ -97,7 +97,6 @@ export default function Board({ view, isWide }) {
         view={view}
         board={board}
         proposal={suggestions.proposal}
-        facts={facts}
         isWide={isWide}
         onOpen={onOpen}
       >

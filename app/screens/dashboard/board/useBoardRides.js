@@ -38,6 +38,6 @@ export default function useBoardRides(view, facts) {
     [indexed, days, filter, driverId],
   );
 
-  if (query) return { ...board, ...search, listed: search.found };
-  return { ...board, loading: filter === 'attention' ? standing : period };
+  if (query) return { ...board, ...search, rides, listed: search.found };
+  return { ...board, rides, loading: filter === 'attention' ? standing : period };
 }

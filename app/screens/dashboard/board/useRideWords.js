@@ -3,14 +3,12 @@ import { line } from '../../../../locales/formats';
 import { waitOf } from '../../../../rules/wait';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
-import useWarnings from '../../ride/useWarnings';
+import { warningsOf } from '../../ride/useWarnings';
 
-/** What a card and a table row both say of a ride. */
-export default function useRideWords(ride, facts, clashes) {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  const wait = waitOf(ride, useNow());
-  const [warning, ...others] = useWarnings(ride, facts, clashes);
+/** What a card, a table row and a block of the schedule all say of a ride. */
+export function rideWordsIn({ t, formats }, ride, facts, clashes) {
+  const wait = waitOf(ride, facts.now);
+  const [warning, ...others] = warningsOf(ride, facts, { t, formats }, clashes);
   const isUnknown = ride.status === 'waiting_at_pickup' && wait?.minutes === null;
   return {
     time: formats.time(ride.pickupAt),
@@ -24,4 +22,9 @@ export default function useRideWords(ride, facts, clashes) {
         line(t(`ride.service.${ride.serviceType}`), formats.duration(ride.durationMin)),
     ),
   };
+}
+
+export default function useRideWords(ride, facts, clashes) {
+  const { t } = useTranslation();
+  return rideWordsIn({ t, formats: useFormats() }, ride, { ...facts, now: useNow() }, clashes);
 }

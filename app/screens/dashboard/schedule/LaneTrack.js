@@ -11,6 +11,7 @@ export default function LaneTrack({
   isInSight,
   picking,
   proposal,
+  rides,
   clashes,
   currentId,
   focusId,
@@ -21,14 +22,15 @@ export default function LaneTrack({
   const { picked, aimedId } = picking;
   const isAimedAt = lane.id === aimedId && lane.id !== picked.fromId;
 
-  function draw({ ride: { id }, isListed, ...place }) {
+  function draw({ ride, isListed, ...place }) {
+    const { id } = ride;
     if (!isListed) return <View key={id} style={[styles.blank, scale.boxOf(place)]} />;
     return (
       <RideBlock
         key={id}
         {...shared}
         {...place}
-        id={id}
+        ride={rides.get(id) ?? ride}
         clashes={clashes.get(id)}
         note={proposal?.notes.get(id)}
         isProposed={proposal?.choices.has(id)}

@@ -1,7 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { fromTo, line } from '../../../../locales/formats';
 import { uninformedOf } from '../../../../rules/attention';
 import { shortPlaceOf } from '../../../../rules/places';
@@ -9,9 +7,7 @@ import { isFinished } from '../../../../rules/status';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { colors, space, statusColors } from '../../../constants/theme';
-import { useNow } from '../../../services/clock.service';
-import { selectRide } from '../../../store/shownRides';
-import useRideWords from '../board/useRideWords';
+import { rideWordsIn } from '../board/useRideWords';
 import staysInSight from './staysInSight';
 import useFocusWhen from './useFocusWhen';
 
@@ -20,7 +16,10 @@ function showLabelAsTooltip({ target }) {
   target.title = target.getAttribute('aria-label');
 }
 
-function Block({
+/** It is handed all that it needs: a hundred blocks that each watched the store would slow every tap. */
+function RideBlock({
+  t,
+  formats,
   ride,
   facts,
   clashes,
@@ -33,8 +32,7 @@ function Block({
   onFocus,
   ...place
 }) {
-  const { t } = useTranslation();
-  const words = useRideWords(ride, facts, clashes);
+  const words = rideWordsIn({ t, formats }, ride, facts, clashes);
   const element = useFocusWhen(takesFocus);
   const { id, status, pickup, dropoff } = ride;
   const statusText = t(`ride.status.${status}`);
@@ -44,7 +42,7 @@ function Block({
   const proposal = note ?? (isProposed && t('schedule.suggested'));
   const warning = !isProposed && words.warning;
   const color = (isProposed && colors.amber) || (warning && colors.danger) || statusColors[status];
-  const unseen = uninformedOf(ride, useNow()).length > 0 && t('board.unseen');
+  const unseen = uninformedOf(ride, facts.now).length > 0 && t('board.unseen');
 
   return (
     <Pressable
@@ -92,12 +90,6 @@ function Block({
       </AppText>
     </Pressable>
   );
-}
-
-/** Like a row, a block follows its own ride in the store. */
-function RideBlock({ id, ...props }) {
-  const ride = useSelector((state) => selectRide(state, id));
-  return ride ? <Block ride={ride} {...props} /> : null;
 }
 
 export default memo(RideBlock);

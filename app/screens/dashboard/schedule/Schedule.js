@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spanOfDays } from '../../../../rules/board';
@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import Fill from '../../../components/Fill';
 import Loading from '../../../components/Loading';
 import { colors } from '../../../constants/theme';
+import { useFormats } from '../../../services/language';
 import { useRideLists } from '../../../services/rides.service';
 import { dayQuery } from '../../../services/sync/standingLists';
 import TimeOffDialog from '../../timeOff/TimeOffDialog';
@@ -35,8 +36,11 @@ const UNASSIGNED_SHARE = 0.4;
  * A `proposal` is `{choices, notes, change(ride, choice)}`: by ride id, a `{driverId, carId}` to draw
  * and a text to show, and what to call in place of saving a move. `ref` has the keys' commands.
  */
-export default function Schedule({ ref, view, board, facts, proposal, isWide, onOpen, children }) {
+export default function Schedule({ ref, view, board, proposal, isWide, onOpen, children }) {
   const { t } = useTranslation();
+  const formats = useFormats();
+  // A tick of the clock redraws every block, which this spreads over short tasks.
+  const facts = useDeferredValue(board.indexed.facts);
   const { days, lanes: kind, rideId } = view;
   const { isLoaded, error } = board.loading;
   const frame = useRef(null);
@@ -93,10 +97,13 @@ export default function Schedule({ ref, view, board, facts, proposal, isWide, on
   });
 
   const forLanes = {
+    t,
+    formats,
     scale,
     picking,
     proposal,
     facts,
+    rides: board.rides,
     clashes: board.clashes,
     currentId: rideId,
     onPress,

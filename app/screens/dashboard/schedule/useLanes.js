@@ -49,9 +49,9 @@ export default function useLanes({ indexed, listed }, view, day, choices) {
 
   return useMemo(() => {
     const matches = (filter !== 'all' || query || driverId) && new Set(listed);
-    const rides = indexed.entries
-      .map(({ ride }) => ride)
-      .filter((ride) => ride.status !== 'cancelled' || (matches && matches.has(ride)));
+    const entries = indexed.entries.filter(
+      ({ ride, status }) => status !== 'cancelled' || (matches && matches.has(ride)),
+    );
 
     function laneOf(ride) {
       const chosen = choices.has(ride.id) && { ...ride, ...choices.get(ride.id) };
@@ -59,7 +59,7 @@ export default function useLanes({ indexed, listed }, view, day, choices) {
       return chosen ? carFor(chosen, fleet)?.id : ride.usedCarId;
     }
 
-    const lanes = lanesOf(rides, { laneIds: owners.keys(), laneOf, day, now: indexed.facts.now });
+    const lanes = lanesOf(entries, { laneIds: owners.keys(), laneOf, day, now: indexed.facts.now });
     for (const lane of lanes) {
       for (const block of lane.blocks) block.isListed = !matches || matches.has(block.ride);
       const owner = owners.get(lane.id) ?? {
