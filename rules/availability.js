@@ -35,7 +35,7 @@ function tooClose(slot, { slots }, gapMs) {
   let least = gapMs;
   for (const other of slots) {
     const between = timeBetween(slot, other);
-    if (between >= least || other.isDone || other.ride.id === slot.ride.id) continue;
+    if (between >= least || other.isDone || other.id === slot.id) continue;
     closest = other;
     least = between;
   }
@@ -43,14 +43,16 @@ function tooClose(slot, { slots }, gapMs) {
 }
 
 /** Looks at the run of rides that the slot would join. One ride alone is never over the shift. */
-function shiftObstacle(slot, calendar, { shiftMs }) {
-  const others = calendar.slots.filter(({ ride }) => ride.id !== slot.ride.id);
+function shiftObstacle(slot, { slots }, { shiftMs }) {
   let { start, end } = slot;
   let lastEnd = -Infinity;
-  for (const other of others)
-    if (other.start - end < SHIFT_BREAK_MS) end = Math.max(end, other.end);
-  for (const other of others.reverse()) {
-    if (other.start >= start || start - other.end >= SHIFT_BREAK_MS) continue;
+  for (const other of slots)
+    if (other.end > end && other.start - end < SHIFT_BREAK_MS && other.id !== slot.id)
+      ({ end } = other);
+  for (let index = slots.length - 1; index >= 0; index -= 1) {
+    const other = slots[index];
+    if (other.start >= start || start - other.end >= SHIFT_BREAK_MS || other.id === slot.id)
+      continue;
     ({ start } = other);
     lastEnd = Math.max(lastEnd, other.end);
   }

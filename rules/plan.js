@@ -7,7 +7,13 @@ import { MINUTE } from './time.js';
 // A trip that is under way keeps its driver and car a little longer, whatever was booked.
 const WRAP_UP_MS = 15 * MINUTE;
 
-const slot = (ride, { start, end }) => ({ start, end, ride, isDone: ride.status === 'completed' });
+const slot = (ride, { start, end }) => ({
+  start,
+  end,
+  id: ride.id,
+  ride,
+  isDone: ride.status === 'completed',
+});
 
 /** The time that a ride needs. One whose pickup is overdue has all of its length still to come. */
 export function slotFor(ride, now) {

@@ -1,10 +1,10 @@
 import { misfitOf } from '../availability.js';
 import { planOf } from '../plan.js';
-import { Holder } from './holders.js';
+import { Holder } from './Holder.js';
 
-function cheapestFree(drivers, slot, costOf, hasCar) {
+function cheapestFree(drivers, slot, { costOf, under = Infinity }, hasCar) {
   let cheapest = null;
-  let least = Infinity;
+  let least = under;
   for (let index = 0; index < drivers.length && least > 0; index += 1) {
     const driver = drivers[index];
     if (driver.isKnownToBeTaken(slot)) continue;
@@ -46,18 +46,21 @@ export function createDraft({ rides, fleet, driverIds, day, now }) {
     return byNeed.get(need);
   }
 
-  /** The free driver who costs least: `inOwnCar` if there is one, or else, if they may, `borrowing`. */
-  function bestOffer(slot, { costOf, inOwnCar = true, borrowing = true }, only) {
+  /**
+   * The free driver with the lowest `way.costOf`, which must be `under` any limit. It looks first among
+   * those who can go `inOwnCar`, and then `borrowing` one, unless the way turns that off.
+   */
+  function bestOffer(slot, way, only) {
+    const { inOwnCar = true, borrowing = true } = way;
     const { choices, cars: suited, owners, isCarSettled } = suitedTo(slot.ride);
     const isFree = (holder) => !holder.obstacleTo(slot);
     const hasOwnCar = ({ usualCar }) => usualCar !== null && isFree(usualCar);
-    const owner =
-      inOwnCar && !isCarSettled && cheapestFree(only ?? owners, slot, costOf, hasOwnCar);
+    const owner = inOwnCar && !isCarSettled && cheapestFree(only ?? owners, slot, way, hasOwnCar);
     if (owner) return { driver: owner, car: owner.usualCar, borrows: false };
     if (!borrowing && !isCarSettled) return null;
 
     const spare = suited.find(isFree);
-    const driver = (spare || choices.length === 0) && cheapestFree(only ?? drivers, slot, costOf);
+    const driver = (spare || choices.length === 0) && cheapestFree(only ?? drivers, slot, way);
     if (!driver) return null;
     const borrows = !isCarSettled && !hasOwnCar(driver);
     return { driver, car: borrows || isCarSettled ? spare : driver.usualCar, borrows };

@@ -20,11 +20,7 @@ const FIRST_FREE_IN_OWN_CAR = { costOf: () => 0, borrowing: false };
 
 /** Places a ride that was left over by moving the one suggestion in its way to someone else. */
 function makeRoom(draft, slots) {
-  const movable = new Map();
-  for (const [slot, { driver }] of draft.given) {
-    const anyoneElse = { costOf: (other) => (other === driver ? Infinity : 0) };
-    if (draft.bestOffer(slot, anyoneElse)) movable.set(slot.ride, slot);
-  }
+  const movable = new Map(Array.from(draft.given.keys(), (slot) => [slot.ride, slot]));
   for (const slot of slots.filter((it) => !draft.given.has(it))) {
     let tries = 0;
     for (const driver of draft.suitedTo(slot.ride).owners) {
@@ -39,6 +35,14 @@ function makeRoom(draft, slots) {
       }
       draft.give(inTheWay, offer);
     }
+  }
+}
+
+/** Passes each ride on to a driver with less work, where one is free. */
+function evenOut(draft, slots) {
+  for (const slot of slots.filter((it) => draft.given.has(it))) {
+    const { driver } = draft.takeBack(slot);
+    draft.place(slot, { ...LEAST_WORKED, under: driver.work + 1 });
   }
 }
 
@@ -81,10 +85,7 @@ export function suggestDrivers(input) {
   const slots = wanted.filter((slot) => !isPast(slot));
 
   const draft = bestDraft(input, slots);
-  for (const slot of [...draft.given.keys()]) {
-    draft.takeBack(slot);
-    draft.place(slot, LEAST_WORKED);
-  }
+  evenOut(draft, slots);
   for (const slot of slots) if (!draft.given.has(slot)) draft.place(slot, LEAST_WORKED);
 
   const answer = { suggestions: [], left: [] };

@@ -5,6 +5,7 @@ import { leftByFirstFreeDriver, plannedDay } from '../../testing/plannedDay.js';
 import { obstaclesTo } from '../availability.js';
 import { carFor, fleetOf } from '../fleet.js';
 import { planOf } from '../plan.js';
+import { outdatedAmong } from '../suggest/outdated.js';
 import { suggestDrivers } from '../suggest/suggestDrivers.js';
 import { DAY } from '../time.js';
 import { holds, NOW, rideIn } from './boardRides.js';
@@ -120,4 +121,44 @@ test('a ride is left with its reason when it is over, or there is nobody to driv
   assert.deepEqual(reasonsOf(suggestFor(times, 1, NOW + DAY)), ['past']);
   assert.deepEqual(reasonsOf(suggestFor(times, 0)), ['no_drivers']);
   assert.deepEqual(reasonsOf(suggestFor([...times, ...times], 1)), ['busy']);
+});
+
+test('a suggestion is withdrawn once its ride is settled or changed, or its driver is taken', () => {
+  const open = (number, more) =>
+    rideIn(number * 200, { number, version: 1, status: 'scheduled', ...more });
+  const rides = [
+    open(1),
+    open(2, { version: 2 }),
+    open(3, { status: 'cancelled' }),
+    open(4),
+    open(5),
+  ];
+  const proposals = new Map(
+    rides.map(({ id, number }) => [id, { version: 1, driverId: 'sam', isByHand: number === 5 }]),
+  );
+  const givenSince = [rideIn(830, { number: 6 }), rideIn(1030, { number: 7 })];
+  assert.deepEqual(outdatedAmong(proposals, [...rides, ...givenSince], fleetOf({})), [
+    ['ride 2', 'changed'],
+    ['ride 3', 'settled'],
+    ['ride 4', 'taken'],
+  ]);
+});
+
+test('a ride keeps the car that was chosen for it, and no other ride gets that car meanwhile', () => {
+  const chosen = rideIn(90, { number: 2, status: 'scheduled', carId: 'limo', usedCarId: 'limo' });
+  const { suggestions, left } = suggestDrivers({
+    rides: [rideIn(60, { status: 'scheduled' }), chosen],
+    fleet: fleetOf({
+      members: [{ id: 'sam', carId: 'limo' }],
+      cars: [{ id: 'limo', seats: 8, active: true }],
+    }),
+    driverIds: ['dana', 'sam'],
+    day: { start: NOW, end: NOW + DAY },
+    now: NOW,
+  });
+  assert.deepEqual(
+    suggestions.map(({ reservationId, carId }) => [reservationId, carId]),
+    [['ride 2', 'limo']],
+  );
+  assert.deepEqual(left, [{ reservationId: 'ride 1', reason: 'car_in_use' }]);
 });

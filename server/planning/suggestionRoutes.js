@@ -61,25 +61,31 @@ async function sendQuestion(worker, { db, now }, company, date) {
   worker.postMessage({ question: { fleet, driverIds, day: { start, end }, now: now() } });
 }
 
-async function suggestionsAsJson(services, company, date) {
-  const worker = new Worker(WORKER);
-  try {
-    const [[json]] = await Promise.all([
-      once(worker, 'message'),
-      sendQuestion(worker, services, company, date),
-    ]);
-    return json;
-  } finally {
-    worker.terminate();
-  }
-}
-
 export default async function suggestionRoutes(app, services) {
-  const inTurn = pLimit(2);
+  const inTurn = pLimit(1);
+  // Started at the first question and then kept, since a fresh thread is much slower.
+  let worker = null;
+  app.addHook('onClose', async () => worker?.terminate());
+
+  async function suggestionsAsJson(company, date) {
+    worker ??= new Worker(WORKER);
+    try {
+      const [[json]] = await Promise.all([
+        once(worker, 'message'),
+        sendQuestion(worker, services, company, date),
+      ]);
+      return json;
+    } catch (error) {
+      // It may hold half of this company's question.
+      worker.terminate();
+      worker = null;
+      throw error;
+    }
+  }
 
   app.get('/suggestions', needs('manageRides'), async ({ caller, query }, reply) => {
     const { date } = parse(suggestionsInput, query);
-    const json = await inTurn(() => suggestionsAsJson(services, caller.company, date));
+    const json = await inTurn(() => suggestionsAsJson(caller.company, date));
     return reply.type('application/json').send(json);
   });
 }

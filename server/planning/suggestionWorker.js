@@ -6,5 +6,6 @@ const rides = [];
 // The stored rides come a page at a time, as text, and then the rest of the question.
 parentPort.on('message', ({ page, question }) => {
   if (page) rides.push(...page.map((data) => JSON.parse(data)));
-  else parentPort.postMessage(JSON.stringify(suggestDrivers({ ...question, rides })));
+  else
+    parentPort.postMessage(JSON.stringify(suggestDrivers({ ...question, rides: rides.splice(0) })));
 });
