@@ -2,6 +2,7 @@
 // `record.looks` has each "Got it" and opening: when, the trip as shown, and the changes marked on it.
 import { isDeepStrictEqual } from 'node:util';
 import { selectCalledOffTrips } from '../app/store/driverNews.js';
+import { isFinished } from '../rules/status.js';
 
 // Named here, so that the check leans on nothing that it checks.
 const MUST_BE_SHOWN = ['pickupAt', 'passengerNotes', 'stops'];
@@ -19,8 +20,12 @@ function* unshownAt(entry, look, history) {
   if (look.trip.isLost || entry.kind === 'loss_seen') return;
 
   if ((look.trip.status === 'cancelled') !== (entry.trip.status === 'cancelled')) yield 'status';
+  // An edit to a finished ride becomes news only if the ride is reopened.
+  const end = isFinished(entry.trip)
+    ? history.findLastIndex(({ changes }) => changes?.status) + 1
+    : undefined;
   for (const name of MUST_BE_SHOWN) {
-    const change = latestChange(history, name);
+    const change = latestChange(history.slice(0, end), name);
     if (change && !isDeepStrictEqual(change.to, look.trip[name])) yield name;
   }
 
