@@ -67,7 +67,7 @@ export default function Timeline({ ride }) {
           ride={ride}
           title={t(`ride.status.${corrected.step}`)}
           {...corrected}
-          onClose={() => setStep(null)}
+          onClose={() => setCorrected(null)}
         />
       )}
     </View>
