@@ -1,5 +1,5 @@
-import { button, DESKTOP, expect, shown, test } from './fixtures.js';
-import { fill, row } from './steps.js';
+import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
+import { fill, row, stored } from './steps.js';
 
 test(
   'the form says under whom a ride is filed, Book again starts from the profile, and a duplicate is merged',
@@ -47,5 +47,31 @@ test(
     await row(page.getByRole('dialog'), 'Ruiz & Co').click();
     await button(page, 'Merge').click();
     await expect(row(page, 'Trip #1001')).toBeVisible();
+  },
+);
+
+test(
+  'erasing a customer says first what stays, and takes them off a driver’s phone',
+  { tag: '@detail' },
+  async ({ firm: { operator, sam }, open }) => {
+    const ride = await operator.book({ driverId: sam.id });
+    const { customer } = await operator.get(`/reservations/${ride.id}/customer`);
+    const lines = [{ description: 'Deposit', amount: 5000 }];
+    await operator.post('/invoices', { customerId: customer.id, lines });
+    await operator.setStatus(ride, 'completed');
+    const phone = await open(sam, PHONE);
+    await expect.poll(() => stored(phone)).toContain('Okafor');
+
+    const page = await open(operator, DESKTOP, 'customers');
+    await row(page, 'Northgate Capital').click();
+    await button(page, 'Erase customer').click();
+    await expect(page.getByRole('dialog')).toContainText(/is on no invoice.*invoice stays/);
+    await button(page, 'Erase').click();
+    await expect(shown(page, 'No customers yet')).toBeVisible();
+    await expect.poll(() => stored(phone)).not.toContain('Okafor');
+
+    await page.goto(`trip/${ride.id}`);
+    await expect(shown(page, 'Customer’s details erased')).toBeVisible();
+    await expect(page.locator('body')).not.toContainText(/Okafor|Northgate|JFK/);
   },
 );
