@@ -6,13 +6,13 @@ const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 568 } };
 
 // Each visit is a path, and some words that show once the screen has loaded.
 const TOURS = {
-  'a visitor’s screens on a small phone': ({ company, invoice }) => [
+  'a visitor’s screens on a small phone': ({ company, invoice, setupToken }) => [
     null,
     SMALL_PHONE,
     {
       'sign-in': 'Password',
       forgot: 'operator',
-      'setup?token=any': 'Company name',
+      [`setup?token=${setupToken}`]: 'Company name',
       'reset?token=any': 'password',
       [`book/${company.id}`]: 'Kind of trip',
       [invoice.path]: 'Elena Marsh',
@@ -57,7 +57,8 @@ const TOURS = {
 for (const [name, tourOf] of Object.entries(TOURS)) {
   test(`axe finds nothing serious in ${name}`, { tag: '@detail' }, async ({ server, open }) => {
     test.slow();
-    const [person, device, visits] = tourOf(await stageBusyDay(server));
+    const day = await stageBusyDay(server);
+    const [person, device, visits] = tourOf({ ...day, setupToken: await server.newSetupToken() });
     const page = await open(person, device);
     for (const [path, words] of Object.entries(visits)) {
       await page.goto(path);

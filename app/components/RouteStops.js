@@ -55,7 +55,7 @@ export default function RouteStops({ ride, tickFor, isBrief }) {
     icon: 'dots-vertical',
     label: reached
       ? t('times.stop.progress', { reached, total: stops.length })
-      : t('board.stops', { count: stops.length }),
+      : t('board.stops', { count: later.length }),
     text: line(...later.map(({ text }) => text)),
     action: 'chevron-down',
     'aria-expanded': false,

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import DayHeading from '../../components/DayHeading';
 import EmptyState from '../../components/EmptyState';
@@ -20,6 +21,13 @@ export default function MyTrips({ route, navigation }) {
   const period = PERIODS.find((name) => name === route.params?.period) ?? 'today';
   const { active, rows, isLoaded, error, loadMore } = useTrips(period);
 
+  // The next trip, and news of a change, each start at the top of a card that may be scrolled away.
+  const list = useRef(null);
+  const pinned = active && `${active.id} ${active.changedVersion}`;
+  useEffect(() => {
+    if (pinned) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [pinned]);
+
   function renderRow({ item }) {
     if (item === COMPLETED) return <ListHeading>{t('trips.completed')}</ListHeading>;
     return item.id ? <ListedTrip ride={item} /> : <DayHeading day={item} />;
@@ -39,6 +47,7 @@ export default function MyTrips({ route, navigation }) {
       <PeriodTabs period={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
       <FlashList
         key={period}
+        ref={list}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.id ?? row}

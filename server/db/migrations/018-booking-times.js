@@ -4,12 +4,14 @@ import { randomBytes } from 'node:crypto';
 export async function up(db) {
   const bookings = await db
     .selectFrom('log')
-    .innerJoin('reservations as ride', (join) =>
-      join.onRef('ride.companyId', '=', 'log.companyId').onRef('ride.id', '=', 'log.reservationId'),
+    .innerJoin('reservations as stored', (join) =>
+      join
+        .onRef('stored.companyId', '=', 'log.companyId')
+        .onRef('stored.id', '=', 'log.reservationId'),
     )
-    .select(['ride.companyId', 'ride.id', 'ride.data', 'log.data as entry'])
+    .select(['stored.companyId', 'stored.id', 'stored.data', 'log.data as entry'])
     .where('log.previousSeq', 'is', null)
-    .where('ride.status', '<>', 'completed')
+    .where('stored.status', '<>', 'completed')
     .execute();
   for (const { companyId, id, data, entry } of bookings) {
     await db

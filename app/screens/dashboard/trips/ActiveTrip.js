@@ -53,9 +53,9 @@ export default function ActiveTrip({ ride }) {
       </Touch>
       <OfficeNews ride={ride} />
       <OpenReports ride={ride} />
-      <FlightLink ride={ride} />
       <DriverRoute ride={ride} isBrief />
       <Notes text={ride.passengerNotes} isBrief />
+      <FlightLink ride={ride} />
       <TripButtons ride={ride} />
       <View style={styles.inSight}>
         <NextStatusButton ride={ride} />
@@ -68,6 +68,15 @@ export default function ActiveTrip({ ride }) {
 const styles = StyleSheet.create({
   card: { gap: space.medium, borderColor: colors.amber },
   // On a small phone the card is taller than the screen.
-  inSight: Platform.select({ web: { position: 'sticky', bottom: space.small }, default: {} }),
+  inSight: Platform.select({
+    web: {
+      position: 'sticky',
+      bottom: 0,
+      paddingVertical: space.small,
+      marginVertical: -space.small,
+      backgroundColor: colors.card,
+    },
+    default: {},
+  }),
   summary: { gap: space.tight },
 });
