@@ -25,8 +25,9 @@ function* unshownAt(entry, look, history) {
     ? history.findLastIndex(({ changes }) => changes?.status) + 1
     : undefined;
   for (const name of MUST_BE_SHOWN) {
-    const change = latestChange(history.slice(0, end), name);
-    if (change && !isDeepStrictEqual(change.to, look.trip[name])) yield name;
+    const changes = [history, history.slice(0, end)].map((entries) => latestChange(entries, name));
+    if (changes.every((change) => change && !isDeepStrictEqual(change.to, look.trip[name])))
+      yield name;
   }
 
   const isKnown = (earlier) => earlier.kind === 'seen' || isHandover(earlier);
