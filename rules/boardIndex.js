@@ -9,7 +9,19 @@ const differing = (rides, others) => rides.filter((ride, index) => ride !== othe
 
 function entryOf(ride) {
   const { number, driverId, usedCarId, status } = ride;
-  return { ride, number, driverId, usedCarId, status, ...spanOf(ride), needsAttention: null };
+  const { start, end } = spanOf(ride);
+  return {
+    ride,
+    number,
+    driverId,
+    usedCarId,
+    status,
+    start,
+    end,
+    needsAttention: null,
+    isNotSeen: null,
+    reviewAt: null,
+  };
 }
 
 /**

@@ -32,7 +32,7 @@ const emptyLane = (id) => ({ id, blocks: [], rowEnds: [] });
  * A lane for each of `laneIds`, and for any other that `laneOf(ride)` names, so that no ride is
  * hidden. Entries come in pickup order, and each of a lane's `blocks` takes the first `row` that is free.
  */
-export function lanesOf(entries, { laneIds, laneOf, day, now }) {
+export function lanesOf(entries, { laneIds, laneOf, isListed = () => true, day, now }) {
   const lanes = new Map([UNASSIGNED, ...laneIds].map((id) => [id, emptyLane(id)]));
   for (const entry of entries) {
     const block = blockOf(entry, day, now);
@@ -44,7 +44,8 @@ export function lanesOf(entries, { laneIds, laneOf, day, now }) {
     const freeRow = rowEnds.findIndex((end) => end <= block.start);
     const row = freeRow < 0 ? rowEnds.length : freeRow;
     rowEnds[row] = block.end;
-    blocks.push(Object.assign(block, { ride, row }));
+    const { start, end, beganEarlier, endsLater } = block;
+    blocks.push({ ride, row, start, end, beganEarlier, endsLater, isListed: isListed(ride) });
   }
   return Array.from(lanes.values(), ({ id, blocks, rowEnds }) => ({
     id,

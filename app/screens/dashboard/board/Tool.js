@@ -5,13 +5,15 @@ import Touch from '../../../components/Touch';
 import { colors, radius, size, space } from '../../../constants/theme';
 
 /** A quiet button in the board's toolbar, outlined while it `isOn`. */
-export default function Tool({ icon, label, isOn, ...props }) {
+export default function Tool({ icon, label, isOn, iconOnly, ...props }) {
   return (
-    <Touch style={[styles.tool, isOn && styles.on]} {...props}>
+    <Touch aria-label={label} style={[styles.tool, isOn && styles.on]} {...props}>
       {icon && <Icon name={icon} size={18} />}
-      <AppText variant="small" bold numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      {!iconOnly && (
+        <AppText variant="small" bold numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touch>
   );
 }

@@ -45,11 +45,12 @@ export function ZoomSwitch({ view: { zoom, show } }) {
   );
 }
 
-export function SelectSwitch({ isOn, onSelect }) {
+export function SelectSwitch({ isOn, iconOnly, onSelect }) {
   const { t } = useTranslation();
   return (
     <Tool
       aria-pressed={isOn}
+      iconOnly={iconOnly}
       isOn={isOn}
       icon="checkbox-multiple-marked-outline"
       label={t('schedule.select.start')}

@@ -6,6 +6,7 @@ import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
 import { space } from '../../../constants/theme';
 import BoardTitle from './BoardTitle';
+import { useHasRouteColumn } from './columns';
 import DayStepper from './DayStepper';
 import DriverFilter from './DriverFilter';
 import PrintButton from './PrintButton';
@@ -15,6 +16,7 @@ import { LanesSwitcher, LayoutSwitcher, SelectSwitch, ZoomSwitch } from './ViewT
 
 function WideToolbar({ view, searchBox, isSelecting, onSelect, onSuggest, onNow, onBook }) {
   const { t } = useTranslation();
+  const iconOnly = !useHasRouteColumn();
   return (
     <View style={styles.toolbar}>
       <Row wrap style={styles.tools}>
@@ -31,11 +33,12 @@ function WideToolbar({ view, searchBox, isSelecting, onSelect, onSuggest, onNow,
         </Fill>
         <Tool
           icon="clock-outline"
+          iconOnly={iconOnly}
           label={t('board.now')}
           aria-label={t('board.jumpToNow')}
           onPress={onNow}
         />
-        <DriverFilter view={view} />
+        <DriverFilter view={view} iconOnly={iconOnly && !view.driverId} />
         {view.layout === 'schedule' ? (
           <>
             <Tool icon="auto-fix" label={t('planning.suggest.start')} onPress={onSuggest} />
@@ -43,7 +46,7 @@ function WideToolbar({ view, searchBox, isSelecting, onSelect, onSuggest, onNow,
             <LanesSwitcher view={view} />
           </>
         ) : (
-          <SelectSwitch isOn={isSelecting} onSelect={onSelect} />
+          <SelectSwitch iconOnly={iconOnly} isOn={isSelecting} onSelect={onSelect} />
         )}
         <PrintButton view={view} />
       </Row>

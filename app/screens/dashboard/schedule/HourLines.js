@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../constants/theme';
 import { useNow } from '../../../services/clock.service';
 
-/** A line down the lanes at each hour, and one over the rides at now. */
+/** A line down the lanes at each hour, and one at now. */
 function HourLines({ scale: { day, hours, xOf } }) {
   const now = useNow();
   return (
@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     backgroundColor: colors.card,
   },
-  now: { width: 2, zIndex: 1, backgroundColor: colors.amber },
+  now: { width: 2, opacity: 0.6, backgroundColor: colors.amber },
 });

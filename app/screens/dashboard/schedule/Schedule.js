@@ -19,6 +19,7 @@ import LaneList from './LaneList';
 import LaneName from './LaneName';
 import MoveBar from './MoveBar';
 import useDrag from './useDrag';
+import useDrawnRides from './useDrawnRides';
 import useHeld from './useHeld';
 import useLanes, { findBlock, listedRidesOf } from './useLanes';
 import useMoves from './useMoves';
@@ -52,8 +53,8 @@ export default function Schedule({ ref, view, board, proposal, isWide, onOpen, c
   const scale = useScale(day, view.zoom === 'day' && trackWidth);
 
   const { isHeld, hasMouse, handlers } = usePointerHold();
-  const moves = useMoves(board.indexed.rides, proposal);
-  const drawn = useHeld(board, isHeld && isLoaded, [view, moves.choices]);
+  const moves = useMoves(board.rides, proposal);
+  const drawn = useDrawnRides(board, view, moves.choices, isHeld);
   const lanes = useLanes(drawn, view, day, moves.choices);
   const [unassigned, ...others] = lanes;
   const picking = usePickedRide({ lanes, kind, board, moves });
@@ -110,8 +111,9 @@ export default function Schedule({ ref, view, board, proposal, isWide, onOpen, c
     onTimeOff: setTimeOff,
     ...focus,
   };
-  const openRide = findBlock(lanes, rideId)?.block.ride;
-  const elsewhere = view.query ? 0 : drawn.listed.length - listedRidesOf(lanes).length;
+  const openRide = useMemo(() => findBlock(lanes, rideId)?.block.ride, [lanes, rideId]);
+  const drawnCount = useMemo(() => listedRidesOf(lanes).length, [lanes]);
+  const elsewhere = view.query ? 0 : drawn.listed.length - drawnCount;
   const isUnknown = !isLoaded && board.listed.length === 0;
 
   return (

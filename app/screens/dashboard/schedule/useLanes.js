@@ -59,9 +59,14 @@ export default function useLanes({ indexed, listed }, view, day, choices) {
       return chosen ? carFor(chosen, fleet)?.id : ride.usedCarId;
     }
 
-    const lanes = lanesOf(entries, { laneIds: owners.keys(), laneOf, day, now: indexed.facts.now });
+    const lanes = lanesOf(entries, {
+      laneIds: owners.keys(),
+      laneOf,
+      isListed: (ride) => !matches || matches.has(ride),
+      day,
+      now: indexed.facts.now,
+    });
     for (const lane of lanes) {
-      for (const block of lane.blocks) block.isListed = !matches || matches.has(block.ride);
       const owner = owners.get(lane.id) ?? {
         name: fleet.cars.get(lane.id)?.name ?? lane.blocks[0].ride.driverName,
         isClosed: true,
