@@ -110,7 +110,17 @@ test(
     await expect(button(phone, 'Call Dispatch')).toHaveCount(0);
 
     await row(office, 'Company settings').click();
-    await searchAndChoose(office, 'Timezone', 'Winnipeg');
+    await row(office, 'Timezone:').click();
+    const bestMatch = office.getByRole('menuitem').first();
+    for (const [Search, city] of [
+      ['EST', 'New York'],
+      ['Pacific Time', 'Los Angeles'],
+      ['Winnipeg', 'Winnipeg'],
+    ]) {
+      await fill(office, { Search });
+      await expect(bestMatch).toContainText(city);
+    }
+    await bestMatch.click();
     await searchAndChoose(office, 'Country, for phone numbers', 'Canada');
     await button(office, 'Remove vehicle type 4').click();
     await button(office, 'Add vehicle type').click();
@@ -123,6 +133,8 @@ test(
     await expect(shown(office, 'Enter a whole number')).toBeVisible();
     await firm.operator.patch('/company', { name: 'Renamed Meanwhile' });
     await fill(office, { 'Lead time in minutes': '45' });
+    await button(office, 'Save').click();
+    await expect(shown(office, 'changed while this form was open')).toBeVisible();
     await button(office, 'Save').click();
 
     await expect(shown(office, 'Operator · Renamed Meanwhile')).toBeVisible();
