@@ -80,7 +80,13 @@ export const RIDE_FIELDS = {
     // Only hourly hire books a duration.
     isNewsTo: (reader, ride) => reader !== CUSTOMER || ride.serviceType === 'hourly',
   },
-  signText: { ...bookedForDriver, input: v.nullish(field.signText, ''), blank: '', personal: true },
+  signText: {
+    ...bookedForDriver,
+    input: v.nullish(field.signText, ''),
+    blank: '',
+    personal: true,
+    erased: () => ERASED_TEXT,
+  },
   customerName: { ...bookedForDriver, ...person, input: field.requiredText(LIMITS.name) },
   customerPhone: { ...bookedForDriver, ...phone },
   customerEmail: { ...booked, input: v.nullish(field.emailOrBlank, ''), blank: '', personal: true },

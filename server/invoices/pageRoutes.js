@@ -3,9 +3,12 @@ import helmet from '@fastify/helmet';
 import { PUBLIC } from '../../rules/access.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
+import { accepted } from '../http/refusals.js';
 import { ratesOf } from '../rows/rates.js';
 import { findInvoiceByToken, pagePathOf } from './invoices.js';
 import { invoicePage, missingInvoicePage, STYLE } from './page.js';
+
+const HTML = 'text/html; charset=utf-8';
 
 const directives = {
   defaultSrc: ["'none'"],
@@ -24,9 +27,14 @@ export default async function invoicePageRoutes(app, { db }) {
 
   app.get(pagePathOf(':token'), needs(PUBLIC), async (request, reply) => {
     const invoice = await findInvoiceByToken(db, request.params.token);
-    reply.type('text/html; charset=utf-8');
-    if (invoice.refusal) return reply.code(404).send(missingInvoicePage(localeOf(request)));
-    const { paymentLink } = await ratesOf(db, invoice.companyId);
+    if (invoice.refusal && request.headers.accept?.includes('text/html')) {
+      return reply
+        .code(404)
+        .type(HTML)
+        .send(missingInvoicePage(localeOf(request)));
+    }
+    const { paymentLink } = await ratesOf(db, accepted(invoice).companyId);
+    reply.type(HTML);
     return invoicePage(invoice, paymentLink, localeOf(request));
   });
 }

@@ -271,7 +271,9 @@ test('invoices start at the first number, fall due, and are overdue until paid b
 test('a cut-off link gets a page that says so', async () => {
   const { path } = await (await firmWithRide()).issue([TOLLS]);
   for (const cut of [path.slice(0, -3), '/invoice/']) {
-    const { status, body } = await server.visitor.call('GET', cut);
+    const { status, body } = await server.visitor.call('GET', cut, undefined, {
+      accept: 'text/html',
+    });
     assert.equal(status, 404);
     assert.match(body, /<h1>Invoice not found/);
   }
