@@ -33,7 +33,11 @@ test('the whole business: quote, booking, dispatch, notices, invoice and payment
   mailbox,
   gateway,
 }) => {
-  await firm.operator.put('/message-settings', { email: ['confirmed'], text: ['on_the_way'] });
+  await firm.operator.put('/message-settings', {
+    email: ['confirmed'],
+    text: ['on_the_way'],
+    driverNews: false,
+  });
   const [office, phone] = await Promise.all([open(firm.operator, DESKTOP), open(firm.sam, PHONE)]);
   const goToTab = (name) => tab(office, name).click();
 

@@ -120,7 +120,9 @@ test('the customer and the driver get one notice for each act on a series', asyn
   await outboxIdle(server);
 
   assert.deepEqual(
-    mailbox.received.map(({ text }) => text.includes('4 rides')),
+    mailbox.received
+      .filter(({ to }) => to.text === 'desk@example.com')
+      .map(({ text }) => text.includes('4 rides')),
     [true, true, true],
   );
   assert.equal((await dana.get(`/changes?since=${cursor}`)).notices.length, 3);

@@ -15,7 +15,11 @@ import Waiting from './Waiting';
 
 /** A warning takes the route's line, so that no change makes a card taller and moves the list. */
 export default function PhoneRow({ ride, facts, clashes, leavesCorner, isTicked, touch }) {
-  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clashes);
+  const { time, passenger, warning, untold, waiting, from, to } = useRideWords(
+    ride,
+    facts,
+    clashes,
+  );
   return (
     <Card {...touch} style={styles.card}>
       <Row spread>
@@ -43,8 +47,13 @@ export default function PhoneRow({ ride, facts, clashes, leavesCorner, isTicked,
           </Fill>
           <Waiting duration={waiting} />
         </Row>
-        {warning ? (
-          <IconLine icon="alert-circle-outline" tone="danger" bold text={warning} />
+        {warning || untold ? (
+          <IconLine
+            icon="alert-circle-outline"
+            tone={warning ? 'danger' : 'amber'}
+            bold
+            text={warning ?? untold}
+          />
         ) : (
           <IconLine icon="map-marker-outline" text={fromTo(from, to)} />
         )}

@@ -24,7 +24,11 @@ export default function TableRow({
   isTicked,
   touch,
 }) {
-  const { time, passenger, warning, waiting, from, to } = useRideWords(ride, facts, clashes);
+  const { time, passenger, warning, untold, waiting, from, to } = useRideWords(
+    ride,
+    facts,
+    clashes,
+  );
   const hasRoute = useHasRouteColumn();
   return (
     <Touch
@@ -60,9 +64,14 @@ export default function TableRow({
           </View>
           <Waiting duration={waiting} />
         </Row>
-        {warning && (
-          <Line variant="caption" tone="danger" bold style={leavesCorner && styles.besideCorner}>
-            {warning}
+        {(warning || untold) && (
+          <Line
+            variant="caption"
+            tone={warning ? 'danger' : 'amber'}
+            bold
+            style={leavesCorner && styles.besideCorner}
+          >
+            {warning ?? untold}
           </Line>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
+import { uninformedOf } from '../../../../rules/attention';
 import { waitOf } from '../../../../rules/wait';
 import { useNow } from '../../../services/clock.service';
 import { useFormats } from '../../../services/language';
@@ -10,10 +11,12 @@ export function rideWordsIn({ t, formats }, ride, facts, clashes) {
   const wait = waitOf(ride, facts.now);
   const [warning, ...others] = warningsOf(ride, facts, { t, formats }, clashes);
   const isUnknown = ride.status === 'waiting_at_pickup' && wait?.minutes === null;
+  const former = ride.untold.length > 0 && uninformedOf(ride, facts.now)[0];
   return {
     time: formats.time(ride.pickupAt),
     passenger: ride.passengerName === ride.customerName ? '' : ride.passengerName,
     warning: warning && line(warning, others.length > 0 && `+${others.length}`),
+    untold: former && t('seen.untold', { name: former.name }),
     waiting: wait?.running ? formats.duration(wait.minutes) : isUnknown && t('times.waitUnknown'),
     from: line(ride.flightNumber, ride.pickup.text),
     to: line(
