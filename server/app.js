@@ -4,7 +4,6 @@ import { refuse } from '../rules/refusal.js';
 import { createCallers } from './auth/callers.js';
 import { createPasswordChecker } from './auth/guesses.js';
 import passwordRoutes from './auth/passwordRoutes.js';
-import { createCallerCache } from './auth/callerCache.js';
 import authRoutes from './auth/routes.js';
 import bookingRoutes from './booking/publicRoutes.js';
 import rateRoutes from './booking/rateRoutes.js';
@@ -113,7 +112,7 @@ export async function buildApp({ database, settings, now = Date.now, logStream, 
   readRequests(app);
   tellTime(app, now);
   drainOnClose(app);
-  app.addHook('onRequest', createGuard(services, createCallerCache(services, database)));
+  app.addHook('onRequest', createGuard(services));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     sendRefusal(request, reply, refuse('not_found').refusal),

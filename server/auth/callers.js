@@ -1,22 +1,39 @@
 import { createHmac } from 'node:crypto';
+import { setImmediate } from 'node:timers';
+import DataLoader from 'dataloader';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
 import { refuse } from '../../rules/refusal.js';
 import { companyFrom } from '../rows/companies.js';
-import { prepared } from '../db/prepared.js';
+import { preparedForList } from '../db/prepared.js';
 import { MEMBER_COLUMNS, memberFrom } from '../rows/members.js';
 import { withTimezoneRules } from './timezoneRules.js';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 
-const selectCaller = prepared((db, $) =>
+const selectSignIns = preparedForList((db, _, ids) =>
   db
-    .selectFrom('members')
+    .selectFrom('signIns')
+    .innerJoin('members', 'members.id', 'signIns.memberId')
     .innerJoin('companies', 'companies.id', 'members.companyId')
-    .leftJoin('signIns', (join) => join.on('signIns.id', '=', $.signInId))
     .select([...MEMBER_COLUMNS, 'epoch', 'seq', 'data', 'signIns.id as signInId'])
-    .where('members.id', '=', $.memberId),
+    .where('signIns.id', 'in', ids)
+    .where('members.active', '=', 1),
 );
+
+/** The caller of each of these sign-ins, or undefined for one that has ended. */
+async function callersOf(db, signInIds) {
+  const companies = new Map();
+  const callers = new Map();
+  for (const row of await selectSignIns(db, {}, [...new Set(signInIds)])) {
+    const { epoch, seq, data, companyId: id, signInId } = row;
+    if (!companies.has(id))
+      companies.set(id, { company: companyFrom({ id, data }), head: { epoch, seq } });
+    const { company, head } = companies.get(id);
+    callers.set(signInId, { member: memberFrom(row), company, head, signInId });
+  }
+  return signInIds.map((id) => callers.get(id));
+}
 
 /**
  * Turns access tokens into callers: `{member, company, head, signInId}`, where `head` is the end
@@ -33,17 +50,21 @@ export async function createCallers({ db, now }) {
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   const verified = new LRUCache({ max: 10_000, memoMethod: (token) => verify(token) });
 
+  // The calls that arrive in one turn of the event loop share a query.
+  const signIns = new DataLoader((ids) => callersOf(db, ids), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
   async function load(memberId, signInId) {
-    const [row] = await selectCaller(db, { memberId, signInId });
-    if (row && !row.active) return refuse('no_access');
-    if (!row?.signInId) return refuse('unauthorized');
-    const { epoch, seq, data, companyId } = row;
-    return {
-      member: memberFrom(row),
-      company: companyFrom({ id: companyId, data }),
-      head: { epoch, seq },
-      signInId,
-    };
+    const caller = await signIns.load(signInId);
+    if (caller) return { ...caller };
+    const member = await db
+      .selectFrom('members')
+      .select('active')
+      .where('id', '=', memberId)
+      .executeTakeFirst();
+    return refuse(member && !member.active ? 'no_access' : 'unauthorized');
   }
 
   function claimsOf(token) {

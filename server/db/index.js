@@ -18,8 +18,7 @@ async function migrated(database) {
 
 /**
  * Opens and migrates the database. Beside Kysely's `db` it gives `announce(companyId)` and
- * `onAnnouncement(handler)`, by which servers that share a database wake each other, and
- * `outsideVersion()`, which stays the same until another process writes.
+ * `onAnnouncement(handler)`, by which servers that share a database wake each other.
  */
 export async function openDatabase({ databaseUrl, dataDirectory }) {
   if (!databaseUrl) return migrated(openInUse(dataDirectory));

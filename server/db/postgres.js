@@ -61,8 +61,6 @@ export function openPostgres(connectionString, statementMs = 10 * SECOND) {
     transaction: batchingTransactions(db, dialect),
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
-    // Equal to nothing, since another server may write at any time.
-    outsideVersion: () => NaN,
     announce: (companyId) =>
       pool.query('select pg_notify($1, $2)', [CHANNEL, companyId]).catch(ignore),
     onAnnouncement,

@@ -1,6 +1,5 @@
 import { appendFileSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { setImmediate } from 'node:timers';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -83,18 +82,10 @@ export function openSqlite(dataDirectory) {
   };
   const db = new Kysely({ dialect });
 
-  // Read once for all the requests that have arrived by one turn of the event loop.
-  let version = null;
-  function outsideVersion() {
-    if (version === null) setImmediate(() => (version = null));
-    return (version ??= database.prepare('pragma data_version').get().data_version);
-  }
-
   return {
     db,
     transaction: batchingTransactions(db, dialect),
     schemaWords,
-    outsideVersion,
     announce() {},
     onAnnouncement() {},
     close: () => db.destroy(),

@@ -9,7 +9,7 @@ const BEARER = /^bearer +(\S+)$/i;
 export const needs = (action, options) => ({ ...options, config: { action } });
 
 /** The hook that stands before every route. One that names no known action is refused. */
-export function createGuard({ callers, lastContact }, identifyCached) {
+export function createGuard({ callers, lastContact }) {
   const memberCalls = createRateLimit({ count: 60_000, minutes: 1 });
 
   return async function guard(request) {
@@ -17,9 +17,7 @@ export function createGuard({ callers, lastContact }, identifyCached) {
     if (request.is404 || action === PUBLIC) return;
 
     const token = BEARER.exec(request.headers.authorization)?.[1];
-    // Taps are most of the calls, and no POST reads the caller's place in the log.
-    const identify = request.method === 'POST' ? identifyCached : callers.identify;
-    const caller = accepted(await identify(token));
+    const caller = accepted(await callers.identify(token));
     await memberCalls.spend(caller.member.id);
     if (!may(caller.member, action)) throw new Refused(refuse('forbidden'));
     lastContact.note(caller.member);
