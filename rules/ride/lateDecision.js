@@ -72,12 +72,13 @@ export function withLateRecord(ride, record, now) {
 }
 
 /** A late tap leaves the `version` alone, so `seq` keeps one from being dropped unseen. */
-export function decideLateRecord(ride, { use, memberId, seq }, context) {
+export function decideLateRecord(ride, { use, memberId, seq, names = {} }, context) {
   const records = lateRecordsOf(ride).filter((it) => !memberId || it.memberId === memberId);
   if (records.length === 0 || (seq && seq !== ride.seq)) return refuse('stale_version');
   if (records.length > 1) return refuseField('memberId', 'times.faults.whose');
 
-  const [record] = records;
+  const [sent] = records;
+  const record = { ...sent, name: names[sent.memberId] ?? sent.name };
   const entry = {
     kind: use ? 'late_used' : 'late_dropped',
     late: { memberId: record.memberId, name: record.name },

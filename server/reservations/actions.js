@@ -5,7 +5,7 @@ import { refuse } from '../../rules/refusal.js';
 import { correctTimes } from '../../rules/ride/corrections.js';
 import { addCost, correctCost, removeCost } from '../../rules/ride/costs.js';
 import { decideLateRecord } from '../../rules/ride/lateDecision.js';
-import { keepIfLate } from '../../rules/ride/lateRecords.js';
+import { keepIfLate, lateRecordsOf } from '../../rules/ride/lateRecords.js';
 import { setStatus } from '../../rules/ride/office.js';
 import { answerReport, openReport } from '../../rules/ride/reports.js';
 import { markSeen, markTold } from '../../rules/ride/seen.js';
@@ -16,6 +16,7 @@ import { updateCarOf } from '../cars/rideCars.js';
 import { entriesOfRide } from '../log/entries.js';
 import { onlyOnce } from './outcomes.js';
 import { recordChange } from '../log/rideChanges.js';
+import { findMember } from '../rows/members.js';
 import { findRide } from '../rows/rides.js';
 
 async function everDrove(db, member, ride) {
@@ -77,8 +78,19 @@ export const reportAction = onlyOnce(actionFrom(fromDevice(openReport)));
 export const toldAction = actionFrom(markTold);
 export const answerAction = actionFrom(answerReport);
 export const timesAction = actionFrom(unlessStale(correctTimes));
-export const lateTapsAction = actionFrom(unlessStale(decideLateRecord));
 export const stopAction = onlyOnce(actionFrom(fromDevice(tickStop)));
 export const costAction = onlyOnce(actionFrom(fromDevice(addInCurrency)));
 export const costChangeAction = actionFrom(correctCost);
 export const costRemovalAction = actionFrom(removeCost);
+
+const decideLateTaps = actionFrom(unlessStale(decideLateRecord));
+
+/** A driver who gets the ride back may have been renamed since they tapped. */
+export async function lateTapsAction(transaction, by, reservationId, input) {
+  const { db, company } = transaction;
+  const ride = await findRide(db, company.id, reservationId);
+  const names = {};
+  for (const { memberId } of ride ? lateRecordsOf(ride) : [])
+    names[memberId] = (await findMember(db, company.id, memberId))?.displayName;
+  return decideLateTaps(transaction, by, reservationId, { ...input, names });
+}

@@ -47,8 +47,10 @@ test('late taps alert the office once, stay from drivers, and using them tells t
     assertRefused(await decide({ version: 1 }), 409, 'stale_version');
     assertRefused(await decide({ seq: ride.seq }), 409, 'stale_version');
 
+    const displayName = `Sam of ${ride.number}`;
+    await operator.patch(`/members/${sam.id}`, { displayName });
     const { body } = await decide({ version });
-    assert.deepEqual([body.status, body.driverName], ['completed', 'Sam Whitaker']);
+    assert.deepEqual([body.status, body.driverName], ['completed', displayName]);
     assert.deepEqual(
       [await toOffice(), await toSam(), await toDana()],
       [['lateTaps'], [], ['unassigned']],
