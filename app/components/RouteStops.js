@@ -53,9 +53,12 @@ export default function RouteStops({ ride, tickFor, isBrief }) {
   const fold = {
     key: 'fold',
     icon: 'dots-vertical',
-    label: reached
-      ? t('times.stop.progress', { reached, total: stops.length })
-      : t('board.stops', { count: later.length }),
+    label:
+      later.length === 0
+        ? t('times.stop.progress', { reached, total: stops.length })
+        : t(later.length < stops.length ? 'times.stop.more' : 'board.stops', {
+            count: later.length,
+          }),
     text: line(...later.map(({ text }) => text)),
     action: 'chevron-down',
     'aria-expanded': false,

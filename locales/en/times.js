@@ -50,6 +50,8 @@ export default {
     tick: 'Reached {{what}}',
     ticked: 'Stop {{number}} reached',
     unticked: 'Stop {{number}} unticked',
+    more_one: '{{count}} more stop',
+    more_other: '{{count}} more stops',
     progress: '{{reached}} of {{total}} stops reached',
   },
   hourly: {

@@ -50,6 +50,8 @@ export default {
     tick: 'Llegué a {{what}}',
     ticked: 'Llegada a la parada {{number}}',
     unticked: 'Parada {{number}} desmarcada',
+    more_one: '{{count}} parada más',
+    more_other: '{{count}} paradas más',
     progress: '{{reached}} de {{total}} paradas hechas',
   },
   hourly: {
