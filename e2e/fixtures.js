@@ -93,7 +93,7 @@ export const test = base.extend({
     await use(async (person, device = DESKTOP, path = '') => {
       const { alerts, baseURL = `${server.url}/app/`, ...options } = device;
       const storageState = storageWith(baseURL, {
-        ...(!alerts && { preferences: { notifications: false } }),
+        ...(person && !alerts && { preferences: { mutedBy: [person.id] } }),
         ...(person && (await storedSignIn(server, person))),
       });
       const context = await browser.newContext({ ...DEVICE, baseURL, storageState, ...options });
@@ -101,6 +101,13 @@ export const test = base.extend({
       context.on('weberror', (crash) => crashes.push(crash.error().stack));
       await context.addInitScript(CLOCK_SCRIPT);
       const page = await context.newPage();
+      // The switch is each member's own, so it can't be off for whoever signs in later.
+      if (!person && !alerts) {
+        const hide = page.getByRole('button', { name: /^(Hide alerts|Ocultar avisos)$/ });
+        await page.addLocatorHandler(hide, () =>
+          hide.evaluateAll((all) => all.forEach((it) => it.click())),
+        );
+      }
       await page.goto(path);
       if (person && !path) await expect(shown(page, 'Live', { exact: true })).toBeVisible();
       return page;

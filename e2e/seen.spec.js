@@ -34,7 +34,7 @@ test('a change on an open trip, and then its loss, each wait for Got it', async 
   await button(board, 'Give to another driver').click();
   await board.getByRole('dialog').getByText('Dana Cole').click();
   await phone.goto('trips');
-  await expect(phone.getByRole('alert')).toContainText(/no longer yours.* PM · Amara Okafor/);
+  await expect(phone.getByRole('alert')).toContainText(/PM · Amara Okafor.*no longer yours/);
   await expect(shown(board, 'Sam Whitaker doesn’t know yet')).toHaveCount(2);
   await button(phone, 'Got it').click();
   await expect(shown(board, 'Sam Whitaker doesn’t know yet')).toHaveCount(0);
