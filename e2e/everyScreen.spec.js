@@ -48,6 +48,8 @@ const TOURS = {
       [`team/${sam.id}`]: 'Sam Whitaker',
       settings: 'Sign Out',
       company: 'Company name',
+      cars: 'Add car',
+      'time-off': 'Add time off',
       rates: 'Add flat price',
       notices: 'Email',
     },
