@@ -30,7 +30,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 20_000 });
+// In a fresh clone, Jest compiles a screen or a library in the middle of the first wait for it.
+configure({ asyncUtilTimeout: 90_000 });
 
 const logError = jest.spyOn(console, 'error');
 
