@@ -71,8 +71,8 @@ describe('two servers on one PostgreSQL database', { skip, timeout: 180_000 }, (
     const ride = await operator.book({ driverId: sam.id });
     const [board, phone] = await Promise.all([openLive(operator), openLive(sam)]);
 
-    const tapped = await sam.setStatus(ride, 'on_the_way');
-    assert.deepEqual((await board.next()).reservations, [tapped]);
+    await sam.setStatus(ride, 'on_the_way');
+    assert.deepEqual((await board.next()).reservations, [await operator.ride(ride)]);
 
     await operator.patch(`/members/${sam.id}`, { active: false });
     assert.equal((await sam.call('GET', '/reservations')).body.code, 'no_access');
