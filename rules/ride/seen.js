@@ -41,7 +41,9 @@ export function withUnseenChanges(before, after, changes, context) {
   const changed = { ...rest, ...NO_NEWS, changedVersion: after.version };
   if (after.driverId !== before.driverId) {
     const seenAt = byItsDriver ? context.now : null;
-    return withFormerDriver(before, { ...changed, seenAt }, context);
+    // A late record gives a ride back under way. Its steps don't show that the driver knows that.
+    const unseenChanges = isUnderWay(after) && !seenAt ? { driverName: before.driverName } : {};
+    return withFormerDriver(before, { ...changed, seenAt, unseenChanges }, context);
   }
 
   const fields = newsFor(DRIVER, changes, after);

@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import { decideLateRecord } from '../ride/lateDecision.js';
 import { keepIfLate } from '../ride/lateRecords.js';
 import { isOfficeTime, workedTimesOf } from '../ride/legs.js';
+import { isUnseen } from '../ride/seen.js';
 import { DRIVER_STEPS, isOpen } from '../status.js';
 import { waitMinOf } from '../wait.js';
-import { context, drive, edit, minutesOf, rideAt, set, tap } from './rides.js';
+import { context, drive, edit, minutesOf, rideAt, see, set, tap } from './rides.js';
 
 /** Sam's taps, at these minutes of the four steps, arriving at minute 200. The pickup is at 60. */
 const lateTaps = (ride, minutes, by = 'sam') =>
@@ -73,6 +74,12 @@ test('a driver who gets the ride back has their earlier taps too, and the displa
     workedTimesOf(ride).map(({ driverId, minutes }) => `${driverId} ${minutes}`),
     ['dana 115', 'sam null'],
   );
+});
+
+test('a ride that returns to its driver under way is not seen until they look at it', () => {
+  const ride = used(lateTaps(toDana(rideAt('assigned')), [20, 55, 80]));
+  assert.ok(isUnseen(ride));
+  assert.ok(!isUnseen(see(ride, { now: 220 }).ride));
 });
 
 test('a ride stays with a later driver who has the passenger aboard, and the record becomes a leg', () => {
