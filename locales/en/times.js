@@ -1,5 +1,6 @@
 export default {
   waitUnknown: 'Wait unknown',
+  waitBetweenDrivers: '{{duration}} of the wait fell between drivers',
   byOffice: 'by office',
   correct: 'Correct the time: {{what}}',
   correctHint: 'Tap a step to correct its time.',

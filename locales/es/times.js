@@ -1,5 +1,6 @@
 export default {
   waitUnknown: 'Espera desconocida',
+  waitBetweenDrivers: 'La espera incluye {{duration}} entre conductores',
   byOffice: 'por oficina',
   correct: 'Corregir la hora: {{what}}',
   correctHint: 'Toca un paso para corregir su hora.',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { waitMinOf, waitOf } from '../wait.js';
-import { edit, minute, rideAt, set, tap } from './rides.js';
+import { waitBetweenDriversOf, waitMinOf, waitOf } from '../wait.js';
+import { drive, edit, minute, rideAt, set, tap } from './rides.js';
 
 // The pickup is at minute 60.
 const arrivedAt = (now) => tap(rideAt('on_the_way'), 'waiting_at_pickup', { now }).ride;
@@ -55,4 +55,19 @@ test('a wait is counted across a handover, from the first arrival to the first s
   const started = tap(arrivedAt(55), 'in_progress', { now: 100 }).ride;
   assert.equal(waitMinOf(handedOver(started, 120)), 40);
   assert.equal(waitMinOf(handedOver(arrivedAt(65), 70)), 35);
+});
+
+test('the part of a wait that fell between two drivers is counted, and told apart', () => {
+  const toDana = (now) => edit(arrivedAt(45), { driverId: 'dana' }, { now }).ride;
+  const parts = (ride, now = 500) => [
+    waitAt(ride, now).minutes,
+    waitBetweenDriversOf(ride, Date.parse(minute(now))),
+  ];
+  assert.deepEqual(parts(drive(toDana(50), [52, 75, 75], 'dana')), [15, 15]);
+  assert.deepEqual(parts(drive(toDana(70), [72, 90, 95], 'dana')), [35, 20]);
+  assert.deepEqual(parts(drive(toDana(50), [52, 58, 80], 'dana')), [20, 0]);
+  assert.deepEqual(parts(toDana(65), 72), [12, 7]);
+  assert.deepEqual(parts(set(toDana(65), 'cancelled', { now: 200 }).ride), [140, 135]);
+  const started = tap(arrivedAt(55), 'in_progress', { now: 100 }).ride;
+  assert.deepEqual(parts(edit(started, { driverId: 'dana' }, { now: 120 }).ride), [40, 0]);
 });

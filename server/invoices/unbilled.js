@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { extrasOf } from '../../rules/billing/extras.js';
 import { tripTimesOf } from '../../rules/billing/invoice.js';
+import { waitBetweenDriversOf } from '../../rules/wait.js';
 import { PRICE_COLUMNS, priceFrom } from '../booking/prices.js';
 import { matching, sameRideIn, selectRidesOf } from '../customers/lists.js';
 import { pageOf } from '../db/pageOf.js';
@@ -62,6 +63,7 @@ export async function unbilledRides(db, companyId, customerId, page) {
       dropoff,
       billable: Boolean(row.billable),
       trip: tripTimesOf(ride),
+      waitBetweenDriversMin: waitBetweenDriversOf(ride, 0),
       price: priceFrom(row, ride, rates),
       extras: extrasOf(ride, rates),
     };

@@ -12,12 +12,14 @@ export const chargedExtrasOf = ({ extras }) => extras.filter(({ amount }) => amo
 export default function useRideLines(formats) {
   const { t } = useTranslation();
 
-  const cautionsOf = ({ billable, trip, price, extras }) =>
+  const cautionsOf = ({ billable, trip, waitBetweenDriversMin, price, extras }) =>
     line(
       price.pricedFor
         ? formats.pricedFor(price.pricedFor)
         : price.suggested === null && t('invoices.noPrice'),
       billable && trip.waitMin === null && t('times.waitUnknown'),
+      waitBetweenDriversMin > 0 &&
+        t('times.waitBetweenDrivers', { duration: formats.duration(waitBetweenDriversMin) }),
       ...extras
         .filter(({ amount }) => amount === null)
         .map((extra) => t('invoices.noAmount', { extra: formats.extra(extra) })),
