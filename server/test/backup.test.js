@@ -13,6 +13,7 @@ import { restore } from '../backup/restore.js';
 import { readSnapshot, replaceDatabase } from '../db/index.js';
 import { appliedMigrations, migrate, MIGRATIONS } from '../db/migrate.js';
 import { sqliteFileIn } from '../db/sqlite.js';
+import { noteTaken } from '../outbox/receipts.js';
 import { assertFailed, installation, runCommand } from './commands.js';
 import { contentsOf } from './fixture.js';
 import { createCast, useEveryRoute } from './routeTable.js';
@@ -35,6 +36,14 @@ async function busyFirm() {
   await useEveryRoute(cast);
   await cast.driver.put('/push-token', { token: 'a-phone', platform: 'android' });
   const ride = await cast.newRide({ passengerNotes: 'Línea 1\n"二" \\ \u2028 🚘' });
+  const repeat = { weekdays: [1, 4], until: '2040-03-15' };
+  await cast.newRide({ pickupAt: '2040-03-05T12:00:00Z', repeat });
+  await cast.operator.post('/customers', {
+    name: 'Ana Ruiz',
+    email: 'ana@example.com',
+    optedOut: true,
+  });
+  await noteTaken(server.db, cast.driver.id, ['a-notice'], 'app', server.now());
   const { cursor } = await cast.driver.get('/changes');
   await outboxIdle(server);
   await server.stop();
