@@ -40,10 +40,11 @@ test(
     await page.getByLabel('Pickup address', { exact: true }).fill('200 West St');
     await page.getByLabel('Drop-off address', { exact: true }).fill('768 5th Ave');
     await button(page, 'Save').click();
+    await button(page, 'Yes, save it').click();
     await expect(pane(page)).toContainText('Trip #1001');
     await button(page, 'Go to Fri, Jun 23, 2090').click();
     await expect(row(page, 'Halden Partners')).toContainText(
-      /2:30 PM.*1 · Sedan.*Unassigned.*Scheduled/,
+      /2:30 PM.*Unassigned.*1 · Sedan.*Scheduled/,
     );
   },
 );
@@ -53,13 +54,13 @@ test(
   { tag: '@detail' },
   async ({ firm, open }) => {
     const { dispatcher, sam } = firm;
-    const thursday = await dispatcher.book({ pickupAt: at(THURSDAY, '23:30'), driverId: sam.id });
+    const thursday = await dispatcher.book({ pickupAt: at(THURSDAY, '23:00'), driverId: sam.id });
     const friday = await dispatcher.book({ pickupAt: at(FRIDAY, '00:00') });
     const page = await open(dispatcher, DESKTOP, `rides?date=${FRIDAY}`);
     await expect.poll(() => listed(page)).toEqual(['Friday, June 23, 2090', friday.number]);
 
     await sam.setStatus(thursday, 'on_the_way');
-    await dispatcher.book({ pickupAt: at(THURSDAY, '23:59') });
+    await dispatcher.book({ pickupAt: at(THURSDAY, '23:59'), durationMin: 1 });
     // Changes arrive in order, so once this one shows, Thursday's have been taken in.
     await dispatcher.setStatus(friday, 'cancelled');
     await expect(chip(page, 'Cancelled 1')).toBeVisible();

@@ -53,7 +53,7 @@ test(
     await expect(search).toHaveValue('sa');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('dialog')).toContainText('This ride was changed by someone else');
-    await search.press('Enter');
+    await page.getByRole('dialog').getByRole('button', { name: 'Sam Whitaker' }).click();
     await expect(pane(page)).toContainText('Sam Whitaker');
   },
 );
@@ -69,7 +69,8 @@ test(
     const screen = await page.context().newCDPSession(page);
     await screen.send('Input.dispatchTouchEvent', {
       type: 'touchStart',
-      touchPoints: [{ x: 8, y: top + 40 }],
+      // Below the cards, since holding one would select it.
+      touchPoints: [{ x: 8, y: top + 200 }],
     });
 
     await firm.dispatcher.edit(first, { driverId: firm.sam.id });
@@ -89,6 +90,8 @@ test(
     const hours = [...Array(110).fill(1), 15, ...Array(20).fill(22)];
     const rides = await Promise.all(hours.map((hour) => bookAt(firm, hour)));
     const page = await open(firm.dispatcher, DESKTOP);
+    // Or the open board would load the day as soon as its clock got there.
+    await page.goto('about:blank');
     await page.clock.install({ time: at(DAY, '15:00') });
     const laterPage = new Promise((resolve) => page.route(/after=/, resolve));
     await page.goto('rides?date=2090-07-04');

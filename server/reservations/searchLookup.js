@@ -1,5 +1,6 @@
 // Reads the search index to find where matching rides can be. The rides' own rows have the last word.
 import { setImmediate } from 'node:timers/promises';
+import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import { prepared, preparedForList } from '../db/prepared.js';
 
@@ -61,6 +62,12 @@ const rangeOf = ([{ text, isWhole }]) => ({
   last: text + (isWhole ? ' ' : LAST_CHARACTER),
 });
 
+/** Several spellings may begin with the same word. */
+const rangesOf = (spellings) =>
+  spellings
+    .map(rangeOf)
+    .filter((range, index, all) => all.findIndex((it) => dequal(it, range)) === index);
+
 /** For each day, the numbers of the rides with a word in any of the ranges. */
 async function numbersIn(db, companyId, days, ranges) {
   const numbersByDay = new Map();
@@ -103,7 +110,7 @@ async function possibleMatchesOn(db, companyId, days, terms) {
  */
 export async function* possibleMatchBatches(db, search) {
   const terms = search.terms
-    .map((spellings) => ({ ranges: spellings.map(rangeOf), rowsPerDay: 0 }))
+    .map((spellings) => ({ ranges: rangesOf(spellings), rowsPerDay: 0 }))
     .sort((a, b) => b.ranges[0].first.length - a.ranges[0].first.length);
 
   for await (const days of runsOfDays(db, search)) {
