@@ -1,88 +1,131 @@
-import { misfitOf } from '../availability.js';
-import { planOf } from '../plan.js';
-import { Holder } from './Holder.js';
+import { carObstacle, driverObstacle } from '../availability.js';
+import { addSlot, planOf, removeSlot } from '../plan.js';
 
-function cheapestFree(drivers, slot, { costOf, under = Infinity }, hasCar) {
-  let cheapest = null;
-  let least = under;
-  for (let index = 0; index < drivers.length && least > 0; index += 1) {
-    const driver = drivers[index];
-    if (driver.isKnownToBeTaken(slot)) continue;
-    const cost = costOf(driver, slot);
-    if (cost >= least || (hasCar && !hasCar(driver)) || driver.obstacleTo(slot)) continue;
-    cheapest = driver;
-    least = cost;
-  }
-  return cheapest;
-}
+export const noCost = () => 0;
 
 /**
- * A day's plan, in which rides are tried on drivers. `given` maps each slot that has been placed to
- * its offer, `{driver, car, borrows}`. Nothing is offered against an obstacle.
+ * A day's plan, in which rides are tried on a roster's drivers. `given` maps each slot that has been
+ * placed to its offer, `{driver, car}`. Nothing is offered against an obstacle.
+ *
+ * A big day asks the rule millions of times, nearly always about a time that was just refused. So
+ * the last obstacle of each driver and car is kept, with the time that it blocks in flat arrays.
  */
-export function createDraft({ rides, fleet, driverIds, day, now }) {
-  const plan = planOf(rides, fleet, now);
-  const given = new Map();
-  const cars = new Map(Array.from(fleet.cars, ([id, car]) => [id, new Holder(plan, id, car)]));
-  const drivers = driverIds.map((id) => new Holder(plan, id));
-  for (const driver of drivers) {
-    driver.usualCar = cars.get(fleet.usualCars.get(driver.id)?.id) ?? null;
-    for (const slot of driver.calendar.slots)
-      if (slot.start < day.end && slot.end > day.start) driver.work += driver.workIn(slot);
+export class Draft {
+  given = new Map();
+
+  constructor({ rides, fleet, day, now }, roster) {
+    const { ids, drivers } = roster;
+    this.roster = roster;
+    this.plan = planOf(rides, fleet, now);
+    this.calendars = ids.map(this.plan.calendarOf);
+    this.lastObstacles = Array(ids.length).fill(null);
+    this.takenFrom = new Float64Array(ids.length).fill(Infinity);
+    this.takenUntil = new Float64Array(ids.length);
+    this.work = new Float64Array(drivers.length);
+    for (const driver of drivers)
+      for (const slot of this.calendars[driver].slots)
+        if (slot.start < day.end && slot.end > day.start) this.work[driver] += this.workIn(slot);
   }
 
-  const byNeed = new Map();
-  /** The `cars` that would suit a ride, and the `owners`: the drivers who need to borrow none for it. */
-  function suitedTo(ride) {
-    const need = `${ride.carId} ${ride.passengerCount} ${ride.vehicleType}`;
-    if (!byNeed.has(need)) {
-      const choices = ride.carId ? [fleet.cars.get(ride.carId)] : fleet.carsToLend;
-      const suited = choices.filter((car) => !misfitOf(ride, car)).map(({ id }) => cars.get(id));
-      const isCarSettled = ride.carId || choices.length === 0;
-      const suitedCars = new Set(suited);
-      const owners = drivers.filter(({ usualCar }) => isCarSettled || suitedCars.has(usualCar));
-      byNeed.set(need, { choices, cars: suited, owners, isCarSettled });
+  workIn({ start, end }) {
+    return end - start + this.plan.gapMs;
+  }
+
+  askRule(number, slot) {
+    const car = this.roster.cars[number];
+    const obstacle = car
+      ? carObstacle(slot, car, this.plan)
+      : driverObstacle(slot, this.calendars[number], this.plan);
+    if (obstacle?.blocks) {
+      this.lastObstacles[number] = obstacle;
+      this.takenFrom[number] = obstacle.blocks.start;
+      this.takenUntil[number] = obstacle.blocks.end;
     }
-    return byNeed.get(need);
+    return obstacle;
+  }
+
+  isKnownTaken(number, start, end) {
+    return start < this.takenUntil[number] && end > this.takenFrom[number];
+  }
+
+  /** Something that stands against the slot, though not always the most serious thing; else null. */
+  obstacleTo(number, slot) {
+    return this.isKnownTaken(number, slot.start, slot.end)
+      ? this.lastObstacles[number]
+      : this.askRule(number, slot);
+  }
+
+  /** The free one with the lowest cost that is `under` the limit. With `cars`, theirs must be free too. */
+  cheapestFree(numbers, slot, costOf, under, cars) {
+    const { start, end } = slot;
+    let cheapest = null;
+    let least = under;
+    for (let index = 0; index < numbers.length && least > 0; index += 1) {
+      const number = numbers[index];
+      if (this.isKnownTaken(number, start, end)) continue;
+      if (cars && this.isKnownTaken(cars[number], start, end)) continue;
+      const cost = costOf(this, number, slot);
+      if (cost >= least || this.askRule(number, slot)) continue;
+      if (cars && this.askRule(cars[number], slot)) continue;
+      cheapest = number;
+      least = cost;
+    }
+    return cheapest;
+  }
+
+  firstFree(numbers, slot) {
+    return this.cheapestFree(numbers, slot, noCost, Infinity);
   }
 
   /**
-   * The free driver with the lowest `way.costOf`, which must be `under` any limit. It looks first among
-   * those who can go `inOwnCar`, and then `borrowing` one, unless the way turns that off.
+   * The free driver with the lowest `way.costOf`. It looks first among those who can go `inOwnCar`,
+   * and then `borrowing` one, as far as the way allows.
    */
-  function bestOffer(slot, way, only) {
-    const { inOwnCar = true, borrowing = true } = way;
-    const { choices, cars: suited, owners, isCarSettled } = suitedTo(slot.ride);
-    const isFree = (holder) => !holder.obstacleTo(slot);
-    const hasOwnCar = ({ usualCar }) => usualCar !== null && isFree(usualCar);
-    const owner = inOwnCar && !isCarSettled && cheapestFree(only ?? owners, slot, way, hasOwnCar);
-    if (owner) return { driver: owner, car: owner.usualCar, borrows: false };
-    if (!borrowing && !isCarSettled) return null;
+  bestOffer(slot, { costOf, inOwnCar, borrowing }, under, only) {
+    const { drivers, usualCars, needs } = this.roster;
+    const { suited, owners, choices, isCarSettled } = needs.get(slot);
+    if (isCarSettled) {
+      // A chosen car holds this very ride already, which a kept obstacle may be about.
+      const [car = null] = suited;
+      if (choices.length > 0 && (car === null || this.askRule(car, slot))) return null;
+      const driver = this.cheapestFree(only ?? drivers, slot, costOf, under);
+      return driver === null ? null : { driver, car };
+    }
 
-    const spare = suited.find(isFree);
-    const driver = (spare || choices.length === 0) && cheapestFree(only ?? drivers, slot, way);
-    if (!driver) return null;
-    const borrows = !isCarSettled && !hasOwnCar(driver);
-    return { driver, car: borrows || isCarSettled ? spare : driver.usualCar, borrows };
+    const owner = inOwnCar
+      ? this.cheapestFree(only ?? owners, slot, costOf, under, usualCars)
+      : null;
+    if (owner !== null) return { driver: owner, car: usualCars[owner] };
+    const spare = borrowing ? this.firstFree(suited, slot) : null;
+    if (spare === null) return null;
+    const driver = this.cheapestFree(only ?? drivers, slot, costOf, under);
+    if (driver === null) return null;
+    const usual = usualCars[driver];
+    return { driver, car: suited.includes(usual) && !this.obstacleTo(usual, slot) ? usual : spare };
   }
 
   /** Says whether there was an offer to take. */
-  function give(slot, offer) {
-    if (!offer) return false;
-    given.set(slot, offer);
-    offer.driver.add(slot);
-    offer.car?.add(slot);
-    return true;
+  place(slot, way, under = Infinity, only = null) {
+    const offer = this.bestOffer(slot, way, under, only);
+    if (offer) this.give(slot, offer);
+    return offer !== null;
   }
 
-  function takeBack(slot) {
-    const offer = given.get(slot);
-    given.delete(slot);
-    offer.driver.remove(slot);
-    offer.car?.remove(slot);
+  give(slot, offer) {
+    this.given.set(slot, offer);
+    this.work[offer.driver] += this.workIn(slot);
+    addSlot(this.calendars[offer.driver], slot);
+    if (offer.car !== null) addSlot(this.calendars[offer.car], slot);
+  }
+
+  takeBack(slot) {
+    const offer = this.given.get(slot);
+    this.given.delete(slot);
+    this.work[offer.driver] -= this.workIn(slot);
+    for (const number of offer.car === null ? [offer.driver] : [offer.driver, offer.car]) {
+      removeSlot(this.calendars[number], slot);
+      this.takenFrom[number] = Infinity;
+    }
     return offer;
   }
-
-  const place = (slot, way, only) => give(slot, bestOffer(slot, way, only));
-  return { plan, drivers, given, suitedTo, bestOffer, give, takeBack, place };
 }

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { leftByFirstFreeDriver, plannedDay } from '../../testing/plannedDay.js';
-import { obstaclesTo } from '../availability.js';
-import { carFor, fleetOf } from '../fleet.js';
-import { planOf } from '../plan.js';
+import { mildnessOf, obstaclesTo, REASONS } from '../availability.js';
+import { fleetOf } from '../fleet.js';
+import { planOf, withChoices } from '../plan.js';
 import { outdatedAmong } from '../suggest/outdated.js';
 import { suggestDrivers } from '../suggest/suggestDrivers.js';
 import { DAY } from '../time.js';
@@ -64,6 +64,15 @@ const anyDay = fc
     };
   });
 
+function afterAccepting(suggestions, { rides, fleet, now }) {
+  const choices = new Map(suggestions.map((choice) => [choice.reservationId, choice]));
+  const accepted = withChoices(rides, choices, fleet);
+  return {
+    given: accepted.filter(({ id }) => choices.has(id)),
+    plan: planOf(accepted, fleet, now),
+  };
+}
+
 test('on an empty day it covers as many rides as trying every plan does', () => {
   const quarters = (min, max) => fc.integer({ min, max }).map((count) => count * 15);
   const anyTimes = fc.array(fc.record({ from: quarters(0, 24), minutes: quarters(1, 14) }), {
@@ -89,19 +98,28 @@ test('work is shared evenly', () => {
 test('once all are accepted, nothing stands against any suggestion, also across midnight', () => {
   holds(anyDay, (input) => {
     const { suggestions, left } = suggestDrivers(input);
-    const choices = new Map(suggestions.map((choice) => [choice.reservationId, choice]));
     const wanted = input.rides.filter(({ status }) => status === 'scheduled');
     assert.deepEqual(
       [...suggestions, ...left].map(({ reservationId }) => reservationId).sort(),
       wanted.map(({ id }) => id).sort(),
     );
-    const accepted = input.rides.map((ride) => {
-      const choice = choices.get(ride.id);
-      return choice ? { ...ride, ...choice, usedCarId: carFor(choice, input.fleet).id } : ride;
-    });
-    const plan = planOf(accepted, input.fleet, input.now);
-    for (const ride of accepted.filter(({ id }) => choices.has(id)))
-      assert.deepEqual(obstaclesTo(ride, ride, plan), []);
+    const { given, plan } = afterAccepting(suggestions, input);
+    for (const ride of given) assert.deepEqual(obstaclesTo(ride, ride, plan), []);
+  });
+});
+
+test('a ride is left for the reason of the driver who comes closest, or else for want of a car', () => {
+  holds(anyDay, (input) => {
+    const { suggestions, left } = suggestDrivers(input);
+    const plan = { ...afterAccepting(suggestions, input).plan, usualCars: new Map() };
+    for (const { reservationId, reason } of left) {
+      if (reason === 'seats' || reason === 'type') continue;
+      const ride = input.rides.find(({ id }) => id === reservationId);
+      const mildest = Math.max(
+        ...input.driverIds.map((driverId) => mildnessOf(obstaclesTo(ride, { driverId }, plan)[0])),
+      );
+      assert.equal(reason.startsWith('car_') ? undefined : reason, REASONS[mildest]);
+    }
   });
 });
 
