@@ -1,7 +1,7 @@
-import { spanOf } from './overlap.js';
 import { untoldOf } from './ride/formerDrivers.js';
 import { isUnconfirmed } from './ride/pending.js';
 import { hasChanges, isUnseen } from './ride/seen.js';
+import { spanOf } from './span.js';
 import { isFinished, isUnderWay, lateFlagOf } from './status.js';
 import { DAY, HOUR, MINUTE } from './time.js';
 

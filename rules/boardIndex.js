@@ -1,7 +1,7 @@
 import { flagsOf, nextReviewOf, uninformedOf } from './attention.js';
 import { clashesOf } from './availability.js';
-import { spanOf } from './overlap.js';
 import { planOf, sharesWith } from './plan.js';
+import { spanOf } from './span.js';
 
 const inPickupOrder = (a, b) => a.start - b.start || a.number - b.number;
 

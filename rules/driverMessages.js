@@ -2,11 +2,11 @@
 // Each covers a list of `trips`, as the `{id, seq, kind}` of each notice.
 import { NEAR_PICKUP_MS, uninformedOf } from './attention.js';
 import { driverNewsOf, isHandover } from './notices.js';
-import { spanOf } from './overlap.js';
 import { DRIVER } from './ride/fields.js';
 import { lostTripOf } from './ride/formerDrivers.js';
 import { rideFor } from './ride/readers.js';
 import { hasChanges } from './ride/seen.js';
+import { spanOf } from './span.js';
 import { isUnderWay } from './status.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
 

@@ -1,6 +1,6 @@
 // Who and what is booked when. rules/availability.js says what follows from it.
 import { carFor } from './fleet.js';
-import { spanOf } from './overlap.js';
+import { spanOf } from './span.js';
 import { isUnderWay } from './status.js';
 import { MINUTE } from './time.js';
 

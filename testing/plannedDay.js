@@ -1,7 +1,7 @@
 // Generated days to plan, and a dispatcher's simplest way of planning one.
 import { obstaclesTo } from '../rules/availability.js';
-import { spanOf } from '../rules/overlap.js';
 import { addSlot, planOf, slotFor } from '../rules/plan.js';
+import { spanOf } from '../rules/span.js';
 import { DAY, HOUR, MINUTE, toInstant } from '../rules/time.js';
 
 const SEATS = { Sedan: 3, SUV: 6, Van: 12 };

@@ -1,5 +1,5 @@
-import { spanOf } from '../overlap.js';
 import { slotFor } from '../plan.js';
+import { spanOf } from '../span.js';
 import { DAY } from '../time.js';
 import { Draft, noCost } from './draft.js';
 import { rosterOf } from './roster.js';

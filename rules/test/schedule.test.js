@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { spanOfDays } from '../board.js';
 import { createBoardIndex } from '../boardIndex.js';
-import { spanOf } from '../overlap.js';
 import { blockOf, lanesOf, UNASSIGNED } from '../schedule.js';
+import { spanOf } from '../span.js';
 import { HOUR } from '../time.js';
 import { anyRides, FACTS, holds, rideIn } from './boardRides.js';
 

@@ -1,7 +1,7 @@
 // The table `pendingRides` is an index of `pendingFor`, kept as each ride is stored.
 import { dequal } from 'dequal/lite';
-import { spanOf } from '../../rules/overlap.js';
 import { pendingFor } from '../../rules/ride/pending.js';
+import { spanOf } from '../../rules/span.js';
 import { toInstant } from '../../rules/time.js';
 import { columnSlots, prepared } from '../db/prepared.js';
 

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
-import { spanOf } from '../../rules/overlap.js';
 import { withBlanks } from '../../rules/ride/fields.js';
+import { spanOf } from '../../rules/span.js';
 import { isOpen } from '../../rules/status.js';
 import { toInstant } from '../../rules/time.js';
 import { batchedRows } from '../db/batches.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { spanOf } from '../../rules/overlap.js';
 import { rideWordsOf } from '../../rules/ride/readers.js';
+import { spanOf } from '../../rules/span.js';
 import { matchesSpelledTerms, spelledTermsOf } from '../../rules/spellings.js';
 import { dayOf, HOUR, toInstant } from '../../rules/time.js';
 import { listRides } from '../reservations/list.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { reportName } from '../../../locales/reportText';
 import { flagsOf } from '../../../rules/attention';
-import { spanOf } from '../../../rules/overlap';
 import { untoldOf } from '../../../rules/ride/formerDrivers';
+import { spanOf } from '../../../rules/span';
 import { lateFlagOf } from '../../../rules/status';
 import { MINUTE } from '../../../rules/time';
 import { useNow } from '../../services/clock.service';

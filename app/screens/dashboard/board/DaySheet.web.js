@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { spanOfDays } from '../../../../rules/board';
-import { spanOf } from '../../../../rules/overlap';
+import { spanOf } from '../../../../rules/span';
 import { useCompany } from '../../../services/account.service';
 import { useBoardFacts } from '../../../services/board.service';
 import { useNow } from '../../../services/clock.service';

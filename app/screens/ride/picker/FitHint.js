@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
 import { isClash } from '../../../../rules/availability';
-import { spanOf } from '../../../../rules/overlap';
 import { shortPlaceOf } from '../../../../rules/places';
+import { spanOf } from '../../../../rules/span';
 import { shorten } from '../../../../rules/text';
 import AppText from '../../../components/AppText';
 import { useFormats } from '../../../services/language';

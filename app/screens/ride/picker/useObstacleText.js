@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { line } from '../../../../locales/formats';
-import { spanOf } from '../../../../rules/overlap';
+import { spanOf } from '../../../../rules/span';
 import { isUnderWay } from '../../../../rules/status';
 import { useFormats } from '../../../services/language';
 import usePeriodText from './usePeriodText';

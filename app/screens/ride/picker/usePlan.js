@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { reachOfShifts } from '../../../../rules/availability';
-import { spanOf } from '../../../../rules/overlap';
 import { planOf, withChoices } from '../../../../rules/plan';
+import { spanOf } from '../../../../rules/span';
 import { addDays, dayOf } from '../../../../rules/time';
 import { useCompany } from '../../../services/account.service';
 import { usePacedRides } from '../../../services/board.service';
