@@ -32,9 +32,10 @@ export async function openStage(fill) {
     return work.finally(() => (serving -= 1));
   }
 
+  // What the server does for a socket is no request, and may take several turns of the event loop.
   async function comeToRest() {
     do await setImmediate();
-    while (serving > 0);
+    while (serving > 0 || process.getActiveResourcesInfo().includes('Immediate'));
   }
 
   /** Lets time run until the promise settles. */
