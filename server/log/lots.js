@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { summariesOf } from '../../rules/notices.js';
 
 /**
- * `log.writeEach` for one act on many rides, of which each driver gets one notice, at its end.
- * Customers hear of each ride as usual, or with `quiet` of none. With `series: {lastPickupAt}` they
- * hear of the first, which stands for the rest.
+ * `log.writeEach` for one act on many rides, of which each driver gets one notice, at its end or
+ * where it fails. Customers hear of each ride as usual, or with `quiet` of none. With
+ * `series: {lastPickupAt}` they hear of the first, which stands for the rest.
  */
 export async function writeLot(log, companyId, items, work, { quiet, series } = {}) {
   const lot = items.length > 1 ? randomUUID() : undefined;
@@ -26,8 +26,11 @@ export async function writeLot(log, companyId, items, work, { quiet, series } = 
     return work({ ...transaction, append }, item, index);
   }
 
-  const results = await log.writeEach(companyId, items, markedWork);
-  const summaries = lot ? summariesOf(entriesByItem.flat()) : [];
-  await log.writeEach(companyId, summaries, ({ append }, summary) => append({ ...summary, lot }));
-  return results;
+  const stored = [];
+  try {
+    return await log.writeEach(companyId, items, markedWork, stored);
+  } finally {
+    const summaries = lot ? summariesOf(entriesByItem.slice(0, stored.length).flat()) : [];
+    await log.writeEach(companyId, summaries, ({ append }, summary) => append({ ...summary, lot }));
+  }
 }

@@ -84,10 +84,10 @@ export function createLog({ database, now }) {
 
     /**
      * Long work: runs `work(transaction, item, index)` for each item in order, in short commits between
-     * which other writes pass, and resolves with the results. If it fails, earlier commits stay.
+     * which other writes pass, and resolves with the results. If it fails, earlier commits stay, and
+     * a list given as `results` holds theirs.
      */
-    async writeEach(companyId, items, work) {
-      const results = [];
+    async writeEach(companyId, items, work, results = []) {
       async function writeSome(transaction, hasTime) {
         const some = [];
         do {
