@@ -30,6 +30,17 @@ export function insertEntry(db, companyId, entry) {
   });
 }
 
+const updateData = prepared((db, { companyId, seq, data }) =>
+  db
+    .updateTable('log')
+    .set({ data })
+    .where((eb) => eb.and({ companyId, seq })),
+);
+
+/** Only for erasing a person. */
+export const rewriteEntry = (db, companyId, seq, data) =>
+  updateData(db, { companyId, seq, data: JSON.stringify(data) });
+
 export const entryFrom = ({ seq, reservationId, driverBefore, driverAfter, data }) =>
   Object.assign(JSON.parse(data), { seq, reservationId, driverBefore, driverAfter });
 

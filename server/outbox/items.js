@@ -46,3 +46,14 @@ export async function addToOutbox(db, { channel, companyId }, { data, gathers, .
     data: JSON.stringify({ ...data, ...gathered }),
   });
 }
+
+/** The rows, each `{id, data}`, that hold a log entry of one of these rides. */
+export async function unsentAbout(db, companyId, rides) {
+  const ids = new Set(rides.map(({ id }) => id));
+  const rows = await db
+    .selectFrom('outbox')
+    .select(['id', 'data'])
+    .where('companyId', '=', companyId)
+    .execute();
+  return rows.filter(({ data }) => ids.has(JSON.parse(data).entry?.reservationId));
+}

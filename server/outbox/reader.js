@@ -65,10 +65,11 @@ const moveCursor = prepared((db, $) =>
     .where('channel', '=', $.channel)
     .where('companyId', '=', $.companyId)
     .where('seq', '=', $.after)
+    .where(db.selectFrom('companies').select('epoch').where('id', '=', $.companyId), '=', $.epoch)
     .returning('seq'),
 );
 
-/** False if another server has read this page first. */
+/** False if another server has read this page first, or someone was erased from it meanwhile. */
 async function storePlan(db, cursor, { items, memory = null }) {
   const [moved] = await moveCursor(db, { ...cursor, memory: JSON.stringify(memory) });
   if (!moved) return false;
@@ -84,7 +85,7 @@ async function readLog({ db, log }, channel, row) {
   while (after < head.seq) {
     const page = await readPage(db, { companyId: company.id, after, upTo: head.seq });
     const plan = await channel.plan({ company, head, page, memory });
-    const cursor = { channel: channel.name, companyId: company.id, after, seq: page.seq };
+    const cursor = { ...head, channel: channel.name, companyId: company.id, after, seq: page.seq };
     if (!(await log.write(company.id, ({ db }) => storePlan(db, cursor, plan)))) return;
     after = page.seq;
     ({ memory } = plan);

@@ -6,11 +6,13 @@ import { selectRidesOf } from '../customers/lists.js';
 import { prepared } from '../db/prepared.js';
 import { refileInvoices } from '../invoices/invoices.js';
 import { selectBillable } from '../invoices/unbilled.js';
-import { entryRowsOfRide, madeBy } from '../log/entries.js';
+import { entryRowsOfRide, madeBy, rewriteEntry } from '../log/entries.js';
 import { recordChange } from '../log/rideChanges.js';
+import { unsentAbout } from '../outbox/items.js';
 import { renewEpoch } from '../rows/companies.js';
 import { findRide } from '../rows/rides.js';
 import { indexWords } from '../rows/searchWords.js';
+import { eraseFromFormerRides } from './formerRides.js';
 
 const ridesOf = (db, companyId, customer) =>
   selectRidesOf(db, companyId, customer.id)
@@ -42,13 +44,6 @@ export async function previewErasure(db, companyId, customer) {
   };
 }
 
-const rewriteEntry = prepared((db, { companyId, seq, data }) =>
-  db
-    .updateTable('log')
-    .set({ data })
-    .where((eb) => eb.and({ companyId, seq })),
-);
-
 const forgetPricedFor = prepared((db, { companyId, number }) =>
   db
     .updateTable('prices')
@@ -60,26 +55,12 @@ async function eraseOneRide(transaction, by, { id }) {
   const { db, company, now } = transaction;
   const ride = await findRide(db, company.id, id);
   if (ride.erasedAt || !isFinished(ride)) return;
-  for (const { seq, data } of await entryRowsOfRide(db, ride)) {
-    const erased = JSON.stringify(erasedEntryFrom(data));
-    await rewriteEntry(db, { companyId: company.id, seq, data: erased });
-  }
+  for (const { seq, data } of await entryRowsOfRide(db, ride))
+    await rewriteEntry(db, company.id, seq, erasedEntryFrom(data));
   await forgetPricedFor(db, ride);
   const change = eraseRide(ride, { by, now });
   const words = await indexWords(transaction, ride, change.ride);
   await recordChange(transaction, by, ride, change, words);
-}
-
-async function dropUnsentMessages({ db, company }, rides) {
-  const ids = new Set(rides.map(({ id }) => id));
-  const waiting = db
-    .selectFrom('outbox')
-    .select(['id', 'data'])
-    .where('companyId', '=', company.id);
-  for (const { id, data } of await waiting.execute()) {
-    if (ids.has(JSON.parse(data).entry?.reservationId))
-      await db.deleteFrom('outbox').where('id', '=', id).execute();
-  }
 }
 
 /** Looks again, since a ride may have been booked or moved here while the others were erased. */
@@ -90,7 +71,8 @@ async function eraseProfile(transaction, by, customer, erasedIds) {
   if (refusal) return refusal;
   for (const ride of rides) if (!erasedIds.has(ride.id)) await eraseOneRide(transaction, by, ride);
 
-  await dropUnsentMessages(transaction, rides);
+  for (const { id } of await unsentAbout(db, company.id, rides))
+    await db.deleteFrom('outbox').where('id', '=', id).execute();
   await db
     .deleteFrom('customerRides')
     .where((eb) => eb.and({ companyId: company.id, customerId: customer.id }))
@@ -109,6 +91,7 @@ export async function eraseCustomer({ db, log }, by, customer) {
   const refusal = refuseIfUnfinished(rides);
   if (refusal) return refusal;
   await log.writeEach(companyId, rides, (transaction, ride) => eraseOneRide(transaction, by, ride));
+  await eraseFromFormerRides({ db, log }, by, customer);
   const erasedIds = new Set(rides.map(({ id }) => id));
   return log.write(companyId, (transaction) => eraseProfile(transaction, by, customer, erasedIds));
 }

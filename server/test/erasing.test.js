@@ -6,6 +6,7 @@ import { startGorush } from '../../testing/gorush.js';
 import { startMailbox } from '../../testing/mailbox.js';
 import { outboxIdle } from '../../testing/outbox.js';
 import { isOptedOut } from '../customers/optOuts.js';
+import { readLogs, startReading } from '../outbox/reader.js';
 import { assertRefused, contentsOf, serverForFile, staffedFirm } from './fixture.js';
 import { releasedFirm } from './releasedFirm.js';
 
@@ -167,4 +168,47 @@ test('a customer of the first release is erased as fully', async (t) => {
   await released.operator.setStatus(open, 'cancelled');
   await released.operator.delete(`/customers/${id}`);
   assert.deepEqual(await tablesWith(/northgate|555.?0148/i, released.server.db), ['invoices']);
+});
+
+test('a ride that was moved to someone else keeps its own details, and none of theirs', async () => {
+  const ride = await operator.book({
+    driverId: dana.id,
+    customerName: 'Sancho Panza',
+    customerPhone: '646 555 0133',
+    customerEmail: 'panza@example.com',
+    passengerName: 'Sancho Panza',
+  });
+  const { customer } = await operator.get(`/reservations/${ride.id}/customer`);
+  await send(dana, ride, 'seen', { version: ride.version });
+  await operator.edit(ride, { customerEmail: 'panza@example.org' });
+  const ada = {
+    customerName: 'Ada Byron',
+    customerPhone: '646 555 0144',
+    customerEmail: '',
+    passengerName: 'Ada Byron',
+  };
+  await operator.edit(ride, ada);
+  await outboxIdle(server);
+  await operator.delete(`/customers/${customer.id}`);
+  assert.deepEqual(await tablesWith(/panza|555.?0133/i), []);
+  const left = await operator.ride(ride);
+  assert.deepEqual(left, { ...left, ...ada, pickup: ride.pickup });
+});
+
+test('a notice that is being planned during an erasure is planned again without them', async () => {
+  const { operator, company } = await server.addFirm();
+  await startReading(server.db, 'slow', company.id);
+  const ride = await operator.book({ customerName: 'Rocinante', passengerName: 'Rocinante' });
+  await operator.setStatus(ride, 'cancelled');
+  const { customer } = await operator.get(`/reservations/${ride.id}/customer`);
+  async function plan({ page }) {
+    await operator.call('DELETE', `/customers/${customer.id}`);
+    const data = { text: `Planned for ${page.entries[0].trip.passengerName}` };
+    return { items: [{ data, dueAt: 0, expiresAt: 0 }] };
+  }
+  const log = { write: (_, work) => work(server) };
+  const look = () => readLogs({ db: server.db, log }, { name: 'slow', companies: () => [], plan });
+  await look().then(look);
+  assert.deepEqual(await tablesWith(/Planned for —/), ['outbox']);
+  assert.deepEqual(await tablesWith(/rocinante/i), []);
 });

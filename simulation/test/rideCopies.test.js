@@ -49,6 +49,15 @@ test('a large board that starts again fetches only what changed, and ends as a n
   assert.equal(await fetchedAfter(() => largeCache.delete('300')), 320);
   assert.equal(await fetchedAfter(() => renewEpochs(stage.server.db)), 320);
 
+  const holdsThem = () => [...largeCache.values()].some((text) => text.includes('Quixote'));
+  const theirs = await office.book({ customerName: 'Alonso Quixote' });
+  await fetchedAfter(() => office.setStatus(theirs, 'cancelled'));
+  assert.ok(holdsThem());
+  const { customer } = await office.send('GET', `/reservations/${theirs.id}/customer`);
+  await office.send('DELETE', `/customers/${customer.id}`);
+  await pass(10 * SECOND);
+  assert.ok(largeCache.size > 0 && !holdsThem());
+
   await until(app.client.signOut());
   assert.equal(largeCache.size, 0);
 });
