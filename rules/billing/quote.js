@@ -9,8 +9,12 @@ export const rateKey = ({ name = '', vehicleType }) => `${nameKey(name)}\n${name
 
 const isSame = (a, b) => nameKey(a) === nameKey(b);
 
-export const vehicleOf = ({ vehicles }, trip) =>
-  vehicles.find(({ vehicleType }) => isSame(vehicleType, trip.vehicleType));
+/** A finished ride keeps the name that its vehicle type had then. */
+export function vehicleOf({ vehicles, renamedTypes = [] }, trip) {
+  const name =
+    renamedTypes.find(({ from }) => isSame(from, trip.vehicleType))?.to ?? trip.vehicleType;
+  return vehicles.find(({ vehicleType }) => isSame(vehicleType, name));
+}
 
 export const priceOfMinutes = (hourly, minutes) =>
   hourly === null ? null : shareOf(hourly, minutes, 60);

@@ -16,16 +16,29 @@ export function typeChangesOf(before, after, renames) {
     });
 }
 
-/** The rates under the new names, and without those of a deleted type. */
-export function withTypeChanges(rates, changes) {
+/**
+ * The rates under the new names, and without those of a deleted type. Their `renamedTypes` lead from
+ * each former name to today's, until the list of `types` has that name again.
+ */
+export function withTypeChanges(rates, changes, types) {
+  const newNameOf = (type) =>
+    (changes.find(({ from }) => nameKey(from) === nameKey(type)) ?? { to: type }).to;
   function follow(rate) {
-    const change = changes.find(({ from }) => nameKey(from) === nameKey(rate.vehicleType));
-    if (!change) return rate;
-    return change.to ? { ...rate, vehicleType: change.to } : [];
+    const vehicleType = newNameOf(rate.vehicleType);
+    return vehicleType ? { ...rate, vehicleType } : [];
   }
+  const renamedTypes = (rates.renamedTypes ?? [])
+    .map(({ from, to }) => ({ from, to: newNameOf(to) }))
+    .concat(changes)
+    .filter(({ from, to }) => to && !types.map(nameKey).includes(nameKey(from)));
   // A rate may already have borne the new name.
   const followAll = (list) => [
     ...new Map(list.flatMap(follow).map((rate) => [rateKey(rate), rate])).values(),
   ];
-  return { ...rates, vehicles: followAll(rates.vehicles), routes: followAll(rates.routes) };
+  return {
+    ...rates,
+    vehicles: followAll(rates.vehicles),
+    routes: followAll(rates.routes),
+    renamedTypes,
+  };
 }

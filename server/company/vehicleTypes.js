@@ -1,4 +1,5 @@
 // Rates, cars and rides name a vehicle type by its text, so they follow when the company's list changes.
+import { dequal } from 'dequal/lite';
 import { typeChangesOf, withTypeChanges } from '../../rules/billing/vehicleTypes.js';
 import { revised } from '../../rules/ride/steps.js';
 import { madeBy } from '../log/entries.js';
@@ -9,9 +10,10 @@ import { findRide } from '../rows/rides.js';
 /** Runs inside `log.write`, before the company changes. Returns the renames, each `{from, to}`. */
 export async function changeRatesAndCars(transaction, by, vehicleTypes, given) {
   const { db, company, append } = transaction;
-  const changes = typeChangesOf(company.vehicleTypes, vehicleTypes ?? company.vehicleTypes, given);
-  if (changes.length === 0) return [];
-  await storeRates(db, company.id, withTypeChanges(await ratesOf(db, company.id), changes));
+  if (!vehicleTypes || dequal(vehicleTypes, company.vehicleTypes)) return [];
+  const changes = typeChangesOf(company.vehicleTypes, vehicleTypes, given);
+  const rates = await ratesOf(db, company.id);
+  await storeRates(db, company.id, withTypeChanges(rates, changes, vehicleTypes));
   const renames = changes.filter(({ to }) => to);
   for (const { from, to } of renames) {
     await db
@@ -20,7 +22,7 @@ export async function changeRatesAndCars(transaction, by, vehicleTypes, given) {
       .where((eb) => eb.and({ companyId: company.id, vehicleType: from }))
       .execute();
   }
-  await append({ kind: 'team', ...madeBy(by) });
+  if (changes.length > 0) await append({ kind: 'team', ...madeBy(by) });
   return renames;
 }
 

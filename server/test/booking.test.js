@@ -200,6 +200,19 @@ test('rates, the booking page, cars and unfinished rides follow a renamed or del
   assert.equal((await operator.ride(ride)).vehicleType, 'Large SUV');
 });
 
+test('a finished hourly ride keeps its suggested price when its vehicle type is renamed', async () => {
+  const { operator } = await openFirm();
+  const ride = await operator.book({ serviceType: 'hourly', vehicleType: 'SUV', durationMin: 480 });
+  await operator.setStatus(ride, 'completed');
+  async function suggestedWith(...vehicleTypes) {
+    await operator.patch('/company', { vehicleTypes });
+    return (await operator.get(`/reservations/${ride.id}/price`)).suggested;
+  }
+  assert.equal(await suggestedWith('Sedan', 'Large SUV'), 100000);
+  assert.equal(await suggestedWith('Sedan', 'Suburban'), 100000);
+  assert.equal(await suggestedWith('Sedan', 'Suburban', 'SUV'), null);
+});
+
 test('a price is flagged, and no longer offered, while the ride is not what it was set for', async () => {
   const { operator } = await openFirm();
   const sedan = { vehicleType: 'Sedan', durationMin: 180 };
