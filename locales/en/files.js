@@ -92,7 +92,9 @@ export default {
     noTime: 'The time is missing',
     amOrPm: '“{{text}}” needs AM or PM, as the other times have',
     duration: '“{{text}}” can’t be read as a duration',
-    price: '“{{text}}” can’t be read as a price',
+    price: '“{{text}}” can’t be read as a price in {{currency}}',
+    otherCurrency:
+      '“{{text}}” isn’t in {{currency}}. Change the currency under Rates, or give its code in a Currency column.',
     yesOrNo: 'Write yes or no',
     spoiled: 'The spreadsheet saved “{{text}}” in place of the value. Format that column as text.',
     tooManyCells:

@@ -92,7 +92,9 @@ export default {
     noTime: 'Falta la hora',
     amOrPm: 'A «{{text}}» le falta AM o PM, como tienen las demás horas',
     duration: '«{{text}}» no se entiende como duración',
-    price: '«{{text}}» no se entiende como precio',
+    price: '«{{text}}» no se entiende como precio en {{currency}}',
+    otherCurrency:
+      '«{{text}}» no está en {{currency}}. Cambia la moneda en Tarifas o indica su código en una columna Moneda.',
     yesOrNo: 'Escribe sí o no',
     spoiled:
       'La hoja de cálculo guardó «{{text}}» en lugar del valor. Da a esa columna formato de texto.',

@@ -1,11 +1,9 @@
 // From a row, as its cells by field, to the reservation form.
-import { parseAmount } from '../billing/money.js';
-import { priceInput } from '../input/billing.js';
-import { check } from '../input/check.js';
 import { checkReservation } from '../input/reservation.js';
 import { FORM_FIELDS } from '../ride/fields.js';
 import { keyOf, readCount } from './cells.js';
 import { fullName } from './peopleRows.js';
+import { priceOf } from './prices.js';
 
 const SERVICES = {
   airport: /airport|aeropuerto|arrival|departure/,
@@ -53,16 +51,6 @@ function serviceOf({ serviceType = '', flightNumber, dropoff }, duration, note) 
   note(serviceType ? 'otherService' : 'noService', serviceType);
   if (!dropoff && duration.minutes) return 'hourly';
   return flightNumber ? 'airport' : 'point_to_point';
-}
-
-function priceOf({ price = '', currency: named }, facts) {
-  const currency = named ?? facts.currency;
-  const total = parseAmount(price, keyOf(currency).toUpperCase(), facts.decimalMark);
-  if (total === null) return {};
-  const { value, refusal } = check(priceInput, { total, currency });
-  return refusal
-    ? { fault: { key: 'files.problem.price', params: { text: `${price} ${currency}` } } }
-    : { price: value };
 }
 
 /** Returns `find(text)`: the value of the one `{value, names}` choice that has that name. */

@@ -29,15 +29,26 @@ export function readTimeColumns(rows, { timezone, dayFirst: chosen, usualDayFirs
   const dayFirst = isOpen || !order ? (chosen ?? usualDayFirst) : order === 'dayFirst';
   const usesHalves = all.some((part) => part?.hasHalf);
 
-  // Either column may hold both. A date's own "00:00" gives way to the time column.
-  function instantOf(texts, usualDay) {
+  // A workbook or a database stores a bare date with "00:00", which is then no time.
+  function holdsBareDates(field) {
+    const parts = rows.flatMap((row) => textsOf(row, [field]).map(momentOf));
+    return parts.length > 1 && parts.every((part) => (part?.clock ?? '00:00') === '00:00');
+  }
+  const timed = [START, END].flatMap(([day, clock]) =>
+    holdsBareDates(day) ? clock : [day, clock],
+  );
+
+  // Either column may hold both. A date's own time gives way to the time column.
+  function instantOf(row, fields, usualDay) {
+    const texts = textsOf(row, fields);
     const text = texts.join(' ');
     const parts = texts.map(momentOf);
     if (parts.includes(null)) return fault('moment', texts[parts.indexOf(null)]);
     const { date } = parts.find((part) => part.date) ?? {};
     const { clock, offset, needsHalf } = parts.findLast((part) => part.clock) ?? {};
     if (!date && !usualDay) return fault('noDate');
-    if (!clock) return fault('noTime');
+    if (!clock || !fields.some((field) => row[field] && timed.includes(field)))
+      return fault('noTime');
     if (needsHalf && usesHalves && !offset) return fault('amOrPm', text);
     const day = date ? calendarDayOf(date, dayFirst) : usualDay;
     if (!day) return fault(date.pair ? `${dayFirst ? 'day' : 'month'}First` : 'moment', text);
@@ -49,18 +60,17 @@ export function readTimeColumns(rows, { timezone, dayFirst: chosen, usualDayFirs
       : { fault: { key: 'form.skippedTime' } };
   }
 
-  function minutesUntil(texts, start) {
+  function minutesUntil(row, start) {
     const day = dayOf(start, timezone);
-    const sameDay = instantOf(texts, day);
+    const sameDay = instantOf(row, END, day);
     const { instant, fault } =
-      sameDay.instant >= start ? sameDay : instantOf(texts, addDays(day, 1));
+      sameDay.instant >= start ? sameDay : instantOf(row, END, addDays(day, 1));
     return { minutes: (Date.parse(instant) - Date.parse(start)) / MINUTE || undefined, fault };
   }
 
   function durationOf(row, start, note) {
     const field = Object.keys(UNITS).find((name) => row[name]);
-    if (!field)
-      return start && textsOf(row, END).length > 0 ? minutesUntil(textsOf(row, END), start) : {};
+    if (!field) return start && textsOf(row, END).length > 0 ? minutesUntil(row, start) : {};
     const [text] = row[field];
     const isBare = /^[\d.,]+$/.test(text);
     if (isBare && !UNITS[field]) note('bareDuration');
@@ -71,7 +81,7 @@ export function readTimeColumns(rows, { timezone, dayFirst: chosen, usualDayFirs
   }
 
   function timesOf(row, note) {
-    const start = instantOf(textsOf(row, START));
+    const start = instantOf(row, START);
     const isLocal = start.instant && !start.hasOffset;
     if (isLocal && instantsOfSameClock(start.instant, timezone).length > 1) note('repeatedHour');
     return { start, duration: durationOf(row, start.instant, note) };

@@ -13,27 +13,34 @@ import { refuse } from '../../rules/refusal.js';
 const ZIP_START = 'PK\x03\x04';
 const MOST_UNPACKED_BYTES = 150_000_000;
 const MOST_ROWS_ABOVE_HEADER = 30;
+// Some programs save an empty line after each row.
+const MOST_LINES = MOST_ROWS_ABOVE_HEADER + 2 * LIMITS.importRows;
 const SEPARATORS = [',', ';', '\t', '|'];
 // What Excel saves. Given every code page, a short Western file is often taken for a rare one.
 const ENCODINGS =
   'utf-8 utf-16 utf-16-le utf-16-be cp1252 mac-roman cp1251 cp932 cp949 gb18030'.split(' ');
 
-function filledRow(cells, row) {
-  const cleaned = cells.map(cleanCell);
-  return cleaned.some((cell) => /[\p{L}\p{N}]/u.test(cell)) ? { row, cells: cleaned } : null;
-}
+const isFilled = (text) => /[\p{L}\p{N}]/u.test(text);
 
+const filledRow = (cells, row) =>
+  cells.some(isFilled) ? { row, cells: cells.map(cleanCell) } : null;
+
+/** The filled `rows` among the first `count`, and `hasMore()`. */
 function csvRows(text, delimiter, count) {
-  let row = 0;
-  return parse(text, {
+  let end = 0;
+  const rows = parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     ltrim: true,
     to: count,
-    on_record: (cells) => filledRow(cells, (row += 1)),
+    on_record(cells, { records, bytes }) {
+      end = bytes;
+      return filledRow(cells, records);
+    },
   });
+  return { rows, hasMore: () => isFilled(Buffer.from(text).toString('utf8', end)) };
 }
 
 /** The ways to read a text file: one for each separator. */
@@ -43,7 +50,7 @@ function textReadings(bytes) {
     includeEncodings: ENCODINGS,
   });
   const text = encoding ? iconv.decode(bytes, encoding) : '';
-  return SEPARATORS.map((separator) => ({ rows: (count) => csvRows(text, separator, count) }));
+  return SEPARATORS.map((separator) => ({ first: (count) => csvRows(text, separator, count) }));
 }
 
 function textOfSheetCell(value) {
@@ -58,7 +65,8 @@ const sheetReadings = async (bytes) =>
     const rows = data.flatMap(
       (cells, index) => filledRow(cells.map(textOfSheetCell), index + 1) ?? [],
     );
-    return { sheet, rows: (count) => rows.slice(0, count) };
+    const first = (count) => ({ rows: rows.slice(0, count), hasMore: () => rows.length > count });
+    return { sheet, first };
   });
 
 /** As the archive declares it. No part is unpacked past its declared size. */
@@ -71,9 +79,9 @@ function unpackedSize(bytes) {
 /** A wrong separator can make nonsense of the quotes, which only rules that reading out. */
 function topRows(reading) {
   try {
-    return reading.rows(MOST_ROWS_ABOVE_HEADER);
+    return reading.first(MOST_ROWS_ABOVE_HEADER).rows;
   } catch (error) {
-    return error.records > 0 ? reading.rows(error.records) : [];
+    return error.records > 0 ? reading.first(error.records).rows : [];
   }
 }
 
@@ -97,11 +105,12 @@ function tableOf(readings, fieldsOf) {
   if (header.cells.length > LIMITS.importColumns) {
     return refuse('too_large', 'files.refused.tooWide', { limit: LIMITS.importColumns });
   }
-  const rows = header.reading
-    .rows(MOST_ROWS_ABOVE_HEADER + LIMITS.importRows + 1)
-    // A printed report repeats its header on each page.
-    .filter(({ row, cells }) => row > header.row && !dequal(cells, header.cells));
-  if (rows.length > LIMITS.importRows) {
+  const read = header.reading.first(MOST_LINES);
+  // A printed report repeats its header on each page.
+  const rows = read.rows.filter(
+    ({ row, cells }) => row > header.row && !dequal(cells, header.cells),
+  );
+  if (rows.length > LIMITS.importRows || read.hasMore()) {
     return refuse('too_large', 'files.refused.tooLong', { limit: LIMITS.importRows });
   }
   const { sheet } = header.reading;

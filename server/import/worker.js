@@ -46,7 +46,9 @@ async function read() {
     field: fields[place] || null,
     example: rows.find(({ cells }) => cells[place])?.cells[place].slice(0, SHOWN_LENGTH) ?? '',
   }));
-  const { dayOrder, records } = readRecords(kind, { columns, rows }, facts);
+  // A workbook's numbers have a point in every country.
+  const decimalMark = table.sheet ? '.' : facts.decimalMark;
+  const { dayOrder, records } = readRecords(kind, { columns, rows }, { ...facts, decimalMark });
   postRecords(records);
   return { ...table, columns, dayOrder };
 }

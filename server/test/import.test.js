@@ -96,6 +96,18 @@ test('the operator can change a column’s match and the order of day and month'
   );
 });
 
+test('prices are in the currency of a new company’s country, and another’s symbol is a problem', async () => {
+  const { operator } = await server.addFirm({ timezone: 'Europe/London' });
+  const prices = ['£90,', '90,', '$90,', '90 €,', '€90,EUR', 'C$90,CAD', 'US$90,CAD', 'R$90,BRL'];
+  const rows = prices.map((price, index) => `2041-05-06 09:00,A,B,Guest ${index},${price}`);
+  const file = ['When,From,To,Customer,Price,Currency', ...rows].join('\n');
+  const report = await importFile(operator, 'rides?preview=true', file);
+  assert.deepEqual(countsOf(report), [5, 0, ['4 price', '5 price', '8 price']]);
+  assert.match(report.problems[0].message, /“\$90” isn’t in GBP/);
+  assert.deepEqual(report.rows[1].price, { total: 9000, currency: 'GBP' });
+  assert.equal((await operator.get('/rates')).currency, 'GBP');
+});
+
 test('imported drivers have no password and get their rides, and customers hear nothing', async (t) => {
   const mailbox = await startMailbox();
   const server = await startServer({ environment: { SMTP_URL: mailbox.url } });
@@ -205,6 +217,28 @@ test('a file as people save it holds the same table as a clean one', async () =>
     ]).toBuffer(),
   ];
   for (const file of files) assert.deepEqual(await cellsIn(file), table);
+});
+
+test('in a workbook, a missing time isn’t midnight and a third decimal isn’t thousands', async () => {
+  const { operator } = await server.addFirm({ country: 'ES' });
+  const day = { value: new Date('2041-05-06'), format: 'dd/mm/yyyy' };
+  const file = await writeWorkbook([
+    ['Fecha', 'Hora', 'Origen', 'Destino', 'Cliente', 'Precio'],
+    [day, '00:00', 'A', 'B', 'Ana', 136.5],
+    [day, null, 'A', 'B', 'Eva', 90],
+    [day, '09:00', 'A', 'B', 'Luz', 136.125],
+  ]).toBuffer();
+  const report = await importFile(operator, 'rides?preview=true', file);
+  assert.deepEqual(countsOf(report), [1, 0, ['3 pickupAt', '4 price']]);
+});
+
+test('empty lines never cut a long file short', async () => {
+  const fieldsOf = createColumnMatcher('customers', () => []);
+  const read = (gap, last) =>
+    readTable(Buffer.from(`Name,Phone\nZoë,1\n${',\n'.repeat(gap)}${last}`), fieldsOf);
+  assert.deepEqual((await read(60_000, 'Ann,2')).rows[1], { row: 60_003, cells: ['Ann', '2'] });
+  assert.equal((await read(110_000, '')).rows.length, 1);
+  assert.equal((await read(110_000, 'Ann,2')).refusal.code, 'too_large');
 });
 
 test('what is no table, or is past a limit, is refused with its cause', async () => {
