@@ -12,10 +12,10 @@ const schema = v.object({ pickup: address });
 export const needsHandover = (ride, driverId) =>
   ride.status === 'in_progress' && (driverId || null) !== ride.driverId;
 
-export default function HandoverDialog({ onConfirm, onClose }) {
+export default function HandoverDialog({ lastAnswer = BLANK_ADDRESS, onConfirm, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: { pickup: BLANK_ADDRESS },
+    initialValues: { pickup: lastAnswer },
     schema,
     onSubmit: ({ pickup }) => onConfirm(pickup),
   });

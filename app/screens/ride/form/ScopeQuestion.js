@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import SeriesScope from '../SeriesScope';
 
-export default function ScopeQuestion({ onConfirm, onClose }) {
+export default function ScopeQuestion({ lastAnswer = false, onConfirm, onClose }) {
   const { t } = useTranslation();
-  const [following, setFollowing] = useState(false);
+  const [following, setFollowing] = useState(lastAnswer);
   return (
     <ConfirmDialog
       title={t('series.scope.title')}
