@@ -8,6 +8,9 @@ export default {
   span_one: '{{count}} ride, from {{first}} to {{last}}.',
   span_other: '{{count}} rides, from {{first}} to {{last}}.',
   eachCar: 'Passengers and price are for each car. Only the first car gets this driver.',
+  laterClashes_one: 'This driver is busy or off on {{count}} later day: {{days}}',
+  laterClashes_other: 'This driver is busy or off on {{count}} later days: {{days}}',
+  carUnchecked: 'The car is checked for the first day only. The board flags any later clash.',
   carInGroup: 'Car {{number}} of {{count}}',
   repeats: 'One of a series',
   scope: {
@@ -25,6 +28,8 @@ export default {
     until: 'Enter the last day',
     endsEarly: 'The last day is before the first ride',
     tooMany: 'That is more than {{limit}} rides. Choose an earlier last day.',
+    someLeft:
+      'The change was saved, except on rides that it doesn’t fit. Edit those one by one: {{numbers}}',
     onlyCancelling: 'Only the office’s cancellation can apply to the rides that follow',
   },
 };

@@ -8,6 +8,10 @@ export default {
   span_one: '{{count}} viaje, del {{first}} al {{last}}.',
   span_other: '{{count}} viajes, del {{first}} al {{last}}.',
   eachCar: 'Los pasajeros y el precio son por vehículo. Solo el primero lleva este conductor.',
+  laterClashes_one: 'Este conductor no está disponible en {{count}} día posterior: {{days}}',
+  laterClashes_other: 'Este conductor no está disponible en {{count}} días posteriores: {{days}}',
+  carUnchecked:
+    'El auto solo se comprueba para el primer día. El tablero marca los conflictos posteriores.',
   carInGroup: 'Vehículo {{number}} de {{count}}',
   repeats: 'Parte de una serie',
   scope: {
@@ -25,6 +29,8 @@ export default {
     until: 'Escribe el último día',
     endsEarly: 'El último día es anterior al primer viaje',
     tooMany: 'Son más de {{limit}} viajes. Elige un último día más cercano.',
+    someLeft:
+      'El cambio se guardó, salvo en los viajes en los que no encaja. Edítalos uno por uno: {{numbers}}',
     onlyCancelling: 'Solo una cancelación de la oficina puede aplicarse a los viajes siguientes',
   },
 };

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { obstaclesTo } from '../../../../rules/availability';
+import AppText from '../../../components/AppText';
 import Callout from '../../../components/Callout';
 import FieldRow from '../../../components/form/FieldRow';
 import FormSection from '../../../components/form/FormSection';
@@ -13,6 +14,7 @@ import CarField, { useCarsOnOffer } from '../picker/CarField';
 import FitHint from '../picker/FitHint';
 import Obstacles from '../picker/Obstacles';
 import useDriverOptions from '../picker/useDriverOptions';
+import LaterClashes from './LaterClashes';
 import { bookedTimeOf } from './values';
 
 /** What decides who can take the ride, as far as the form says yet: a list of one, once it has a time. */
@@ -33,7 +35,7 @@ function useRidesAsTyped({ values, base }, saved) {
   return { rides, orderKey };
 }
 
-export default function CarFields({ form, ride: saved, beside }) {
+export default function CarFields({ form, ride: saved, places, beside }) {
   const { t } = useTranslation();
   const { field, values } = form;
   const company = useCompany();
@@ -49,6 +51,8 @@ export default function CarFields({ form, ride: saved, beside }) {
 
   const against = (choice) => rides.flatMap((ride) => obstaclesTo(ride, choice, plan));
   const obstacles = against(values);
+  const laterDays = [...new Set(places.map(({ day }) => day))].slice(1);
+  const repeats = rides.length > 0 && laterDays.length > 0;
 
   function hintOf({ id }) {
     const fit = { obstacles: against({ carId: id }) };
@@ -85,6 +89,14 @@ export default function CarFields({ form, ride: saved, beside }) {
         </Callout>
       )}
       {values.driverId ? <BusyCheck check={check} /> : null}
+      {repeats && check.isLoaded && values.driverId ? (
+        <LaterClashes ride={rides[0]} driverId={values.driverId} days={laterDays} plan={plan} />
+      ) : null}
+      {repeats && (values.carId || usualCar) ? (
+        <AppText variant="small" tone="muted">
+          {t('series.carUnchecked')}
+        </AppText>
+      ) : null}
       <NoDriversHint />
     </FormSection>
   );

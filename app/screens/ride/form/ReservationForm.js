@@ -32,7 +32,7 @@ export default function ReservationForm({ title, ...start }) {
         <WhenFields form={form} />
         <RouteFields form={form} />
         <PassengerFields form={form} besideNotes={isWide && officeNotes} />
-        <CarFields form={form} ride={stored} beside={isWide && billing} />
+        <CarFields form={form} ride={stored} places={places} beside={isWide && billing} />
         {!isWide && (
           <FormSection title={t('form.officeOnly')}>
             {billing}
