@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
+import { FORM_FIELDS } from '../ride/fields.js';
 import { WEEKDAYS } from '../ride/series.js';
 import * as field from './fields.js';
 
@@ -17,3 +18,11 @@ export const seriesInput = v.object({
 });
 
 export const followingInput = v.object({ following: v.nullish(v.boolean(), false) });
+
+export const followingEditInput = v.object({
+  ...followingInput.entries,
+  changedEarlier: v.nullish(
+    field.list(v.picklist(FORM_FIELDS, 'input.choice'), FORM_FIELDS.length),
+    [],
+  ),
+});

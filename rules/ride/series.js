@@ -7,6 +7,7 @@ import { refuseField } from '../refusal.js';
 import { isFinished, isUnderWay } from '../status.js';
 import { addDays, clockOf, dayOf } from '../time.js';
 import { FORM_FIELDS } from './fields.js';
+import { hasLeftPickup } from './legs.js';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -40,7 +41,8 @@ export function formAt({ day, car }, form, timezone) {
   return { ...form, pickupAt, ...(car > 1 && FOR_ONE_CAR) };
 }
 
-export const hasBegun = (ride) => isUnderWay(ride) || isFinished(ride);
+/** A ride that was handed over with its passenger aboard is back at Assigned. */
+export const hasBegun = (ride) => isUnderWay(ride) || isFinished(ride) || hasLeftPickup(ride);
 
 const byTurn = (a, b) => Date.parse(a.pickupAt) - Date.parse(b.pickupAt) || a.number - b.number;
 
@@ -55,18 +57,24 @@ const typedOf = (ride) => ({
   signText: ride.signText === signTextFor(ride.passengerName) ? '' : ride.signText,
 });
 
-/** A `later` ride's form with only what one edit changed, on its own date. Null if that is nothing. */
-export function formFollowing({ before, after }, later, timezone) {
-  const [from, to, own] = [before, after, later].map((ride) => ({
+/** The fields that an edit hands on to the rides that follow. A new date alone is none. */
+export function fieldsThatFollow(before, after, timezone) {
+  const [from, to] = [before, after].map((ride) => ({
+    ...typedOf(ride),
+    pickupAt: clockOf(ride.pickupAt, timezone),
+  }));
+  return FORM_FIELDS.filter((name) => !dequal(to[name], from[name]));
+}
+
+/** A `later` ride's form with those `fields` of the `edited` one, on its own date. Null if it has them. */
+export function formFollowing(edited, fields, later, timezone) {
+  const [to, own] = [edited, later].map((ride) => ({
     ...typedOf(ride),
     pickupAt: sameClockOn(dayOf(later.pickupAt, timezone), ride.pickupAt, timezone),
   }));
-  const isSameCar = later.carInGroup?.number === after.carInGroup?.number;
-  const changes = FORM_FIELDS.filter(
-    (name) =>
-      !dequal(to[name], from[name]) &&
-      !dequal(to[name], own[name]) &&
-      (isSameCar || !(name in FOR_ONE_CAR)),
-  ).map((name) => [name, to[name]]);
+  const isSameCar = later.carInGroup?.number === edited.carInGroup?.number;
+  const changes = fields
+    .filter((name) => !dequal(to[name], own[name]) && (isSameCar || !(name in FOR_ONE_CAR)))
+    .map((name) => [name, to[name]]);
   return changes.length > 0 ? { ...typedOf(later), ...Object.fromEntries(changes) } : null;
 }

@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { may } from '../../rules/access.js';
 import { checkReservation } from '../../rules/input/reservation.js';
-import { refuseField } from '../../rules/refusal.js';
+import { refuse, refuseField } from '../../rules/refusal.js';
 import {
+  fieldsThatFollow,
   formAt,
   formFollowing,
   hasBegun,
@@ -88,13 +89,20 @@ async function withFollowing({ db, log }, company, id, change, follow) {
   }
   const ids = [id, ...later.map((ride) => ride.id)];
   const series = { lastPickupAt: later.at(-1)?.pickupAt };
-  return outcomeOf(await writeLot(log, company.id, ids, work, { series }));
+  const [outcome, ...others] = await writeLot(log, company.id, ids, work, { series });
+  const left = later.filter((_, index) => others[index].refusal);
+  if (left.length === 0) return outcome;
+  const numbers = left.map(({ number }) => `#${number}`).join(', ');
+  return refuse('invalid', 'series.faults.someLeft', { numbers });
 }
 
-export function editFollowing(services, { member, company }, id, input) {
+/** `changedEarlier` names the fields of a try that was cut off, which this ride may already have. */
+export function editFollowing(services, { member, company }, id, input, changedEarlier) {
+  const { timezone } = company;
   const edit = (transaction) => updateRide(transaction, member, id, input);
-  async function follow(transaction, ride, first) {
-    const form = formFollowing(first, ride, company.timezone);
+  async function follow(transaction, ride, { before, after }) {
+    const fields = [...changedEarlier, ...fieldsThatFollow(before, after, timezone)];
+    const form = formFollowing(after, fields, ride, timezone);
     if (!form) return priceRide(transaction, ride, input).then(() => ({ ride }));
     const { customerId, price } = input;
     return updateRide(transaction, member, ride.id, { ...form, customerId, price, keepSign: true });

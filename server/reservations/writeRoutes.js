@@ -15,7 +15,7 @@ import {
   stopInput,
   timesInput,
 } from '../../rules/input/rideRecord.js';
-import { followingInput, seriesInput } from '../../rules/input/series.js';
+import { followingEditInput, seriesInput } from '../../rules/input/series.js';
 import { readerOf, rideFor } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
@@ -74,8 +74,9 @@ export default async function rideWriteRoutes(app, services) {
   });
 
   app.put('/reservations/:id', needs('manageRides'), async ({ caller, params, body }) => {
-    if (parse(followingInput, body).following)
-      return accepted(await editFollowing(services, caller, params.id, body)).ride;
+    const { following, changedEarlier } = parse(followingEditInput, body);
+    if (following)
+      return accepted(await editFollowing(services, caller, params.id, body, changedEarlier)).ride;
     return (await write(caller, updateRide, params.id, body)).ride;
   });
 

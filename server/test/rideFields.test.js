@@ -93,6 +93,34 @@ test('a visitor sets only the fields that are theirs to set', async () => {
   );
 });
 
+test('a visitor picks no price, series, car, customer or status', async () => {
+  await operator.put('/rates', RATES);
+  const car = await operator.post('/cars', { name: 'Car 1', vehicleType: 'Sedan', seats: 3 });
+  const regular = await operator.book({ customerName: 'Ida Voss', customerPhone: '212 555 0177' });
+  const customerOf = async ({ id }) =>
+    (await operator.get(`/reservations/${id}/customer`)).customer;
+  const { id: customerId } = await customerOf(regular);
+  const form = bookingForm({ id: crypto.randomUUID(), customerName: 'Ida Voss' });
+  const quote = await server.visitor.post(`/book/${company.id}/quote`, form);
+  await server.visitor.post(`/book/${company.id}`, {
+    ...form,
+    price: { total: 1 },
+    repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7], until: inHours(24 * 9).slice(0, 10) },
+    cars: 3,
+    carId: car.id,
+    customerId,
+    copiedFrom: regular.number,
+    status: 'completed',
+    bookedOnline: false,
+  });
+
+  const { seriesId, carId, status, bookedOnline } = await operator.ride(form);
+  assert.deepEqual([seriesId, carId, status, bookedOnline], [null, null, 'scheduled', true]);
+  assert.equal((await operator.get(`/reservations/${form.id}/price`)).total, quote.total);
+  assert.notEqual((await customerOf(form)).id, customerId);
+  assert.equal((await numbersFound(operator, 'Ida Voss')).length, 2);
+});
+
 test('a change of bags is news to the driver, and one of office notes is not', async () => {
   const ride = await operator.book({ driverId: sam.id, bags: ' 0 ' });
   await sam.post(`/reservations/${ride.id}/seen`, { version: ride.version });

@@ -91,6 +91,38 @@ test('the rides that follow take only what changed and keep their dates, unless 
   assert.deepEqual(await pricesOf(rides), [null, 9000, null, 9000]);
 });
 
+test('an edit that reached only some of the rides that follow is finished by naming its fields', async () => {
+  const [first, second, , last] = await book();
+  for (const ride of [first, second]) await operator.edit(ride, { bags: 2 });
+  await operator.edit(last, { signText: 'VIP' });
+  await operator.edit(first, { following: true, changedEarlier: ['bags'] });
+  const rides = await seriesOf(first);
+  assert.deepEqual(
+    rides.map(({ bags }) => bags),
+    [2, 2, 2, 2],
+  );
+  assert.equal(rides[3].signText, 'VIP');
+});
+
+test('a later ride that a change doesn’t fit is named, and the others take it', async () => {
+  const [first, second] = await book({ serviceType: 'hourly' });
+  await operator.edit(second, { dropoff: null });
+  const form = { ...first, serviceType: 'tour', following: true };
+  const { status, body } = await operator.call('PUT', `/reservations/${first.id}`, form);
+  assert.equal(status, 400);
+  assert.match(body.message, new RegExp(`was saved, except .*: #${second.number}$`));
+  const types = (await seriesOf(first)).map(({ serviceType }) => serviceType);
+  assert.deepEqual(types, ['tour', 'hourly', 'tour', 'tour']);
+});
+
+test('a ride that was handed over with its passenger aboard has begun', async () => {
+  const [first, second] = await book({ driverId: sam.id });
+  await operator.setStatus(second, 'in_progress');
+  await operator.edit(second, { driverId: dana.id, handoverAddress: 'Exit 9' });
+  await operator.setStatus(first, 'cancelled', { following: true });
+  assert.equal((await operator.ride(second)).status, 'assigned');
+});
+
 test('cancelling those that follow spares earlier and begun rides, and is the office’s alone', async () => {
   const [first, second, begun] = await book({ driverId: sam.id });
   await sam.setStatus(begun, 'on_the_way');

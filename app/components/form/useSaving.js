@@ -10,6 +10,8 @@ import useQuestions from './useQuestions';
 const STOP_MS = 800;
 const FIND_OUT_MS = 2000;
 
+const NO_TRIES = { unanswered: [], earlierEdits: [] };
+
 // A commit that fails may yet have gone through.
 const mayHaveArrived = ({ code }) => code === 'unreachable' || code === 'server_error';
 
@@ -21,7 +23,8 @@ const mayHaveArrived = ({ code }) => code === 'unreachable' || code === 'server_
  * - `confirm(value, {...context, ask})`: asks any questions, and gives the value to save.
  * - `onSubmit(value, context)`: saves. The context has `stored`; an `id` for a new record, the
  *   same at every try; `changes`, the part of the value that was edited; the `earlier` values that
- *   got no answer; and `wasCorrected` if any of those differs.
+ *   got no answer, with the `{stored, changes}` of each in `earlierEdits`; and `wasCorrected` if any
+ *   of those values differs.
  * - `labelOf(name)` and `textOf(name, value)`: a value in words, for when someone else changed it.
  */
 export default function useSaving({
@@ -35,7 +38,7 @@ export default function useSaving({
   ...words
 }) {
   const [base, setBase] = useState(
-    () => resumed ?? { id: newId(), stored, values: initialValues, unanswered: [] },
+    () => resumed ?? { id: newId(), stored, values: initialValues, ...NO_TRIES },
   );
   const [stop, setStop] = useState(null);
   const [isPaused, setIsPaused] = useState(false);
@@ -62,12 +65,14 @@ export default function useSaving({
     };
   }
 
-  async function send({ id, stored, values: before, unanswered }, values) {
+  const changesTo = ({ stored, values: before }, values) =>
+    changedValues(read(before, stored).value ?? {}, read(values, stored).value);
+
+  async function send({ id, stored, unanswered, earlierEdits }, values, changes) {
     const meaning = (it) => read(it, stored).value;
-    const changes = changedValues(meaning(before) ?? {}, meaning(values));
     const earlier = unanswered.map(meaning);
     const wasCorrected = earlier.some((sent) => !dequal(sent, meaning(values)));
-    const context = { id, stored, changes, earlier, wasCorrected };
+    const context = { id, stored, changes, earlier, earlierEdits, wasCorrected };
     return onSubmit(await confirm(meaning(values), { ...context, ask }), context);
   }
 
@@ -84,14 +89,19 @@ export default function useSaving({
     setIsPaused(isStale);
     if (isStale) return;
 
-    const withThisTry = { ...next, unanswered: [...next.unanswered, values] };
+    const edit = { stored: next.stored, changes: changesTo(next, values) };
+    const withThisTry = {
+      ...next,
+      unanswered: [...next.unanswered, values],
+      earlierEdits: [...next.earlierEdits, edit],
+    };
     const mayTryAgain = load && !isLastTry;
     try {
-      const result = await send(next, values);
+      const result = await send(next, values, edit.changes);
       // An earlier try may have arrived just ahead of this one, which then changed nothing.
       const mayBeRepeat = !next.stored && next.unanswered.length > 0;
       if (mayBeRepeat && mayTryAgain) return await save(values, setValues, withThisTry, true);
-      setBase({ ...next, unanswered: [] });
+      setBase({ ...next, ...NO_TRIES });
       setSaved({ result });
     } catch (error) {
       if (error.code === 'stale_version' && mayTryAgain) return save(values, setValues, next, true);
