@@ -37,6 +37,12 @@ export async function driveTrip(phone, afterEach) {
   }
 }
 
-/** The next request to `url` arrives, and its answer doesn't. */
-export const loseAnswer = (page, url) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+/** The next write to `url` arrives, and its answer doesn't. */
+export function loseAnswer(page, url) {
+  let isLost = false;
+  return page.route(url, (route) => {
+    if (isLost || route.request().method() === 'GET') return route.fallback();
+    isLost = true;
+    return route.fetch().then(() => route.abort());
+  });
+}
