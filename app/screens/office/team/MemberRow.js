@@ -9,9 +9,11 @@ import Icon from '../../../components/Icon';
 import Initials from '../../../components/Initials';
 import Row from '../../../components/Row';
 import { colors } from '../../../constants/theme';
+import { useFormats } from '../../../services/language';
 import useMemberText from './useMemberText';
 
 export default memo(function MemberRow({ member, isOpen, onOpen }) {
+  const formats = useFormats();
   const { role, standing, tone } = useMemberText(member);
   return (
     <Card onPress={() => onOpen(member.id)} style={isOpen && styles.open}>
@@ -23,7 +25,7 @@ export default memo(function MemberRow({ member, isOpen, onOpen }) {
               {member.displayName}
             </AppText>
             <AppText variant="small" tone="muted" numberOfLines={1}>
-              {line(member.phone, member.email)}
+              {line(formats.phone(member.phone), member.email)}
             </AppText>
           </Fill>
           <Fill least={240}>

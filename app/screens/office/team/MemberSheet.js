@@ -4,6 +4,7 @@ import AlertReach from '../../../components/AlertReach';
 import EmptyState from '../../../components/EmptyState';
 import Loading from '../../../components/Loading';
 import Scroll from '../../../components/Scroll';
+import { useFormats } from '../../../services/language';
 import { useMembersQuery } from '../../../services/team.service';
 import Identity from '../../settings/Identity';
 import MemberActions from './MemberActions';
@@ -11,9 +12,13 @@ import UnfinishedRides from './rides/UnfinishedRides';
 import useMemberText from './useMemberText';
 
 function MemberIdentity({ member }) {
+  const formats = useFormats();
   const { role, standing } = useMemberText(member);
   return (
-    <Identity name={member.displayName} details={[role, member.email, member.phone, standing]} />
+    <Identity
+      name={member.displayName}
+      details={[role, member.email, formats.phone(member.phone), standing]}
+    />
   );
 }
 
