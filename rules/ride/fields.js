@@ -173,12 +173,10 @@ export const LOGGED_FIELDS = fieldsWhere(({ input, logged = input }) => logged);
 
 const BLANKS = Object.entries(columnOf('blank'));
 
-/** A ride that was stored, or is being booked, without some of its fields. */
-export function withBlanks(ride) {
-  // Spreading the ride over the blanks takes twenty times as long.
-  const whole = { ...ride };
-  for (const [name, blank] of BLANKS) if (whole[name] === undefined) whole[name] = blank;
-  if (ride.report && !ride.reports) whole.reports = [ride.report];
-  if (ride.answer && !ride.answers) whole.answers = [ride.answer];
-  return whole;
+/** Completes, in place, a ride that was stored or is being booked without some of its fields. */
+export function fillBlanks(ride) {
+  if (ride.report) ride.reports ??= [ride.report];
+  if (ride.answer) ride.answers ??= [ride.answer];
+  for (const [name, blank] of BLANKS) if (ride[name] === undefined) ride[name] = blank;
+  return ride;
 }

@@ -9,12 +9,20 @@ const READABLE = Object.fromEntries(
   ]),
 );
 
+// An object that gains this many keys one by one is twice as slow to encode.
+const EMPTY_COPIES = Object.fromEntries(
+  Object.entries(READABLE).map(([reader, names]) => [
+    reader,
+    Object.fromEntries(names.map((name) => [name, null])),
+  ]),
+);
+
 export const readerOf = (member) => (isOffice(member) ? OFFICE : DRIVER);
 
 /** The ride cut for its reader. Whatever leaves the server with a ride in it comes through here. */
 export function rideFor(reader, ride) {
   if (reader === OFFICE) return ride;
-  const cut = {};
+  const cut = { ...EMPTY_COPIES[reader] };
   for (const name of READABLE[reader]) cut[name] = ride[name];
   return cut;
 }

@@ -4,6 +4,7 @@ import { isOffice } from '../../rules/access.js';
 import { isNoticeFor, noticeIdOf, noticesFor, onlyTripOf } from '../../rules/notices.js';
 import { lostTripsOf } from '../../rules/ride/formerDrivers.js';
 import { copiesFor } from '../../rules/ride/readers.js';
+import { rideJson } from '../rows/rides.js';
 import { cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
@@ -88,29 +89,10 @@ export const resetFrame = ({ member, head }) => ({
   cursor: cursorFor(member, head),
 });
 
-const bytesByRide = new WeakMap();
-
-/** A ride as encoded JSON, made once however many frames carry it. */
-function rideBytes(ride) {
-  if (!bytesByRide.has(ride)) bytesByRide.set(ride, Buffer.from(JSON.stringify(ride)));
-  return bytesByRide.get(ride);
-}
-
-const COMMA = Buffer.from(',');
-const RIDES_START = Buffer.from('{"reservations":[');
-const RIDES_END = Buffer.from('],');
-
-/** A frame as encoded JSON, put together from the bytes that its rides already have. */
-export function frameBytes(frame) {
-  const rest = Buffer.from(JSON.stringify({ ...frame, reservations: undefined }));
-  if (!frame.reservations) return rest;
-  const parts = [RIDES_START];
-  for (const ride of frame.reservations) {
-    if (parts.length > 1) parts.push(COMMA);
-    parts.push(rideBytes(ride));
-  }
-  parts.push(RIDES_END, rest.subarray(1));
-  return Buffer.concat(parts);
+/** A frame as encoded JSON, put together from the text that its rides already have. */
+export function frameBytes({ reservations, ...rest }) {
+  const rides = reservations ? `"reservations":[${reservations.map(rideJson)}],` : '';
+  return Buffer.from(`{${rides}${JSON.stringify(rest).slice(1)}`);
 }
 
 /** The reader's next frame after a cursor, and the `seq` that it reaches. */

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { batchedRows } from '../db/batches.js';
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedForRows } from '../db/prepared.js';
 
 const ENTRY_COLUMNS = ['seq', 'reservationId', 'driverBefore', 'driverAfter', 'data'];
 
 const entryRows = batchedRows({
   table: 'log',
   keyOf: ({ seq }) => seq,
-  store: (db, rows) => db.insertInto('log').values(rows).execute(),
+  store: preparedForRows((db, rows) => db.insertInto('log').values(rows)),
 });
 
 export function insertEntry(db, companyId, entry) {

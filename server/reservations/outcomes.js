@@ -1,20 +1,25 @@
 import { refuseField } from '../../rules/refusal.js';
 import { DAY } from '../../rules/time.js';
 import { batchedRows } from '../db/batches.js';
+import { preparedForList, preparedForRows } from '../db/prepared.js';
 import { entriesOfRide } from '../log/entries.js';
 import { expectRide, findRide } from '../rows/rides.js';
 
 /** How long after a ride's pickup its outcomes are kept. Refusals stay for good. */
 export const OUTCOMES_KEPT_MS = 7 * DAY;
 
+const selectOutcomes = preparedForList((db, _, ids) =>
+  db.selectFrom('outcomes').selectAll().where('id', 'in', ids),
+);
+
 const outcomeRows = batchedRows({
   table: 'outcomes',
   keyOf: ({ memberId, id }) => memberId + id,
   select(db, likes) {
     const ids = likes.map(({ id }) => id);
-    return db.selectFrom('outcomes').selectAll().where('id', 'in', ids).execute();
+    return selectOutcomes(db, {}, ids);
   },
-  store: (db, rows) => db.insertInto('outcomes').values(rows).execute(),
+  store: preparedForRows((db, rows) => db.insertInto('outcomes').values(rows)),
 });
 
 /** Has what an action will look for read together with that of the others in its commit. */

@@ -1,10 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
-import { withBlanks } from '../../rules/ride/fields.js';
+import { fillBlanks } from '../../rules/ride/fields.js';
 import { spanOf } from '../../rules/span.js';
 import { isOpen } from '../../rules/status.js';
 import { toInstant } from '../../rules/time.js';
 import { batchedRows } from '../db/batches.js';
+import { preparedForList, preparedForRows } from '../db/prepared.js';
 
 /** Rides with their driver's name, which is joined in so that a rename reaches every ride. */
 export const selectRides = (db, reservations = 'reservations') =>
@@ -14,7 +15,15 @@ export const selectRides = (db, reservations = 'reservations') =>
     .select(['reservations.data as ride', 'members.displayName as driverName']);
 
 export const rideFrom = ({ ride, driverName }) =>
-  Object.assign(withBlanks(JSON.parse(ride)), { driverName });
+  Object.assign(fillBlanks(JSON.parse(ride)), { driverName });
+
+const jsonByRide = new WeakMap();
+
+/** A ride as JSON, made once for its row and however many frames carry it. */
+export function rideJson(ride) {
+  if (!jsonByRide.has(ride)) jsonByRide.set(ride, JSON.stringify(ride));
+  return jsonByRide.get(ride);
+}
 
 const indexedOf = (ride) => ({
   pickupAt: ride.pickupAt,
@@ -26,22 +35,43 @@ const indexedOf = (ride) => ({
 
 function columnsOf({ ride, indexed, words = '' }) {
   const { companyId, id, number, status } = ride;
-  const data = JSON.stringify({ ...ride, driverName: undefined });
+  const data = rideJson(ride);
   return Object.assign({ companyId, id, number, status, data, words }, indexed);
 }
 
 const NEW_WORDS = sql`coalesce(nullif(excluded.words, ''), reservations.words)`;
 
 /** Adds the rides that are new, and sets these columns of the others. */
-function upsert(db, rows, columns) {
+function upsertOf(...columns) {
   const newValueOf = (name) => (name === 'words' ? NEW_WORDS : sql.ref(`excluded.${name}`));
   const changes = Object.fromEntries(columns.map((name) => [name, newValueOf(name)]));
-  return db
-    .insertInto('reservations')
-    .values(rows.map(columnsOf))
-    .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(changes))
-    .execute();
+  const upsert = preparedForRows((db, rows) =>
+    db
+      .insertInto('reservations')
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(changes)),
+  );
+  return (db, rows) => rows.length > 0 && upsert(db, rows.map(columnsOf));
 }
+
+// SQLite rewrites the index entries of every column that is set, changed or not.
+const storeInPlace = upsertOf('status', 'data');
+const storeMoved = upsertOf(
+  'status',
+  'data',
+  'words',
+  'pickupAt',
+  'endsAt',
+  'driverId',
+  'open',
+  'cancelled',
+);
+
+const selectByIds = preparedForList((db, $, ids) =>
+  selectRides(db)
+    .where('reservations.companyId', '=', $.companyId)
+    .where('reservations.id', 'in', ids),
+);
 
 const rideRows = batchedRows({
   table: 'reservations',
@@ -49,19 +79,17 @@ const rideRows = batchedRows({
   keyOf: ({ ride }) => ride.id,
   async select(db, likes) {
     const ids = likes.map(({ ride }) => ride.id);
-    const rows = await selectRides(db)
-      .where('reservations.companyId', '=', likes[0].ride.companyId)
-      .where('reservations.id', 'in', ids)
-      .execute();
-    return rows.map((row) => ({ ride: rideFrom(row) }));
+    return (await selectByIds(db, likes[0].ride, ids)).map((row) => ({ ride: rideFrom(row) }));
   },
-  // SQLite rewrites the index entries of every column that is set, changed or not.
   async store(db, rows) {
-    const moved = rows.filter(({ hasMoved }) => hasMoved);
-    const inPlace = rows.filter(({ hasMoved }) => !hasMoved);
-    if (moved.length > 0)
-      await upsert(db, moved, ['status', 'data', 'words', ...Object.keys(moved[0].indexed)]);
-    if (inPlace.length > 0) await upsert(db, inPlace, ['status', 'data']);
+    await storeMoved(
+      db,
+      rows.filter(({ hasMoved }) => hasMoved),
+    );
+    await storeInPlace(
+      db,
+      rows.filter(({ hasMoved }) => !hasMoved),
+    );
   },
 });
 

@@ -1,4 +1,4 @@
-import { withBlanks } from '../../../rules/ride/fields.js';
+import { fillBlanks } from '../../../rules/ride/fields.js';
 import { readerOf, rideFor } from '../../../rules/ride/readers.js';
 import { isFinished } from '../../../rules/status.js';
 import { DAY, SECOND } from '../../../rules/time.js';
@@ -98,7 +98,7 @@ export function createRideCache({ memberId, records, clock, store }) {
       if (!isStopped) store.dispatch(savedListsRead(lists));
       const reader = readerOf(selectMember(store.getState()));
       const [own, others, lost] = await Promise.all(['own', 'others', 'lost'].map(read));
-      const reservations = [...own, ...others].map((ride) => rideFor(reader, withBlanks(ride)));
+      const reservations = [...own, ...others].map((ride) => rideFor(reader, fillBlanks(ride)));
       return { reservations, losses: lost.filter(({ pickupAt }) => pickupAt) };
     },
     saveOwn: () => save('own'),

@@ -1,4 +1,4 @@
-import { withBlanks } from '../../../rules/ride/fields.js';
+import { fillBlanks } from '../../../rules/ride/fields.js';
 import { MINUTE } from '../../../rules/time.js';
 import { selectConfirmedRides } from '../../store/rides.js';
 import { ignoreFailure } from './records.js';
@@ -55,7 +55,7 @@ export function createRideCopies({ largeCache, clock, store, request, cursor }) 
       function whole(ride) {
         if (ride.id) return ride;
         const copy = byNumber.get(ride.number);
-        return copy?.seq === ride.seq && withBlanks({ ...copy, ...ride });
+        return copy?.seq === ride.seq && fillBlanks({ ...copy, ...ride });
       }
       const page = await request({ url: '/reservations', params: { ...params, since } });
       const reservations = page.reservations.map(whole);

@@ -4,7 +4,7 @@ import { parseDuration, typedDuration } from '../../../../rules/duration';
 import { signTextFor } from '../../../../rules/input/reservation';
 import { LIMITS } from '../../../../rules/limits';
 import { refuseFields } from '../../../../rules/refusal';
-import { DEFAULT_DURATION_MIN, FORM_FIELDS, withBlanks } from '../../../../rules/ride/fields';
+import { DEFAULT_DURATION_MIN, FORM_FIELDS, fillBlanks } from '../../../../rules/ride/fields';
 import { clockOf, dayOf, instantAt, isDay } from '../../../../rules/time';
 import { BLANK_ADDRESS } from '../../../components/form/AddressField';
 import { asTyped } from '../../../components/form/useRecordForm';
@@ -37,7 +37,7 @@ export const valuesOf = (ride, { timezone }) => ({
 });
 
 export function blankValues(day, company) {
-  const usual = withBlanks({
+  const usual = fillBlanks({
     passengerCount: 1,
     durationMin: DEFAULT_DURATION_MIN,
     serviceType: 'point_to_point',
