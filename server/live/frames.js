@@ -81,8 +81,10 @@ export function frameOf(page, after, reader) {
   };
 }
 
-export const hasNews = ({ type, reservations, removed, refetch }) =>
-  type === 'reset' || reservations.length > 0 || removed.length > 0 || refetch !== undefined;
+export const hasNews = ({ type, reservations, removed, notices, refetch }) =>
+  type === 'reset' ||
+  reservations.length + removed.length + notices.length > 0 ||
+  refetch !== undefined;
 
 export const resetFrame = ({ member, head }) => ({
   type: 'reset',

@@ -80,3 +80,17 @@ test('a shared phone says whose taps wait and for what, and keeps each member’
   await pass(MINUTE);
   assert.deepEqual([phone(), await arrived()], [{ alerts: false, waiting: [] }, [made]]);
 });
+
+test('an open app gets one notice for an act on many rides', async (t) => {
+  const { app, office, ride, other } = await samsPhone(t);
+  const titles = [];
+  app.client.onNotices((notices) => titles.push(...notices.map(({ title }) => title)));
+  const assignments = [ride, other].map(({ id, version }) => ({
+    reservationId: id,
+    version,
+    driverId: null,
+  }));
+  await office.send('POST', '/assignments', { assignments });
+  await pass(2 * SECOND);
+  assert.deepEqual(titles, ['2 trips no longer yours']);
+});
