@@ -1,5 +1,5 @@
 import { carObstacle, driverObstacle } from '../availability.js';
-import { addSlot, planOf, removeSlot } from '../plan.js';
+import { addSlot, removeSlot } from '../plan.js';
 
 export const noCost = () => 0;
 
@@ -13,11 +13,13 @@ export const noCost = () => 0;
 export class Draft {
   given = new Map();
 
-  constructor({ rides, fleet, day, now }, roster) {
-    const { ids, drivers } = roster;
+  constructor(roster, day) {
+    const { ids, numbers, drivers, booked } = roster;
     this.roster = roster;
-    this.plan = planOf(rides, fleet, now);
-    this.calendars = ids.map(this.plan.calendarOf);
+    this.calendars = ids
+      .map(booked.calendarOf)
+      .map(({ slots, timeOff }) => ({ slots: [...slots], timeOff }));
+    this.plan = { ...booked, calendarOf: (id) => this.calendars[numbers.get(id)] };
     this.lastObstacles = Array(ids.length).fill(null);
     this.takenFrom = new Float64Array(ids.length).fill(Infinity);
     this.takenUntil = new Float64Array(ids.length);

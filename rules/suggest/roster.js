@@ -1,10 +1,11 @@
 import { misfitOf } from '../availability.js';
+import { planOf } from '../plan.js';
 
 /**
  * What all drafts of a day share. Each driver and car is a number, its place in `ids`. `needs` has,
  * by slot, the cars to choose from, those that are `suited`, and the `owners` whose usual car is.
  */
-export function rosterOf({ fleet, driverIds }, slots) {
+export function rosterOf({ rides, fleet, driverIds, now }, slots) {
   const ids = [...driverIds, ...fleet.cars.keys()];
   const numbers = new Map(ids.map((id, number) => [id, number]));
   const drivers = [...driverIds.keys()];
@@ -25,5 +26,6 @@ export function rosterOf({ fleet, driverIds }, slots) {
   }
 
   const needs = new Map(slots.map((slot) => [slot, needOf(slot.ride)]));
-  return { ids, drivers, usualCars, needs, cars: ids.map((id) => fleet.cars.get(id)) };
+  const cars = ids.map((id) => fleet.cars.get(id));
+  return { ids, numbers, drivers, cars, usualCars, needs, booked: planOf(rides, fleet, now) };
 }

@@ -54,7 +54,7 @@ function bestDraft(input, slots) {
   const roster = rosterOf(input, slots);
   /** Null as soon as it is clear that fewer than `atLeast` of the slots can be placed this way. */
   function draftOf(ordered, way, atLeast) {
-    const draft = new Draft(input, roster);
+    const draft = new Draft(roster, input.day);
     let possible = ordered.length;
     for (const slot of ordered) {
       if (!draft.place(slot, way)) possible -= 1;
