@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { inHours } from '../../testing/firm';
 import DatePicker, { turnPickerTo } from './device/datePicker';
 import { network } from './device/network';
 import { nativeSentry, sentReports } from './device/sentry';
@@ -133,6 +134,24 @@ if (Platform.OS === 'android') {
     expect(await dispatcher.ride(ride)).toEqual(ride);
   });
 }
+
+test('assigning several rides asks first about one whose driver has set off', async () => {
+  const { dispatcher, sam } = await openFirm();
+  const booked = await dispatcher.book({ driverId: sam.id, pickupAt: inHours(-0.1) });
+  const ride = await dispatcher.setStatus(booked, 'on_the_way');
+  await launchAs(dispatcher);
+  await shown(/Northgate Capital/);
+  await press('Select');
+  await press('Select all');
+  await press('Assign');
+  await press('Unassigned');
+  await shown('Sam Whitaker has already set off');
+  await press('Cancel');
+  await press('Unassigned');
+  expect((await dispatcher.ride(ride)).status).toBe('on_the_way');
+  await press('Reassign');
+  await eventually(async () => expect((await dispatcher.ride(ride)).status).toBe('scheduled'));
+});
 
 // Last, because Sentry stays on once it has started.
 test('a crash while booking loses no tap, and its report holds no personal data', async () => {

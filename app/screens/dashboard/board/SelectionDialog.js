@@ -10,9 +10,14 @@ import SaveOutcome from '../../../components/form/SaveOutcome';
 import useForm from '../../../components/form/useForm';
 import { useFormats } from '../../../services/language';
 import { usePlanningCalls } from '../../../services/planning.service';
+import { needsHandover } from '../../ride/HandoverDialog';
 import DriverPicker from '../../ride/picker/DriverPicker';
+import StartOverQuestion from './StartOverQuestion';
 
 const MOST_NAMED = 20;
+
+const startsOver = (ride, { driverId }) =>
+  isUnderWay(ride) && driverId !== ride.driverId && !needsHandover(ride, driverId);
 
 function RideNames({ rides }) {
   const { t } = useTranslation();
@@ -47,6 +52,11 @@ export default function SelectionDialog({ act, rides, onSaved, onClose }) {
   const form = useForm({
     initialValues: {},
     read: (value) => ({ value }),
+    async confirm({ choice }, { ask }) {
+      for (const ride of rides)
+        if (choice && startsOver(ride, choice)) await ask(StartOverQuestion, { ride });
+      return { choice };
+    },
     async onSubmit({ choice }) {
       const items = rides.map(({ id, version }) => ({ reservationId: id, version, ...choice }));
       const { refused } = await calls[act](items);
@@ -60,6 +70,7 @@ export default function SelectionDialog({ act, rides, onSaved, onClose }) {
   });
   const count = rides.length;
 
+  if (form.question) return form.question;
   if (left)
     return (
       <Dialog

@@ -1,13 +1,12 @@
 import { dequal } from 'dequal/lite';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUnderWay } from '../../../../rules/status';
-import ConfirmDialog from '../../../components/ConfirmDialog';
 import useQuestions from '../../../components/form/useQuestions';
 import { usePlanningCalls } from '../../../services/planning.service';
 import { useRideCalls } from '../../../services/rides.service';
 import { confirmDriverChange } from '../../ride/driverChange';
 import { confirmCar, confirmDriver } from '../../ride/picker/ClashQuestion';
+import StartOverQuestion from '../board/StartOverQuestion';
 
 /** After a lost answer: the live ride, if its next change was this very move. */
 function savedAfterAll(rides, { id, version }, choice) {
@@ -21,7 +20,6 @@ function savedAfterAll(rides, { id, version }, choice) {
  * where rides are drawn meanwhile, and `outcome` is the last move's `{ride, error, undo, isUndone}`.
  */
 export default function useMoves(rides, proposal) {
-  const { t } = useTranslation();
   const { ask, question } = useQuestions();
   const { assign } = usePlanningCalls();
   const { edit } = useRideCalls();
@@ -64,12 +62,7 @@ export default function useMoves(rides, proposal) {
     if (driverId === undefined) return confirmCar(ask, ride, carId, plan);
     const choice = await confirmDriver(ask, [ride], driverId, plan);
     const handover = await confirmDriverChange(ask, ride, driverId);
-    if (isUnderWay(ride) && !handover?.handoverAddress)
-      await ask(ConfirmDialog, {
-        title: t('schedule.move.underWay', { name: ride.driverName }),
-        message: t('schedule.move.startsOver'),
-        confirmLabel: t('detail.reassign'),
-      });
+    if (isUnderWay(ride) && !handover?.handoverAddress) await ask(StartOverQuestion, { ride });
     return { ...choice, ...handover };
   }
 
