@@ -37,7 +37,7 @@ test(
     await firm.operator.patch(`/members/${firm.sam.id}`, { password: 'nobody knows this' });
     const { path } = await firm.operator.post(`/members/${firm.sam.id}/link`);
     await phone.goto(path);
-    await expect.poll(() => stored(phone)).not.toContain(firm.sam.id);
+    await expect.poll(() => stored(phone)).not.toContain(firm.sam.email);
 
     await fill(phone, { 'New password': 'one of my own' });
     await button(phone, 'Save and sign in').click();
