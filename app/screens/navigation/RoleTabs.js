@@ -23,8 +23,8 @@ export default function RoleTabs() {
       )}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
-      {tabs.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {tabs.map(({ name, component, getComponent }) => (
+        <Tabs.Screen key={name} name={name} component={component} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

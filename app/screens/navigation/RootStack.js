@@ -5,7 +5,6 @@ import { useStoredApp } from '../../device/releases';
 import { useMember } from '../../services/account.service';
 import BesideRail from './BesideRail';
 import { SCREENS } from './destinations';
-import RoleTabs from './RoleTabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -35,12 +34,13 @@ export default function RootStack() {
       // A link that was opened while signed out is followed after signing in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
-      {member && <Stack.Screen name="Tabs" component={RoleTabs} />}
-      {screens.map(({ name, component, options, tab }) => (
+      {member && <Stack.Screen name="Tabs" getComponent={() => require('./RoleTabs').default} />}
+      {screens.map(({ name, component, getComponent, options, tab }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
+          getComponent={getComponent}
           options={options}
           layout={tab && (({ children }) => <BesideRail tab={tab}>{children}</BesideRail>)}
           navigationKey={signInKey}

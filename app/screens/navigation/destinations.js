@@ -1,14 +1,9 @@
 // Every screen: its path under /app/, and the entry in the table of who may do what that it needs.
+// With `getComponent`, a screen's code runs when it is first shown, so Sign In doesn't wait for it.
 import { PUBLIC } from '../../../rules/access';
-import ForgotPassword from '../auth/ForgotPassword';
 import SignIn from '../auth/SignIn';
-import MyTrips from '../dashboard/MyTrips';
 import * as web from '../office/destinations';
 import officePart from '../officePart';
-import PickupSign from '../ride/PickupSign';
-import TripDetail from '../ride/TripDetail';
-import Waybill from '../ride/Waybill';
-import Settings from '../settings/Settings';
 
 export const TABS = [
   {
@@ -21,7 +16,7 @@ export const TABS = [
   },
   {
     name: 'MyTrips',
-    component: MyTrips,
+    getComponent: () => require('../dashboard/MyTrips').default,
     path: 'trips',
     needs: 'drive',
     icon: 'steering',
@@ -30,7 +25,7 @@ export const TABS = [
   ...web.TABS,
   {
     name: 'Settings',
-    component: Settings,
+    getComponent: () => require('../settings/Settings').default,
     path: 'settings',
     needs: 'useOwnAccount',
     icon: 'cog-outline',
@@ -49,20 +44,30 @@ export const SCREENS = [
   { name: 'SignIn', component: SignIn, path: 'sign-in', needs: PUBLIC, signedOutOnly: true },
   {
     name: 'ForgotPassword',
-    component: ForgotPassword,
+    getComponent: () => require('../auth/ForgotPassword').default,
     path: 'forgot',
     needs: PUBLIC,
     signedOutOnly: true,
   },
-  { name: 'TripDetail', component: TripDetail, path: 'trip/:id', needs: 'readRides' },
+  {
+    name: 'TripDetail',
+    getComponent: () => require('../ride/TripDetail').default,
+    path: 'trip/:id',
+    needs: 'readRides',
+  },
   {
     name: 'PickupSign',
-    component: PickupSign,
+    getComponent: () => require('../ride/PickupSign').default,
     path: 'trip/:id/sign',
     needs: 'readRides',
     options: SIGN_OPTIONS,
   },
-  { name: 'Waybill', component: Waybill, path: 'trip/:id/waybill', needs: 'readRides' },
+  {
+    name: 'Waybill',
+    getComponent: () => require('../ride/Waybill').default,
+    path: 'trip/:id/waybill',
+    needs: 'readRides',
+  },
   {
     name: 'Reservation',
     component: officePart('Reservation'),
