@@ -1,7 +1,10 @@
 // Plain reducers rather than Immer's drafts, which would walk a whole day's rides at every tap.
 import { createAction } from '@reduxjs/toolkit';
+import { isOffice } from '../../rules/access.js';
+import { fillBlanks } from '../../rules/ride/fields.js';
 import { asLostTrip } from '../../rules/ride/formerDrivers.js';
 import LayeredMap from './LayeredMap.js';
+import { accountReceived } from './session.js';
 
 /**
  * The one way in, for `{reservations, removed, lostTrips}` from a list, a reply, a poll or the socket.
@@ -27,7 +30,11 @@ const initialState = {
   // Trips taken from this member, until the server has their "Got it".
   lost: new Map(),
   doubtedLosses: new Map(),
+  forOffice: false,
 };
+
+// A driver who has just moved to the office holds copies without the fields that its screens read.
+const completed = (ride) => ('officeNotes' in ride ? ride : fillBlanks({ ...ride }));
 
 const copyOf = (map) => (map instanceof LayeredMap ? map.copy() : new Map(map));
 
@@ -66,7 +73,7 @@ function receive(state, { reservations = [], removed = [], lostTrips }) {
     // A driver's new name doesn't raise the `seq` of their rides.
     const isRenamed =
       seq === heldSeq(id) && next.byId.has(id) && driverName !== next.byId.get(id).driverName;
-    if (seq > heldSeq(id) || isRenamed) set('byId', id, ride);
+    if (seq > heldSeq(id) || isRenamed) set('byId', id, state.forOffice ? completed(ride) : ride);
     remove('doubted', id);
   }
 
@@ -110,7 +117,16 @@ const restoreLosses = (state, trips) => ({
   lost: new Map(trips.map((trip) => [trip.id, trip])),
 });
 
+function followRole(state, { member }) {
+  const forOffice = isOffice(member);
+  if (forOffice === state.forOffice) return state;
+  const { next, set } = editing(state);
+  for (const ride of forOffice ? state.byId.values() : []) set('byId', ride.id, completed(ride));
+  return { ...next, forOffice };
+}
+
 const REDUCERS = {
+  [accountReceived.type]: followRole,
   [ridesReceived.type]: receive,
   [ridesDoubted.type]: doubt,
   [doubtedRidesDropped.type]: dropDoubted,
