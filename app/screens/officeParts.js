@@ -1,4 +1,9 @@
 // What only the office sees, on a phone as on the web. Other screens reach these by `officePart`.
+import { addOfficeTexts } from '../../locales/office';
+import { i18n } from '../services/language';
+
+addOfficeTexts(i18n);
+
 export { default as Rides } from './dashboard/Rides';
 export { default as RidePrice } from './office/rates/RidePrice';
 export { default as DriverContact } from './ride/detail/DriverContact';
@@ -11,4 +16,5 @@ export { default as ReportAnswers } from './ride/detail/ReportAnswers';
 export { default as LateRecord } from './ride/detail/times/LateRecord';
 export { default as Warnings } from './ride/detail/Warnings';
 export { default as Reservation } from './ride/Reservation';
+export { default as OfficeSettings } from './settings/OfficeSettings';
 export { default as TimeOff } from './timeOff/TimeOff';

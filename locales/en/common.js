@@ -6,6 +6,8 @@ export default {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  invoices: 'Invoices',
+  team: 'Team',
   save: 'Save',
   search: 'Search',
   suggestions: 'Suggestions',

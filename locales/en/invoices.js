@@ -1,5 +1,4 @@
 export default {
-  title: 'Invoices',
   numbered: 'Invoice {{number}}',
   search: 'Search by number or customer',
   all: 'All',

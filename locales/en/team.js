@@ -1,5 +1,4 @@
 export default {
-  title: 'Team',
   add: 'Add member',
   member: 'Team member',
   close: 'Close',

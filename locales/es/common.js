@@ -6,6 +6,8 @@ export default {
   dismiss: 'Cerrar',
   done: 'Listo',
   edit: 'Editar',
+  invoices: 'Facturas',
+  team: 'Equipo',
   save: 'Guardar',
   search: 'Buscar',
   suggestions: 'Sugerencias',

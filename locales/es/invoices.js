@@ -1,5 +1,4 @@
 export default {
-  title: 'Facturas',
   numbered: 'Factura {{number}}',
   search: 'Buscar por número o cliente',
   all: 'Todas',

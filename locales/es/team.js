@@ -1,5 +1,4 @@
 export default {
-  title: 'Equipo',
   add: 'Añadir persona',
   member: 'Miembro del equipo',
   close: 'Cerrar',

@@ -6,11 +6,14 @@ import { SERVICE_TYPES } from '../../rules/ride/fields.js';
 import { REPORT_KINDS } from '../../rules/ride/reports.js';
 import { STATUSES } from '../../rules/status.js';
 import { CATALOGUES, LANGUAGES } from '../index.js';
+import { OFFICE_CATALOGUES } from '../office.js';
+
+const textsOf = (language) => ({ ...CATALOGUES[language], ...OFFICE_CATALOGUES[language] });
 
 const ROOT = new URL('../../', import.meta.url);
 const NOT_SOURCE = /^(\..*|node_modules|test|dist|android|ios)$/;
 const PLURAL_FORM = /_(zero|one|other)$/;
-const SUBJECTS = Object.keys(CATALOGUES.en).join('|');
+const SUBJECTS = Object.keys(textsOf('en')).join('|');
 const QUOTED_KEY = new RegExp(`(['\`])((?:${SUBJECTS})\\.(?:[\\w.]|\\$\\{[^}]*\\})+)\\1`, 'g');
 
 const flattened = (tree, prefix = '') =>
@@ -20,7 +23,7 @@ const flattened = (tree, prefix = '') =>
 
 const placeholdersByKey = (language) =>
   Object.fromEntries(
-    flattened(CATALOGUES[language]).map(([key, text]) => [key, new Set(text.match(/{{.*?}}/g))]),
+    flattened(textsOf(language)).map(([key, text]) => [key, new Set(text.match(/{{.*?}}/g))]),
   );
 
 const sourcesIn = (folder) =>
@@ -30,7 +33,7 @@ const sourcesIn = (folder) =>
     return path.endsWith('.js') ? [{ path, code: readFileSync(new URL(path, ROOT), 'utf8') }] : [];
   });
 
-const forms = flattened(CATALOGUES.en).map(([key]) => key);
+const forms = flattened(textsOf('en')).map(([key]) => key);
 const keys = forms.map((key) => key.replace(PLURAL_FORM, ''));
 
 /** A key with a `${…}` in it exists if any key fits around that. */

@@ -1,9 +1,11 @@
 import { createInstance } from 'i18next';
 import { LRUCache } from 'lru-cache';
 import { i18nOptions, languageTag, pickLanguage } from '../../locales/index.js';
+import { addOfficeTexts } from '../../locales/office.js';
 
 const i18n = createInstance(i18nOptions);
 await i18n.init();
+addOfficeTexts(i18n);
 
 const TAG = /\b[a-z]{2,3}(-([a-z]{2}|\d{3})\b)?(-u-hc-h(12|23))?\b/g;
 

@@ -17,11 +17,11 @@ export const TABS = [
   }),
   screen('Invoices', 'invoices', 'manageBilling', {
     icon: 'receipt-text-outline',
-    title: 'invoices.title',
+    title: 'common.invoices',
   }),
   screen('Team', 'team', 'manageTeam', {
     icon: 'account-group-outline',
-    title: 'team.title',
+    title: 'common.team',
   }),
 ];
 

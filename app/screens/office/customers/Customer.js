@@ -31,7 +31,7 @@ export default function Customer({ route: { params }, navigation }) {
   const close = () => setDialog(null);
   const lists = [
     { value: 'rides', label: t('customers.rides') },
-    { value: 'invoices', label: t('invoices.title') },
+    { value: 'invoices', label: t('common.invoices') },
   ];
 
   const header = customer && (

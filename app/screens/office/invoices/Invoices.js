@@ -40,7 +40,7 @@ export default function Invoices() {
   const { List = InvoiceList, only, nothing, hint = 'invoices.emptyHint' } = LISTS[shown];
   return (
     <Screen>
-      <ScreenTitle title={t('invoices.title')} />
+      <ScreenTitle title={t('common.invoices')} />
       <Inset>
         <Choices label={t('customers.show')} options={lists} value={shown} onChange={setShown} />
         <TextField label={t('invoices.search')} icon="magnify" value={typed} onChange={setTyped} />

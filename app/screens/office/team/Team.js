@@ -48,7 +48,7 @@ export default function Team({ navigation }) {
     <Screen fullWidth={isWide}>
       <View style={styles.columns}>
         <Fill>
-          <ScreenTitle title={t('team.title')}>
+          <ScreenTitle title={t('common.team')}>
             <Button icon="plus" label={t('team.add')} onPress={add} />
           </ScreenTitle>
           {isWide && controls}
