@@ -1,7 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
-import { buildApp } from '../app.js';
 import { createLink, HANDED_LINK_MS } from '../auth/links.js';
 import { hasCompany } from '../rows/companies.js';
 import { failedTo } from '../systemErrors.js';
@@ -41,6 +40,8 @@ export async function serve(options, settings) {
 
   const database = await openFor(options, settings);
   const resetCommand = `node "${process.argv[1]}" reset-password --data "${resolve(options.data)}"`;
+  // Loaded here, so that the other commands start without the whole server.
+  const { buildApp } = await import('../app.js');
   const app = await buildApp({ database, settings: { ...settings, resetCommand } });
   const setupLink =
     !(await hasCompany(database.db)) &&
