@@ -2,12 +2,13 @@
 // so that a commit makes as many round trips for two hundred taps as for one.
 import { DummyDriver, Kysely } from 'kysely';
 
-const MOST_ROWS_PER_STATEMENT = 200;
-
 const batchesByDb = new WeakMap();
 
 /** One table's rows in one transaction. */
-function createBatch(connection, { table, joins = [], keyOf, select, store }) {
+function createBatch(
+  { connection, rowsPerStatement },
+  { table, joins = [], keyOf, select, store },
+) {
   const expected = new Map();
   const known = new Map();
   const unstored = new Map();
@@ -15,7 +16,7 @@ function createBatch(connection, { table, joins = [], keyOf, select, store }) {
   async function flush() {
     const rows = [...unstored.values()];
     unstored.clear();
-    while (rows.length > 0) await store(connection, rows.splice(0, MOST_ROWS_PER_STATEMENT));
+    while (rows.length > 0) await store(connection, rows.splice(0, rowsPerStatement));
   }
 
   return {
@@ -54,8 +55,9 @@ function createBatch(connection, { table, joins = [], keyOf, select, store }) {
  */
 export function batchedRows(definition) {
   function batchIn(db) {
-    const { connection, batches } = batchesByDb.get(db);
-    if (!batches.has(definition)) batches.set(definition, createBatch(connection, definition));
+    const transaction = batchesByDb.get(db);
+    const { batches } = transaction;
+    if (!batches.has(definition)) batches.set(definition, createBatch(transaction, definition));
     return batches.get(definition);
   }
   return {
@@ -91,13 +93,13 @@ function intercepted(dialect, connection, before) {
  * Returns `transaction(work, beforeCommit)`, whose `work(db)` can use batched rows. `beforeCommit`
  * is called when only the COMMIT is left to do.
  */
-export const batchingTransactions = (kysely, dialect) => (work, beforeCommit) =>
+export const batchingTransactions = (kysely, dialect, rowsPerStatement) => (work, beforeCommit) =>
   kysely.transaction().execute(async (connection) => {
     const batches = new Map();
     const db = intercepted(dialect, connection, async (sql) => {
       for (const batch of batches.values()) await batch.makeWayFor(sql);
     });
-    batchesByDb.set(db, { connection, batches });
+    batchesByDb.set(db, { connection, rowsPerStatement, batches });
     const result = await work(db);
     for (const batch of batches.values()) await batch.flush();
     beforeCommit?.();

@@ -58,7 +58,7 @@ export function openPostgres(connectionString, statementMs = 10 * SECOND) {
 
   return {
     db,
-    transaction: batchingTransactions(db, dialect),
+    transaction: batchingTransactions(db, dialect, 200),
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
     announce: (companyId) =>

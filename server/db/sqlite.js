@@ -59,6 +59,8 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('secure_delete = ON');
   // A day's rides are written again and again, so rarer checkpoints copy far fewer pages in all.
   sqlite.pragma('wal_autocheckpoint = 10000');
+  // A statement that stores several rows keeps a journal of its own, which would go to a file.
+  sqlite.pragma('temp_store = MEMORY');
   // In kB: room for a large fleet's day.
   sqlite.pragma('cache_size = -12000');
 
@@ -84,7 +86,8 @@ export function openSqlite(dataDirectory) {
 
   return {
     db,
-    transaction: batchingTransactions(db, dialect),
+    // Each length is a statement of its own to keep prepared, and here another costs no round trip.
+    transaction: batchingTransactions(db, dialect, 16),
     schemaWords,
     announce() {},
     onAnnouncement() {},
