@@ -4,6 +4,7 @@ import { fold } from './text.js';
 const WORD = /[\p{L}\p{N}]{1,40}/gu;
 const APOSTROPHE = /['’ʼ`]/g;
 const PHONE_LIKE = /\+?\b\d(?:[\s()./\u2010-\u2015-]*\d){6,}\b/g;
+const JOINS_WORDS = new RegExp(`[.-]|${APOSTROPHE.source}|${PHONE_LIKE.source}`);
 
 const piecesOf = (text) => text.match(WORD) ?? [];
 const unique = (words) => [...new Set(words)];
@@ -11,6 +12,7 @@ const unique = (words) => [...new Set(words)];
 /** The words under which a text is found: "O'Brien" by "obrien" and "brien", "J.F.K." by "jfk". */
 export function wordsOf(text) {
   const folded = fold(text);
+  if (!JOINS_WORDS.test(folded)) return unique(piecesOf(folded));
   return unique([
     ...piecesOf(folded),
     ...piecesOf(folded.replace(APOSTROPHE, '')),
@@ -19,8 +21,7 @@ export function wordsOf(text) {
   ]);
 }
 
-/** A phone number's digits from the start of each group, in each of its usual spellings. */
-export function phoneWordsOf(text, country) {
+function readPhoneWords(text, country) {
   const phone = readPhone(text, country);
   const spellings = phone ? [text, phone.formatNational(), phone.formatInternational()] : [text];
   return unique(
@@ -29,6 +30,17 @@ export function phoneWordsOf(text, country) {
       return groups.map((_, index) => groups.slice(index).join(''));
     }),
   );
+}
+
+// Reading a number is slow, and a booking needs each one for its ride and for its customer.
+const recentPhoneWords = new Map();
+
+/** A phone number's digits from the start of each group, in each of its usual spellings. */
+export function phoneWordsOf(text, country) {
+  const key = `${country} ${text}`;
+  if (recentPhoneWords.size > 5000) recentPhoneWords.clear();
+  if (!recentPhoneWords.has(key)) recentPhoneWords.set(key, readPhoneWords(text, country));
+  return recentPhoneWords.get(key);
 }
 
 export function flightWordsOf(text) {

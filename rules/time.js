@@ -54,7 +54,9 @@ export const endOfDay = (day, timezone) => startOfDay(addDays(day, 1), timezone)
 
 /** The instant of a day and `HH:mm` in a zone; null if daylight saving skips that time. */
 export function instantAt(day, clock, timezone) {
-  const format = `${DAY_FORMAT} ${CLOCK_FORMAT}`;
-  const time = moment.tz(`${day} ${clock}`, format, true, timezone);
-  return time.format(format) === `${day} ${clock}` ? time.toISOString() : null;
+  const onClock = Date.parse(`${day}T${clock}Z`);
+  if (Number.isNaN(onClock) || toInstant(onClock).slice(0, 16) !== `${day}T${clock}`) return null;
+  const zone = moment.tz.zone(timezone);
+  const time = onClock + zone.parse(onClock) * MINUTE;
+  return zone.utcOffset(time) === zone.parse(onClock) ? toInstant(time) : null;
 }

@@ -1,6 +1,5 @@
 // From a row, as its cells by field, to the reservation form.
 import { checkReservation } from '../input/reservation.js';
-import { FORM_FIELDS } from '../ride/fields.js';
 import { keyOf, readCount } from './cells.js';
 import { fullName } from './peopleRows.js';
 import { priceOf } from './prices.js';
@@ -90,17 +89,14 @@ export function createRideReader(facts, timesOf) {
     if (!cells.passengerCount) note('onePassenger');
     if (price && !cells.currency) note('currency', price.currency);
 
-    const form = {
-      ...Object.fromEntries(FORM_FIELDS.map((name) => [name, cells[name]])),
-      ...peopleOf(cells),
-      ...routeOf(row),
-      ...chosenIn(cells, note),
+    // A plain field's column has the field's own name.
+    const form = Object.assign({ ...cells }, peopleOf(cells), routeOf(row), chosenIn(cells, note), {
       pickupAt: start.instant,
       durationMin: duration.minutes,
       serviceType: serviceOf(cells, duration, note),
       passengerCount: readCount(cells.passengerCount ?? '1'),
       bags: readCount(cells.bags ?? ''),
-    };
+    });
     const { value, refusal } = checkReservation(form, facts);
     const own = Object.entries({
       pickupAt: start.fault,

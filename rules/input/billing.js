@@ -72,11 +72,14 @@ const routeRateInput = v.object({
   price: amount,
 });
 
+let currencies;
+// eslint-disable-next-line no-restricted-syntax -- Rates are edited only on the web.
+const isCurrency = (code) => (currencies ??= Intl.supportedValuesOf('currency')).includes(code);
+
 const currency = v.pipe(
   field.text(LIMITS.id),
   v.toUpperCase(),
-  // eslint-disable-next-line no-restricted-syntax -- Rates are edited only on the web.
-  v.check((code) => Intl.supportedValuesOf('currency').includes(code), 'rates.faults.currency'),
+  v.check(isCurrency, 'rates.faults.currency'),
 );
 
 export const ratesInput = v.object({

@@ -171,9 +171,14 @@ export const FORM_FIELDS = fieldsWhere(({ input }) => input);
 
 export const LOGGED_FIELDS = fieldsWhere(({ input, logged = input }) => logged);
 
+/** A new ride starts as a copy of this, which is far quicker than gaining its keys one by one. */
+export const BLANK_RIDE = Object.fromEntries(
+  Object.entries(RIDE_FIELDS).map(([name, { blank }]) => [name, blank]),
+);
+
 const BLANKS = Object.entries(columnOf('blank'));
 
-/** Completes, in place, a ride that was stored or is being booked without some of its fields. */
+/** Completes, in place, a ride that was stored without some of its fields. */
 export function fillBlanks(ride) {
   if (ride.report) ride.reports ??= [ride.report];
   if (ride.answer) ride.answers ??= [ride.answer];

@@ -4,7 +4,7 @@ import { dequal } from 'dequal/lite';
 import { signTextFor } from '../input/reservation.js';
 import { refuseField } from '../refusal.js';
 import { isFinished } from '../status.js';
-import { LOGGED_FIELDS, fillBlanks } from './fields.js';
+import { BLANK_RIDE, LOGGED_FIELDS } from './fields.js';
 import { hasLeftPickup } from './legs.js';
 import { withoutSpentAnswers, withReports } from './openReports.js';
 import { withUnseenChanges } from './seen.js';
@@ -34,9 +34,7 @@ export function officeChange(before, after, entry, context) {
 /** `identity` holds what the server gives a new ride: `id`, `companyId`, `number` and the like. */
 export function bookRide(form, identity, { by, now }) {
   const ride = restarted(
-    fillBlanks({
-      ...identity,
-      ...form,
+    Object.assign({ ...BLANK_RIDE }, identity, form, {
       version: 1,
       changedVersion: 1,
       seenAt: form.driverId && form.driverId === by.id ? now : null,

@@ -1,9 +1,11 @@
 // The few profiles that a contact could mean. Each query reads a short stretch of one index.
+import { sql } from 'kysely';
 import { addressPartsOf } from '../../rules/customer/whoseRide.js';
 import { lookupKeysOf } from '../db/customerKeys.js';
 import { prepared } from '../db/prepared.js';
 import { customerFrom, selectCustomers } from './customers.js';
 
+// A literal in the query: SQLite plans one with a bound limit anew each time.
 const MOST_PER_QUERY = 10;
 
 // The ids come first, from the index alone. Asked for whole rows, SQLite would rather walk the table.
@@ -15,7 +17,7 @@ const sharing = (...columns) =>
       .where((eb) => eb.and(['companyId', ...columns].map((column) => eb(column, '=', $[column]))))
       .orderBy('sortName')
       .orderBy('id')
-      .limit(MOST_PER_QUERY);
+      .limit(sql.lit(MOST_PER_QUERY));
     return selectCustomers(db, $.companyId).innerJoin(found.as('found'), 'foundId', 'id');
   });
 

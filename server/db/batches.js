@@ -9,6 +9,7 @@ function createBatch(
   { connection, rowsPerStatement },
   { table, joins = [], keyOf, select, store },
 ) {
+  const tableNames = new RegExp(`\\b(${[table, ...joins].join('|')})\\b`);
   const expected = new Map();
   const known = new Map();
   const unstored = new Map();
@@ -40,7 +41,7 @@ function createBatch(
       expected.delete(key);
     },
     async makeWayFor(sql) {
-      if (![table, ...joins].some((name) => new RegExp(`\\b${name}\\b`).test(sql))) return;
+      if (!tableNames.test(sql)) return;
       const onlyReads = sql.startsWith('select');
       if (!onlyReads || sql.includes(table)) await flush();
       if (!onlyReads) known.clear();

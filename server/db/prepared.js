@@ -54,10 +54,9 @@ export function preparedForRows(build) {
     const slotsOf = (_, row) =>
       Object.fromEntries(names.map((name, place) => [name, slots[row * names.length + place]]));
     byLength[rows.length] ??= prepared((db) => build(db, rows.map(slotsOf)));
-    return byLength[rows.length](
-      db,
-      rows.flatMap((row) => names.map((name) => row[name])),
-    );
+    const values = [];
+    for (const row of rows) for (const name of names) values.push(row[name]);
+    return byLength[rows.length](db, values);
   };
 }
 

@@ -1,14 +1,20 @@
 import { dequal } from 'dequal/lite';
 import { priceBasisOf } from '../../rules/billing/quote.js';
+import { columnSlots, prepared } from '../db/prepared.js';
 
-export const storePrice = (db, { companyId, number }, row) =>
+const PRICE = columnSlots('total', 'currency', 'route');
+
+const upsert = prepared((db) =>
   db
     .insertInto('prices')
-    .values({ companyId, number, ...row })
+    .values({ ...columnSlots('companyId', 'number'), ...PRICE })
     .onConflict((conflict) =>
-      conflict.columns(['companyId', 'number']).doUpdateSet({ ...row, pricedFor: null }),
-    )
-    .execute();
+      conflict.columns(['companyId', 'number']).doUpdateSet({ ...PRICE, pricedFor: null }),
+    ),
+);
+
+export const storePrice = (db, { companyId, number }, { total, currency, route = null }) =>
+  upsert(db, { companyId, number, total, currency, route });
 
 /** When an edit changes what a ride's price rests on, keeps what it was set for. */
 export async function notePricedFor(db, before, ride) {
