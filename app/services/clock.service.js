@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
 import { dayOf, SECOND } from '../../rules/time';
 import { useCompany } from './account.service';
 import { clock } from './client';
@@ -30,6 +30,17 @@ const currentTick = () => Math.floor(clock.now() / TICK_MS) * TICK_MS;
 
 /** The time in milliseconds, moving on every few seconds. */
 export const useNow = () => useSyncExternalStore(onTick, currentTick);
+
+/** `useNow` for a caller with much to draw: a tick redraws it in a transition, and so in short tasks. */
+export function usePacedNow() {
+  const [, setDrawn] = useState(currentTick);
+  useEffect(() => {
+    const redraw = () => startTransition(() => setDrawn(currentTick()));
+    redraw();
+    return onTick(redraw);
+  }, []);
+  return currentTick();
+}
 
 /** The company's date, which moves on at its midnight. */
 export function useToday() {

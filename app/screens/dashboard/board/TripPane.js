@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { dayOf } from '../../../../rules/time';
@@ -53,7 +54,7 @@ function SelectedTrip({ view: { rideId, days, browse, select } }) {
 }
 
 /** Trip Detail beside the table. It keeps its place when empty, so that opening a ride moves nothing. */
-export default function TripPane({ view }) {
+function TripPane({ view }) {
   const { t } = useTranslation();
   return (
     <View
@@ -72,6 +73,8 @@ export default function TripPane({ view }) {
     </View>
   );
 }
+
+export default memo(TripPane);
 
 const styles = StyleSheet.create({
   pane: {

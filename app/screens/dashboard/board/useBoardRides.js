@@ -3,7 +3,7 @@ import { boardOf } from '../../../../rules/board';
 import { createBoardIndex } from '../../../../rules/boardIndex';
 import { addDays } from '../../../../rules/time';
 import { usePacedRides } from '../../../services/board.service';
-import { useNow } from '../../../services/clock.service';
+import { usePacedNow } from '../../../services/clock.service';
 import { useRideLists } from '../../../services/rides.service';
 import { boardQueries, dayQuery } from '../../../services/sync/standingLists';
 import useSearch from './useSearch';
@@ -13,7 +13,7 @@ const LOOK_AHEAD = 500;
 
 function useBoardIndex(rides, companyFacts) {
   const [indexRides] = useState(createBoardIndex);
-  const now = useNow();
+  const now = usePacedNow();
   const facts = useMemo(() => ({ ...companyFacts, now }), [companyFacts, now]);
   return useMemo(() => indexRides([...rides.values()], facts), [indexRides, rides, facts]);
 }

@@ -71,6 +71,7 @@ export default function Schedule({ ref, view, board, proposal, isWide, onOpen, c
     lanes,
     scale,
     trackWidth,
+    now: board.indexed.facts.now,
     isLoaded,
   });
   const mostRows = Math.max(

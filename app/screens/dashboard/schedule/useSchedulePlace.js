@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { UNASSIGNED } from '../../../../rules/schedule';
 import { HOUR } from '../../../../rules/time';
 import { byPickup } from '../../../../rules/trips';
-import { useNow } from '../../../services/clock.service';
 import { findBlock, listedRidesOf } from './useLanes';
 import useSidewaysScroll from './useSidewaysScroll';
 
@@ -14,11 +13,10 @@ const EMPTY_DAY_OPENS_AT = 6 * HOUR;
  * Scrolls the schedule: to now or the day's first ride when it opens, to a search's first match, and
  * to the ride that is open. Returns what its scrollers need, and `revealLane`.
  */
-export default function useSchedulePlace({ view, lanes, scale, trackWidth, isLoaded }) {
+export default function useSchedulePlace({ view, lanes, scale, trackWidth, now, isLoaded }) {
   const sideways = useSidewaysScroll();
   const unassignedList = useRef(null);
   const laneList = useRef(null);
-  const now = useNow();
   const { day, xOf, hourWidth } = scale;
   const { rideId, query, filter, lanes: kind } = view;
   const firstRide = () => listedRidesOf(lanes).sort(byPickup)[0];
