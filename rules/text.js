@@ -33,8 +33,10 @@ const UNSPLIT_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g
 
 /** Text without case or accents, for comparing. */
 export const fold = (text) =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter]);
+  /^[ -~]*$/.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .replace(/\p{M}/gu, '')
+        .toLowerCase()
+        .replace(UNSPLIT_LETTER, (letter) => PLAIN_LETTERS[letter]);

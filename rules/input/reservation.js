@@ -32,6 +32,7 @@ function withDefaults(form) {
 export function checkReservation(input, { now, saved }) {
   const { value, refusal } = check(schema, input);
   const isReadableAnd = (name, isFaulty) => {
+    if (value) return isFaulty(value[name]);
     const { success, output } = v.safeParse(entries[name], input?.[name]);
     return success && isFaulty(output);
   };

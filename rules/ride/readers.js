@@ -41,11 +41,14 @@ export const newsFor = (reader, changes = {}, ride) =>
     (name) => name in changes && (RIDE_FIELDS[name].isNewsTo?.(reader, ride) ?? true),
   );
 
-const wordsIn = (names, ride, country) => [
-  ...new Set(
-    names.flatMap((name) => (ride[name] && RIDE_FIELDS[name].words?.(ride[name], country)) || []),
-  ),
-];
+function wordsIn(names, ride, country) {
+  const found = new Set();
+  for (const name of names) {
+    const { words } = RIDE_FIELDS[name];
+    if (words && ride[name]) for (const word of words(ride[name], country)) found.add(word);
+  }
+  return [...found];
+}
 
 /** The words by which a reader's search finds the ride. */
 export const rideWordsOf = (ride, country, reader = OFFICE) =>

@@ -62,7 +62,7 @@ export function openSqlite(dataDirectory) {
   // A statement that stores several rows keeps a journal of its own, which would go to a file.
   sqlite.pragma('temp_store = MEMORY');
   // In kB: room for a large fleet's day.
-  sqlite.pragma('cache_size = -12000');
+  sqlite.pragma('cache_size = -20000');
 
   const statements = new LRUCache({
     maxSize: 300_000,

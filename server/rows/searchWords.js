@@ -25,10 +25,20 @@ export function rideHasTerm(reader, spellings) {
   return [(eb) => eb.or(spellings.map((spelling) => eb.and(spelling.map(has))))];
 }
 
+const WORDS_PER_STATEMENT = 100;
+
+const insertWords = preparedForRows((db, rows) => db.insertInto('reservationWords').values(rows));
+
+/** Each holds one ride's new `words`. */
 const wordRows = batchedRows({
   table: 'reservationWords',
   keyOf: (row) => row,
-  store: preparedForRows((db, rows) => db.insertInto('reservationWords').values(rows)),
+  async store(db, rides) {
+    const rows = [];
+    for (const { companyId, day, number, words } of rides)
+      for (const word of words) rows.push({ companyId, day, word, number });
+    while (rows.length > 0) await insertWords(db, rows.splice(0, WORDS_PER_STATEMENT));
+  },
 });
 
 const deleteWords = preparedForList((db, $, words) =>
@@ -74,7 +84,6 @@ export async function indexWords({ db, company }, before, ride) {
   const forDriver = new Set(rideWordsOf(ride, company.country, DRIVER));
   const words = [...new Set([...forDriver, ...officeOnlyWordsOf(ride, company.country)])];
   const kept = new Set(before && (await dropStale(db, before, ride, words)));
-  const place = placeOf(ride);
-  for (const word of words) if (!kept.has(word)) wordRows.put(db, { word, ...place });
+  wordRows.put(db, { words: words.filter((word) => !kept.has(word)), ...placeOf(ride) });
   return words.map((word) => (forDriver.has(word) ? ' ' : OFFICE_ONLY) + word).join('');
 }
