@@ -16,10 +16,13 @@ serviceWorker?.addEventListener('controllerchange', () => {
   servedBy = serviceWorker.controller;
 });
 
-/** Keeps the newest release stored for opening offline, with the office's screens only `forOffice`. */
-export function useStoredApp(forOffice) {
+/**
+ * Keeps the newest release stored for opening offline, with the office's screens only `forOffice`.
+ * It waits for a sign-in, because Chromium can hang a reload that meets a change of worker.
+ */
+export function useStoredApp(isSignedIn, forOffice) {
   useEffect(() => {
-    if (!serviceWorker || __DEV__) return undefined;
+    if (!serviceWorker || !isSignedIn || __DEV__) return undefined;
     // Offline a check fails, and the next one tries again.
     const check = () =>
       serviceWorker
@@ -33,7 +36,7 @@ export function useStoredApp(forOffice) {
       clearInterval(timer);
       window.removeEventListener('online', check);
     };
-  }, [forOffice]);
+  }, [isSignedIn, forOffice]);
 }
 
 const reload = () => window.location.reload();

@@ -24,7 +24,7 @@ function useSignInKey(memberId) {
 export default function RootStack() {
   const member = useMember();
   const signInKey = useSignInKey(member?.id);
-  useStoredApp(may(member, 'manageRides'));
+  useStoredApp(Boolean(member), may(member, 'manageRides'));
   const screens = SCREENS.filter(
     ({ needs, signedOutOnly }) => may(member, needs) && !(member && signedOutOnly),
   );
