@@ -21,7 +21,7 @@ export function readTimeColumns(rows, { timezone, dayFirst: chosen, usualDayFirs
   const moments = new Map();
   const momentOf = (text) =>
     moments.get(text) ?? moments.set(text, readMoment(text, zoneNames)).get(text);
-  const textsOf = (row, fields) => fields.map((field) => row[field]?.[0]).filter(Boolean);
+  const textsOf = (row, fields) => fields.flatMap((field) => row[field] ?? []);
 
   const all = rows.flatMap((row) => textsOf(row, [...START, ...END]).map(momentOf));
   const order = dayOrderOf(all.map((part) => part?.date));
