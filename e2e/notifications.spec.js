@@ -31,6 +31,10 @@ async function trayOf(page) {
     watch,
     raised: () => raised,
     showing: () => worker.evaluate(async () => (await self.registration.getNotifications()).length),
+    tabCount: () =>
+      worker.evaluate(
+        async () => (await self.clients.matchAll({ includeUncontrolled: true })).length,
+      ),
     /** Resolves with the address that it would open, if no tab has the app. */
     tap: (title) =>
       worker.evaluate(async (wanted) => {
@@ -121,6 +125,7 @@ test(
     await expect.poll(tray.raised).toEqual([NEW_TRIP, NEW_TRIP, NEW_TRIP, TRIP_CHANGED]);
 
     await second.goto('about:blank');
+    await expect.poll(tray.tabCount).toBe(0);
     await second.goto(await tray.tap(TRIP_CHANGED));
     await expect(second.getByRole('heading', { name: 'Trip #1001' })).toBeVisible();
   },
