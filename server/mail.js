@@ -6,6 +6,9 @@ import { within } from './timeLimit.js';
 const SILENCE_MS = 10 * SECOND;
 const SEND_WITHIN_MS = 40 * SECOND;
 
+/** How long a request waits for its email. The send itself goes on. */
+export const REQUEST_WAITS_MS = 25 * SECOND;
+
 const TIME_LIMITS = {
   dnsTimeout: SILENCE_MS,
   connectionTimeout: SILENCE_MS,

@@ -6,6 +6,10 @@ export const within = (ms, promise) =>
     promise.then(resolve, reject).then(() => clearTimeout(timer));
   });
 
+/** Whether a wait was given up on, by `within`, a socket or `fetch`. Its work may yet be done. */
+export const isOutOfTime = ({ code, name }) =>
+  code === 'OUT_OF_TIME' || code === 'ETIMEDOUT' || name === 'TimeoutError';
+
 /** Returns a function that is true until `ms` have passed. */
 export function hasTimeFor(ms) {
   const end = performance.now() + ms;

@@ -4,7 +4,7 @@ import { api } from '../store/api';
 import { pagedQuery } from './pagedQuery';
 
 // Longer than the server waits for its mail server.
-const EMAIL_TIMEOUT_MS = 50 * SECOND;
+const EMAIL_TIMEOUT_MS = 30 * SECOND;
 
 const endpoints = api.injectEndpoints({
   endpoints: (build) => ({

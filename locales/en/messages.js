@@ -73,6 +73,7 @@ export default {
     sent: '{{channel}} sent',
     delayed: '{{channel}} failed, trying again',
     failed: '{{channel}} failed',
+    unanswered: '{{channel}}: no answer in time. It may still arrive.',
     refused: '{{channel}} failed: check the recipient',
     outdated: '{{channel}} not sent: out of date',
   },

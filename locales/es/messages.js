@@ -74,6 +74,7 @@ export default {
     sent: '{{channel}} enviado',
     delayed: '{{channel}} fallido, reintentando',
     failed: '{{channel}} fallido',
+    unanswered: '{{channel}}: sin respuesta a tiempo. Aún puede llegar.',
     refused: '{{channel}} fallido: revisa el destinatario',
     outdated: '{{channel}} no enviado: ya no estaba vigente',
   },

@@ -18,12 +18,16 @@ import { requestedCustomer } from '../customers/routes.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { accepted, parse, Refused } from '../http/refusals.js';
+import { REQUEST_WAITS_MS } from '../mail.js';
+import { isOutOfTime, within } from '../timeLimit.js';
 import { changeInvoice, issueInvoice } from './actions.js';
 import { invoiceEmail } from './email.js';
 import { findInvoice, listInvoices } from './invoices.js';
 import { unbilledCustomers, unbilledRides } from './unbilled.js';
 
 const withId = (input) => ({ ...input, id: input.id ?? randomUUID() });
+
+const mailFault = (fault) => new Refused(refuse('server_error', `invoices.faults.${fault}`));
 
 export default async function invoiceRoutes(app, { db, log, mail, settings, linkTo, now }) {
   const forOffice = needs('manageBilling');
@@ -34,6 +38,16 @@ export default async function invoiceRoutes(app, { db, log, mail, settings, link
   async function change({ caller: { company, member }, params }, rule, input) {
     const work = (transaction) => changeInvoice(transaction, member, params.id, rule, input);
     return accepted(await log.write(company.id, work));
+  }
+
+  async function emailAndNote(request, invoice, to) {
+    try {
+      await mail.send({ to, ...invoiceEmail(invoice, linkTo(invoice.path), localeOf(request)) });
+    } catch (err) {
+      request.log.warn({ err }, 'Could not email an invoice');
+      throw mailFault(isOutOfTime(err) ? 'maybeSent' : 'notSent');
+    }
+    return change(request, noteEmailed, to);
   }
 
   app.get('/unbilled', forOffice, ({ caller, query }) =>
@@ -76,13 +90,8 @@ export default async function invoiceRoutes(app, { db, log, mail, settings, link
     if (!mail || !settings.PUBLIC_URL)
       throw new Refused(refuse('invalid', 'invoices.faults.noMail'));
     if (invoice.voidedAt) throw new Refused(refuse('invalid', 'invoices.faults.isVoid'));
-    try {
-      await mail.send({ to, ...invoiceEmail(invoice, linkTo(invoice.path), localeOf(request)) });
-    } catch (err) {
-      request.log.warn({ err }, 'Could not email an invoice');
-      const fault = ['ETIMEDOUT', 'OUT_OF_TIME'].includes(err.code) ? 'maybeSent' : 'notSent';
-      throw new Refused(refuse('server_error', `invoices.faults.${fault}`));
-    }
-    return change(request, noteEmailed, to);
+    return within(REQUEST_WAITS_MS, emailAndNote(request, invoice, to)).catch((error) => {
+      throw isOutOfTime(error) ? mailFault('maybeSent') : error;
+    });
   });
 }

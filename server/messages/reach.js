@@ -8,9 +8,11 @@ import { needs } from '../http/guard.js';
 import { localeFor } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { Refused } from '../http/refusals.js';
+import { REQUEST_WAITS_MS } from '../mail.js';
 import { listDevices } from '../push/devices.js';
 import { createGorush } from '../push/gorush.js';
 import { findMember, listMembers } from '../rows/members.js';
+import { isOutOfTime, within } from '../timeLimit.js';
 import { findSettings } from './settings.js';
 import { addressesOf } from './toDrivers.js';
 
@@ -72,9 +74,10 @@ export default async function reachRoutes(app, { db, settings, now, carriers }) 
     if (ways.length > 0) await tests.spend(member.id);
 
     async function resultOf({ device, ...way }) {
-      const outcome = await sendTest({ ...way, device }, company, language).catch((err) => {
+      const sending = sendTest({ ...way, device }, company, language);
+      const outcome = await within(REQUEST_WAITS_MS, sending).catch((err) => {
         log.warn({ err, channel: way.way }, 'Could not send a notice');
-        return 'failed';
+        return isOutOfTime(err) ? 'unanswered' : 'failed';
       });
       return { ...way, outcome };
     }

@@ -48,18 +48,54 @@ test('migrations have one order, whatever else lies in their folder', () => {
   assert.equal(new Set(MIGRATIONS.map((name) => name.slice(0, 3))).size, MIGRATIONS.length);
 });
 
-test('a mail server that greets and then says nothing is given up on', async (t) => {
+/** A mail server that greets and then says nothing. `afterSilence` gives each send's outcome. */
+async function startSilentMail(t) {
   const silent = createServer().listen(0, '127.0.0.1');
   await once(silent, 'listening');
-  t.mock.timers.enable({ apis: ['setTimeout'] });
-  const mail = createMail({ SMTP_URL: `smtp://127.0.0.1:${silent.address().port}` });
-  const sending = mail.send({ to: 'jo@example.com', text: 'Hello' });
-  const [socket] = await once(silent, 'connection');
-  t.after(() => silent.close() && socket.destroy());
-  socket.write('220 ready\r\n');
-  await once(socket, 'data');
-  t.mock.timers.tick(MINUTE);
-  await assert.rejects(sending, { code: 'OUT_OF_TIME' });
+  t.after(() => silent.close());
+
+  async function afterSilence(ms, ...sends) {
+    t.mock.timers.enable({ apis: ['setTimeout'] });
+    const [outcomes, sockets] = [[], []];
+    for (const send of sends) {
+      outcomes.push(send());
+      const [socket] = await once(silent, 'connection');
+      sockets.push(socket);
+      socket.write('220 ready\r\n');
+      await once(socket, 'data');
+    }
+    t.mock.timers.tick(ms);
+    t.mock.timers.reset();
+    return Promise.all(outcomes).finally(() => sockets.forEach((socket) => socket.destroy()));
+  }
+  return { SMTP_URL: `smtp://127.0.0.1:${silent.address().port}`, afterSilence };
+}
+
+test('a mail server that greets and then says nothing is given up on', async (t) => {
+  const { SMTP_URL, afterSilence } = await startSilentMail(t);
+  const send = () => createMail({ SMTP_URL }).send({ to: 'jo@example.com', text: 'Hello' });
+  await assert.rejects(afterSilence(MINUTE, send), { code: 'OUT_OF_TIME' });
+});
+
+test('a request that sends mail answers within 30 seconds, and doesn’t claim that it failed', async (t) => {
+  const { SMTP_URL, afterSilence } = await startSilentMail(t);
+  const server = await startServer({
+    environment: { SMTP_URL, PUBLIC_URL: 'https://example.com', LOG_LEVEL: 'silent' },
+  });
+  t.after(server.stop);
+  const { operator, hire } = await server.addFirm();
+  const sam = await hire('driver', 'Sam Whitaker');
+  const { id: customerId } = await operator.post('/customers', { name: 'Northgate Capital' });
+  const lines = [{ description: 'Transfer', amount: 9000 }];
+  const invoice = await operator.post('/invoices', { customerId, lines });
+
+  const [emailed, tested] = await afterSilence(
+    30 * SECOND,
+    () => operator.call('POST', `/invoices/${invoice.id}/email`, { to: 'jo@example.com' }),
+    () => operator.post(`/members/${sam.id}/test-notice`),
+  );
+  assert.match(emailed.body.message, /may still have been sent/);
+  assert.deepEqual(tested.results, [{ way: 'email', to: sam.email, outcome: 'unanswered' }]);
 });
 
 test('a write is given up on within 30 seconds when the database never answers', async (t) => {
