@@ -90,8 +90,7 @@ export function carObstacle(slot, car, plan) {
   return obstacle && isClash(obstacle) ? obstacle : (misfitOf(slot.ride, car) ?? obstacle);
 }
 
-export const isCarFree = (slot, car, plan) =>
-  !misfitOf(slot.ride, car) && !carObstacle(slot, car, plan);
+const isCarFree = (slot, car, plan) => !misfitOf(slot.ride, car) && !carObstacle(slot, car, plan);
 
 export const freeCarFor = (slot, plan) =>
   plan.carsToLend.find((car) => isCarFree(slot, car, plan)) ?? null;

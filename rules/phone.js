@@ -1,10 +1,8 @@
 import {
   findPhoneNumbersInText,
-  isSupportedCountry,
   parseDigits,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
-import { countriesIn } from './time.js';
 
 export const digitsOf = (text) => text.replace(/\D/g, '');
 
@@ -81,10 +79,4 @@ export const textLink = (text, country, message) =>
 export function dialLink(text, country) {
   const extension = readPhone(text, country)?.ext ?? extensionOf(text);
   return `tel:${withExtension(numberOf(text, country), extension)}`;
-}
-
-/** A new company's country, from its zone and its owner's region; undefined if they don't tell. */
-export function likelyCountry(timezone, region) {
-  const countries = countriesIn(timezone).filter((code) => isSupportedCountry(code));
-  return countries.length === 1 ? countries[0] : countries.find((code) => code === region);
 }

@@ -28,18 +28,14 @@ export function parseInstant(text) {
 /** The IANA name for a zone typed in any case, with spaces or underscores; null if unknown. */
 export function findTimezone(text) {
   const wanted = text.trim().replace(/\s+/g, '_').toLowerCase();
-  return timezoneNames().find((name) => name.toLowerCase() === wanted) ?? null;
+  return moment.tz.names().find((name) => name.toLowerCase() === wanted) ?? null;
 }
 
 /** Takes the server's rules for the company's zone in place of those that the app was built with. */
 export const adoptTimezoneRules = ({ timezoneRules }) =>
   timezoneRules && moment.tz.add(timezoneRules);
 
-export const timezoneNames = () => moment.tz.names();
-
 export const cityOf = (timezone) => timezone.split('/').pop().replaceAll('_', ' ');
-
-export const countriesIn = (timezone) => moment.tz.zone(timezone)?.countries() ?? [];
 
 export const dayOf = (time, timezone) => moment.tz(new Date(time), timezone).format(DAY_FORMAT);
 

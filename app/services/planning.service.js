@@ -10,7 +10,7 @@ import { useMembersQuery } from './team.service';
 
 const DAYS_OF_PAST_TIME_OFF = 31;
 
-export const { useCarsQuery, useTimeOffSinceQuery } = api.injectEndpoints({
+const { useCarsQuery, useTimeOffSinceQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     cars: build.query({
       query: () => ({ url: '/cars' }),
@@ -25,8 +25,7 @@ export const { useCarsQuery, useTimeOffSinceQuery } = api.injectEndpoints({
   }),
 });
 
-export const useTimeOffQuery = () =>
-  useTimeOffSinceQuery(addDays(useToday(), -DAYS_OF_PAST_TIME_OFF));
+export { useCarsQuery };
 
 const sharedFleet = lruMemoize((company, members, cars, timeOff, error) => ({
   ...fleetOf({ company, members, cars, timeOff }),
@@ -36,7 +35,8 @@ const sharedFleet = lruMemoize((company, members, cars, timeOff, error) => ({
 
 /** The company's `fleetOf`, kept live, and whether all of it `isLoaded` or there is an `error`. */
 export function useFleet() {
-  const lists = [useMembersQuery(), useCarsQuery(), useTimeOffQuery()];
+  const since = addDays(useToday(), -DAYS_OF_PAST_TIME_OFF);
+  const lists = [useMembersQuery(), useCarsQuery(), useTimeOffSinceQuery(since)];
   const failed = lists.find(({ error }) => error);
   return sharedFleet(useCompany(), ...lists.map(({ data }) => data), failed?.error);
 }

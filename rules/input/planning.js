@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { LIMITS } from '../limits.js';
 import * as field from './fields.js';
 
-export const PLANNING_LIMITS = {
+const PLANNING_LIMITS = {
   carName: 60,
   plate: 20,
   seats: 100,

@@ -15,7 +15,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const FOR_ONE_CAR = { driverId: null, carId: null };
 
 /** Monday is 1. */
-export const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
+const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
 
 /** A time that daylight saving skips on that day comes an hour later. */
 const sameClockOn = (day, instant, timezone) =>

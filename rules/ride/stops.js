@@ -21,7 +21,7 @@ export function stopTimesFor(stops, ride) {
  * Where the stop that a phone showed is in the list now. A tour may call twice at one place, so of
  * several it is the nearest that the tick would change.
  */
-export function findStop({ stops, stopTimes }, { index, text, reached }) {
+function findStop({ stops, stopTimes }, { index, text, reached }) {
   if (!text) return index in stops ? index : undefined;
   const matches = [...stops.keys()]
     .filter((place) => stops[place].text === text)

@@ -10,7 +10,7 @@ const parts = {
   phone: fc.constantFrom('', '212 555 0160', '212 555 0160 x101', '646 555 0177'),
   email: fc.constantFrom('', 'ana@example.com', 'desk@example.com'),
 };
-const contacts = fc.record(parts);
+const anyContact = fc.record(parts);
 const profile = fc.record(
   {
     ...parts,
@@ -25,7 +25,7 @@ const books = fc.uniqueArray(profile, { selector: ({ id }) => id, maxLength: 5 }
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 1, numRuns: 300 });
 
 test('a ride goes to a profile exactly when they share a name and a phone or email, or the name is all it has and is unique', () => {
-  holds(contacts, books, fc.boolean(), (contact, profiles, isVisitor) => {
+  holds(anyContact, books, fc.boolean(), (contact, profiles, isVisitor) => {
     const found = whoseRide({ contact, profiles, isVisitor, country: 'US' });
     const namesakes = profiles.filter(({ name }) => name === contact.name);
     const given = ['phone', 'email'].filter((part) => contact[part]);
@@ -42,14 +42,14 @@ test('a ride goes to a profile exactly when they share a name and a phone or ema
 });
 
 test('an edit that leaves the customer’s fields alone keeps the customer, whoever else fits', () => {
-  holds(contacts, profile, books, (contact, current, profiles) => {
+  holds(anyContact, profile, books, (contact, current, profiles) => {
     const found = whoseRide({ contact, earlier: contact, current, profiles, country: 'US' });
     assert.equal(found.id, current.id);
   });
 });
 
 test('a ride only fills a profile’s blanks, and a visitor’s changes nothing', () => {
-  holds(contacts, profile, (contact, known) => {
+  holds(anyContact, profile, (contact, known) => {
     const filled = filledIn(known, contact, []);
     for (const part of CONTACT_PARTS) assert.equal(filled[part], known[part] || contact[part]);
     assert.deepEqual(filledIn(known, contact, CONTACT_PARTS), known);

@@ -5,11 +5,11 @@ import { SECOND, toInstant } from '../../rules/time.js';
 const STORE_EVERY_MS = 15 * SECOND;
 const MOST_AT_ONCE = 500;
 
-function storeContacts(db, contacts) {
-  const rows = contacts.map(([id, time]) => sql`(${id}, ${toInstant(time)})`);
+function storeTimes(db, timesByMember) {
+  const rows = timesByMember.map(([id, time]) => sql`(${id}, ${toInstant(time)})`);
   return sql`
-    update members set "lastContactAt" = contacts.column2 from (values ${sql.join(rows)}) as contacts
-    where id = contacts.column1 and coalesce("lastContactAt", '') < contacts.column2
+    update members set "lastContactAt" = latest.column2 from (values ${sql.join(rows)}) as latest
+    where id = latest.column1 and coalesce("lastContactAt", '') < latest.column2
   `.execute(db);
 }
 
@@ -23,7 +23,7 @@ export function createLastContact({ db, now, logger }) {
     if (batch.length === 0) return;
     try {
       for (let start = 0; start < batch.length; start += MOST_AT_ONCE)
-        await storeContacts(db, batch.slice(start, start + MOST_AT_ONCE));
+        await storeTimes(db, batch.slice(start, start + MOST_AT_ONCE));
       for (const [id, time] of batch) if (unstored.get(id) === time) unstored.delete(id);
     } catch (err) {
       logger.error({ err }, 'Could not store when drivers were last in touch');

@@ -25,11 +25,11 @@ function anchorOf(list, shown, next, hoveredId) {
   const offset = list.getAbsoluteLastScrollOffset();
   const { startIndex, endIndex } = list.computeVisibleIndices();
   // At the very top, a new first ride should come into sight.
-  const candidates = [
+  const inSight = [
     ...shown.filter(({ id }) => id === hoveredId),
     ...(offset > 0 ? shown.slice(startIndex, endIndex + 1) : []),
   ];
-  for (const row of candidates) {
+  for (const row of inSight) {
     const index = next.findIndex((other) => isSamePlace(row, other));
     if (index < 0) continue;
     const depth = list.getLayout(shown.indexOf(row)).y - offset;
