@@ -12,6 +12,13 @@ export async function importFile(member, path, file) {
   return body;
 }
 
+/** An import's report in brief: the rows created and skipped, and each problem's row and field. */
+export const countsOf = ({ created, skipped, problems }) => [
+  created,
+  skipped,
+  problems.map(({ row, field }) => `${row} ${field}`),
+];
+
 /** An export's rows, each with its cells by header. */
 export const rowsOfCsv = (text, delimiter = ',') =>
   parse(text, { bom: true, columns: true, delimiter });

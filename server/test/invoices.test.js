@@ -1,51 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
-import { addDays, dayOf, MINUTE, toInstant } from '../../rules/time.js';
+import { test } from 'node:test';
+import { addDays, dayOf } from '../../rules/time.js';
 import { RATES } from '../../testing/billing.js';
 import { inHours } from '../../testing/firm.js';
-import { startMailbox } from '../../testing/mailbox.js';
 import { readReleasedInvoicePage } from '../../testing/released/index.js';
-import { assertRefused, serverForFile } from './fixture.js';
+import { assertRefused } from './fixture.js';
 import { releasedFirm } from './releasedFirm.js';
-
-const mailbox = await startMailbox();
-const server = await serverForFile({
-  environment: { SMTP_URL: mailbox.url, PUBLIC_URL: 'https://dispatch.example.com' },
-});
-after(() => mailbox.stop());
-
-const TOLLS = { description: 'Tolls', amount: 1250 };
-const lineFor = (ride) => ({ description: 'Transfer', amount: 18500, reservationId: ride.id });
-
-/** Sets each status of `steps`, that many minutes after the pickup time. */
-async function drive(office, ride, steps) {
-  for (const [status, minutes] of Object.entries(steps)) {
-    const at = toInstant(Date.parse(ride.pickupAt) + minutes * MINUTE);
-    await office.setStatus(ride, status, { at });
-  }
-  return ride;
-}
-
-async function firmWithRide(fields, details) {
-  const { operator, hire } = await server.addFirm(details);
-  await operator.put('/rates', RATES);
-  const ride = await operator.book(fields);
-  const [{ id: customerId }] = (await operator.get('/customers')).customers;
-  const send = (lines, more) => operator.call('POST', '/invoices', { customerId, lines, ...more });
-  return {
-    operator,
-    hire,
-    ride,
-    customerId,
-    send,
-    issue: async (...draft) => (await send(...draft)).body,
-    act: ({ id }, action, body) => operator.call('POST', `/invoices/${id}/${action}`, body),
-    unbilled: async () => (await operator.get(`/customers/${customerId}/unbilled`)).rides,
-    numbers: async (query) =>
-      (await operator.get(`/invoices?${query}`)).invoices.map(({ number }) => number),
-  };
-}
+import { drive, firmWithRide, lineFor, mailbox, server, TOLLS } from './billingFirm.js';
 
 test('an invoice shows a ride’s booked time, actual time and wait, and keeps them', async () => {
   const { operator, ride, customerId, issue, unbilled } = await firmWithRide({
@@ -177,67 +139,6 @@ test('billing a ride changes nothing that its driver gets', async () => {
   await operator.put(`/reservations/${ride.id}/price`, { total: 18500 });
   await act(await issue([lineFor(ride)]), 'payments', { amount: 100, method: 'cash' });
   assert.deepEqual(await readAll(), before);
-});
-
-test('a ride comes with its waiting, hours over and costs, and an unknown wait is never charged', async () => {
-  const past = { pickupAt: inHours(-8), reference: 'PO 7731' };
-  const { operator, ride, issue, unbilled } = await firmWithRide(past);
-  await operator.put('/rates', { waitingRate: 6000, freeWaitMin: 15 });
-  const waited = { waiting_at_pickup: -10, in_progress: 40, completed: 210 };
-  await drive(operator, ride, waited);
-  const toll = { id: randomUUID(), at: inHours(-1), kind: 'toll', amount: 1150, note: 'Tunnel' };
-  await operator.post(`/reservations/${ride.id}/costs`, toll);
-  const hourly = { ...past, serviceType: 'hourly', durationMin: 120 };
-  await drive(operator, await operator.book(hourly), waited);
-  await drive(operator, await operator.book({ ...hourly, vehicleType: 'Van' }), waited);
-  await drive(operator, await operator.book(past), { ...waited, in_progress: 15 });
-  await drive(operator, await operator.book(past), { waiting_at_pickup: -10, completed: 210 });
-
-  assert.deepEqual(
-    (await unbilled()).reverse().map(({ extras }) => extras),
-    [
-      [
-        { kind: 'waiting', minutes: 25, amount: 2500 },
-        { kind: 'toll', note: 'Tunnel', amount: 1150 },
-      ],
-      // The SUV's three-hour minimum is already in its price.
-      [{ kind: 'hoursOver', minutes: 30, amount: 6250 }],
-      [{ kind: 'hoursOver', minutes: 90, amount: null }],
-      [],
-      [],
-    ],
-  );
-  assert.match(await server.visitor.get((await issue([lineFor(ride)])).path), /Ref\. PO 7731/);
-});
-
-test('Unbilled lists whoever has completed or no-show rides on no invoice, and which lack a price', async () => {
-  const { operator, hire, ride, issue, act } = await firmWithRide();
-  const sam = await hire('driver', 'Sam Whitaker');
-  const bookFor = (customerName) => operator.book({ customerName, driverId: sam.id });
-  await operator.put(`/reservations/${ride.id}/price`, { total: 18500 });
-  for (const done of [ride, await operator.book()]) await operator.setStatus(done, 'completed');
-  const noShow = await bookFor('Ben Ito');
-  for (const step of ['on_the_way', 'waiting_at_pickup']) await sam.setStatus(noShow, step);
-  await operator.setStatus(noShow, 'cancelled');
-  const reported = await bookFor('Ben Ito');
-  const reportId = randomUUID();
-  await sam.post(`/reservations/${reported.id}/report`, { id: reportId, kind: 'no_show' });
-  await operator.post(`/reservations/${reported.id}/answer`, {
-    reportId,
-    answer: 'cancel_no_show',
-  });
-  await sam.post(`/reservations/${reported.id}/seen`, await sam.ride(reported));
-  await operator.setStatus(await bookFor('Called off'), 'cancelled');
-  await bookFor('Still to come');
-
-  const lines = ({ customers }) => customers.map((it) => [it.name, it.rides, ...it.unpriced]);
-  const first = await operator.get('/unbilled?limit=1');
-  assert.deepEqual(lines(first), [['Ben Ito', 2, 1003, 1004]]);
-  const rest = async () => lines(await operator.get(`/unbilled?after=${first.next}`));
-  const invoice = await issue([lineFor(ride)]);
-  assert.deepEqual(await rest(), [['Northgate Capital', 1, 1002]]);
-  await act(invoice, 'void');
-  assert.deepEqual(await rest(), [['Northgate Capital', 2, 1002]]);
 });
 
 test('a discount lowers the tax, an untaxed line bears none, and the total is never below zero', async () => {
