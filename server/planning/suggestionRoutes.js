@@ -7,15 +7,18 @@ import { reachOfShifts } from '../../rules/availability.js';
 import { fleetOf } from '../../rules/fleet.js';
 import { suggestionsInput } from '../../rules/input/planning.js';
 import { LIMITS } from '../../rules/limits.js';
-import { endOfDay, MINUTE, startOfDay, toInstant } from '../../rules/time.js';
+import { endOfDay, MINUTE, SECOND, startOfDay, toInstant } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
 import { parse } from '../http/refusals.js';
 import { listCars } from '../rows/cars.js';
 import { listMembers } from '../rows/members.js';
+import { within } from '../timeLimit.js';
 import { listTimeOff } from './timeOffRoutes.js';
 
 const WORKER = new URL('./suggestionWorker.js', import.meta.url);
 const RIDES_AT_ONCE = 500;
+// Every company's questions take turns on the one thread, so none may keep it.
+const LONGEST_TURN_MS = 25 * SECOND;
 
 const ridesOf = (db, company) => db.selectFrom('reservations').where('companyId', '=', company.id);
 
@@ -70,10 +73,8 @@ export default async function suggestionRoutes(app, services) {
   async function suggestionsAsJson(company, date) {
     worker ??= new Worker(WORKER);
     try {
-      const [[json]] = await Promise.all([
-        once(worker, 'message'),
-        sendQuestion(worker, services, company, date),
-      ]);
+      const exchange = [once(worker, 'message'), sendQuestion(worker, services, company, date)];
+      const [[json]] = await within(LONGEST_TURN_MS, Promise.all(exchange));
       return json;
     } catch (error) {
       // It may hold half of this company's question.

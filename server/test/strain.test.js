@@ -106,6 +106,24 @@ test('a write is given up on within 30 seconds when the database never answers',
   await assert.rejects(writing, { code: 'OUT_OF_TIME' });
 });
 
+test('suggestions that take too long are given up on, and the next question is answered', async (t) => {
+  const path = '/suggestions?date=2090-06-20';
+  let whileAsking;
+  const server = await startServer({
+    environment: { LOG_LEVEL: 'silent' },
+    prepare: (app) => app.addHook('preHandler', async () => whileAsking?.()),
+  });
+  t.after(server.stop);
+  const { operator } = await server.addFirm();
+
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  whileAsking = () => void setImmediate(() => t.mock.timers.tick(30 * SECOND));
+  assert.equal((await operator.call('GET', path)).body.code, 'server_error');
+  whileAsking = null;
+  t.mock.timers.reset();
+  assert.deepEqual(await operator.get(path), { suggestions: [], left: [] });
+});
+
 test('a connection that freezes in mid-transaction times out', postgresOnly, async (t) => {
   const place = await scratchDatabase();
   const link = await startDatabaseLink(place.databaseUrl);
