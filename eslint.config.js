@@ -10,7 +10,7 @@ const mustNotImport = (files, ...folders) => ({
   rules: {
     'no-restricted-imports': [
       'error',
-      { patterns: [{ regex: `^(\\.\\./)+(${folders.join('|')})/` }] },
+      { patterns: [{ regex: `^(\\.\\./)+(${[...folders, 'testing'].join('|')})/` }] },
     ],
   },
 });
@@ -107,6 +107,7 @@ export default defineConfig([
 
   runsOnHermes,
   mustNotImport(['rules/**'], 'app', 'server', 'locales'),
+  mustNotImport(['locales/**'], 'app', 'server'),
   mustNotImport(['server/**'], 'app'),
   mustNotImport(['app/**'], 'server'),
   inOrder('server', SERVER_ORDER, 'app'),
