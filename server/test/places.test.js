@@ -104,6 +104,9 @@ test('airports are found by either code, by name and by city', async () => {
     ['LaGuardia', 'LGA'],
     ['la guardia airport', 'LGA'],
     ['Heathrow T5', 'LHR'],
+    ['tulum', 'TQO'],
+    ['navi mumbai', 'NMI'],
+    ['pbi', 'DJT'],
   ])
     assert.ok((await textsFor(operator, q))[0].endsWith(`(${code})`), q);
   assert.deepEqual(await textsFor(operator, '%'), []);
