@@ -1,84 +1,13 @@
-import { slotFor } from '../plan.js';
+import { carObstacle, driverObstacle, misfitOf } from '../availability.js';
+import { addSlot, planOf, removeSlot, slotFor } from '../plan.js';
 import { spanOf } from '../span.js';
-import { DAY } from '../time.js';
-import { Draft, noCost } from './draft.js';
-import { rosterOf } from './roster.js';
-import { whyLeft } from './whyLeft.js';
 
-// Keeps a big day quick, at the cost of very few rides.
-const MOST_TRIES = 10;
+const idleBefore = ({ calendar }, { start }) =>
+  start - (calendar.slots.findLast((other) => other.start <= start)?.end ?? 0);
 
-function idleBefore({ calendars }, driver, { start }) {
-  const { slots } = calendars[driver];
-  let index = slots.length - 1;
-  while (index >= 0 && slots[index].start > start) index -= 1;
-  return index < 0 ? 100 * DAY : start - slots[index].end;
-}
-
-const workOf = ({ work }, driver) => work[driver];
-
-const LEAST_WORKED = { costOf: workOf, inOwnCar: true, borrowing: true };
-const LEAST_IDLE = { costOf: idleBefore, inOwnCar: true, borrowing: true };
-const FIRST_FREE = { costOf: noCost, inOwnCar: false, borrowing: true };
-const FIRST_FREE_IN_OWN_CAR = { costOf: noCost, inOwnCar: true, borrowing: false };
-
-/** Places a ride that was left over by moving the one suggestion in its way to someone else. */
-function makeRoom(draft, slots) {
-  const movable = new Map(Array.from(draft.given.keys(), (slot) => [slot.ride, slot]));
-  for (const slot of slots.filter((it) => !draft.given.has(it))) {
-    let tries = 0;
-    for (const driver of draft.roster.needs.get(slot).owners) {
-      const inTheWay = movable.get(draft.obstacleTo(driver, slot)?.ride);
-      if (!inTheWay) continue;
-      if ((tries += 1) > MOST_TRIES) break;
-      const offer = draft.takeBack(inTheWay);
-      if (draft.place(slot, FIRST_FREE_IN_OWN_CAR, Infinity, [driver])) {
-        movable.delete(inTheWay.ride);
-        if (draft.place(inTheWay, LEAST_IDLE)) break;
-        draft.takeBack(slot);
-      }
-      draft.give(inTheWay, offer);
-    }
-  }
-}
-
-/** Passes each ride on to a driver with less work, where one is free. */
-function evenOut(draft, slots) {
-  for (const slot of slots.filter((it) => draft.given.has(it))) {
-    const { driver } = draft.takeBack(slot);
-    draft.place(slot, LEAST_WORKED, draft.work[driver] + 1);
-  }
-}
-
-function bestDraft(input, slots) {
-  const roster = rosterOf(input, slots);
-  /** Null as soon as it is clear that fewer than `atLeast` of the slots can be placed this way. */
-  function draftOf(ordered, way, atLeast) {
-    const draft = new Draft(roster, input.day);
-    let possible = ordered.length;
-    for (const slot of ordered) {
-      if (!draft.place(slot, way)) possible -= 1;
-      if (possible < atLeast) return null;
-    }
-    return draft;
-  }
-  const sharedEvenly = (ordered) => draftOf(ordered, LEAST_WORKED, ordered.length);
-
-  const whole = sharedEvenly(slots);
-  if (whole) return whole;
-  // Where only times matter, no plan covers more than this one.
-  const byEnd = [...slots].sort((a, b) => a.end - b.end);
-  let fullest = draftOf(byEnd, LEAST_IDLE, 0);
-  for (const way of [FIRST_FREE_IN_OWN_CAR, FIRST_FREE])
-    fullest = draftOf(slots, way, fullest.given.size + 1) ?? fullest;
-  makeRoom(fullest, slots);
-  return sharedEvenly(slots.filter((slot) => fullest.given.has(slot))) ?? fullest;
-}
-
-function choiceOf(ride, { driver, car }, { ids, usualCars }) {
-  const isBorrowed = car !== null && car !== usualCars[driver];
-  return { driverId: ids[driver], carId: isBorrowed ? ids[car] : (ride.carId ?? null) };
-}
+const LEAST_IDLE = { costOf: idleBefore, prefersOwnCar: true };
+const LEAST_WORKED = { costOf: ({ work }) => work, prefersOwnCar: true };
+const FIRST_FREE = { costOf: () => 0, prefersOwnCar: false };
 
 /**
  * Drivers for the unassigned rides whose pickup is in `day`, a span: as many as possible, shared
@@ -94,21 +23,124 @@ export function suggestDrivers(input) {
   const isPast = ({ ride }) => spanOf(ride).end <= now;
   const slots = wanted.filter((slot) => !isPast(slot));
 
-  const draft = bestDraft(input, slots);
-  evenOut(draft, slots);
-  for (const slot of slots) if (!draft.given.has(slot)) draft.place(slot, LEAST_WORKED);
+  // Where only times matter, no plan covers more than this: earliest end first, packed tightly.
+  const packed = emptyDraft(input);
+  for (const slot of [...slots].sort((a, b) => a.end - b.end)) place(slot, packed, LEAST_IDLE);
+  // With cars, time off and shifts, the plain way is now and then better.
+  const plain = emptyDraft(input);
+  for (const slot of slots) place(slot, plain, FIRST_FREE);
+  const draft = plain.given.size > packed.given.size ? plain : packed;
+
+  // Each ride passes to whoever has least work, which may make room for one that was left.
+  for (const slot of slots.filter((it) => draft.given.has(it))) {
+    takeBack(slot, draft);
+    place(slot, draft, LEAST_WORKED);
+  }
+  for (const slot of slots) if (!draft.given.has(slot)) place(slot, draft, LEAST_WORKED);
 
   const answer = { suggestions: [], left: [] };
   for (const slot of wanted) {
-    const { id: reservationId, version } = slot.ride;
-    const offer = draft.given.get(slot);
-    if (offer)
-      answer.suggestions.push({
-        reservationId,
-        version,
-        ...choiceOf(slot.ride, offer, draft.roster),
-      });
+    const { id: reservationId, version, carId: chosenCarId } = slot.ride;
+    const [driver, car] = draft.given.get(slot) ?? [];
+    const carId = chosenCarId ?? (car && car !== driver.usual ? car.id : null);
+    if (driver) answer.suggestions.push({ reservationId, version, driverId: driver.id, carId });
     else answer.left.push({ reservationId, reason: isPast(slot) ? 'past' : whyLeft(slot, draft) });
   }
   return answer;
+}
+
+const workIn = ({ start, end }, { gapMs }) => end - start + gapMs;
+
+/** An entry for each driver and car, and the `[driver, car]` that each slot has been `given`. */
+function emptyDraft({ rides, fleet, driverIds, day, now }) {
+  const plan = planOf(rides, fleet, now);
+  function entryOf(id, usual) {
+    const calendar = plan.calendarOf(id);
+    const work = calendar.slots
+      .filter(({ start, end }) => start < day.end && end > day.start)
+      .reduce((sum, slot) => sum + workIn(slot, plan), 0);
+    const car = fleet.cars.get(id);
+    return { id, car, usual, calendar, work, takenFrom: Infinity, takenUntil: Infinity };
+  }
+  const cars = new Map([...fleet.cars.keys()].map((id) => [id, entryOf(id)]));
+  const drivers = driverIds.map((id) => entryOf(id, cars.get(fleet.usualCars.get(id)?.id)));
+  const toLend = fleet.carsToLend.map(({ id }) => cars.get(id));
+  const carsFor = ({ carId }) => (carId ? [cars.get(carId)] : toLend);
+  return { plan, drivers, carsFor, given: new Map() };
+}
+
+const obstacleTo = (slot, { car, calendar }, plan) =>
+  car ? carObstacle(slot, car, plan) : driverObstacle(slot, calendar, plan);
+
+const isTaken = (entry, { start, end }) => start < entry.takenUntil && end > entry.takenFrom;
+
+/** A big day asks millions of times, mostly about a time that was just refused, so that is kept. */
+function isFree(entry, slot, plan) {
+  if (!entry || isTaken(entry, slot) || (entry.car && misfitOf(slot.ride, entry.car))) return false;
+  const obstacle = obstacleTo(slot, entry, plan);
+  if (obstacle?.blocks) ({ start: entry.takenFrom, end: entry.takenUntil } = obstacle.blocks);
+  return !obstacle;
+}
+
+function cheapestFree(slot, { plan, drivers }, costOf, { inOwnCar } = {}) {
+  let cheapest;
+  let least = Infinity;
+  for (const driver of drivers) {
+    if (isTaken(driver, slot)) continue;
+    const cost = costOf(driver, slot);
+    if (cost >= least || (inOwnCar && !isFree(driver.usual, slot, plan))) continue;
+    if (isFree(driver, slot, plan)) [cheapest, least] = [driver, cost];
+  }
+  return cheapest;
+}
+
+/** A free driver, in their usual car or else a spare one. Nothing if there is none. */
+function offerFor(slot, draft, { costOf, prefersOwnCar }) {
+  const { plan } = draft;
+  const cars = draft.carsFor(slot.ride);
+  // There is no car to choose: the ride has its own, or the firm has none.
+  if (slot.ride.carId || cars.length === 0) {
+    const driver = cheapestFree(slot, draft, costOf);
+    return driver && !cars.some((car) => obstacleTo(slot, car, plan)) && [driver, ...cars];
+  }
+  const spare = cars.find((car) => isFree(car, slot, plan));
+  if (!spare) return null;
+  const owner = prefersOwnCar && cheapestFree(slot, draft, costOf, { inOwnCar: true });
+  const driver = owner || cheapestFree(slot, draft, costOf);
+  return driver && [driver, isFree(driver.usual, slot, plan) ? driver.usual : spare];
+}
+
+function place(slot, draft, way) {
+  const offer = offerFor(slot, draft, way);
+  if (!offer) return;
+  draft.given.set(slot, offer);
+  for (const entry of offer) {
+    addSlot(entry.calendar, slot);
+    entry.work += workIn(slot, draft.plan);
+  }
+}
+
+function takeBack(slot, { given, plan }) {
+  for (const entry of given.get(slot)) {
+    removeSlot(entry.calendar, slot);
+    entry.work -= workIn(slot, plan);
+    entry.takenFrom = Infinity;
+  }
+  given.delete(slot);
+}
+
+/** The reason of the driver, or else of the car, that comes closest. */
+function whyLeft(slot, { plan, drivers, carsFor }) {
+  if (drivers.length === 0) return 'no_drivers';
+  const cars = carsFor(slot.ride);
+  const suited = cars.filter(({ car }) => !misfitOf(slot.ride, car));
+  if (cars.length > 0 && suited.length === 0)
+    return cars.some(({ car }) => car.seats >= slot.ride.passengerCount) ? 'type' : 'seats';
+
+  const reasonOf = (entry) => obstacleTo(slot, entry, plan).reason;
+  if (drivers.some((driver) => isFree(driver, slot, plan)))
+    return suited.every((car) => reasonOf(car) === 'car_off') ? 'car_off' : 'car_in_use';
+  return ['shift', 'gap', 'busy', 'off'].find((reason) =>
+    drivers.some((driver) => reasonOf(driver) === reason),
+  );
 }
