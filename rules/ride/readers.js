@@ -28,10 +28,10 @@ export function rideFor(reader, ride) {
 }
 
 /** What a member's device gets of some rides: their copies, and the removal of those they can't read. */
-export const copiesFor = (member, rides) => ({
+export const copiesFor = (member, rides, copyFor = rideFor) => ({
   reservations: rides
     .filter((ride) => mayReadRide(member, ride))
-    .map((ride) => rideFor(readerOf(member), ride)),
+    .map((ride) => copyFor(readerOf(member), ride)),
   removed: rides.filter((ride) => !mayReadRide(member, ride)).map(({ id, seq }) => ({ id, seq })),
 });
 

@@ -101,7 +101,8 @@ export const batchingTransactions = (kysely, dialect, rowsPerStatement) => (work
       for (const batch of batches.values()) await batch.makeWayFor(sql);
     });
     batchesByDb.set(db, { connection, rowsPerStatement, batches });
-    const result = await work(db);
+    // Left to the WeakMap, the rows would outlive a quick garbage collection and pile up.
+    const result = await work(db).finally(() => batchesByDb.delete(db));
     for (const batch of batches.values()) await batch.flush();
     beforeCommit?.();
     return result;

@@ -61,8 +61,6 @@ export function openSqlite(dataDirectory) {
   sqlite.pragma('wal_autocheckpoint = 10000');
   // A statement that stores several rows keeps a journal of its own, which would go to a file.
   sqlite.pragma('temp_store = MEMORY');
-  // In kB: room for a large fleet's day.
-  sqlite.pragma('cache_size = -20000');
 
   const statements = new LRUCache({
     maxSize: 300_000,

@@ -8,6 +8,9 @@ import { handleError, refuseConnection, Refused } from './refusals.js';
 const MOST_BODY_BYTES = 256 * 1024;
 const NUL_IN_PATH = /^[^?]*%00/;
 
+/** For an answer that is JSON already. */
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 const API_HEADERS = {
   // How a device tells this server's answers from those of a hotel's Wi-Fi or a proxy.
   'x-limo-dispatch': '1',

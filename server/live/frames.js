@@ -4,7 +4,7 @@ import { isOffice } from '../../rules/access.js';
 import { isNoticeFor, noticeIdOf, noticesFor, onlyTripOf } from '../../rules/notices.js';
 import { lostTripsOf } from '../../rules/ride/formerDrivers.js';
 import { copiesFor } from '../../rules/ride/readers.js';
-import { rideJson } from '../rows/rides.js';
+import { rideJsonFor } from '../rows/rides.js';
 import { cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
@@ -51,7 +51,7 @@ const lossesOf = (member, rides) =>
     ? undefined
     : lostTripsOf([...rides], member.id).map(({ passengerName, ...trip }) => trip);
 
-/** A page of the log, past `after`, cut to what the reader may see. */
+/** A page of the log, past `after`, cut to what the reader may see. Its rides are JSON already. */
 export function frameOf(page, after, reader) {
   const { member, head } = reader;
   const named = new Set();
@@ -74,7 +74,7 @@ export function frameOf(page, after, reader) {
     type: 'reservation-changed',
     cursor: cursorFor(member, { epoch: head.epoch, seq: page.seq }),
     more: page.more,
-    ...copiesFor(member, [...named]),
+    ...copiesFor(member, [...named], rideJsonFor),
     lostTrips: lossesOf(member, named),
     notices,
     refetch: refetch.size > 0 ? [...refetch] : undefined,
@@ -91,9 +91,9 @@ export const resetFrame = ({ member, head }) => ({
   cursor: cursorFor(member, head),
 });
 
-/** A frame as encoded JSON, put together from the text that its rides already have. */
+/** A frame as encoded JSON. */
 export function frameBytes({ reservations, ...rest }) {
-  const rides = reservations ? `"reservations":[${reservations.map(rideJson)}],` : '';
+  const rides = reservations ? `"reservations":[${reservations}],` : '';
   return Buffer.from(`{${rides}${JSON.stringify(rest).slice(1)}`);
 }
 

@@ -6,8 +6,9 @@ import { needs } from '../http/guard.js';
 import { localeFor, localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { parse } from '../http/refusals.js';
+import { JSON_TYPE } from '../http/requests.js';
 import { sharedPageReader } from '../log/pages.js';
-import { frameSince } from './frames.js';
+import { frameBytes, frameSince } from './frames.js';
 import { createHub } from './hub.js';
 import { CLOSE, sendOrDrop, Subscription } from './subscription.js';
 
@@ -43,10 +44,11 @@ export default async function liveRoutes(app, { db, log, callers, lastContact, n
   const readPage = sharedPageReader(db);
   const messages = createRateLimit({ count: 600, minutes: 1 });
 
-  app.get('/changes', needs('readRides'), async (request) => {
+  app.get('/changes', needs('readRides'), async (request, reply) => {
     const { since, language } = parse(changesInput, request.query);
     const locale = language ? localeFor(language) : localeOf(request);
-    return (await frameSince(readPage, { locale, ...request.caller }, since)).frame;
+    const { frame } = await frameSince(readPage, { locale, ...request.caller }, since);
+    return reply.type(JSON_TYPE).send(frameBytes(frame));
   });
 
   // A copy, or V8 learns from sockets that callers live long and keeps every request's in old space.

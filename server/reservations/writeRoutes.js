@@ -16,9 +16,11 @@ import {
   timesInput,
 } from '../../rules/input/rideRecord.js';
 import { followingEditInput, seriesInput } from '../../rules/input/series.js';
-import { readerOf, rideFor } from '../../rules/ride/readers.js';
+import { readerOf } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
+import { JSON_TYPE } from '../http/requests.js';
+import { rideJsonFor } from '../rows/rides.js';
 import {
   answerAction,
   costAction,
@@ -81,7 +83,8 @@ export default async function rideWriteRoutes(app, services) {
   });
 
   for (const { method = 'post', path, access, schema, action } of ACTION_ROUTES) {
-    app[method](`/reservations/:id/${path}`, needs(access), async ({ caller, params, body }) => {
+    app[method](`/reservations/:id/${path}`, needs(access), async (request, reply) => {
+      const { caller, params, body } = request;
       const { id, ...named } = params;
       const input = { ...(schema && parse(schema, body)), ...named };
       if (input.following) return accepted(await cancelFollowing(services, caller, id, input)).ride;
@@ -90,7 +93,8 @@ export default async function rideWriteRoutes(app, services) {
       const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true, expect }));
       // A repeated tap can arrive after the ride has gone to someone else.
       if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
-      return rideFor(readerOf(caller.member), ride);
+      reply.type(JSON_TYPE);
+      return rideJsonFor(readerOf(caller.member), ride);
     });
   }
 }

@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
-import { fillBlanks } from '../../rules/ride/fields.js';
+import { fillBlanks, OFFICE } from '../../rules/ride/fields.js';
+import { rideFor } from '../../rules/ride/readers.js';
 import { spanOf } from '../../rules/span.js';
 import { isOpen } from '../../rules/status.js';
 import { toInstant } from '../../rules/time.js';
@@ -19,10 +20,10 @@ export const rideFrom = ({ ride, driverName }) =>
 
 const jsonByRide = new WeakMap();
 
-/** A ride as JSON, made once for its row and however many frames carry it. */
-export function rideJson(ride) {
-  if (!jsonByRide.has(ride)) jsonByRide.set(ride, JSON.stringify(ride));
-  return jsonByRide.get(ride);
+/** `rideFor` as JSON, made once for the ride's row, its reply and however many frames carry it. */
+export function rideJsonFor(reader, ride) {
+  if (!jsonByRide.has(ride)) jsonByRide.set(ride, {});
+  return (jsonByRide.get(ride)[reader] ??= JSON.stringify(rideFor(reader, ride)));
 }
 
 const indexedOf = (ride) => ({
@@ -35,7 +36,7 @@ const indexedOf = (ride) => ({
 
 function columnsOf({ ride, indexed, words = '' }) {
   const { companyId, id, number, status } = ride;
-  const data = rideJson(ride);
+  const data = rideJsonFor(OFFICE, ride);
   return Object.assign({ companyId, id, number, status, data, words }, indexed);
 }
 
