@@ -36,6 +36,7 @@ export default {
     more: '+{{count}} more',
     checking: 'Checking who is busy…',
     unchecked: 'Can’t check who is busy right now.',
+    firstOnly: 'Hints cover the first {{rides}} rides. Your pick is checked for all.',
     noMatch: 'No driver has that name.',
     title: {
       busy: '{{name}} is busy then',

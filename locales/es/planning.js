@@ -36,6 +36,7 @@ export default {
     more: '+{{count}} más',
     checking: 'Comprobando quién está ocupado…',
     unchecked: 'Ahora no se puede comprobar quién está ocupado.',
+    firstOnly: 'Avisos de los primeros {{rides}} viajes. Al elegir se comprueban todos.',
     noMatch: 'Ningún conductor se llama así.',
     title: {
       busy: '{{name}} tiene otro viaje a esa hora',

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 
 /** Says so while a driver without a hint may yet be busy. `check` comes from `useDriverOptions`. */
-export default function BusyCheck({ check: { isLoaded, error } }) {
+export default function BusyCheck({ check: { isLoaded, error, firstRides } }) {
   const { t } = useTranslation();
-  if (isLoaded) return null;
+  if (isLoaded && !firstRides) return null;
   return (
     <AppText variant="small" tone="muted">
-      {t(error ? 'planning.picker.unchecked' : 'planning.picker.checking')}
+      {isLoaded ? t('planning.picker.firstOnly', { rides: firstRides }) : t(error ? 'planning.picker.unchecked' : 'planning.picker.checking')}
     </AppText>
   );
 }

@@ -6,6 +6,9 @@ import { useDrivers } from '../../../services/team.service';
 import FitHint from './FitHint';
 import usePlan from './usePlan';
 
+// Weighing every driver against a large selection would freeze the screen.
+const MOST_HINTED = 20;
+
 /** Each driver's place, settled once for each `key`, so that no name moves from under a finger. */
 function useSettledPlaces(fits, key) {
   const [settled, setSettled] = useState({ key: null, places: null });
@@ -20,14 +23,15 @@ function useSettledPlaces(fits, key) {
 
 /**
  * Nobody, and then each driver with their `fit` for `rides`, the best first. The order is worked out
- * again only when `orderKey` changes; `isOrdered` says that it has been once.
+ * again only when `orderKey` changes; `isOrdered` says that it has been once. Where the options go by
+ * only the first rides, `check.firstRides` says how many.
  */
 export default function useDriverOptions(rides, { orderKey = '', choices } = {}) {
   const { t } = useTranslation();
   const drivers = useDrivers();
   const { plan, check } = usePlan(rides, choices);
   const fits = useMemo(
-    () => (drivers ?? []).map(({ id }) => fitOf(rides, id, plan)),
+    () => (drivers ?? []).map(({ id }) => fitOf(rides.slice(0, MOST_HINTED), id, plan)),
     [drivers, rides, plan],
   );
   const places = useSettledPlaces(fits, check.isReady || check.error ? orderKey : null);
@@ -49,5 +53,6 @@ export default function useDriverOptions(rides, { orderKey = '', choices } = {})
     ];
   }, [drivers, fits, places, plan, rides, t]);
 
-  return { options, isOrdered: places !== null, plan, check };
+  const firstRides = rides.length > MOST_HINTED ? MOST_HINTED : null;
+  return { options, isOrdered: places !== null, plan, check: { ...check, firstRides } };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { fitOf } from '../../../../../rules/fit';
 import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import FormDialog from '../../../../components/form/FormDialog';
@@ -8,6 +9,7 @@ import SelectField from '../../../../components/form/SelectField';
 import useForm from '../../../../components/form/useForm';
 import { usePlanningCalls } from '../../../../services/planning.service';
 import { needsHandover } from '../../../ride/HandoverDialog';
+import BusyCheck from '../../../ride/picker/BusyCheck';
 import Obstacles from '../../../ride/picker/Obstacles';
 import useDriverOptions from '../../../ride/picker/useDriverOptions';
 
@@ -16,7 +18,7 @@ const schema = v.object({ driverId: v.string() });
 function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
   const { t } = useTranslation();
   const { assign } = usePlanningCalls();
-  const options = useDriverOptions(rides).options.filter(({ value }) => value !== fromId);
+  const { options, plan, check } = useDriverOptions(rides);
   const form = useForm({
     initialValues: { driverId: null },
     schema,
@@ -29,7 +31,8 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
       onClose();
     },
   });
-  const { obstacles = [] } = options.find(({ value }) => value === form.values.driverId) ?? {};
+  const { driverId } = form.values;
+  const obstacles = driverId ? fitOf(rides, driverId, plan).obstacles : [];
   return (
     <FormDialog
       title={t('team.rides.move', { count: rides.length })}
@@ -40,9 +43,10 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
       <SelectField
         label={t('team.rides.newDriver')}
         icon="steering"
-        options={options}
+        options={options.filter(({ value }) => value !== fromId)}
         {...form.field('driverId')}
       />
+      <BusyCheck check={check} />
       {obstacles.length > 0 && <Obstacles obstacles={obstacles} namesRides />}
       {leavesSome && (
         <AppText variant="small" tone="muted">
