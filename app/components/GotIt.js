@@ -14,9 +14,7 @@ export default function GotIt({ trips, style }) {
   // News that arrives, or slides up, under a finger that is already on its way hasn't been read.
   const shown = trips.map(({ id, changedVersion }) => `${id} ${changedVersion}`);
   const hasSettled = useHasSettled(`${shown} ${useSelector(selectNewsCount)} ${useIsFocused()}`);
-  const send = useAttempt(async () => {
-    for (const trip of trips) await queue.markSeen(trip);
-  });
+  const send = useAttempt(() => queue.markSeen(...trips));
   return (
     <Button
       kind="outline"

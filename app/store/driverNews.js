@@ -24,8 +24,8 @@ export const selectOwnTrips = createSelector(
 export const selectCalledOffTrips = createSelector(
   [selectOwnTrips, selectLostTrips, selectWaiting],
   (trips, lost, waiting) => {
-    const isAnswered = ({ id }) => waiting.some((item) => item.lost && item.reservationId === id);
-    const losses = [...lost.values()].filter((trip) => !isAnswered(trip));
+    const answered = new Set(waiting.filter((item) => item.lost).map((item) => item.reservationId));
+    const losses = [...lost.values()].filter(({ id }) => !answered.has(id));
     return [
       ...trips.filter(isCalledOff),
       ...losses.map((trip) => ({ ...trip, isLost: true })),

@@ -29,11 +29,36 @@ test('a lost or cancelled trip stays through restarts, sign-ins and days, until 
   assert.deepEqual(noticesOn(app), both);
 
   network.loseSignal();
-  for (const trip of app.select(selectCalledOffTrips)) await until(app.queue().markSeen(trip));
+  await until(app.queue().markSeen(...app.select(selectCalledOffTrips)));
   assert.deepEqual(noticesOn(app), []);
   network.hasSignal = true;
   await pass(MINUTE);
   assert.deepEqual([noticesOn(app), (await office.ride(ride)).untold], [[], []]);
+});
+
+test('a tap passes the Got it of a long series, and never its own trip’s', async (t) => {
+  const { app, network, office, ride, sam, shown, tap } = await samsPhone(t);
+  for (let count = 0; count < 5; count += 1)
+    await office.setStatus(await office.book({ driverId: sam.id }), 'cancelled');
+  await pass(2 * SECOND);
+  network.loseSignal();
+  const calledOff = app.select(selectCalledOffTrips);
+  await until(app.queue().markSeen(...calledOff, shown(ride)));
+  assert.deepEqual(noticesOn(app), []);
+  await tap(ride);
+  await pass(MINUTE);
+  network.hasSignal = true;
+  await pass(MINUTE);
+
+  const entries = [];
+  for (const trip of [ride, ...calledOff]) entries.push(...(await office.history(trip)));
+  const sent = entries
+    .filter(({ byMemberId }) => byMemberId === sam.id)
+    .sort((a, b) => a.seq - b.seq);
+  assert.deepEqual(
+    sent.map(({ kind }) => kind),
+    ['seen', 'tapped', ...calledOff.map(() => 'seen')],
+  );
 });
 
 test('opening a trip offline, after it was taken away, doesn’t count as knowing that', async (t) => {

@@ -6,6 +6,12 @@ import { createRetry } from './timing.js';
 
 const LOCATION_WAIT_MS = 2 * SECOND;
 
+/** The oldest, except that nothing waits for other trips' "seen" marks, of which a series makes hundreds. */
+function nextOf(items) {
+  const { reservationId } = items.find(({ type }) => type !== 'seen') ?? items[0] ?? {};
+  return items.find((item) => item.reservationId === reservationId);
+}
+
 /**
  * One member's taps, stops, costs, reports and "seen" marks: stored first, then sent one at a time, in order,
  * until the server has accepted or refused each. An item of an unknown kind is left where it is.
@@ -61,7 +67,8 @@ export function createQueue({
 
   async function sendAll() {
     while (!isStopped) {
-      const [[item]] = await readLists();
+      const [items] = await readLists();
+      const item = nextOf(items);
       if (!item) return onEmpty?.();
       if (awaitsLocation(item)) return retry.schedule();
       await send(item);
@@ -94,20 +101,26 @@ export function createQueue({
     flush();
   }
 
-  /** Resolves once the item is stored and shown. */
-  async function add(type, ride, details, id = newId()) {
-    const at = toInstant(clock.now());
-    await waiting.add({
-      id,
-      type,
-      memberId,
-      reservationId: ride.id,
-      number: ride.number,
-      at,
-      ...details,
-    });
+  const itemFor = (type, ride, details, id = newId()) => ({
+    id,
+    type,
+    memberId,
+    reservationId: ride.id,
+    number: ride.number,
+    at: toInstant(clock.now()),
+    ...details,
+  });
+
+  /** Resolves once the items are stored and shown. */
+  async function addAll(items) {
+    await waiting.add(...items);
     flush();
   }
+
+  const add = (...parts) => addAll([itemFor(...parts)]);
+
+  const seenMarkFor = (trip) =>
+    itemFor('seen', trip, { version: trip.version, ...(trip.isLost && { lost: true }) });
 
   return {
     async tap(ride, newStatus) {
@@ -121,8 +134,7 @@ export function createQueue({
       add('stops', ride, { index, text: ride.stops[index].text, reached }),
     addCost: (ride, { kind, amount, currency, note }) =>
       add('costs', ride, { kind, amount, currency, note }),
-    markSeen: (trip) =>
-      add('seen', trip, { version: trip.version, ...(trip.isLost && { lost: true }) }),
+    markSeen: (...trips) => addAll(trips.map(seenMarkFor)),
     dismissRefusal: refused.remove,
 
     /** Resolves once what is stored is shown, and tries to send it now. */

@@ -40,11 +40,13 @@ export function createStoredList({ records, prefix, clock, isListed, onChange })
     list: () => inTurn(sync),
     remove: (id) => inTurn(() => put(id, null)),
 
-    add: (item) =>
+    add: (...added) =>
       inTurn(async () => {
         // After the last one even if the clock has been set back.
         const lastPlace = (await sync()).at(-1)?.place ?? 0;
-        return put(item.id, { ...item, place: Math.max(clock.now(), lastPlace + 1) });
+        const place = Math.max(clock.now(), lastPlace + 1);
+        added.forEach((item, index) => unstored.set(item.id, { ...item, place: place + index }));
+        return sync();
       }),
 
     amend: (id, changes) =>
