@@ -95,6 +95,8 @@ test('the cache stays inside a phone’s limits, and keeps the nearest trips', a
   const rides = await Promise.all(
     hours.map((hour) => office.book({ ...bulky, pickupAt: inHours(hour) })),
   );
+  // A slow machine makes more commits of them, and each one's frame takes its time to arrive.
+  for (let waited = 0; !rides.every(shown) && waited < 60; waited += 1) await pass(SECOND);
   await pass(5 * SECOND);
 
   const sizes = [...disk.rows.values()].map((text) => Buffer.byteLength(text));
