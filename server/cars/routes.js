@@ -29,8 +29,9 @@ export default async function carRoutes(app, services) {
   const { db, log } = services;
 
   async function write({ member, company }, work) {
-    const car = accepted(await log.write(company.id, work));
-    await updateCarsOfRides(services, member, { carId: car.id });
+    const { car, isNew } = accepted(await log.write(company.id, work));
+    // Finding a car's rides reads every open one.
+    if (!isNew) await updateCarsOfRides(services, member, { carId: car.id });
     return car;
   }
 
@@ -46,9 +47,11 @@ export default async function carRoutes(app, services) {
   app.post('/cars', needs('manageCompany'), async ({ caller, body }, reply) => {
     const { id, ...details } = parse(newCarInput, body);
     const car = { id: id ?? randomUUID(), ...details, active: true };
-    return reply
-      .code(201)
-      .send(await write(caller, (transaction) => saveCar(transaction, caller.member, car)));
+    const save = async (transaction) => ({
+      isNew: !(await findCar(transaction.db, caller.company.id, car.id)),
+      car: await saveCar(transaction, caller.member, car),
+    });
+    return reply.code(201).send(await write(caller, save));
   });
 
   app.patch('/cars/:id', needs('manageCompany'), ({ caller, params, body }) => {
@@ -56,7 +59,7 @@ export default async function carRoutes(app, services) {
     return write(caller, async (transaction) => {
       const car = await findCar(transaction.db, caller.company.id, params.id);
       return car
-        ? saveCar(transaction, caller.member, { ...car, ...changes })
+        ? { car: await saveCar(transaction, caller.member, { ...car, ...changes }) }
         : refuse('not_found');
     });
   });
