@@ -57,6 +57,12 @@ const numberOf = (text, country) => readPhone(text, country)?.number ?? typedDig
 /** False for a blank, and for what is typed in place of a number, such as 000-000-0000. */
 export const isRealPhone = (text) => !/^1?(\d?)\1*$/.test(typedDigitsOf(keysFor(text) ?? text));
 
+/** Where a text can be sent, if anywhere. One to an extension would go to its whole switchboard. */
+export function numberToText(text, country) {
+  const phone = readPhone(text, country);
+  return phone && isRealPhone(text) && !phone.ext && !extensionOf(text) ? phone.number : undefined;
+}
+
 /** The same for every spelling of one number with its extension, and empty for a blank one. */
 export const phoneKey = (text, country) =>
   withExtension(numberOf(text, country), extensionOf(text));

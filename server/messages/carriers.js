@@ -1,6 +1,6 @@
 // A carrier takes a written message out. Its results are `{outcome}`, or `{pending}` while the
 // message waits at a gateway.
-import { readPhone } from '../../rules/phone.js';
+import { numberToText } from '../../rules/phone.js';
 import { MINUTE } from '../../rules/time.js';
 import { createGatewayCall, GATEWAY_LEASE_MS } from '../outbox/gateway.js';
 
@@ -27,9 +27,9 @@ export function createTextCarrier(address) {
     name: 'text',
     leaseMs: GATEWAY_LEASE_MS,
     async send(to, { text }, { id, secondsLeft }, { country }) {
-      const phone = readPhone(to, country);
-      if (!phone) return { outcome: 'refused' };
-      const message = { id, textMessage: { text }, phoneNumbers: [phone.number], ttl: secondsLeft };
+      const number = numberToText(to, country);
+      if (!number) return { outcome: 'refused' };
+      const message = { id, textMessage: { text }, phoneNumbers: [number], ttl: secondsLeft };
       await call('/message', message).catch((error) => {
         // It has this one already, from a try whose answer was lost.
         if (error.code !== 'HTTP 409') throw error;

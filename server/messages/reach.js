@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signedMessage } from '../../locales/messageText.js';
 import { may } from '../../rules/access.js';
-import { readPhone } from '../../rules/phone.js';
+import { numberToText } from '../../rules/phone.js';
 import { refuse } from '../../rules/refusal.js';
 import { MINUTE, SECOND, toInstant } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
@@ -28,7 +28,7 @@ export default async function reachRoutes(app, { db, settings, now, carriers }) 
     const { driverNews, language } = await findSettings(db, id);
     const devices = push ? await listDevices(db, id, toInstant(now())) : [];
     const isUsable = ({ way, to }) =>
-      driverNews && to && (way !== 'text' || readPhone(to, country));
+      driverNews && to && (way !== 'text' || numberToText(to, country));
     const waysTo = (member) => [
       ...devices
         .filter((it) => it.memberId === member.id)

@@ -218,6 +218,13 @@ test('failures are retried, and the history shows how each ended', async (t) => 
   ]);
 });
 
+test('no text goes to an extension’s switchboard, or to what was typed in place of a number', async (t) => {
+  const { gateway, book, outcomesOf } = await firmThatSends(t, { text: ['confirmed'] });
+  for (const customerPhone of ['212-555-0160 ext. 101', '212-555-0160,202', '000-000-0000'])
+    assert.deepEqual(await outcomesOf(await book({ customerPhone })), ['text confirmed refused']);
+  assert.deepEqual(gateway.texts, []);
+});
+
 test('a text whose answer was lost goes out once', async (t) => {
   const { server, gateway, book, outcomesOf } = await firmThatSends(t, { text: ['confirmed'] });
   gateway.losesAnswers = true;
