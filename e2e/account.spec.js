@@ -1,6 +1,6 @@
 import { PASSWORD } from '../testing/firm.js';
 import { button, expect, PHONE, shown, signIn, test } from './fixtures.js';
-import { fill, stored, tab } from './steps.js';
+import { fill, loseAnswer, stored, tab } from './steps.js';
 
 const PUBLIC_URL = 'https://dispatch.example';
 
@@ -41,6 +41,24 @@ test(
 
     await fill(phone, { 'New password': 'one of my own' });
     await button(phone, 'Save and sign in').click();
+    await expect(shown(phone, 'No trips assigned')).toBeVisible();
+  },
+);
+
+test(
+  'a link that was spent by a try without an answer leads to Sign In',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { path } = await firm.operator.post(`/members/${firm.sam.id}/link`);
+    const phone = await open(null, PHONE, path);
+    await fill(phone, { 'New password': 'one of my own' });
+    await loseAnswer(phone, '**/auth/reset');
+    await button(phone, 'Save and sign in').click();
+    await expect(shown(phone, 'Can’t reach the server')).toBeVisible();
+    await button(phone, 'Save and sign in').click();
+
+    await button(phone, 'Sign In').click();
+    await signIn(phone, firm.sam, 'one of my own');
     await expect(shown(phone, 'No trips assigned')).toBeVisible();
   },
 );

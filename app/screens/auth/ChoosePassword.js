@@ -10,13 +10,14 @@ import useForm from '../../components/form/useForm';
 import { useChoosePassword, useMember } from '../../services/account.service';
 import OneTimeLink from './OneTimeLink';
 
-function PasswordForm({ token, email }) {
+function PasswordForm({ token, email, onFailure }) {
   const { t } = useTranslation();
   const member = useMember();
+  const choosePassword = useChoosePassword();
   const form = useForm({
     initialValues: { token, password: '' },
     schema: resetInput,
-    onSubmit: useChoosePassword(),
+    onSubmit: (input) => choosePassword(input).catch(onFailure),
   });
   return (
     <>

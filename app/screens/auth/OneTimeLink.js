@@ -7,7 +7,10 @@ import { useLinkQuery, useMember } from '../../services/account.service';
 import { errorText } from '../../services/language';
 import Welcome from './Welcome';
 
-/** The page of a link that works once. It shows `Form` only after the call at `url` says that it does. */
+/**
+ * The page of a link that works once. It shows `Form` only after the call at `url` says that it does,
+ * and until the form's `onFailure` hears otherwise.
+ */
 export default function OneTimeLink({ url, title, hint, expiredHint, Form }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,14 +21,20 @@ export default function OneTimeLink({ url, title, hint, expiredHint, Form }) {
   const { data, error, refetch } = useLinkQuery({ url, token }, { skip: link !== null });
   if (data && !link) setLink(data);
 
-  if (link) {
+  const [hasEnded, setHasEnded] = useState(false);
+  function onFailure(failure) {
+    setHasEnded(failure.code === 'invalid' && !failure.fields);
+    throw failure;
+  }
+
+  if (link && !hasEnded) {
     return (
       <Welcome title={title} hint={hint}>
-        <Form token={token} {...link} />
+        <Form token={token} onFailure={onFailure} {...link} />
       </Welcome>
     );
   }
-  if (error?.code === 'invalid') {
+  if (hasEnded || error?.code === 'invalid') {
     return (
       <Welcome title={t('errors.linkExpired')} hint={expiredHint}>
         <Button

@@ -26,13 +26,13 @@ const BLANK = {
   drives: false,
 };
 
-function CompanyForm({ token }) {
+function CompanyForm({ token, onFailure }) {
   const { t } = useTranslation();
   const setUp = useSetUpCompany();
   const form = useForm({
     initialValues: BLANK,
     schema: newCompanyInput,
-    onSubmit: (company) => setUp({ ...company, token }),
+    onSubmit: (company) => setUp({ ...company, token }).catch(onFailure),
   });
 
   function chooseTimezone(timezone) {
