@@ -115,6 +115,7 @@ test(
     for (const [Search, city] of [
       ['EST', 'New York'],
       ['Pacific Time', 'Los Angeles'],
+      ['Mountain Time', 'Denver'],
       ['Winnipeg', 'Winnipeg'],
     ]) {
       await fill(office, { Search });

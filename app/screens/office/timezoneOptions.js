@@ -4,6 +4,10 @@ import { line } from '../../../locales/formats.js';
 const YEAR = new Date().getFullYear();
 const SEASONS = [Date.UTC(YEAR, 0), Date.UTC(YEAR, 6)];
 
+// Phoenix is the larger city, but whoever asks for Mountain Time means the one with summer time.
+const sizeOf = ({ name, population }) =>
+  name === 'America/Denver' ? moment.tz.zone('America/Phoenix').population + 1 : population;
+
 const unique = (items) => [...new Set(items)];
 
 /** Like "Pacific Standard Time". The generic names take seconds to load, and a browser may lack a new zone. */
@@ -44,7 +48,7 @@ export const timezoneOptions = ({ language, region, chosen }) =>
     .sort(
       (a, b) =>
         b.countries().includes(region) - a.countries().includes(region) ||
-        b.population - a.population ||
+        sizeOf(b) - sizeOf(a) ||
         b.countries().length - a.countries().length,
     )
     .map((zone) => optionOf(zone, language));
