@@ -33,6 +33,27 @@ test(
 );
 
 test(
+  'during a slow save nothing can be typed or picked',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, PHONE, 'reservation');
+    await fill(page, { 'Customer name': 'Halden', ...TRIP });
+    const held = new Promise((resolve) => page.route('**/reservations', resolve));
+    await button(page, 'Save').click();
+    const request = await held;
+
+    await expect(field(page, 'Notes for the driver')).not.toBeEditable();
+    await row(page, 'Vehicle type:').click();
+    // An open list would cover Cancel.
+    await button(page, 'Cancel').click();
+    await expect(page.getByRole('menuitem')).toHaveCount(0);
+    await button(page, 'Keep editing').click();
+    await request.continue();
+    await expect(shown(page, 'Trip #1001')).toBeVisible();
+  },
+);
+
+test(
   'an invoice, a payment and a booking say when a correction came after their lost answer',
   { tag: '@detail' },
   async ({ firm: { operator, company }, open }) => {

@@ -11,7 +11,7 @@ const MODES = {
 };
 
 /** With `mode="date"` the value is `YYYY-MM-DD`, and with `mode="time"` it is `HH:mm`. */
-export default function MomentField({ mode, value, onChange, ...frame }) {
+export default function MomentField({ mode, value, onChange, readOnly, ...frame }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { icon, format } = MODES[mode];
@@ -23,7 +23,7 @@ export default function MomentField({ mode, value, onChange, ...frame }) {
         label={frame.label}
         text={value && formats[format](value)}
         placeholder={t('common.choose')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsOpen(!readOnly)}
       />
       {isOpen && (
         <MomentPicker

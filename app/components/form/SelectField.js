@@ -18,7 +18,7 @@ const matches = (query, { label, otherNames = [] }) =>
   [label, ...otherNames].some((name) => matchesTerms(wordsOf(name), termsOf(query)));
 
 /** One of `options`, each `{value, label, hint}`. A long list can be searched, by `otherNames` too. */
-export default function SelectField({ options, value, onChange, ...frame }) {
+export default function SelectField({ options, value, onChange, readOnly, ...frame }) {
   const { t } = useTranslation();
   // Null while the list is closed.
   const [query, setQuery] = useState(null);
@@ -28,7 +28,7 @@ export default function SelectField({ options, value, onChange, ...frame }) {
   );
   // The dropdown wraps its list in one touchable, inside which VoiceOver can reach nothing.
   const List = useHasScreenReader() ? OptionDialog : OptionDropdown;
-  const open = () => setQuery('');
+  const open = () => readOnly || setQuery('');
 
   function pick(option) {
     onChange(option.value);
