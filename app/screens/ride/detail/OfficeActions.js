@@ -26,7 +26,7 @@ function CancelDialog({ ride, onClose }) {
       title={t('detail.cancel.title', { number: ride.number })}
       form={form}
       submitLabel={t('detail.cancel.confirm')}
-      cancelLabel={t('detail.cancel.decline')}
+      cancelLabel={t(form.lastTry ? 'saving.leave.confirm' : 'detail.cancel.decline')}
       onClose={onClose}
     >
       <Standing ride={ride} />
