@@ -1,6 +1,6 @@
 import { letOthersIn } from '../reservations/searchLookup.js';
 
-const ROWS_PER_PAGE = 500;
+const ROWS_PER_PAGE = 100;
 
 /** Yields a query's rows in the order of a unique `column`, a page at a time, each through `rowOf`. */
 export async function* everyRow(query, column, rowOf) {
