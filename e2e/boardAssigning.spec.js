@@ -1,5 +1,5 @@
-import { at, row } from './board.js';
-import { button, expect, PHONE, shown, test } from './fixtures.js';
+import { at, chip, row } from './board.js';
+import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
 
 const DAY = '2090-06-23';
 
@@ -46,5 +46,30 @@ test(
     await expect(shown(page, 'The two trips overlap')).toBeVisible();
     await page.getByLabel('Pickup date').fill('2090-06-24');
     await expect(shown(page, 'The two trips overlap')).toHaveCount(0);
+  },
+);
+
+test(
+  'a large selection’s hints say what they cover, and the chosen driver is checked for every ride',
+  { tag: '@detail' },
+  async ({ firm: { dispatcher, sam }, open }) => {
+    for (let hour = 0; hour < 21; hour += 1) {
+      const clock = `${String(hour).padStart(2, '0')}:00`;
+      await dispatcher.book({ pickupAt: at(DAY, clock), durationMin: 30 });
+    }
+    await dispatcher.post('/time-off', {
+      memberId: sam.id,
+      from: at(DAY, '20:00'),
+      to: at(DAY, '21:00'),
+    });
+    const page = await open(dispatcher, DESKTOP, `rides?date=${DAY}`);
+    const dialog = page.getByRole('dialog');
+
+    await expect(chip(page, 'All 21')).toBeVisible();
+    for (const name of ['Select', 'Select all', 'Assign']) await button(page, name).click();
+    await expect(dialog).toContainText('Hints cover the first 20 rides');
+    await dialog.getByRole('button', { name: 'Sam Whitaker' }).click();
+    await expect(dialog).toContainText('Sam Whitaker is off then');
+    await expect(dialog).toContainText('#1021');
   },
 );

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 
 /** Says so while a driver without a hint may yet be busy. `check` comes from `useDriverOptions`. */
-export default function BusyCheck({ check: { isLoaded, error, firstRides } }) {
+export default function BusyCheck({ check: { isLoaded, error } }) {
   const { t } = useTranslation();
-  if (isLoaded && !firstRides) return null;
+  if (isLoaded) return null;
   return (
     <AppText variant="small" tone="muted">
-      {isLoaded ? t('planning.picker.firstOnly', { rides: firstRides }) : t(error ? 'planning.picker.unchecked' : 'planning.picker.checking')}
+      {t(error ? 'planning.picker.unchecked' : 'planning.picker.checking')}
     </AppText>
   );
 }

@@ -12,6 +12,7 @@ import Standing from '../detail/Standing';
 import DriverList from '../DriverList';
 import BusyCheck from './BusyCheck';
 import { confirmDriver } from './ClashQuestion';
+import HintLimit from './HintLimit';
 import useDriverOptions from './useDriverOptions';
 
 /** Each part keeps to one line, so that a change to the ride doesn't move the names below. */
@@ -78,6 +79,7 @@ export default function DriverPicker({ rides, choices, disabled, notice, onChoos
           {rides.map(({ number }) => `#${number}`).join(', ')}
         </AppText>
       )}
+      <HintLimit rides={rides} />
       <DriverList
         options={isOrdered ? options.filter(isChange) : null}
         hintLines={2}

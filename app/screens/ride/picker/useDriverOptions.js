@@ -4,10 +4,8 @@ import { line } from '../../../../locales/formats';
 import { bestFitFirst, fitOf } from '../../../../rules/fit';
 import { useDrivers } from '../../../services/team.service';
 import FitHint from './FitHint';
+import { MOST_HINTED } from './HintLimit';
 import usePlan from './usePlan';
-
-// Weighing every driver against a large selection would freeze the screen.
-const MOST_HINTED = 20;
 
 /** Each driver's place, settled once for each `key`, so that no name moves from under a finger. */
 function useSettledPlaces(fits, key) {
@@ -23,8 +21,8 @@ function useSettledPlaces(fits, key) {
 
 /**
  * Nobody, and then each driver with their `fit` for `rides`, the best first. The order is worked out
- * again only when `orderKey` changes; `isOrdered` says that it has been once. Where the options go by
- * only the first rides, `check.firstRides` says how many.
+ * again only when `orderKey` changes; `isOrdered` says that it has been once. A caller with many
+ * rides shows `HintLimit`, and checks the chosen driver for all of them.
  */
 export default function useDriverOptions(rides, { orderKey = '', choices } = {}) {
   const { t } = useTranslation();
@@ -53,6 +51,5 @@ export default function useDriverOptions(rides, { orderKey = '', choices } = {})
     ];
   }, [drivers, fits, places, plan, rides, t]);
 
-  const firstRides = rides.length > MOST_HINTED ? MOST_HINTED : null;
-  return { options, isOrdered: places !== null, plan, check: { ...check, firstRides } };
+  return { options, isOrdered: places !== null, plan, check };
 }

@@ -10,6 +10,7 @@ import useForm from '../../../../components/form/useForm';
 import { usePlanningCalls } from '../../../../services/planning.service';
 import { needsHandover } from '../../../ride/HandoverDialog';
 import BusyCheck from '../../../ride/picker/BusyCheck';
+import HintLimit from '../../../ride/picker/HintLimit';
 import Obstacles from '../../../ride/picker/Obstacles';
 import useDriverOptions from '../../../ride/picker/useDriverOptions';
 
@@ -46,6 +47,7 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
         options={options.filter(({ value }) => value !== fromId)}
         {...form.field('driverId')}
       />
+      <HintLimit rides={rides} />
       <BusyCheck check={check} />
       {obstacles.length > 0 && <Obstacles obstacles={obstacles} namesRides />}
       {leavesSome && (
