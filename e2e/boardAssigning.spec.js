@@ -1,5 +1,6 @@
 import { at, chip, row } from './board.js';
 import { button, DESKTOP, expect, PHONE, shown, test } from './fixtures.js';
+import { choose } from './steps.js';
 
 const DAY = '2090-06-23';
 
@@ -71,5 +72,36 @@ test(
     await dialog.getByRole('button', { name: 'Sam Whitaker' }).click();
     await expect(dialog).toContainText('Sam Whitaker is off then');
     await expect(dialog).toContainText('#1021');
+  },
+);
+
+test(
+  'before a trip that is under way starts again, the picker warns and the form asks',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { dispatcher, sam } = firm;
+    const dana = await firm.hire('driver', 'Dana Cole');
+    const ride = await sam.setStatus(await dispatcher.book({ driverId: sam.id }), 'on_the_way');
+    const driverOfRide = async () => (await dispatcher.ride(ride)).driverId;
+    const page = await open(dispatcher, PHONE);
+    const dialog = page.getByRole('dialog');
+
+    await row(page, 'Northgate Capital').click();
+    await button(page, 'Reassign').click();
+    await expect(shown(dialog, 'Sam Whitaker has already set off')).toBeInViewport();
+    await button(dialog, 'Dana Cole').click();
+    await expect(dialog).toHaveCount(0);
+    await expect.poll(driverOfRide).toBe(dana.id);
+
+    await dana.setStatus(ride, 'on_the_way');
+    await expect(page.getByRole('list', { name: 'History' })).toContainText(
+      /On The Way.*On The Way/,
+    );
+    await button(page, 'Edit').click();
+    await choose(page, 'Driver', 'Sam Whitaker');
+    await button(page, 'Save').click();
+    await expect(dialog).toContainText('Dana Cole has already set off');
+    await button(dialog, 'Reassign').click();
+    await expect.poll(driverOfRide).toBe(sam.id);
   },
 );

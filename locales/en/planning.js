@@ -48,6 +48,7 @@ export default {
     override: 'Assign anyway',
     another: 'Pick another',
     useCar: 'Use {{car}}',
+    startsOver: 'If you choose another, the trip starts again from the top. This can’t be undone.',
     completed: {
       title: 'Take {{name}} off a completed ride?',
       message: 'Nobody will be on record as having driven it, and it leaves their past trips.',

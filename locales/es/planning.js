@@ -48,6 +48,7 @@ export default {
     override: 'Asignar de todos modos',
     another: 'Elegir otro',
     useCar: 'Usar {{car}}',
+    startsOver: 'Si eliges a otro, el viaje empezará de nuevo. Esto no se puede deshacer.',
     completed: {
       title: '¿Quitar a {{name}} de un viaje completado?',
       message: 'No constará quién lo hizo, y saldrá de sus viajes pasados.',

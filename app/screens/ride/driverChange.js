@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import HandoverDialog, { needsHandover } from './HandoverDialog';
+import { StartOverQuestion, startsOver } from './StartOver';
 
 function UnassignQuestion({ ride, ...answers }) {
   const { t } = useTranslation();
@@ -14,8 +15,12 @@ function UnassignQuestion({ ride, ...answers }) {
   );
 }
 
-/** Asks whatever taking a ride from its driver calls for, and resolves with the fields that the answers give. */
-export async function confirmDriverChange(ask, ride, driverId) {
+/**
+ * Asks whatever taking a ride from its driver calls for, and resolves with the fields that the
+ * answers give. `isWarned` is for a screen that shows `StartOverWarning`.
+ */
+export async function confirmDriverChange(ask, ride, driverId, { isWarned } = {}) {
+  if (startsOver(ride, driverId) && !isWarned) await ask(StartOverQuestion, { ride });
   if (ride.status === 'completed' && ride.driverId && !driverId)
     await ask(UnassignQuestion, { ride });
   return needsHandover(ride, driverId) ? { handoverAddress: await ask(HandoverDialog) } : {};

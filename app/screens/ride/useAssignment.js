@@ -8,7 +8,7 @@ export default function useAssignment(ride, onSaved) {
   return useRideForm(ride, {
     confirm: async ({ choice }, { stored, ask }) => ({
       ...choice,
-      ...(await confirmDriverChange(ask, stored, choice.driverId)),
+      ...(await confirmDriverChange(ask, stored, choice.driverId, { isWarned: true })),
     }),
     onSubmit: (choice, { stored }) => edit(stored, choice).then(onSaved),
   });

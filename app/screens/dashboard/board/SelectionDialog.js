@@ -10,14 +10,10 @@ import SaveOutcome from '../../../components/form/SaveOutcome';
 import useForm from '../../../components/form/useForm';
 import { useFormats } from '../../../services/language';
 import { usePlanningCalls } from '../../../services/planning.service';
-import { needsHandover } from '../../ride/HandoverDialog';
 import DriverPicker from '../../ride/picker/DriverPicker';
-import StartOverQuestion from './StartOverQuestion';
+import { StartOverQuestion, startsOver } from '../../ride/StartOver';
 
 const MOST_NAMED = 20;
-
-const startsOver = (ride, { driverId }) =>
-  isUnderWay(ride) && driverId !== ride.driverId && !needsHandover(ride, driverId);
 
 function RideNames({ rides }) {
   const { t } = useTranslation();
@@ -54,7 +50,7 @@ export default function SelectionDialog({ act, rides, onSaved, onClose }) {
     read: (value) => ({ value }),
     async confirm({ choice }, { ask }) {
       for (const ride of rides)
-        if (choice && startsOver(ride, choice)) await ask(StartOverQuestion, { ride });
+        if (choice && startsOver(ride, choice.driverId)) await ask(StartOverQuestion, { ride });
       return { choice };
     },
     async onSubmit({ choice }) {

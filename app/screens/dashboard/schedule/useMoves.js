@@ -6,7 +6,6 @@ import { usePlanningCalls } from '../../../services/planning.service';
 import { useRideCalls } from '../../../services/rides.service';
 import { confirmDriverChange } from '../../ride/driverChange';
 import { confirmCar, confirmDriver } from '../../ride/picker/ClashQuestion';
-import StartOverQuestion from '../board/StartOverQuestion';
 
 /** After a lost answer: the live ride, if its next change was this very move. */
 function savedAfterAll(rides, { id, version }, choice) {
@@ -61,9 +60,7 @@ export default function useMoves(rides, proposal) {
   async function confirm(ride, { driverId, carId }, plan) {
     if (driverId === undefined) return confirmCar(ask, ride, carId, plan);
     const choice = await confirmDriver(ask, [ride], driverId, plan);
-    const handover = await confirmDriverChange(ask, ride, driverId);
-    if (isUnderWay(ride) && !handover?.handoverAddress) await ask(StartOverQuestion, { ride });
-    return { ...choice, ...handover };
+    return { ...choice, ...(await confirmDriverChange(ask, ride, driverId)) };
   }
 
   async function move(ride, wanted, plan) {

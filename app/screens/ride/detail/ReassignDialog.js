@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import SaveOutcome from '../../../components/form/SaveOutcome';
 import DriverPicker from '../picker/DriverPicker';
+import { StartOverWarning } from '../StartOver';
 import useAssignment from '../useAssignment';
 
 /** The picker for one ride, which saves each choice at once. */
@@ -12,7 +13,12 @@ export default function ReassignDialog({ ride, onClose }) {
       <DriverPicker
         rides={rides}
         disabled={form.isSubmitting || form.mustWait}
-        notice={<SaveOutcome form={form} />}
+        notice={
+          <>
+            <StartOverWarning ride={ride} />
+            <SaveOutcome form={form} />
+          </>
+        }
         onChoose={(choice) => form.submitWith('choice', choice)}
         onClose={onClose}
       />
