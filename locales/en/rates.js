@@ -50,6 +50,7 @@ export default {
   suggested: 'Your rates ask {{price}}',
   faults: {
     amount: 'Enter an amount in figures, with no more decimals than the currency has',
+    otherCurrency: 'This looks like another currency. Enter the amount in the one shown.',
     minorUnits: 'Must be a whole number of the currency’s smallest unit',
     hugeAmount: 'This amount is too large',
     zero: 'Must be more than zero',

@@ -51,6 +51,7 @@ export default {
   suggested: 'Según tus tarifas: {{price}}',
   faults: {
     amount: 'Escribe un importe en cifras, sin más decimales de los que tiene la moneda',
+    otherCurrency: 'Parece otra moneda. Escribe el importe en la que se indica.',
     minorUnits: 'Debe ser un número entero de la unidad más pequeña de la moneda',
     hugeAmount: 'Este importe es demasiado alto',
     zero: 'Debe ser mayor que cero',

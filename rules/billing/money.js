@@ -4,7 +4,11 @@
 const WITHOUT_DECIMALS = /BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/;
 const WITH_THREE_DECIMALS = /BHD|IQD|JOD|KWD|LYD|OMR|TND/;
 
+/** What `parseAmount` makes of "€50" or "50 EUR" where dollars are meant. */
+export const OTHER_CURRENCY = Object.freeze({});
+
 const SYMBOL = '[a-z]{0,3}\\p{Sc}';
+const SIGNS = new RegExp(`^(${SYMBOL}|[a-z]{3})|(\\p{Sc}|[a-z]{3}| ${SYMBOL})$`, 'giu');
 const NEGATIVE = /^(\D*)[-−–](.*)$|^\((.*)\)$/;
 const GROUPED = /^[1-9]\d{0,2}([.,'’ ])(\d{2,3}\1)*\d{3}$/;
 
@@ -33,22 +37,38 @@ function readWithMark(figure, mark, decimals) {
   return isSound ? Number(digits) : NaN;
 }
 
+const symbols = {};
+
+const symbolsOf = (currency) =>
+  (symbols[currency] ??= ['symbol', 'narrowSymbol'].map((currencyDisplay) =>
+    (0)
+      .toLocaleString('en', { style: 'currency', currency, currencyDisplay })
+      .replace(/[\d.\s]/g, ''),
+  ));
+
+/** For Canadian dollars "CAD", "$", "C$" and "CA$" are right, and "£" and "US$" aren't. */
+function isSignOf(currency, written) {
+  const sign = written.trim().toUpperCase();
+  if (sign === currency || symbolsOf(currency).includes(sign)) return true;
+  const [, letters, symbol] = /^([A-Z]*)(\p{Sc})$/u.exec(sign) ?? [];
+  return currency.startsWith(letters) && symbolsOf(currency).some((own) => own.endsWith(symbol));
+}
+
 /**
  * An amount as people type it: "85", "$1,250.50", "1.250,50 €". NaN if unreadable.
  * The reader's `decimalMark` settles the one doubtful case, a single mark before three digits.
  */
 function readUnsigned(text, currency, decimalMark) {
-  const sign = `(${SYMBOL}|${currency})`;
-  const figure = text
-    .normalize('NFKC')
-    .trim()
-    .replace(new RegExp(`^${sign}|(\\p{Sc}|${currency}| ${SYMBOL})$`, 'giu'), '')
-    .trim();
+  const written = text.normalize('NFKC').trim();
+  const figure = written.replace(SIGNS, '').trim();
   if (!/\d/.test(figure)) return NaN;
 
   const marks = /^[1-9]\d{0,2}[.,]\d{3}$/.test(figure) ? [decimalMark] : ['.', ','];
   const readings = marks.map((mark) => readWithMark(figure, mark, decimalsOf(currency)));
-  return readings.find(Number.isFinite) ?? NaN;
+  const amount = readings.find(Number.isFinite);
+  if (amount === undefined) return NaN;
+  const signs = written.match(SIGNS) ?? [];
+  return signs.every((sign) => isSignOf(currency, sign)) ? amount : OTHER_CURRENCY;
 }
 
 /** The same with a minus, as in "-$20" or "(20.00)". Null if blank. */
@@ -56,5 +76,5 @@ export function parseAmount(text, currency, decimalMark) {
   const typed = text.trim();
   if (typed === '') return null;
   const amount = readUnsigned(typed.replace(NEGATIVE, '$1$2$3'), currency, decimalMark);
-  return NEGATIVE.test(typed) ? 0 - amount : amount;
+  return NEGATIVE.test(typed) && amount !== OTHER_CURRENCY ? 0 - amount : amount;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { PAYMENT_METHODS, TAX_DECIMALS } from '../billing/invoice.js';
+import { OTHER_CURRENCY } from '../billing/money.js';
 import { hasKnownBlanks } from '../billing/paymentLink.js';
 import { rateKey } from '../billing/quote.js';
 import { LIMITS } from '../limits.js';
@@ -21,9 +22,10 @@ export const DEFAULT_RATES = {
   invoiceNote: '',
 };
 
-/** NaN is what a form makes of an amount that it can't read. */
+/** Also says why, where `parseAmount` couldn't read what was typed. */
 const signedAmount = v.pipe(
   v.unknown(),
+  v.check((value) => value !== OTHER_CURRENCY, 'rates.faults.otherCurrency'),
   v.check((value) => !Number.isNaN(value), 'rates.faults.amount'),
   v.number(),
   v.check((value) => Math.abs(value) <= LIMITS.amount, 'rates.faults.hugeAmount'),

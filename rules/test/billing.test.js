@@ -5,7 +5,7 @@ import { recordPayment, reversePayment, totalsOf, voidInvoice } from '../billing
 import { decimalsOf, majorUnits, parseAmount } from '../billing/money.js';
 import { paymentUrl } from '../billing/paymentLink.js';
 import { quoteFor, withCurrency } from '../billing/quote.js';
-import { DEFAULT_RATES, ratesInput } from '../input/billing.js';
+import { DEFAULT_RATES, priceInput, ratesInput } from '../input/billing.js';
 import { check } from '../input/check.js';
 import { LIMITS } from '../limits.js';
 
@@ -44,7 +44,7 @@ test('amounts as people type them', () => {
     [
       'USD',
       NaN,
-      ['12.345', '1.000', '--5', '5-6', '-', '1e3', '5k', '5k$', '$', '1,2,3', '12 50', 'EUR 5'],
+      ['12.345', '1.000', '--5', '5-6', '-', '1e3', '5k', '5k$', '$', '1,2,3', '12 50', '5 euros'],
     ],
     ['JPY', NaN, ['12.5']],
   ];
@@ -52,6 +52,19 @@ test('amounts as people type them', () => {
     for (const text of texts) assert.equal(parseAmount(text, currency, '.'), amount, text);
   }
   assert.equal(parseAmount('1.250', 'EUR', ','), 125000);
+});
+
+test('an amount with another currency’s symbol or code is refused for that reason', () => {
+  const faultOf = (text, currency) => {
+    const { refusal } = check(priceInput, { total: parseAmount(text, currency, '.') });
+    return refusal?.fields.total.key;
+  };
+  const others = { USD: ['€50', '50 €', '-£50', 'EUR 50', 'CA$50'], CAD: ['US$50'], EUR: ['$50'] };
+  const own = { CAD: ['$50', 'C$50', 'CA$50', '50 cad'], BRL: ['R$50'], TWD: ['NT$50'] };
+  for (const [currency, texts] of Object.entries(others))
+    for (const text of texts) assert.equal(faultOf(text, currency), 'rates.faults.otherCurrency');
+  for (const [currency, texts] of Object.entries(own))
+    for (const text of texts) assert.equal(faultOf(text, currency), undefined, text);
 });
 
 test('tax is the exact share of the subtotal, rounded half up once', () => {

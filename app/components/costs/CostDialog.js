@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { OTHER_CURRENCY } from '../../../rules/billing/money';
 import { check } from '../../../rules/input/check';
 import { costChangeInput } from '../../../rules/input/rideRecord';
 import { LIMITS } from '../../../rules/limits';
@@ -28,6 +29,7 @@ export default function CostDialog({ cost, onSubmit, onClose, children }) {
 
   function read(values) {
     const amount = formats.read(values.amount);
+    if (amount === OTHER_CURRENCY) return refuseField('amount', 'rates.faults.otherCurrency');
     if (amount > LIMITS.costAmount) return refuseField('amount', 'costs.tooLarge');
     return amount > 0
       ? check(costChangeInput, { ...values, amount })
