@@ -1,3 +1,4 @@
+import { inHours } from '../testing/firm.js';
 import { button, DESKTOP, expect, PHONE, test } from './fixtures.js';
 import { field } from './steps.js';
 
@@ -44,6 +45,23 @@ test(
       text: '770 5th Ave, New York',
       ...UNPLACED,
     });
+  },
+);
+
+test(
+  'suggestions that no longer fit go at once, before the next search',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.dispatcher, PHONE, 'reservation');
+    const newark = page.getByRole('menuitem', { name: '(EWR)' });
+    await field(page, 'Pickup address').fill('newark');
+    await expect(newark).toBeVisible();
+
+    await page.clock.pauseAt(inHours(0.1));
+    await field(page, 'Pickup address').fill('boston');
+    await expect(newark).toHaveCount(0);
+    await page.clock.resume();
+    await expect(page.getByRole('menuitem', { name: '(BOS)' })).toBeVisible();
   },
 );
 

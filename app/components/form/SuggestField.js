@@ -20,12 +20,14 @@ const NONE = -1;
 
 const keepFocus = (event) => event.preventDefault();
 
-/** While an answer is awaited, the last one's suggestions stay only if they fit what is typed now. */
+/** Until what is typed has its answer, the last one's suggestions stay only if they still fit. */
 const stillFitting = (suggestions, query) =>
-  suggestions.filter(({ label }) => matchesSpelledTerms(wordsOf(label), spelledTermsOf(query)));
+  suggestions.filter(({ label, hint = '' }) =>
+    matchesSpelledTerms(wordsOf(`${label} ${hint}`), spelledTermsOf(query)),
+  );
 
 /**
- * A text field that calls `onSearch(text)` at each pause in typing, and lists `suggestions`, each
+ * A text field that calls any `onSearch(text)` at each pause in typing, and lists `suggestions`, each
  * `{label, hint, icon}`, under it. One is picked by a tap, or with the arrow keys and Enter.
  */
 export default function SuggestField({
@@ -42,13 +44,18 @@ export default function SuggestField({
   const closing = useRef(null);
   // Empty while the list is closed.
   const [query, setQuery] = useState('');
+  const [searched, setSearched] = useState('');
   const [active, setActive] = useState(NONE);
   const frame = useRef(null);
   const reveal = useReveal();
-  const current = isSearching ? stillFitting(suggestions, query) : suggestions;
+  const isAwaited = isSearching || (onSearch && searched !== query);
+  const current = isAwaited ? stillFitting(suggestions, query) : suggestions;
   const listed = query ? current : [];
   const close = () => setQuery('');
-  useTypingPause(query, () => query && onSearch(query));
+  useTypingPause(query, () => {
+    setSearched(query);
+    if (query) onSearch?.(query);
+  });
 
   function type(text) {
     onChange(text);
