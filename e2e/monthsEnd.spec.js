@@ -53,3 +53,20 @@ test(
     await expect(shown(page, 'Paid', { exact: true })).toBeVisible();
   },
 );
+
+test(
+  'the form flags a price that was set for another trip, until it is retyped',
+  { tag: '@detail' },
+  async ({ firm: { operator }, open }) => {
+    const hire = { serviceType: 'hourly', vehicleType: 'Sedan', durationMin: 180 };
+    const ride = await operator.book({ ...hire, price: { total: 27000 } });
+    const page = await open(operator, DESKTOP, `reservation/${ride.id}`);
+    const flag = shown(page, 'Check the price: it was set for Sedan · 3 h');
+    await expect(field(page, 'Price')).toHaveValue('270.00');
+    await expect(flag).toHaveCount(0);
+    await fill(page, { Duration: '8 h' });
+    await expect(flag).toBeVisible();
+    await fill(page, { Price: '720' });
+    await expect(flag).toHaveCount(0);
+  },
+);

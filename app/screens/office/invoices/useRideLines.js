@@ -17,6 +17,9 @@ export default function useRideLines(formats) {
       price.pricedFor
         ? formats.pricedFor(price.pricedFor)
         : price.suggested === null && t('invoices.noPrice'),
+      price.pricedFor &&
+        ![null, price.total].includes(price.suggested) &&
+        t('rates.suggested', { price: formats.money(price.suggested) }),
       billable && trip.waitMin === null && t('times.waitUnknown'),
       waitBetweenDriversMin > 0 &&
         t('times.waitBetweenDrivers', { duration: formats.duration(waitBetweenDriversMin) }),

@@ -1,15 +1,16 @@
 // The price in the reservation form. It is sent beside the ride, and stored outside it.
+import { dequal } from 'dequal/lite';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { nameKey, quoteFor } from '../../../../rules/billing/quote';
+import { nameKey, priceBasisOf, quoteFor } from '../../../../rules/billing/quote';
 import { parseDuration } from '../../../../rules/duration';
 import { ridePriceInput } from '../../../../rules/input/billing';
 import { check } from '../../../../rules/input/check';
 import { matchesTerms, termsOf, wordsOf } from '../../../../rules/search';
 import SuggestField from '../../../components/form/SuggestField';
 import { useCompany } from '../../../services/account.service';
-import { useRatesQuery } from '../../../services/booking.service';
+import { usePriceQuery, useRatesQuery } from '../../../services/booking.service';
 import { useLatest } from '../../../services/latest';
 import { selectIsOffline } from '../../../store/connection';
 import { useBillingFormatsFor } from '../useBillingFormats';
@@ -40,6 +41,18 @@ export function useFormPrice() {
   };
 }
 
+/** Says what the saved price was set for, while it stands in a form that describes another trip. */
+function useOutdatedHint(stored, trip) {
+  const formatsFor = useBillingFormatsFor();
+  const { id, version } = stored ?? {};
+  const { data: saved } = usePriceQuery({ id, version }, { skip: !stored });
+  if (!stored || !saved || saved.total === null) return null;
+  const formats = formatsFor(saved.currency);
+  const basis = saved.pricedFor ?? priceBasisOf(stored);
+  const isKept = trip.price === formats.typed(saved.total);
+  return isKept && !dequal(basis, priceBasisOf(trip)) ? formats.pricedFor(basis) : null;
+}
+
 /** Typing a route's name offers its flat price. */
 export function PriceField({ form: { field, values, stored, addValues } }) {
   const { t } = useTranslation();
@@ -55,6 +68,7 @@ export function PriceField({ form: { field, values, stored, addValues } }) {
   const { price = '', currency, vehicleType } = values;
   const formats = currency && rates?.currency === currency && formatsFor(currency);
   const trip = { ...values, durationMin: parseDuration(values.durationMin) };
+  const hint = useOutdatedHint(stored, trip);
   const quoted = formats && quoteFor(rates, trip).total;
   const isMeant = (route) =>
     nameKey(route.vehicleType) === nameKey(vehicleType) &&
@@ -66,6 +80,7 @@ export function PriceField({ form: { field, values, stored, addValues } }) {
       label={t('form.price')}
       note={currency}
       icon="cash"
+      hint={hint}
       kind="decimal"
       placeholder={quoted ? t('form.byRates', { price: formats.typed(quoted) }) : ''}
       suggestions={routes.map((route) => ({
@@ -74,7 +89,6 @@ export function PriceField({ form: { field, values, stored, addValues } }) {
         icon: 'map-marker-path',
         price: formats.typed(route.price),
       }))}
-      onSearch={() => {}}
       onPick={(route) => field('price').onChange(route.price)}
       {...field('price')}
       {...(!currency && { value: '', readOnly: true })}
