@@ -37,6 +37,7 @@ export default function Steps({ label, steps, record, pickupAt, onCorrect }) {
         const at = record.statusTimes[step];
         const name = t(`ride.status.${step}`);
         const time = at && formats.timeBeside(at, pickupAt);
+        const isOtherDay = at && formats.date(at) !== formats.date(pickupAt);
         const mark = isOfficeTime(record, step) && t('times.byOffice');
         const isReached = Boolean(at) || rankOf(step) <= rankOf(record.status);
         // A leg is over, so any of its steps may be missing.
@@ -61,11 +62,12 @@ export default function Steps({ label, steps, record, pickupAt, onCorrect }) {
                 ]}
               />
               <AppText variant="caption" tone={at ? 'text' : 'muted'} bold>
-                {time ?? '–'}
+                {at ? formats.time(at) : '–'}
               </AppText>
               <AppText variant="caption" tone="muted">
                 {name}
               </AppText>
+              {isOtherDay && <AppText variant="caption">{formats.date(at)}</AppText>}
               {mark && (
                 <AppText variant="caption" tone="amber">
                   {mark}
