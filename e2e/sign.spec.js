@@ -71,14 +71,7 @@ const inkMarginOf = async (page) =>
     (await page.screenshot()).toString('base64'),
   );
 
-async function expectToFill(page, text) {
-  const sign = signOn(page);
-  const { width, height } = page.viewportSize();
-  await expect(sign).toHaveAccessibleName(`${text}. Close the sign`);
-  await expect(sign.locator('[aria-hidden]')).toBeEmpty();
-  await (await sign.elementHandle()).waitForElementState('stable');
-  const layout = await layoutOf(sign);
-
+function expectLargestFit(layout, text, { width, height }) {
   // Each line is a run of whole pieces.
   const pieces = signPieces(text).map((piece) => piece.text);
   const lines = layout.lines.map((line) => line.replaceAll(' ', ''));
@@ -92,6 +85,15 @@ async function expectToFill(page, text) {
   );
   expect(share, `${text} fits`).toBeLessThanOrEqual(1);
   expect(share * 1.1, `${text} would not fit 10% larger`).toBeGreaterThan(1);
+}
+
+async function expectToFill(page, text) {
+  const sign = signOn(page);
+  await expect(sign).toHaveAccessibleName(`${text}. Close the sign`);
+  await expect(sign.locator('[aria-hidden]')).toBeEmpty();
+  await expect(async () =>
+    expectLargestFit(await layoutOf(sign), text, page.viewportSize()),
+  ).toPass({ timeout: 10_000 });
   await expect.poll(() => inkMarginOf(page), `${text} is whole`).toBeGreaterThan(0);
 }
 
