@@ -138,3 +138,17 @@ test(
       .toEqual([third.number, second.number]);
   },
 );
+
+test(
+  'the Offline banner moves nothing on a driver’s screens',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    await firm.dispatcher.book({ driverId: firm.sam.id });
+    const phone = await open(firm.sam, PHONE);
+    const tabs = phone.getByRole('tab', { name: 'Past' });
+    const top = await topOf(tabs);
+    await phone.context().setOffline(true);
+    await expect(shown(phone, 'Offline', { exact: true })).toBeVisible();
+    expect(await topOf(tabs)).toBe(top);
+  },
+);

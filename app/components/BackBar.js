@@ -28,6 +28,6 @@ export default function BackBar({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: 0, padding: space.tight, paddingRight: space.page },
+  bar: { columnGap: 0, paddingLeft: space.tight, paddingRight: space.page },
   rest: { flex: 1 },
 });

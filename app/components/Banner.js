@@ -10,7 +10,7 @@ export default function Banner({ icon, title, style, children }) {
   return (
     <FadingIn>
       <Row wrap role="status" style={[styles.banner, style]}>
-        <Icon name={icon} />
+        <Icon name={icon} size={18} />
         <AppText variant="small" bold style={!children && styles.alone}>
           {title}
         </AppText>

@@ -15,7 +15,11 @@ export default function Screen({ fullWidth, placesOfflineBanner, children }) {
   return (
     <SafeAreaView edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined} style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        {isFocused && !placesOfflineBanner && <OfflineBanner />}
+        {!placesOfflineBanner && (
+          <View style={styles.bannerRoom}>
+            {isFocused && <OfflineBanner style={styles.slim} />}
+          </View>
+        )}
         {isFocused && <NewReleaseBanner />}
         <View role="main" style={[styles.page, !fullWidth && styles.column]}>
           {isFocused && <DriverAlerts />}
@@ -28,5 +32,8 @@ export default function Screen({ fullWidth, placesOfflineBanner, children }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
+  // Always kept, so that losing the signal never moves what a tap lands on.
+  bannerRoom: { minHeight: 20 },
+  slim: { justifyContent: 'center', rowGap: 0, paddingVertical: 0, paddingHorizontal: 0 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
 });

@@ -16,5 +16,11 @@ export default function ScreenTitle({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: size.touch, marginHorizontal: space.page, marginVertical: space.medium },
+  bar: {
+    minHeight: size.touch,
+    alignContent: 'center',
+    marginTop: space.tight,
+    marginHorizontal: space.page,
+    marginBottom: space.small,
+  },
 });

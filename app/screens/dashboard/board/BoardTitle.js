@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   cover: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   banner: {
     minHeight: size.touch,
+    alignContent: 'center',
     rowGap: 0,
     paddingVertical: 2,
     paddingHorizontal: space.small,
