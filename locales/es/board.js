@@ -28,7 +28,7 @@ export default {
   allDrivers: 'Todos los conductores',
   search: {
     label: 'Buscar viajes',
-    placeholder: 'Nombre, teléfono, n.º, vuelo, dirección',
+    placeholder: 'Nombre, tel., n.º, vuelo, calle',
     close: 'Cerrar la búsqueda',
     scope: 'Resultados de todas las fechas, primero los próximos',
     onDevice: 'Solo se busca en los viajes guardados en este dispositivo',
