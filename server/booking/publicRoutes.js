@@ -17,7 +17,7 @@ const VISITOR = { id: null, displayName: null };
 
 async function bookOnline(transaction, id, form, price) {
   const result = await createRide(transaction, VISITOR, { id, bookedOnline: true }, form);
-  if (!result.refusal && !result.repeated) await storePrice(transaction.db, result.ride, price);
+  if (!result.refusal && !result.repeated) storePrice(transaction.db, result.ride, price);
   return result;
 }
 

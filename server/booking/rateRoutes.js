@@ -31,7 +31,7 @@ export default async function rateRoutes(app, { db, log }) {
     return log.write(ride.companyId, async (transaction) => {
       const rates = await ratesOf(transaction.db, ride.companyId);
       const row = { total, currency: currency ?? rates.currency, route: null };
-      await storePrice(transaction.db, ride, row);
+      storePrice(transaction.db, ride, row);
       return priceFrom(row, ride, rates);
     });
   });

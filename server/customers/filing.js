@@ -5,20 +5,11 @@ import * as v from 'valibot';
 import { CONTACT_PARTS, contactOf } from '../../rules/customer/contact.js';
 import { filledIn, newProfile, whoseRide } from '../../rules/customer/whoseRide.js';
 import { pickInput } from '../../rules/input/customer.js';
-import { columnSlots, prepared } from '../db/prepared.js';
+import { rowsByRide } from '../rows/byRide.js';
 import { customerOfRide, findCustomer, insertCustomer, updateCustomer } from './customers.js';
 import { namesakesOf } from './lookup.js';
 
-const FILING = ['customerId', 'pickupAt', 'matchedOnlyBy'];
-
-const storeFiling = prepared((db) =>
-  db
-    .insertInto('customerRides')
-    .values(columnSlots('companyId', 'number', ...FILING))
-    .onConflict((conflict) =>
-      conflict.columns(['companyId', 'number']).doUpdateSet(columnSlots(...FILING)),
-    ),
-);
+const filings = rowsByRide('customerRides', ['customerId', 'pickupAt', 'matchedOnlyBy']);
 
 function pickedCustomer({ db, company }, input) {
   const { customerId, copiedFrom } = v.parse(pickInput, input);
@@ -65,5 +56,5 @@ export async function fileUnderCustomer(transaction, before, ride, input) {
   const { id: customerId, matchedOnlyBy = null } = known?.isAsBefore
     ? known
     : await storeProfile(transaction, known, contact, partsFromVisitor(before, ride));
-  await storeFiling(transaction.db, { companyId, number, pickupAt, customerId, matchedOnlyBy });
+  filings.put(transaction.db, { companyId, number, pickupAt, customerId, matchedOnlyBy });
 }

@@ -27,10 +27,10 @@ async function readForm(transaction, input, saved) {
 }
 
 /** Stores the `price` that came with a form, if one did. */
-export async function priceRide({ db, company }, ride, input) {
+export function priceRide({ db, company }, ride, input) {
   const { price } = check(ridePriceInput, input).value;
   if (!price) return;
-  await storePrice(db, ride, {
+  storePrice(db, ride, {
     ...price,
     currency: price.currency ?? company.currency,
     route: null,
@@ -40,7 +40,7 @@ export async function priceRide({ db, company }, ride, input) {
 async function recordForm(transaction, by, before, change, input) {
   await fileUnderCustomer(transaction, before, change.ride, input);
   if (before) await notePricedFor(transaction.db, before, change.ride);
-  await priceRide(transaction, change.ride, input);
+  priceRide(transaction, change.ride, input);
   const words = await indexWords(transaction, before, change.ride);
   return recordChange(transaction, by, before, change, words);
 }

@@ -103,7 +103,10 @@ export function editFollowing(services, { member, company }, id, input, changedE
   async function follow(transaction, ride, { before, after }) {
     const fields = [...changedEarlier, ...fieldsThatFollow(before, after, timezone)];
     const form = formFollowing(after, fields, ride, timezone);
-    if (!form) return priceRide(transaction, ride, input).then(() => ({ ride }));
+    if (!form) {
+      priceRide(transaction, ride, input);
+      return { ride };
+    }
     const { customerId, price } = input;
     return updateRide(transaction, member, ride.id, { ...form, customerId, price, keepSign: true });
   }

@@ -1,20 +1,11 @@
 import { dequal } from 'dequal/lite';
 import { priceBasisOf } from '../../rules/billing/quote.js';
-import { columnSlots, prepared } from '../db/prepared.js';
+import { rowsByRide } from './byRide.js';
 
-const PRICE = columnSlots('total', 'currency', 'route');
-
-const upsert = prepared((db) =>
-  db
-    .insertInto('prices')
-    .values({ ...columnSlots('companyId', 'number'), ...PRICE })
-    .onConflict((conflict) =>
-      conflict.columns(['companyId', 'number']).doUpdateSet({ ...PRICE, pricedFor: null }),
-    ),
-);
+const priceRows = rowsByRide('prices', ['total', 'currency', 'route', 'pricedFor']);
 
 export const storePrice = (db, { companyId, number }, { total, currency, route = null }) =>
-  upsert(db, { companyId, number, total, currency, route });
+  priceRows.put(db, { companyId, number, total, currency, route, pricedFor: null });
 
 /** When an edit changes what a ride's price rests on, keeps what it was set for. */
 export async function notePricedFor(db, before, ride) {
