@@ -31,7 +31,8 @@ export function applyTap(ride, { id, status, at, location }, context) {
 
   const timed = {
     ...ride,
-    statusTimes: { ...ride.statusTimes, [status]: at },
+    // A spread that gains a key would make V8 a new hidden class for every tap.
+    statusTimes: Object.assign({}, ride.statusTimes, { [status]: at }),
     lastDriverLocation: location ?? ride.lastDriverLocation,
   };
   if (status === nextStep(ride)) {

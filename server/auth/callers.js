@@ -58,7 +58,7 @@ export async function createCallers({ db, now }) {
 
   async function load(memberId, signInId) {
     const caller = await signIns.load(signInId);
-    if (caller) return { ...caller };
+    if (caller) return caller;
     const member = await db
       .selectFrom('members')
       .select('active')
@@ -86,7 +86,7 @@ export async function createCallers({ db, now }) {
     async identify(token) {
       const claims = claimsOf(token);
       if (!claims) return refuse('unauthorized');
-      return Object.assign(await load(claims.sub, claims.sid), { expiresAt: claims.exp * 1000 });
+      return { expiresAt: claims.exp * 1000, ...(await load(claims.sub, claims.sid)) };
     },
 
     /** The answer to a sign-in or a refresh. */
