@@ -9,6 +9,16 @@ export const SPAN_DAYS = { day: 1, week: 7 };
 export const daysFrom = (first, count) =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
+/** Days in order, as a `{from, to}` for each unbroken run. */
+export function runsOfDays(days) {
+  const runs = [];
+  for (const day of days) {
+    if (runs.at(-1)?.to === addDays(day, -1)) runs.at(-1).to = day;
+    else runs.push({ from: day, to: day });
+  }
+  return runs;
+}
+
 /** When the days begin and end, in milliseconds. */
 export const spanOfDays = (days, timezone) => ({
   start: Date.parse(startOfDay(days[0], timezone)),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { boardOf, daysFrom, FILTERS } from '../board.js';
+import { boardOf, daysFrom, FILTERS, runsOfDays } from '../board.js';
 import { STATUSES } from '../status.js';
 import { createBoardIndex } from '../boardIndex.js';
 import { addDays, MINUTE } from '../time.js';
@@ -75,4 +75,11 @@ test('a board index that is kept up says the same as a new one, whatever changes
       assert.deepEqual(indexRides(rides, facts), createBoardIndex()(rides, facts));
     }
   });
+});
+
+test('days that follow each other make one run', () => {
+  assert.deepEqual(runsOfDays(['2030-06-29', '2030-06-30', '2030-07-01', '2030-07-03']), [
+    { from: '2030-06-29', to: '2030-07-01' },
+    { from: '2030-07-03', to: '2030-07-03' },
+  ]);
 });

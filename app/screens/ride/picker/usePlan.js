@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { reachOfShifts } from '../../../../rules/availability';
+import { runsOfDays } from '../../../../rules/board';
 import { planOf, withChoices } from '../../../../rules/plan';
 import { spanOf } from '../../../../rules/span';
 import { addDays, dayOf } from '../../../../rules/time';
@@ -10,14 +11,25 @@ import { useFleet } from '../../../services/planning.service';
 import { useRideLists } from '../../../services/rides.service';
 import { dayQuery } from '../../../services/sync/standingLists';
 
-function queriesWithin(reach, rides, timezone) {
+// Up to this many, each day is a list of its own, which the board may hold already.
+const MOST_SINGLE_DAYS = 14;
+
+function daysWithin(reach, rides, timezone) {
   const days = new Set();
   for (const { start, end } of rides.map(spanOf)) {
     const last = dayOf(end + reach, timezone);
     for (let day = dayOf(start - reach, timezone); day <= last; day = addDays(day, 1))
       days.add(day);
   }
-  return [...days].map(dayQuery);
+  return [...days].sort();
+}
+
+/** The queries for the rides' own days, and for those with the days around. */
+function queriesFor(rides, reach, timezone) {
+  const [own, near] = [0, reach].map((within) => daysWithin(within, rides, timezone));
+  if (near.length <= MOST_SINGLE_DAYS) return [own.map(dayQuery), near.map(dayQuery)];
+  const runs = runsOfDays(near).map((run) => ({ ...run, overlapping: true }));
+  return [runs, runs];
 }
 
 /**
@@ -31,7 +43,7 @@ export default function usePlan(rides, choices) {
   const now = useNow();
   const reach = reachOfShifts(fleet);
   const [ownDays, nearDays] = useMemo(
-    () => [0, reach].map((within) => queriesWithin(within, rides, timezone)),
+    () => queriesFor(rides, reach, timezone),
     [reach, rides, timezone],
   );
   const own = useRideLists(ownDays);
