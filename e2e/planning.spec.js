@@ -58,6 +58,27 @@ test('suggested drivers are dropped, changed and accepted, and nothing is saved 
 });
 
 test(
+  'a firm that has listed one of its cars is told why rides are left',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const { operator, dispatcher } = firm;
+    await addCar(firm, 'Car 4');
+    await operator.post('/members', {
+      displayName: 'Dana Cole',
+      email: 'dana@example.com',
+      role: 'driver',
+    });
+    for (const customerName of ['Marsh', 'Sato'])
+      await dispatcher.book({ customerName, pickupAt: at(DAY, '06:00') });
+    const page = await open(dispatcher, PHONE, `rides?view=schedule&date=${DAY}`);
+
+    await button(page, 'Suggest drivers').click();
+    await expect(shown(page, '1 of 2 unassigned rides have a suggestion.')).toBeVisible();
+    await expect(page.getByText('Only 1 car is listed in service.')).toBeVisible();
+  },
+);
+
+test(
   'time off flags a ride, and the picker offers another car and stays still on an error',
   { tag: '@detail' },
   async ({ firm, open }) => {

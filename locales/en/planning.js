@@ -63,6 +63,10 @@ export default {
     summary_other: '{{covered}} of {{count}} unassigned rides have a suggestion.',
     unsaved:
       'Nothing is saved and nobody is told until you assign them. Move one to Unassigned to drop it.',
+    onlyListedCars_one:
+      'Only 1 car is listed in service. An operator can add others on the web, under Settings, Cars.',
+    onlyListedCars_other:
+      'Only {{count}} cars are listed in service. An operator can add others on the web, under Settings, Cars.',
     inCar: 'Suggested in {{car}}',
     forRide: 'Suggested for #{{number}}: {{choice}}',
     drop: 'Drop suggestion',

@@ -63,6 +63,10 @@ export default {
     summary_other: 'Hay sugerencia para {{covered}} de {{count}} viajes.',
     unsaved:
       'No se guarda nada ni se avisa a nadie hasta que los asignes. Para quitar una, muévela a Sin asignar.',
+    onlyListedCars_one:
+      'Solo consta 1 auto en servicio. Un operador puede añadir otros en la web, en Ajustes, Autos.',
+    onlyListedCars_other:
+      'Solo constan {{count}} autos en servicio. Un operador puede añadir otros en la web, en Ajustes, Autos.',
     inCar: 'Sugerido con {{car}}',
     forRide: 'Sugerencia para el #{{number}}: {{choice}}',
     drop: 'Quitar sugerencia',

@@ -3,6 +3,8 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import { errorText } from '../../../services/language';
+import { useFleet } from '../../../services/planning.service';
+import { useDrivers } from '../../../services/team.service';
 import BoardBar from '../board/BoardBar';
 import OneSuggestion from './OneSuggestion';
 
@@ -16,6 +18,8 @@ const asFailure = (text) => (
 export default function SuggestionBar({ suggestions, rideId }) {
   const { t } = useTranslation();
   const { proposal, error, assigned, suggest, accept, close } = suggestions;
+  const carCount = useFleet().carsToLend.length;
+  const drivers = useDrivers();
   const closeButton = (label) => (
     <Button kind="outline" label={t(label)} disabled={accept.isRunning} onPress={close} />
   );
@@ -55,6 +59,12 @@ export default function SuggestionBar({ suggestions, rideId }) {
 
   const count = proposal.choices.size;
   const failure = error?.code === 'unreachable' ? t('planning.suggest.unanswered') : error?.message;
+  // Cars that drivers share look the same as a fleet that is only partly listed.
+  const mayHaveMoreCars = proposal.lacksCars && carCount > 0 && carCount < drivers?.length;
+  const hint = [
+    mayHaveMoreCars && t('planning.suggest.onlyListedCars', { count: carCount }),
+    count > 0 && t('planning.suggest.unsaved'),
+  ];
   return (
     <>
       {proposal.choices.has(rideId) && (
@@ -62,7 +72,7 @@ export default function SuggestionBar({ suggestions, rideId }) {
       )}
       <BoardBar
         title={t('planning.suggest.summary', { covered: count, count: proposal.unassigned })}
-        text={count > 0 && (failure ? asFailure(failure) : t('planning.suggest.unsaved'))}
+        text={count > 0 && failure ? asFailure(failure) : hint.filter(Boolean).join(' ') || null}
       >
         <Row wrap>
           {closeButton('planning.suggest.discard')}

@@ -4,6 +4,8 @@ import { outdatedAmong } from '../../../../rules/suggest/outdated';
 import useAttempt from '../../../components/useAttempt';
 import { usePlanningCalls } from '../../../services/planning.service';
 
+const CAR_REASONS = ['car_in_use', 'car_off', 'seats', 'type'];
+
 /** What a dispatcher's `choice` makes of a ride's proposal. Another driver brings their own car. */
 function changed(proposal, ride, choice) {
   const { id: reservationId, version } = ride;
@@ -35,6 +37,9 @@ function useProposal(proposals, { rides, facts: { fleet } }, change) {
       choices,
       notes,
       change,
+      lacksCars: [...proposals].some(
+        ([id, { reason }]) => CAR_REASONS.includes(reason) && !whyById.has(id),
+      ),
       unassigned: new Set([...choices.keys(), ...notes.keys()]).size,
     };
   }, [proposals, outdated, fleet, change, t]);
