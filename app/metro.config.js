@@ -12,12 +12,18 @@ config.cacheVersion += Object.entries(process.env)
   .sort()
   .join();
 
-// The web build's own icon set takes the whole one's place, in Paper too.
-if (process.env.ICON_SUBSET) {
-  config.resolver.resolveRequest = (context, name, platform) =>
-    name.endsWith('vector-icons/MaterialCommunityIcons')
-      ? { type: 'sourceFile', filePath: process.env.ICON_SUBSET }
-      : context.resolveRequest(context, name, platform);
-}
+// The makers' smaller builds. The timezones' other years come from the server or the office's script.
+const WEB_BUILDS = new Map([
+  ['libphonenumber-js/min', 'libphonenumber-js/min/es6'],
+  ['moment-timezone', 'moment-timezone/builds/moment-timezone-with-data-10-year-range'],
+]);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  // The web build's own icon set takes the whole one's place, in Paper too.
+  if (process.env.ICON_SUBSET && name.endsWith('vector-icons/MaterialCommunityIcons'))
+    return { type: 'sourceFile', filePath: process.env.ICON_SUBSET };
+  const webBuild = platform === 'web' && WEB_BUILDS.get(name);
+  return context.resolveRequest(context, webBuild || name, platform);
+};
 
 module.exports = config;

@@ -31,9 +31,19 @@ export function findTimezone(text) {
   return moment.tz.names().find((name) => name.toLowerCase() === wanted) ?? null;
 }
 
+let adoptedRules = [];
+
 /** Takes the server's rules for the company's zone in place of those that the app was built with. */
-export const adoptTimezoneRules = ({ timezoneRules }) =>
-  timezoneRules && moment.tz.add(timezoneRules);
+export function adoptTimezoneRules({ timezoneRules = [] }) {
+  adoptedRules = timezoneRules;
+  moment.tz.add(adoptedRules);
+}
+
+/** Loads moment-timezone's packed data. The server's rules still come first. */
+export function loadTimezones(data) {
+  moment.tz.load(data);
+  moment.tz.add(adoptedRules);
+}
 
 export const cityOf = (timezone) => timezone.split('/').pop().replaceAll('_', ' ');
 

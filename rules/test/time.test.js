@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import {
   addDays,
+  adoptTimezoneRules,
   clockOf,
   dayOf,
   endOfDay,
@@ -10,6 +11,7 @@ import {
   HOUR,
   instantAt,
   isDay,
+  loadTimezones,
   MINUTE,
   parseInstant,
   startOfDay,
@@ -100,4 +102,10 @@ test('days follow the calendar', () => {
 
 test('a timezone is found in any case, with spaces or underscores', () => {
   assert.deepEqual([' america/new york ', 'Eastern', ''].map(findTimezone), [NEW_YORK, null, null]);
+});
+
+test('the server’s rules for a zone outlast data that is loaded later', () => {
+  adoptTimezoneRules({ timezoneRules: 'Test/Zone|+02|-20|0|' });
+  loadTimezones({ zones: ['Test/Zone|+01|-10|0|'], links: [] });
+  assert.equal(clockOf('2030-01-01T00:00:00Z', 'Test/Zone'), '02:00');
 });

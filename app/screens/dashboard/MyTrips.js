@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import DayHeading from '../../components/DayHeading';
 import EmptyState from '../../components/EmptyState';
 import ListHeading from '../../components/ListHeading';
@@ -12,9 +12,6 @@ import ActiveTrip from './trips/ActiveTrip';
 import ListedTrip from './trips/ListedTrip';
 import PeriodTabs, { PERIODS } from './trips/PeriodTabs';
 import useTrips, { COMPLETED } from './trips/useTrips';
-
-// Anchoring would let a new first trip land out of sight.
-const NO_ANCHOR = { disabled: true };
 
 export default function MyTrips({ route, navigation }) {
   const { t } = useTranslation();
@@ -45,14 +42,13 @@ export default function MyTrips({ route, navigation }) {
         <LiveBadge />
       </ScreenTitle>
       <PeriodTabs period={period} onChange={(chosen) => navigation.setParams({ period: chosen })} />
-      <FlashList
+      {/* Not FlashList, which would be a large part of what a driver's browser fetches. */}
+      <FlatList
         key={period}
         ref={list}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.id ?? row}
-        getItemType={(row) => typeof row}
-        maintainVisibleContentPosition={NO_ANCHOR}
         onEndReached={loadMore}
         ListHeaderComponent={active && <ActiveTrip key={active.id} ride={active} />}
         ListEmptyComponent={active ? null : nothing}

@@ -1,4 +1,6 @@
 // Everything in the web app that a driver doesn't need.
+import './allTimezones';
+
 export * from '../officeParts';
 export { default as BookOnline } from './booking/BookOnline';
 export { default as Cars } from './cars/Cars';
