@@ -23,13 +23,13 @@ export function suggestDrivers(input) {
   const isPast = ({ ride }) => spanOf(ride).end <= now;
   const slots = wanted.filter((slot) => !isPast(slot));
 
-  // Where only times matter, no plan covers more than this: earliest end first, packed tightly.
-  const packed = emptyDraft(input);
-  for (const slot of [...slots].sort((a, b) => a.end - b.end)) place(slot, packed, LEAST_IDLE);
-  // With cars, time off and shifts, the plain way is now and then better.
-  const plain = emptyDraft(input);
-  for (const slot of slots) place(slot, plain, FIRST_FREE);
-  const draft = plain.given.size > packed.given.size ? plain : packed;
+  // The fullest of three plans. Where only times matter, no plan covers more than the second.
+  const byEnd = [...slots].sort((a, b) => a.end - b.end);
+  const [draft] = [
+    draftOf(input, slots, LEAST_WORKED),
+    draftOf(input, byEnd, LEAST_IDLE),
+    draftOf(input, slots, FIRST_FREE),
+  ].sort((a, b) => b.given.size - a.given.size);
 
   // Each ride passes to whoever has least work, which may make room for one that was left.
   for (const slot of slots.filter((it) => draft.given.has(it))) {
@@ -51,8 +51,8 @@ export function suggestDrivers(input) {
 
 const workIn = ({ start, end }, { gapMs }) => end - start + gapMs;
 
-/** An entry for each driver and car, and the `[driver, car]` that each slot has been `given`. */
-function emptyDraft({ rides, fleet, driverIds, day, now }) {
+/** Places the slots in turn. Each driver and car has an entry, and a slot is `given` one of each. */
+function draftOf({ rides, fleet, driverIds, day, now }, slots, way) {
   const plan = planOf(rides, fleet, now);
   function entryOf(id, usual) {
     const calendar = plan.calendarOf(id);
@@ -66,7 +66,9 @@ function emptyDraft({ rides, fleet, driverIds, day, now }) {
   const drivers = driverIds.map((id) => entryOf(id, cars.get(fleet.usualCars.get(id)?.id)));
   const toLend = fleet.carsToLend.map(({ id }) => cars.get(id));
   const carsFor = ({ carId }) => (carId ? [cars.get(carId)] : toLend);
-  return { plan, drivers, carsFor, given: new Map() };
+  const draft = { plan, drivers, carsFor, given: new Map() };
+  for (const slot of slots) place(slot, draft, way);
+  return draft;
 }
 
 const obstacleTo = (slot, { car, calendar }, plan) =>
