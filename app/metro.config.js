@@ -14,6 +14,7 @@ config.cacheVersion += Object.entries(process.env)
 
 // The makers' smaller builds. The timezones' other years come from the server or the office's script.
 const WEB_BUILDS = new Map([
+  ['axios', 'axios/dist/browser/axios.cjs'],
   ['libphonenumber-js/min', 'libphonenumber-js/min/es6'],
   ['moment-timezone', 'moment-timezone/builds/moment-timezone-with-data-10-year-range'],
 ]);

@@ -73,7 +73,12 @@ async function writeServiceWorker(name, ...leftOut) {
     swDest: join(OUTPUT, name),
     globDirectory: OUTPUT,
     // Not the home screen's icons, which the phone keeps by itself.
-    globPatterns: ['index.html', '*.webmanifest', '{_expo,assets}/**/*.{js,css,ttf,png}'],
+    globPatterns: [
+      'index.html',
+      'warm-up.js',
+      '*.webmanifest',
+      '{_expo,assets}/**/*.{js,css,ttf,png}',
+    ],
     globIgnores: [...crashReporterChunks(), ...leftOut],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,

@@ -10,6 +10,7 @@
     <meta name="theme-color" content="#000000" />
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <script async src="/app/warm-up.js"></script>
     <title>%WEB_TITLE%</title>
     <style>
       html,
