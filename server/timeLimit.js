@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 /** The promise's outcome, or a failure once `ms` have passed. The work behind it isn't stopped. */
 export const within = (ms, promise) =>
   new Promise((resolve, reject) => {
@@ -15,3 +17,6 @@ export function hasTimeFor(ms) {
   const end = performance.now() + ms;
   return () => performance.now() < end;
 }
+
+/** SQLite answers without leaving the event loop, so long reading would hold up every tap. */
+export const letOthersIn = () => setImmediate();

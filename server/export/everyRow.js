@@ -1,4 +1,4 @@
-import { letOthersIn } from '../reservations/searchLookup.js';
+import { letOthersIn } from '../timeLimit.js';
 
 const ROWS_PER_PAGE = 100;
 

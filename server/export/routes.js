@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { periodInput } from '../../rules/input/period.js';
+import { MINUTE } from '../../rules/time.js';
 import { needs } from '../http/guard.js';
 import { localeOf } from '../http/locale.js';
 import { parse } from '../http/refusals.js';
@@ -23,6 +24,8 @@ export default async function exportRoutes(app, { db }) {
       const { t } = localeOf(request);
       const period = parse(periodInput, query);
       const table = tableFor({ db, caller, period, cells: createCells(caller.company, t) });
+      // Node closes the connection of a reader who has stopped for this long.
+      reply.raw.setTimeout(MINUTE);
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${name}.csv"`)

@@ -4,7 +4,7 @@ import { addressPartsOf, filledIn, whoseRide } from '../../rules/customer/whoseR
 import { BLANK_CUSTOMER } from '../../rules/input/customer.js';
 import { findCustomer, insertCustomer, updateCustomer } from '../customers/customers.js';
 import { matchCustomer } from '../customers/filing.js';
-import { letOthersIn } from '../reservations/searchLookup.js';
+import { letOthersIn } from '../timeLimit.js';
 import { emailTaken, findLogin, findMember } from '../rows/members.js';
 import { addMember } from '../team/changes.js';
 

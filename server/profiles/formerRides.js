@@ -5,7 +5,7 @@ import { formerDetailsOf, withoutDetails } from '../../rules/customer/formerRide
 import { entryFrom, entryRowsOfRide, rewriteEntry } from '../log/entries.js';
 import { recordChange } from '../log/rideChanges.js';
 import { unsentAbout } from '../outbox/items.js';
-import { letOthersIn } from '../reservations/searchLookup.js';
+import { letOthersIn } from '../timeLimit.js';
 import { companyFrom } from '../rows/companies.js';
 import { findRide } from '../rows/rides.js';
 

@@ -1,6 +1,6 @@
 import { rideFrom } from '../rows/rides.js';
 import { listRides } from './list.js';
-import { letOthersIn } from './searchLookup.js';
+import { letOthersIn } from '../timeLimit.js';
 
 const RIDES_PER_PAGE = 250;
 

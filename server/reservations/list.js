@@ -6,9 +6,10 @@ import { readerOf } from '../../rules/ride/readers.js';
 import { spelledTermsOf } from '../../rules/spellings.js';
 import { isFinished } from '../../rules/status.js';
 import { DAY, endOfDay, MINUTE, startOfDay, toInstant } from '../../rules/time.js';
-import { possibleMatchBatches, letOthersIn } from './searchLookup.js';
 import { rideFrom, selectRides } from '../rows/rides.js';
 import { indexDayOf, rideHasTerm } from '../rows/searchWords.js';
+import { letOthersIn } from '../timeLimit.js';
+import { possibleMatchBatches } from './searchLookup.js';
 
 const PAGE_MARK = /^(\d{4}-[\dT:.-]{18}Z)_(\d{1,9})$/;
 const ALL_TIME = { from: '0001-01-01T00:00:00.000Z', until: '9999-01-01T00:00:00.000Z' };

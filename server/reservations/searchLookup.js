@@ -1,8 +1,8 @@
 // Reads the search index to find where matching rides can be. The rides' own rows have the last word.
-import { setImmediate } from 'node:timers/promises';
 import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import { prepared, preparedForList } from '../db/prepared.js';
+import { letOthersIn } from '../timeLimit.js';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 const MOST_DAYS_AT_ONCE = 64;
@@ -11,9 +11,6 @@ const INDEX_ROWS_PER_RIDE = 25;
 const RIDES_PER_BATCH = 200;
 // A day with more possible matches than this fills a page sooner when it is read in pickup order.
 const CROWDED_DAY = 1000;
-
-/** SQLite answers without leaving the event loop, so a long search would hold up every tap. */
-export const letOthersIn = () => setImmediate();
 
 const nearestDay = (comparison, order) =>
   prepared((db, $) =>
