@@ -15,6 +15,7 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
   );
   await dispatcher.book({ driverId: dana.id, pickupAt: rides[2].pickupAt });
   await dispatcher.setStatus(rides[0], 'in_progress');
+  await dispatcher.setStatus(rides[1], 'on_the_way');
   const [office, phone] = await Promise.all([
     open(firm.operator, DESKTOP, 'team'),
     open(sam, PHONE),
@@ -32,6 +33,8 @@ test('a disabled driver’s phone signs out and forgets the rides, which the ope
   await button(office, 'Move 2 rides').click();
   await choose(office, 'New driver', 'Dana Cole');
   await expect(shown(office, `#${rides[2].number}: Busy`)).toBeVisible();
+  await button(office, 'Reassign').click();
+  await expect(office.getByRole('dialog')).toContainText('Sam Whitaker has already set off');
   await button(office, 'Reassign').click();
   await button(office, 'Remove from team').click();
   await button(office, 'Remove').click();

@@ -6,11 +6,11 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import { needsHandover } from './HandoverDialog';
 
 /** Whether giving a ride to `driverId` restarts it, with no handover to say so. */
-export const startsOver = (ride, driverId) =>
+const startsOver = (ride, driverId) =>
   isUnderWay(ride) && (driverId || null) !== ride.driverId && !needsHandover(ride, driverId);
 
 /** Asked before a trip that is under way is taken from its driver. */
-export function StartOverQuestion({ ride, onConfirm, onClose }) {
+function StartOverQuestion({ ride, onConfirm, onClose }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
@@ -21,6 +21,11 @@ export function StartOverQuestion({ ride, onConfirm, onClose }) {
       onClose={onClose}
     />
   );
+}
+
+/** Asks it for each of `rides` that would start again with `driverId`. */
+export async function confirmStartingOver(ask, rides, driverId) {
+  for (const ride of rides) if (startsOver(ride, driverId)) await ask(StartOverQuestion, { ride });
 }
 
 /** The same said beforehand, where a question would cost a tap. */

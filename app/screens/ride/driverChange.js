@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import HandoverDialog, { needsHandover } from './HandoverDialog';
-import { StartOverQuestion, startsOver } from './StartOver';
+import { confirmStartingOver } from './StartOver';
 
 function UnassignQuestion({ ride, ...answers }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ function UnassignQuestion({ ride, ...answers }) {
  * answers give. `isWarned` is for a screen that shows `StartOverWarning`.
  */
 export async function confirmDriverChange(ask, ride, driverId, { isWarned } = {}) {
-  if (startsOver(ride, driverId) && !isWarned) await ask(StartOverQuestion, { ride });
+  if (!isWarned) await confirmStartingOver(ask, [ride], driverId);
   if (ride.status === 'completed' && ride.driverId && !driverId)
     await ask(UnassignQuestion, { ride });
   return needsHandover(ride, driverId) ? { handoverAddress: await ask(HandoverDialog) } : {};

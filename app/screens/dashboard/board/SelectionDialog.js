@@ -11,7 +11,7 @@ import useForm from '../../../components/form/useForm';
 import { useFormats } from '../../../services/language';
 import { usePlanningCalls } from '../../../services/planning.service';
 import DriverPicker from '../../ride/picker/DriverPicker';
-import { StartOverQuestion, startsOver } from '../../ride/StartOver';
+import { confirmStartingOver } from '../../ride/StartOver';
 
 const MOST_NAMED = 20;
 
@@ -49,8 +49,7 @@ export default function SelectionDialog({ act, rides, onSaved, onClose }) {
     initialValues: {},
     read: (value) => ({ value }),
     async confirm({ choice }, { ask }) {
-      for (const ride of rides)
-        if (choice && startsOver(ride, choice.driverId)) await ask(StartOverQuestion, { ride });
+      if (choice) await confirmStartingOver(ask, rides, choice.driverId);
       return { choice };
     },
     async onSubmit({ choice }) {

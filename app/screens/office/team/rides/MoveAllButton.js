@@ -13,6 +13,7 @@ import BusyCheck from '../../../ride/picker/BusyCheck';
 import HintLimit from '../../../ride/picker/HintLimit';
 import Obstacles from '../../../ride/picker/Obstacles';
 import useDriverOptions from '../../../ride/picker/useDriverOptions';
+import { confirmStartingOver } from '../../../ride/StartOver';
 
 const schema = v.object({ driverId: v.string() });
 
@@ -23,6 +24,10 @@ function MoveAllDialog({ fromId, rides, leavesSome, onClose }) {
   const form = useForm({
     initialValues: { driverId: null },
     schema,
+    async confirm(choice, { ask }) {
+      await confirmStartingOver(ask, rides, choice.driverId);
+      return choice;
+    },
     // A ride that has moved leaves `rides`, so after a failure the button goes on with the rest.
     async onSubmit({ driverId }) {
       const { refused } = await assign(
