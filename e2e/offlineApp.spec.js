@@ -83,3 +83,28 @@ test(
       .toContain('sentry.example.com');
   },
 );
+
+test(
+  'a driver who joins the office keeps their worker, which then stores the office’s screens',
+  { tag: '@detail' },
+  async ({ firm, open }) => {
+    const page = await open(firm.sam, DESKTOP);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const worker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
+    await firm.operator.patch(`/members/${firm.sam.id}`, { role: 'operator' });
+    await expect
+      .poll(() =>
+        page.evaluate(
+          async () =>
+            (await caches.has('office')) && (await (await caches.open('office')).keys()).length,
+        ),
+      )
+      .toBe(1);
+    expect(await worker.evaluate(({ state }) => state)).toBe('activated');
+
+    await page.context().setOffline(true);
+    await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+    await page.goto('team');
+    await expect(page.getByRole('heading', { name: 'Team' })).toBeVisible();
+  },
+);

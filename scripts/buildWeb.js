@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { basename, join, relative } from 'node:path';
+import { basename, join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
@@ -68,9 +68,14 @@ function crashReporterChunks() {
     .map((file) => `**/${basename(file)}`);
 }
 
-async function writeServiceWorker(name, ...leftOut) {
+async function writeServiceWorker() {
+  const swDest = join(OUTPUT, 'service-worker.js');
+  const officeScript = relative(
+    OUTPUT,
+    filesIn(OUTPUT).find((file) => /^officeScript-\w+\.js$/.test(basename(file))),
+  ).replaceAll(sep, '/');
   const { warnings } = await generateSW({
-    swDest: join(OUTPUT, name),
+    swDest,
     globDirectory: OUTPUT,
     // Not the home screen's icons, which the phone keeps by itself.
     globPatterns: [
@@ -79,11 +84,11 @@ async function writeServiceWorker(name, ...leftOut) {
       '*.webmanifest',
       '{_expo,assets}/**/*.{js,css,ttf,png}',
     ],
-    globIgnores: [...crashReporterChunks(), ...leftOut],
+    globIgnores: [...crashReporterChunks(), officeScript],
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: 'index.html',
-    importScripts: ['notification-taps.js', 'page-headers.js'],
+    importScripts: ['notification-taps.js', 'office-screens.js', 'page-headers.js'],
     // A board stays open for weeks, so a new release can't wait for every tab to close.
     skipWaiting: true,
     clientsClaim: true,
@@ -92,6 +97,7 @@ async function writeServiceWorker(name, ...leftOut) {
   });
   // Each warning is a file left out, which would only show once someone had no signal.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  writeFileSync(swDest, `self.officeScript = "${officeScript}";\n${readFileSync(swDest, 'utf8')}`);
 }
 
 const sources = fingerprint();
@@ -106,8 +112,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   });
   refuseOfficeTexts();
   addCompileHints();
-  await writeServiceWorker('service-worker.js');
-  await writeServiceWorker('driver-worker.js', '**/officeScript-*.js');
+  await writeServiceWorker();
   await Promise.all(
     filesIn(OUTPUT)
       .filter((file) => /\.(js|html|ttf)$/.test(file))

@@ -34,7 +34,8 @@ async function assertServesWebApp(url) {
   const visitor = caller(url);
   assert.match(await visitor.get('/'), /<script src="\/app\//);
   // The service worker names every file that the app needs.
-  const files = (await visitor.get('/app/service-worker.js')).match(/(?<=\burl:")[^"]+/g);
+  const worker = await visitor.get('/app/service-worker.js');
+  const files = worker.match(/(?<=\burl:"|officeScript = ")[^"]+/g);
   assert.ok(files.some((file) => file.endsWith('.ttf')));
   for (const file of files) await visitor.get(`/app/${file}`);
 }

@@ -2,33 +2,36 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { MINUTE } from '../../rules/time';
 
 const CHECK_EVERY_MS = 15 * MINUTE;
+// public/office-screens.js fills it, if it exists.
+const OFFICE_CACHE = 'office';
 
 // Browsers offer service workers only over HTTPS and on localhost.
 const { serviceWorker } = navigator;
-let servedBy = serviceWorker?.controller;
+let isServed = Boolean(serviceWorker?.controller);
 let wasReplaced = false;
-let isOutdated = false;
 
 serviceWorker?.addEventListener('controllerchange', () => {
-  wasReplaced = Boolean(servedBy);
-  // A worker of the other name means that another role has signed in.
-  isOutdated ||= servedBy?.scriptURL === serviceWorker.controller.scriptURL;
-  servedBy = serviceWorker.controller;
+  wasReplaced = isServed;
+  isServed = true;
 });
+
+async function storeApp(forOffice) {
+  await (forOffice ? caches.open(OFFICE_CACHE) : caches.delete(OFFICE_CACHE));
+  const registration = await serviceWorker.register('/app/service-worker.js');
+  if (!registration.active) return;
+  registration.active.postMessage(OFFICE_CACHE);
+  await registration.update();
+}
 
 /**
  * Keeps the newest release stored for opening offline, with the office's screens only `forOffice`.
- * It waits for a sign-in, because Chromium can hang a reload that meets a change of worker.
+ * Every role has the same worker, because Chromium can hang a reload that meets a change of worker.
  */
 export function useStoredApp(isSignedIn, forOffice) {
   useEffect(() => {
     if (!serviceWorker || !isSignedIn || __DEV__) return undefined;
     // Offline a check fails, and the next one tries again.
-    const check = () =>
-      serviceWorker
-        .register(forOffice ? '/app/service-worker.js' : '/app/driver-worker.js')
-        .then((registration) => registration.active && registration.update())
-        .catch(() => {});
+    const check = () => storeApp(forOffice).catch(() => {});
     check();
     const timer = setInterval(check, CHECK_EVERY_MS);
     window.addEventListener('online', check);
@@ -54,4 +57,4 @@ function subscribe(onChange) {
 
 /** A function that opens the new release, once one has been downloaded; until then null. */
 export const useNewRelease = () =>
-  useSyncExternalStore(subscribe, () => isOutdated) ? reload : null;
+  useSyncExternalStore(subscribe, () => wasReplaced) ? reload : null;
