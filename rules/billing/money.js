@@ -39,12 +39,18 @@ function readWithMark(figure, mark, decimals) {
 
 const symbols = {};
 
+const symbolIn = (language, currency, currencyDisplay) =>
+  (0)
+    .toLocaleString(language, { style: 'currency', currency, currencyDisplay })
+    .replace(/[\d.,\s]/g, '');
+
+/** In English, and in the Spanish of its own country, whose code starts the currency's: "RD$". */
 const symbolsOf = (currency) =>
-  (symbols[currency] ??= ['symbol', 'narrowSymbol'].map((currencyDisplay) =>
-    (0)
-      .toLocaleString('en', { style: 'currency', currency, currencyDisplay })
-      .replace(/[\d.\s]/g, ''),
-  ));
+  (symbols[currency] ??= [
+    symbolIn('en', currency, 'symbol'),
+    symbolIn('en', currency, 'narrowSymbol'),
+    symbolIn(`es-${currency.slice(0, 2)}`, currency, 'symbol'),
+  ]);
 
 /** For Canadian dollars "CAD", "$", "C$" and "CA$" are right, and "£" and "US$" aren't. */
 function isSignOf(currency, written) {

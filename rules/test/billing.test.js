@@ -60,7 +60,12 @@ test('an amount with another currency’s symbol or code is refused for that rea
     return refusal?.fields.total.key;
   };
   const others = { USD: ['€50', '50 €', '-£50', 'EUR 50', 'CA$50'], CAD: ['US$50'], EUR: ['$50'] };
-  const own = { CAD: ['$50', 'C$50', 'CA$50', '50 cad'], BRL: ['R$50'], TWD: ['NT$50'] };
+  const own = {
+    CAD: ['$50', 'C$50', 'CA$50', '50 cad'],
+    DOP: ['RD$50'],
+    BRL: ['R$50'],
+    TWD: ['NT$50'],
+  };
   for (const [currency, texts] of Object.entries(others))
     for (const text of texts) assert.equal(faultOf(text, currency), 'rates.faults.otherCurrency');
   for (const [currency, texts] of Object.entries(own))
