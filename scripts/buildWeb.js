@@ -14,6 +14,7 @@ const OUTPUT = join(ROOT, 'web');
 const STAMP = join(OUTPUT, '.built-from');
 const NOT_SOURCE = /^(\..*|node_modules|test|dist|generated|android|ios)$/;
 const ENCODINGS = { br: promisify(brotliCompress), gz: promisify(gzip) };
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 const filesIn = (folder, isSkipped = () => false) =>
   readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {
@@ -108,7 +109,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   run('npx expo export --platform web --output-dir ../web', {
     cwd: join(ROOT, 'app'),
     // The web app calls the server that served it, whatever is set for a phone build.
-    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined, ICON_SUBSET },
+    env: { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined, ICON_SUBSET, ...TREE_SHAKING },
   });
   refuseOfficeTexts();
   addCompileHints();
