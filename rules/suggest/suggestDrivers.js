@@ -65,8 +65,14 @@ function draftOf({ rides, fleet, driverIds, day, now }, slots, way) {
   const cars = new Map([...fleet.cars.keys()].map((id) => [id, entryOf(id)]));
   const drivers = driverIds.map((id) => entryOf(id, cars.get(fleet.usualCars.get(id)?.id)));
   const toLend = fleet.carsToLend.map(({ id }) => cars.get(id));
+  const bySize = {};
+  const suitedTo = (ride) =>
+    (bySize[`${ride.passengerCount} ${ride.vehicleType}`] ??= {
+      spares: toLend.filter(({ car }) => !misfitOf(ride, car)),
+      owners: drivers.filter(({ usual }) => usual && !misfitOf(ride, usual.car)),
+    });
   const carsFor = ({ carId }) => (carId ? [cars.get(carId)] : toLend);
-  const draft = { plan, drivers, carsFor, given: new Map() };
+  const draft = { plan, drivers, carsFor, suitedTo, given: new Map() };
   for (const slot of slots) place(slot, draft, way);
   return draft;
 }
@@ -84,31 +90,33 @@ function isFree(entry, slot, plan) {
   return !obstacle;
 }
 
-function cheapestFree(slot, { plan, drivers }, costOf, { inOwnCar } = {}) {
+function cheapestFree(slot, drivers, plan, costOf, { inOwnCar } = {}) {
   let cheapest;
   let least = Infinity;
   for (const driver of drivers) {
-    if (isTaken(driver, slot)) continue;
+    if (isTaken(driver, slot) || (inOwnCar && isTaken(driver.usual, slot))) continue;
     const cost = costOf(driver, slot);
     if (cost >= least || (inOwnCar && !isFree(driver.usual, slot, plan))) continue;
     if (isFree(driver, slot, plan)) [cheapest, least] = [driver, cost];
+    if (least === 0) break;
   }
   return cheapest;
 }
 
 /** A free driver, in their usual car or else a spare one. Nothing if there is none. */
 function offerFor(slot, draft, { costOf, prefersOwnCar }) {
-  const { plan } = draft;
+  const { plan, drivers } = draft;
   const cars = draft.carsFor(slot.ride);
   // There is no car to choose: the ride has its own, or the firm has none.
   if (slot.ride.carId || cars.length === 0) {
-    const driver = cheapestFree(slot, draft, costOf);
+    const driver = cheapestFree(slot, drivers, plan, costOf);
     return driver && !cars.some((car) => obstacleTo(slot, car, plan)) && [driver, ...cars];
   }
-  const spare = cars.find((car) => isFree(car, slot, plan));
+  const { spares, owners } = draft.suitedTo(slot.ride);
+  const spare = spares.find((car) => isFree(car, slot, plan));
   if (!spare) return null;
-  const owner = prefersOwnCar && cheapestFree(slot, draft, costOf, { inOwnCar: true });
-  const driver = owner || cheapestFree(slot, draft, costOf);
+  const owner = prefersOwnCar && cheapestFree(slot, owners, plan, costOf, { inOwnCar: true });
+  const driver = owner || cheapestFree(slot, drivers, plan, costOf);
   return driver && [driver, isFree(driver.usual, slot, plan) ? driver.usual : spare];
 }
 
