@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { flagsOf, nextReviewOf, uninformedOf } from './attention.js';
 import { clashesOf } from './availability.js';
 import { planOf, sharesWith } from './plan.js';
@@ -6,6 +7,9 @@ import { spanOf } from './span.js';
 const inPickupOrder = (a, b) => a.start - b.start || a.number - b.number;
 
 const differing = (rides, others) => rides.filter((ride, index) => ride !== others[index]);
+
+/** All that a row says of a clash. */
+const briefOf = ({ reason, ride, car }) => ({ reason, car, ride: ride && { number: ride.number } });
 
 function entryOf(ride) {
   const { number, driverId, usedCarId, status } = ride;
@@ -61,8 +65,9 @@ export function createBoardIndex() {
       facts.fleet,
     );
     for (const ride of redone) {
-      const found = clashesOf(ride, plan);
-      if (found.length > 0) clashes.set(ride.id, found);
+      const [found, earlier] = [clashesOf(ride, plan).map(briefOf), last.clashes.get(ride.id)];
+      // The same list as before leaves its row alone.
+      if (found.length > 0) clashes.set(ride.id, dequal(found, earlier) ? earlier : found);
     }
     for (const entry of entries) {
       if (entry.needsAttention !== null) continue;

@@ -77,6 +77,15 @@ test('a board index that is kept up says the same as a new one, whatever changes
   });
 });
 
+test('a tap leaves the clashes of the driver’s rides as the very same lists', () => {
+  const indexRides = createBoardIndex();
+  const [first, second] = [1, 2].map((number) => rideIn(60 + number, { number, id: `r${number}` }));
+  const before = indexRides([first, second], FACTS).clashes;
+  const after = indexRides([{ ...first, status: 'on_the_way' }, second], FACTS).clashes;
+  assert.equal(before.size, 2);
+  for (const [id, clashes] of before) assert.equal(after.get(id), clashes);
+});
+
 test('days that follow each other make one run', () => {
   assert.deepEqual(runsOfDays(['2030-06-29', '2030-06-30', '2030-07-01', '2030-07-03']), [
     { from: '2030-06-29', to: '2030-07-01' },
