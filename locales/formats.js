@@ -1,10 +1,12 @@
 import moment from 'moment-timezone';
-import 'moment/locale/es.js';
+import spanishDates from 'moment/locale/es.js';
 import { differenceOf } from '../rules/difference.js';
 import { shorten } from '../rules/text.js';
 import { writtenPhone } from '../rules/phoneText.js';
 import { dayOf } from '../rules/time.js';
 
+// The web build's tree shaking drops a CommonJS module that nothing names.
+void spanishDates;
 // Loading a moment locale also selects it.
 moment.locale('en');
 
