@@ -2,7 +2,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { isOffice } from '../../rules/access.js';
 import { fillBlanks } from '../../rules/ride/fields.js';
-import { asLostTrip } from '../../rules/ride/formerDrivers.js';
 import LayeredMap from './LayeredMap.js';
 import { accountReceived } from './session.js';
 
@@ -79,8 +78,6 @@ function receive(state, { reservations = [], removed = [], lostTrips }) {
 
   for (const { id, seq } of removed) {
     if (seq <= heldSeq(id)) continue;
-    // Until the feed says, a trip that goes from the list counts as lost.
-    if (!lostTrips && next.byId.has(id)) set('lost', id, asLostTrip(next.byId.get(id)));
     set('removedAt', id, seq);
     remove('byId', id);
     remove('doubted', id);

@@ -46,7 +46,7 @@ const concerns = (member, { driverBefore, driverAfter }) =>
   isOffice(member) || driverBefore === member.id || driverAfter === member.id;
 
 /** The feed names no passenger to a former driver. The office's copies say who has lost them. */
-const lossesOf = (member, rides) =>
+export const lossesOf = (member, rides) =>
   isOffice(member)
     ? undefined
     : lostTripsOf([...rides], member.id).map(({ passengerName, ...trip }) => trip);

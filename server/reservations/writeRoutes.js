@@ -20,6 +20,7 @@ import { readerOf } from '../../rules/ride/readers.js';
 import { needs } from '../http/guard.js';
 import { accepted, parse } from '../http/refusals.js';
 import { JSON_TYPE } from '../http/requests.js';
+import { lossesOf } from '../live/frames.js';
 import { rideJsonFor } from '../rows/rides.js';
 import {
   answerAction,
@@ -92,7 +93,10 @@ export default async function rideWriteRoutes(app, services) {
       const expect = (transaction) => expectAction(transaction, caller.member, id, input);
       const { ride } = accepted(await log.write(caller.company.id, work, { urgent: true, expect }));
       // A repeated tap can arrive after the ride has gone to someone else.
-      if (!mayReadRide(caller.member, ride)) return { id: ride.id, seq: ride.seq, removed: true };
+      if (!mayReadRide(caller.member, ride)) {
+        const lostTrips = lossesOf(caller.member, [ride]);
+        return { id: ride.id, seq: ride.seq, removed: true, lostTrips };
+      }
       reply.type(JSON_TYPE);
       return rideJsonFor(readerOf(caller.member), ride);
     });

@@ -70,10 +70,12 @@ test('a repeated tap changes nothing, even after the ride has gone to someone el
   );
   assert.deepEqual(second, first);
   const { seq } = await dispatcher.edit(ride, { driverId: dana.id });
+  const { id, version, number, pickupAt } = first;
   assert.deepEqual(await sam.setStatus(ride, 'on_the_way', tap), {
-    id: ride.id,
+    id,
     seq,
     removed: true,
+    lostTrips: [{ id, version, number, pickupAt }],
   });
   assert.deepEqual(
     (await eventsOf(ride)).map(({ status }) => status),

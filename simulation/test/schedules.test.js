@@ -20,6 +20,10 @@ test('no tap is lost, doubled or re-timed, and every view ends equal to the serv
   );
 });
 
+test('a finished trip that the office unassigns while the app restarts is no lost trip', async () => {
+  for (const seed of [8887, 9222]) assert.deepEqual((await runSchedule(stage, seed)).problems, []);
+});
+
 test('a schedule repeats from its seed to the millisecond, whatever ran before it', async () => {
   async function coursesOf(seeds) {
     const courses = {};

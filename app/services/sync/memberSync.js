@@ -112,7 +112,7 @@ export function createMemberSync({
     const askedIn = lists.generation();
     const ride = await request(config);
     const isCurrent = askedIn === lists.generation();
-    const removal = { removed: [ride], lostTrips: config.data?.lost ? [] : undefined };
+    const removal = { removed: [ride], lostTrips: ride.lostTrips };
     if (isCurrent)
       await receive(ride.removed ? removal : { reservations: ride.reservations ?? [ride] });
     return { ride, isCurrent };
