@@ -48,3 +48,18 @@ test(
     await expect(phone.getByRole('heading', { name: 'My Trips' })).toBeVisible();
   },
 );
+
+test('nothing moves when the icons arrive late', { tag: '@detail' }, async ({ firm, open }) => {
+  const phone = await open(null, PHONE);
+  const heldFont = new Promise((resolve) => phone.route('**/icons.*.ttf', resolve));
+  await phone.reload({ waitUntil: 'commit' });
+  const font = await heldFont;
+  const before = await button(phone, 'Sign In').boundingBox();
+
+  await font.continue();
+  await phone.evaluate(() => document.fonts.ready);
+  await expect(phone.getByRole('main').locator('[aria-hidden]').first()).not.toBeEmpty();
+  expect(await button(phone, 'Sign In').boundingBox()).toEqual(before);
+  await signIn(phone, firm.sam);
+  await expect(phone.getByRole('heading', { name: 'My Trips' })).toBeVisible();
+});

@@ -1,4 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { View } from 'react-native';
 import { colors } from '../constants/theme';
 
 /**
@@ -6,5 +8,11 @@ import { colors } from '../constants/theme';
  * web build keeps only the icons that it finds quoted.
  */
 export default function Icon({ name, tone = 'amber', size = 22, color = colors[tone] }) {
-  return <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />;
+  const [hasFont] = useFonts(MaterialCommunityIcons.font);
+  // On a slow signal the font comes late, and must not move a button from under a finger.
+  const square = { width: size, height: size };
+  if (!hasFont) return <View style={square} />;
+  return (
+    <MaterialCommunityIcons name={name} size={size} color={color} style={square} aria-hidden />
+  );
 }
