@@ -1,12 +1,11 @@
 // Lets the writes of one transaction read their rows in one query and store them in one statement,
 // so that a commit makes as many round trips for two hundred taps as for one.
-import { DummyDriver, Kysely } from 'kysely';
 
 const batchesByDb = new WeakMap();
 
 /** One table's rows in one transaction. */
 function createBatch(
-  { connection, rowsPerStatement },
+  { connection, rowsPerStatement, inEvery },
   { table, joins = [], keyOf, select, store },
 ) {
   const tableNames = new RegExp(`\\b(${[table, ...joins].join('|')})\\b`);
@@ -20,17 +19,24 @@ function createBatch(
     while (rows.length > 0) await store(connection, rows.splice(0, rowsPerStatement));
   }
 
+  async function readExpected() {
+    if (expected.size === 0) return;
+    const asked = [...expected.values()];
+    expected.clear();
+    const rows = await select(connection, asked);
+    for (const each of asked) known.set(keyOf(each), undefined);
+    for (const row of rows) known.set(keyOf(row), row);
+  }
+
   return {
     flush,
+    readExpected,
     expect: (like) => known.has(keyOf(like)) || expected.set(keyOf(like), like),
     async find(like) {
       const key = keyOf(like);
       if (!known.has(key)) {
-        const asked = [...expected.set(key, like).values()];
-        expected.clear();
-        const rows = await select(connection, asked);
-        for (const each of asked) known.set(keyOf(each), undefined);
-        for (const row of rows) known.set(keyOf(row), row);
+        expected.set(key, like);
+        await inEvery((batch) => batch.readExpected());
       }
       return known.get(key);
     },
@@ -62,7 +68,7 @@ export function batchedRows(definition) {
     return batches.get(definition);
   }
   return {
-    /** Has this row read along with the next one that is looked for. */
+    /** Has this row read along with the next one that is looked for, in any table. */
     expect: (db, like) => batchIn(db).expect(like),
     /** Also works outside a transaction. */
     find: async (db, like) =>
@@ -72,38 +78,18 @@ export function batchedRows(definition) {
   };
 }
 
-/** `connection` as a Kysely of its own, which waits for `before(sql)` ahead of each query. */
-function intercepted(dialect, connection, before) {
+/** Runs a transaction's `work(db)`, and then stores the rows that are still held. */
+export async function withBatches({ dbOver, executeQuery, rowsPerStatement }, work) {
+  const batches = new Map();
+  const inEvery = (step) => Promise.all(Array.from(batches.values(), step));
   let turn = Promise.resolve();
-  async function executeQuery(query) {
-    await (turn = turn.then(() => before(query.sql)));
-    return connection.executeQuery(query);
-  }
-  const driver = Object.assign(new DummyDriver(), { acquireConnection: () => ({ executeQuery }) });
-  return new Kysely({
-    dialect: {
-      createDriver: () => driver,
-      createAdapter: dialect.createAdapter,
-      createQueryCompiler: dialect.createQueryCompiler,
-      createIntrospector: dialect.createIntrospector,
-    },
+  const db = dbOver(async (query) => {
+    await (turn = turn.then(() => inEvery((batch) => batch.makeWayFor(query.sql))));
+    return executeQuery(query);
   });
+  batchesByDb.set(db, { connection: dbOver(executeQuery), rowsPerStatement, batches, inEvery });
+  // Left to the WeakMap, the rows would outlive a quick garbage collection and pile up.
+  const result = await work(db).finally(() => batchesByDb.delete(db));
+  await inEvery((batch) => batch.flush());
+  return result;
 }
-
-/**
- * Returns `transaction(work, beforeCommit)`, whose `work(db)` can use batched rows. `beforeCommit`
- * is called when only the COMMIT is left to do.
- */
-export const batchingTransactions = (kysely, dialect, rowsPerStatement) => (work, beforeCommit) =>
-  kysely.transaction().execute(async (connection) => {
-    const batches = new Map();
-    const db = intercepted(dialect, connection, async (sql) => {
-      for (const batch of batches.values()) await batch.makeWayFor(sql);
-    });
-    batchesByDb.set(db, { connection, rowsPerStatement, batches });
-    // Left to the WeakMap, the rows would outlive a quick garbage collection and pile up.
-    const result = await work(db).finally(() => batchesByDb.delete(db));
-    for (const batch of batches.values()) await batch.flush();
-    beforeCommit?.();
-    return result;
-  });

@@ -1,7 +1,8 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { HOUR, SECOND } from '../../rules/time.js';
-import { batchingTransactions } from './batches.js';
+import { openKysely } from './transactions.js';
 
 const CHANNEL = 'limo_dispatch';
 const RELISTEN_MS = 1000;
@@ -39,7 +40,8 @@ export function openPostgres(connectionString, statementMs = 10 * SECOND) {
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   const dialect = new PostgresDialect({ pool });
-  const db = new Kysely({ dialect });
+  const kysely = openKysely(dialect, { rowsPerStatement: 200, queriesAtOnce: Infinity });
+  const ownName = randomUUID();
   let listener;
   let closed = false;
 
@@ -47,7 +49,10 @@ export function openPostgres(connectionString, statementMs = 10 * SECOND) {
     if (closed) return;
     const client = new pg.Client(options)
       .on('error', ignore)
-      .on('notification', ({ payload }) => handler(payload))
+      .on('notification', ({ payload }) => {
+        const [companyId, sender] = payload.split(' ');
+        if (sender !== ownName) handler(companyId);
+      })
       .once('end', () => setTimeout(onAnnouncement, RELISTEN_MS, handler).unref());
     listener = client;
     client
@@ -57,16 +62,15 @@ export function openPostgres(connectionString, statementMs = 10 * SECOND) {
   }
 
   return {
-    db,
-    transaction: batchingTransactions(db, dialect, 200),
+    ...kysely,
     // Byte order, as in SQLite, so that ranges of words and times sort alike on both.
     schemaWords: { text: sql`text collate "C"`, keyedOnly: sql`` },
     announce: (companyId) =>
-      pool.query('select pg_notify($1, $2)', [CHANNEL, companyId]).catch(ignore),
+      pool.query('select pg_notify($1, $2)', [CHANNEL, `${companyId} ${ownName}`]).catch(ignore),
     onAnnouncement,
     async close() {
       closed = true;
-      await Promise.all([listener?.end(), db.destroy()]);
+      await Promise.all([listener?.end(), kysely.close()]);
     },
   };
 }

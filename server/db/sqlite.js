@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
-  Kysely,
   sql,
   SqliteAdapter,
   SqliteDriver,
@@ -11,7 +10,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { batchingTransactions } from './batches.js';
+import { openKysely } from './transactions.js';
 
 const BEGIN_IMMEDIATE = CompiledQuery.raw('begin immediate');
 
@@ -80,15 +79,13 @@ export function openSqlite(dataDirectory) {
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (kysely) => new SqliteIntrospector(kysely),
   };
-  const db = new Kysely({ dialect });
+  // Each length is a statement of its own to keep prepared, and here another costs no round trip.
+  const kysely = openKysely(dialect, { rowsPerStatement: 16, queriesAtOnce: 1 });
 
   return {
-    db,
-    // Each length is a statement of its own to keep prepared, and here another costs no round trip.
-    transaction: batchingTransactions(db, dialect, 16),
+    ...kysely,
     schemaWords,
     announce() {},
     onAnnouncement() {},
-    close: () => db.destroy(),
   };
 }

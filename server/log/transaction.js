@@ -1,3 +1,4 @@
+import { batchedRows } from '../db/batches.js';
 import { prepared } from '../db/prepared.js';
 import { companyFrom } from '../rows/companies.js';
 import { insertEntry } from './entries.js';
@@ -13,6 +14,13 @@ const lockCounter = prepared((db, $) =>
 const storeCounter = prepared((db, $) =>
   db.updateTable('companies').set({ seq: $.seq }).where('id', '=', $.companyId),
 );
+
+// Held, so that it is stored along with the commit's other rows.
+const counterRows = batchedRows({
+  table: 'companies',
+  keyOf: ({ companyId }) => companyId,
+  store: (db, [row]) => storeCounter(db, row),
+});
 
 /**
  * Runs `work(transaction)` with the company's counter row locked before anything is read, so commit
@@ -36,6 +44,6 @@ export async function withCompanyLocked(db, companyId, now, work) {
       return entry.seq;
     },
   });
-  await storeCounter(db, { companyId, seq: page.seq });
+  counterRows.put(db, { companyId, seq: page.seq });
   return { companyRow, page };
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { eventually } from '../../testing/outbox.js';
 import { openDatabase } from '../db/index.js';
 import { insertEntry } from '../log/entries.js';
 import { writeLot } from '../log/lots.js';
@@ -108,6 +109,19 @@ for (const [name, fail] of Object.entries(FAILURES)) {
   });
 }
 
+test('a query that outlives its failed write stores nothing', async () => {
+  const { id } = await newCompany();
+  let leftOver;
+  const write = log.write(id, ({ db }) => {
+    leftOver = db.insertInto('secrets').values({ name: 'left over', value: '' });
+    throw new Error('A fault in the code');
+  });
+  await assert.rejects(write);
+  await assert.rejects(leftOver.execute(), /has ended/);
+  const secrets = await server.db.selectFrom('secrets').select('name').execute();
+  assert.ok(secrets.every(({ name }) => name !== 'left over'));
+});
+
 test('writes are never run again after a failed COMMIT, which may have gone through', async () => {
   const { id, stored } = await newCompany();
   async function loseTheAnswer(...steps) {
@@ -211,6 +225,21 @@ test('two servers that write at once never share or skip a seq', postgresOnly, a
     upTo(80),
   );
   assert.deepEqual(await stored(), answered);
+});
+
+test('a commit wakes the other servers, but not its own again', postgresOnly, async () => {
+  const [first, second] = [await newCompany(), await newCompany()];
+  const other = await openLog();
+  const [wokeHere, wokeThere] = [log, other].map((writer) => {
+    const companyIds = [];
+    writer.onCommit((companyId, written) => written || companyIds.push(companyId));
+    return companyIds;
+  });
+  // A new server takes a moment to start listening.
+  await eventually(() => log.write(first.id, note('a')).then(() => wokeThere.includes(first.id)));
+  await other.write(second.id, note('b'));
+  await eventually(() => wokeHere.includes(second.id));
+  assert.ok(!wokeHere.includes(first.id));
 });
 
 test(
