@@ -5,7 +5,7 @@ import { isNoticeFor, noticeIdOf, noticesFor, onlyTripOf } from '../../rules/not
 import { lostTripsOf } from '../../rules/ride/formerDrivers.js';
 import { copiesFor } from '../../rules/ride/readers.js';
 import { rideJsonFor } from '../rows/rides.js';
-import { cursorFor, seqOf } from './cursor.js';
+import { audienceOf, cursorFor, seqOf } from './cursor.js';
 
 // A reader is `{member, company, head, locale}`: a caller, and the language they read in.
 
@@ -52,7 +52,7 @@ export const lossesOf = (member, rides) =>
     : lostTripsOf([...rides], member.id).map(({ passengerName, ...trip }) => trip);
 
 /** A page of the log, past `after`, cut to what the reader may see. Its rides are JSON already. */
-export function frameOf(page, after, reader) {
+function frameOf(page, after, reader) {
   const { member, head } = reader;
   const named = new Set();
   const refetch = new Set();
@@ -81,29 +81,43 @@ export function frameOf(page, after, reader) {
   };
 }
 
-export const hasNews = ({ type, reservations, removed, notices, refetch }) =>
-  type === 'reset' ||
-  reservations.length + removed.length + notices.length > 0 ||
-  refetch !== undefined;
+const hasNews = ({ reservations, removed, notices, refetch }) =>
+  reservations.length + removed.length + notices.length > 0 || refetch !== undefined;
 
-export const resetFrame = ({ member, head }) => ({
-  type: 'reset',
-  cursor: cursorFor(member, head),
-});
-
-/** A frame as encoded JSON. */
-export function frameBytes({ reservations, ...rest }) {
+function bytesOf({ reservations, ...rest }) {
   const rides = reservations ? `"reservations":[${reservations}],` : '';
   return Buffer.from(`{${rides}${JSON.stringify(rest).slice(1)}`);
 }
 
-/** The reader's next frame after a cursor, and the `seq` that it reaches. */
+// An encoded frame is its JSON as `bytes`, with its `cursor`, `more`, the `seq` that it reaches and
+// whether it `hasNews`.
+
+export function encodedReset({ member, head }) {
+  const cursor = cursorFor(member, head);
+  return { bytes: bytesOf({ type: 'reset', cursor }), cursor, seq: head.seq, hasNews: true };
+}
+
+/** Of a `shared` page. Everyone in the office whom it doesn't name gets the same bytes. */
+export function encodedFrameOf(page, after, reader) {
+  const { member, locale, head } = reader;
+  const { named, frames, more, seq } = page;
+  const audience = named.has(member.id) ? member.id : audienceOf(member);
+  const key = `${audience} ${locale.tag} ${after} ${more} ${head.epoch}`;
+  if (!frames.has(key)) {
+    const frame = frameOf(page, after, reader);
+    const { cursor } = frame;
+    frames.set(key, { bytes: bytesOf(frame), cursor, more, seq, hasNews: hasNews(frame) });
+  }
+  return frames.get(key);
+}
+
+/** The reader's next encoded frame after a cursor. */
 export async function frameSince(readPage, reader, cursor) {
   const { member, company, head } = reader;
   const after = cursor ? seqOf(cursor, member, head) : head.seq;
-  if (after === null) return { frame: resetFrame(reader), seq: head.seq };
+  if (after === null) return encodedReset(reader);
 
   const driverId = isOffice(member) ? null : member.id;
   const page = await readPage({ companyId: company.id, after, upTo: head.seq, driverId });
-  return { frame: frameOf(page, after, reader), seq: page.seq };
+  return encodedFrameOf(page, after, reader);
 }

@@ -4,32 +4,26 @@ import { companyFrom } from '../rows/companies.js';
 import { prepared } from '../db/prepared.js';
 import { readPage } from '../log/pages.js';
 import { audienceOf } from './cursor.js';
+import { shared } from './sharedPages.js';
 
 const selectCompany = prepared((db, $) =>
   db.selectFrom('companies').selectAll().where('id', '=', $.companyId),
 );
 
 /** Hands a page to the office and the members it names, so that a tap costs other drivers nothing. */
-function handRound(channel, page, row) {
-  const named = new Set();
-  const accounts = new Set();
-  for (const { driverBefore, driverAfter, memberId } of page.entries) {
-    named.add(driverBefore).add(driverAfter).add(memberId);
-    accounts.add(memberId);
-  }
+function handRound(channel, read, row) {
+  const page = shared(read);
   const broadcast = {
     page,
     after: channel.seq,
-    named,
-    accounts,
+    accounts: new Set(page.entries.map(({ memberId }) => memberId)),
     company: companyFrom(row),
     head: { epoch: row.epoch, seq: page.seq },
-    encodedFrames: new Map(),
   };
   channel.seq = page.seq;
 
   const isForEveryone = page.entries.some(({ kind }) => kind === 'company');
-  for (const audience of isForEveryone ? channel.audiences.keys() : [OFFICE, ...named]) {
+  for (const audience of isForEveryone ? channel.audiences.keys() : [OFFICE, ...page.named]) {
     channel.audiences.get(audience)?.forEach((listener) => listener(broadcast));
   }
 }

@@ -7,9 +7,9 @@ import { localeFor, localeOf } from '../http/locale.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { parse } from '../http/refusals.js';
 import { JSON_TYPE } from '../http/requests.js';
-import { sharedPageReader } from '../log/pages.js';
-import { frameBytes, frameSince } from './frames.js';
+import { frameSince } from './frames.js';
 import { createHub } from './hub.js';
+import { sharedPageReader } from './sharedPages.js';
 import { CLOSE, sendOrDrop, Subscription } from './subscription.js';
 
 const HELLO_DEADLINE_MS = 10 * SECOND;
@@ -47,8 +47,8 @@ export default async function liveRoutes(app, { db, log, callers, lastContact, n
   app.get('/changes', needs('readRides'), async (request, reply) => {
     const { since, language } = parse(changesInput, request.query);
     const locale = language ? localeFor(language) : localeOf(request);
-    const { frame } = await frameSince(readPage, { locale, ...request.caller }, since);
-    return reply.type(JSON_TYPE).send(frameBytes(frame));
+    const { bytes } = await frameSince(readPage, { locale, ...request.caller }, since);
+    return reply.type(JSON_TYPE).send(bytes);
   });
 
   // A copy, or V8 learns from sockets that callers live long and keeps every request's in old space.

@@ -1,10 +1,8 @@
-import { LRUCache } from 'lru-cache';
-import { SECOND } from '../../rules/time.js';
 import { prepared } from '../db/prepared.js';
 import { rideFrom } from '../rows/rides.js';
 import { entryFrom } from './entries.js';
 
-const PAGE_SIZE = 500;
+export const PAGE_SIZE = 500;
 
 const entriesBetween = (db, $) =>
   db
@@ -46,23 +44,4 @@ export async function readPage(db, range) {
   }
   const seq = rows.length === PAGE_SIZE ? rows.at(-1).seq : range.upTo;
   return { entries: rows.map(entryFrom), rides, seq, more: seq < range.upTo };
-}
-
-/**
- * `readPage` for those who catch up. Boards that dropped together ask for the same pages, and share
- * one read of each: a ride that changes meanwhile is named again further on in the log.
- */
-export function sharedPageReader(db) {
-  const pages = new LRUCache({ max: 8, ttl: 5 * SECOND, ttlAutopurge: true });
-
-  return async (range) => {
-    const { companyId, after, upTo, driverId } = range;
-    if (driverId || after === upTo) return readPage(db, range);
-    const key = `${companyId} ${after} ${Math.min(after + PAGE_SIZE, upTo)}`;
-    const reading = pages.get(key) ?? readPage(db, range);
-    pages.set(key, reading, { noUpdateTTL: true });
-    reading.catch(() => pages.delete(key));
-    const page = await reading;
-    return { ...page, more: page.seq < upTo };
-  };
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../rules/time.js';
 import { openLive } from '../../testing/socket.js';
+import { sharedPageReader } from '../live/sharedPages.js';
 import { serverForFile, staffedFirm } from './fixture.js';
 
 const server = await serverForFile();
@@ -107,6 +108,34 @@ test('a socket and a poll get the same frame for each kind of change', async () 
     assert.deepEqual((await poll(board.first)).reservations, [await dispatcher.ride(ride)]);
     previous = frame;
   }
+});
+
+test('boards that catch up together each get their own notices, in their own language', async () => {
+  const { hire, dispatcher, sam } = await staffedFirm(server);
+  const alsoDrives = await hire('dispatcher', 'Lee Marsh', { drives: true });
+  const { cursor } = await dispatcher.get('/changes');
+  await dispatcher.book({ driverId: alsoDrives.id, pickupAt: '2090-06-20T17:45:00-04:00' });
+  await sam.setStatus(await dispatcher.book({ driverId: sam.id }), 'on_the_way');
+  const poll = (member, language) => member.get(`/changes?since=${cursor}&language=${language}`);
+
+  assert.deepEqual(titles(await poll(dispatcher, 'en')), ['Sam Whitaker: On The Way']);
+  assert.deepEqual(titles(await poll(dispatcher, 'es')), ['Sam Whitaker: En camino']);
+  assert.deepEqual(titles(await poll(alsoDrives, 'en')), [
+    'New trip: Tue, Jun 20, 2090, 5:45 PM',
+    'Sam Whitaker: On The Way',
+  ]);
+});
+
+test('a fleet that catches up at once holds up no other company', async () => {
+  const read = sharedPageReader(server.db);
+  const done = [];
+  const catchUp = ({ company, sam }) =>
+    read({ companyId: company.id, after: 0, upTo: 1, driverId: sam.id }).then(() =>
+      done.push(company.id),
+    );
+  const [large, small] = [await staffedFirm(server), await staffedFirm(server)];
+  await Promise.all([...Array(1000).fill(large), small].map(catchUp));
+  assert.ok(done.indexOf(small.company.id) < 900);
 });
 
 test('a cursor that can’t be served gets a reset', async () => {
