@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { colors } from '../constants/theme';
 
 /**
@@ -12,7 +12,7 @@ export default function Icon({ name, tone = 'amber', size = 22, color = colors[t
   // On a slow signal the font comes late, and must not move a button from under a finger.
   const square = { width: size, height: size };
   if (!hasFont) return <View style={square} />;
-  return (
-    <MaterialCommunityIcons name={name} size={size} color={color} style={square} aria-hidden />
-  );
+  // A browser may draw it in another font meanwhile.
+  const style = Platform.OS === 'web' ? square : undefined;
+  return <MaterialCommunityIcons name={name} size={size} color={color} style={style} aria-hidden />;
 }
