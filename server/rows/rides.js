@@ -1,4 +1,3 @@
-import { dequal } from 'dequal/lite';
 import { sql } from 'kysely';
 import { fillBlanks, OFFICE } from '../../rules/ride/fields.js';
 import { rideFor } from '../../rules/ride/readers.js';
@@ -40,33 +39,33 @@ function columnsOf({ ride, indexed, words = '' }) {
   return Object.assign({ companyId, id, number, status, data, words }, indexed);
 }
 
-const NEW_WORDS = sql`coalesce(nullif(excluded.words, ''), reservations.words)`;
-
-/** Adds the rides that are new, and sets these columns of the others. */
-function upsertOf(...columns) {
-  const newValueOf = (name) => (name === 'words' ? NEW_WORDS : sql.ref(`excluded.${name}`));
-  const changes = Object.fromEntries(columns.map((name) => [name, newValueOf(name)]));
-  const upsert = preparedForRows((db, rows) =>
+/** Adds the rides that are new, and of the others sets the status, the data and these columns. */
+function upsertOf(names) {
+  const changes = Object.fromEntries(
+    ['status', 'data', ...names].map((name) => [name, sql.ref(`excluded.${name}`)]),
+  );
+  return preparedForRows((db, rows) =>
     db
       .insertInto('reservations')
       .values(rows)
       .onConflict((conflict) => conflict.columns(['companyId', 'id']).doUpdateSet(changes)),
   );
-  return (db, rows) => rows.length > 0 && upsert(db, rows.map(columnsOf));
 }
 
-// SQLite rewrites the index entries of every column that is set, changed or not.
-const storeInPlace = upsertOf('status', 'data');
-const storeMoved = upsertOf(
-  'status',
-  'data',
-  'words',
-  'pickupAt',
-  'endsAt',
-  'driverId',
-  'open',
-  'cancelled',
-);
+const upserts = new Map();
+
+// SQLite rewrites the index entries of every column that is set, so only those that changed are.
+function storeRows(db, rows) {
+  const groups = new Map();
+  for (const row of rows) {
+    const { ride, indexed, ...changed } = row;
+    const key = String(Object.keys(changed));
+    if (!upserts.has(key)) upserts.set(key, upsertOf(Object.keys(changed)));
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(columnsOf(row));
+  }
+  return Promise.all(Array.from(groups, ([key, group]) => upserts.get(key)(db, group)));
+}
 
 const selectByIds = preparedForList((db, $, ids) =>
   selectRides(db)
@@ -82,23 +81,16 @@ const rideRows = batchedRows({
     const ids = likes.map(({ ride }) => ride.id);
     return (await selectByIds(db, likes[0].ride, ids)).map((row) => ({ ride: rideFrom(row) }));
   },
-  async store(db, rows) {
-    await storeMoved(
-      db,
-      rows.filter(({ hasMoved }) => hasMoved),
-    );
-    await storeInPlace(
-      db,
-      rows.filter(({ hasMoved }) => !hasMoved),
-    );
-  },
+  store: storeRows,
 });
 
 /** For `recordChange` alone. Without `words`, the ride keeps those that it has. */
 export function storeRide(db, before, ride, words) {
-  const row = { ride, indexed: indexedOf(ride) };
+  const [held, indexed] = [before && indexedOf(before), indexedOf(ride)];
+  // Each key past these two names a changed column, and outlasts a later change in the same commit.
+  const row = { ride, indexed };
   if (words) row.words = words;
-  if (words || !before || !dequal(row.indexed, indexedOf(before))) row.hasMoved = true;
+  for (const name in indexed) if (indexed[name] !== held?.[name]) row[name] = true;
   rideRows.put(db, row);
 }
 
