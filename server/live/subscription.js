@@ -24,6 +24,7 @@ export class Subscription {
   #listening;
   #seq;
   #isLevel = false;
+  #hasAccountChanged = false;
 
   constructor(services, socket, token, reader) {
     this.#services = services;
@@ -51,6 +52,8 @@ export class Subscription {
     this.#isLevel = false;
     while (await this.#confirmSignIn()) {
       const frame = await frameSince(this.#services.readPage, this.#reader, cursor);
+      // The read may have waited seconds for its turn.
+      if (this.#hasAccountChanged) continue;
       const sending = (more || frame.hasNews) && this.#send(frame);
       this.#seq = frame.seq;
       this.#isLevel = !frame.more && frame.seq >= this.#listening.reached();
@@ -66,6 +69,7 @@ export class Subscription {
 
   /** Also moves the reader's `head` to the end of the log, as of the same instant. */
   async #confirmSignIn() {
+    this.#hasAccountChanged = false;
     const caller = await this.#services.identify(this.#token);
     if (caller.member?.role === this.#reader.member.role) Object.assign(this.#reader, caller);
     else this.#socket.close(CLOSE.signedOut);
@@ -73,8 +77,9 @@ export class Subscription {
   }
 
   #receive(broadcast) {
-    if (!this.#isLevel || broadcast.page.seq <= this.#seq) return;
     const { member, head } = this.#reader;
+    this.#hasAccountChanged ||= broadcast.accounts.has(member.id);
+    if (!this.#isLevel || broadcast.page.seq <= this.#seq) return;
     const after = Math.max(this.#seq, broadcast.after);
     if (broadcast.accounts.has(member.id)) {
       const cursor = cursorFor(member, { epoch: head.epoch, seq: after });

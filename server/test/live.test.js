@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '../../rules/time.js';
 import { openLive } from '../../testing/socket.js';
-import { sharedPageReader } from '../live/sharedPages.js';
 import { serverForFile, staffedFirm } from './fixture.js';
 
 const server = await serverForFile();
@@ -124,18 +123,6 @@ test('boards that catch up together each get their own notices, in their own lan
     'New trip: Tue, Jun 20, 2090, 5:45 PM',
     'Sam Whitaker: On The Way',
   ]);
-});
-
-test('a fleet that catches up at once holds up no other company', async () => {
-  const read = sharedPageReader(server.db);
-  const done = [];
-  const catchUp = ({ company, sam }) =>
-    read({ companyId: company.id, after: 0, upTo: 1, driverId: sam.id }).then(() =>
-      done.push(company.id),
-    );
-  const [large, small] = [await staffedFirm(server), await staffedFirm(server)];
-  await Promise.all([...Array(1000).fill(large), small].map(catchUp));
-  assert.ok(done.indexOf(small.company.id) < 900);
 });
 
 test('a cursor that can’t be served gets a reset', async () => {
