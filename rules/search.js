@@ -1,3 +1,4 @@
+import { airportCodesIn } from './airportNames.js';
 import { digitsOf, readPhone } from './phone.js';
 import { fold } from './text.js';
 
@@ -56,9 +57,12 @@ export function referenceWordsOf(text) {
   return [...wordsOf(text), ...piecesOf(joined), ...(joined.match(/[1-9]\d{0,39}/g) ?? [])];
 }
 
-/** For one address or a list of them. */
+/** For one address or a list of them, with the code of each big airport that one of them names. */
 export const addressWordsOf = (addresses) =>
-  [addresses].flat().flatMap(({ text }) => wordsOf(text));
+  [addresses].flat().flatMap(({ text }) => {
+    const words = wordsOf(text);
+    return [...words, ...airportCodesIn(words)];
+  });
 
 /** What a query asks for. Each term must be the start of some word. */
 export function termsOf(query, country) {

@@ -1,5 +1,6 @@
 // The usual ways to write one street, airport or flight. A search asks for all of them, so a ride is
-// found however it was typed, and the index holds only what was typed.
+// found however it was typed. Of an airport it asks only the code, which an address that names it has.
+import { AIRPORT_NAMES } from './airportNames.js';
 import { termsOf } from './search.js';
 
 const STREETS = [
@@ -56,37 +57,10 @@ const ORDINALS = [
 
 const TERMINALS = [1, 2, 3, 4, 5, 6, 7, 8, 9].map((number) => `terminal ${number}, t${number}`);
 
-// Those known by a name as well as a code. A name that a person or a town also has needs "airport".
-const AIRPORTS = [
-  'lga, laguardia, la guardia',
-  'jfk, kennedy airport',
-  'ewr, newark airport, newark liberty, newark terminal',
-  'teb, teterboro',
-  'hpn, westchester airport',
-  'bos, logan airport',
-  'iad, dulles',
-  'dca, reagan airport, reagan national',
-  'ord, ohare',
-  'mdw, midway airport',
-  'atl, hartsfield',
-  'yyz, pearson airport',
-  'lhr, heathrow',
-  'lgw, gatwick',
-  'stn, stansted',
-  'ltn, luton airport',
-  'cdg, charles de gaulle, roissy',
-  'ory, orly',
-  'ams, schiphol',
-  'mad, barajas',
-  'bcn, el prat',
-  'fco, fiumicino',
-  'mxp, malpensa',
-];
-
-const groupOf = (row) => row.split(', ');
-const GROUPS = [...STREETS, ...ORDINALS, ...TERMINALS, ...AIRPORTS].map(groupOf);
-const PHRASES = new Set(GROUPS.flat());
-const AIRPORT_NAMES = new Set(AIRPORTS.flatMap(groupOf));
+const GROUPS = [...STREETS, ...ORDINALS, ...TERMINALS].map((row) => row.split(', '));
+const AIRPORTS = Object.entries(AIRPORT_NAMES).map((entry) => entry.flat());
+const AIRPORT_PHRASES = new Set(AIRPORTS.flat());
+const PHRASES = new Set([...GROUPS.flat(), ...AIRPORT_PHRASES]);
 
 // So that a ride stays found while a word is typed out: "east 76th stre".
 const LETTERS_THAT_IDENTIFY = 4;
@@ -105,7 +79,8 @@ function listedSpellings(phrase) {
   const isMeant = (listed) =>
     listed === phrase ||
     (phrase.length >= LETTERS_THAT_IDENTIFY && listed.startsWith(phrase) && !listed.includes(' '));
-  return GROUPS.filter((group) => group.some(isMeant)).flat();
+  const meantAmong = (groups) => groups.filter((group) => group.some(isMeant));
+  return [...meantAmong(GROUPS).flat(), ...meantAmong(AIRPORTS).map(([code]) => code)];
 }
 
 const withZeros = (digits) =>
@@ -141,7 +116,7 @@ function phrasesOf(words) {
   if (words.length === 0) return [];
   const length = [3, 2].find((count) => PHRASES.has(words.slice(0, count).join(' '))) ?? 1;
   const phrase = words.slice(0, length).join(' ');
-  const skipsNext = AIRPORT_NAMES.has(phrase) && words[length] === 'airport';
+  const skipsNext = AIRPORT_PHRASES.has(phrase) && words[length] === 'airport';
   return [phrase, ...phrasesOf(words.slice(length + Number(skipsNext)))];
 }
 

@@ -1,6 +1,6 @@
 // A company's past addresses are read from its rides, so a corrected one is never suggested again.
 import { addressesOf, hasPosition } from '../../rules/places.js';
-import { wordsOf } from '../../rules/search.js';
+import { addressWordsOf, wordsOf } from '../../rules/search.js';
 import { matchesSpelledTerms } from '../../rules/spellings.js';
 import { listRides } from '../reservations/list.js';
 import { rideFrom } from '../rows/rides.js';
@@ -22,7 +22,7 @@ export async function findPastAddresses(db, caller, q, terms) {
   const uses = new Map();
   for (const address of await latestAddresses(db, caller, q, RIDES_TO_SEARCH)) {
     const key = keyOf(address);
-    if (matchesSpelledTerms(key.split(' '), terms))
+    if (matchesSpelledTerms(addressWordsOf(address), terms))
       uses.set(key, [...(uses.get(key) ?? []), address]);
   }
   return [...uses.values()]

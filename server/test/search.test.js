@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import { rideWordsOf } from '../../rules/ride/readers.js';
 import { spanOf } from '../../rules/span.js';
 import { toInstant } from '../../rules/time.js';
 import { byPickup } from '../../rules/trips.js';
+import { startServer } from '../../testing/server.js';
+import { up as addAirportCodes } from '../db/migrations/019-airport-codes.js';
 import { serverForFile, staffedFirm } from './fixture.js';
 import { releasedFirm } from './releasedFirm.js';
 import { hoursOn, numbersOf, search } from './searching.js';
@@ -80,6 +83,58 @@ test('each usual spelling of a flight, street or airport finds all the others, a
     assert.deepEqual(await search(operator, q), [], q);
 });
 
+test('an airport’s code finds the addresses that name it, and no namesake', async () => {
+  const { operator } = await server.addFirm();
+  const kennedy = await operator.book({
+    passengerName: 'Orly Kennedy',
+    pickup: 'Kennedy Boulevard',
+    dropoff: 'LaGuardia Airport',
+  });
+  const flying = await operator.book({ pickup: 'Home', stops: ['Kennedy Intl Airport'] });
+  assert.deepEqual(await search(operator, 'jfk'), [flying.number]);
+  assert.deepEqual(await search(operator, 'ory'), []);
+  assert.deepEqual(await search(operator, 'orly lga'), [kennedy.number]);
+});
+
+test('an upgrade gives stored rides the airport codes that a save gives them', async (t) => {
+  const own = await startServer();
+  t.after(() => own.stop());
+  const { operator } = await own.addFirm();
+  const addresses = [
+    'O’Hare T5',
+    'Aéroport Charles-de-Gaulle',
+    'La Guardia',
+    'LaGuardia (LGA)',
+    'Newark Penn Station',
+    'HEATHROW, then Gatwick',
+  ];
+  for (const [index, pickup] of addresses.entries())
+    await operator.book({ pickup, stops: addresses.slice(index, 3), reference: 'ORD' });
+  const index = () =>
+    own.db.selectFrom('reservationWords').selectAll().orderBy('number').orderBy('word').execute();
+  const driversWords = async () =>
+    (await own.db.selectFrom('reservations').select('words').orderBy('number').execute()).map(
+      ({ words }) => words.match(/ \S+/g).sort(),
+    );
+  const saved = [await index(), await driversWords()];
+
+  // As they were stored before: "ORD" only as the office's reference.
+  for (const [code, left] of [
+    ['ord', '\tord'],
+    ['cdg', ''],
+    ['lhr', ''],
+    ['lgw', ''],
+  ]) {
+    await sql`update reservations set words = replace(words, ${` ${code}`}, ${left})`.execute(
+      own.db,
+    );
+    if (!left) await own.db.deleteFrom('reservationWords').where('word', '=', code).execute();
+  }
+  assert.deepEqual(await search(operator, 'cdg'), []);
+  await addAirportCodes(own.db);
+  assert.deepEqual([await index(), await driversWords()], saved);
+});
+
 test('rides of the first release are found by other spellings, and have their ends', async (t) => {
   const { operator, rides, server: upgraded } = await releasedFirm(t);
   for (const [typed, stored] of [
@@ -88,6 +143,7 @@ test('rides of the first release are found by other spellings, and have their en
     ['5th Avenue', '5th Ave'],
     ['east 76th', 'E 76th St'],
     ['la guardia', 'LaGuardia'],
+    ['LGA', 'LaGuardia'],
   ]) {
     const having = rides.filter((ride) => JSON.stringify(ride).includes(stored)).sort(byPickup);
     assert.notEqual(having.length, 0);

@@ -58,6 +58,7 @@ test('any search gives what a scan of every ride gives', async () => {
     'East',
     'La Guardia',
     'LaGuardia',
+    'LGA',
   );
   const phrase = fc.array(word, { minLength: 1, maxLength: 2 }).map((words) => words.join(' '));
   const pickupAt = fc.oneof(fc.nat(72), fc.nat(24 * 900)).map(hoursOn);
